@@ -1,0 +1,9 @@
+import initial from './001-initial';
+
+/**
+ * Migration n is the list of statements that takes the schema from version n - 1 to n.
+ * A released one never changes. Android 8 ships SQLite 3.18: no UPSERT, window functions or JSON1.
+ */
+export const MIGRATIONS = [initial];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { darkTheme, lightTheme } from '@/config/theme';
+import Shell from '@/navigation/Shell';
+import { createStore } from '@/store/store';
+
+export default function App() {
+  const [store] = useState(createStore);
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+  return (
+    <GestureHandlerRootView>
+      <Provider store={store}>
+        <SafeAreaProvider>
+          <PaperProvider theme={theme}>
+            <StatusBar
+              barStyle={theme.dark ? 'light-content' : 'dark-content'}
+            />
+            <Shell />
+          </PaperProvider>
+        </SafeAreaProvider>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,40 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { HelperText, TextInput } from 'react-native-paper';
+
+/** An outlined react-hook-form field with its error, or else its hint, beneath. */
+export default function TextField({
+  control,
+  name,
+  label,
+  hint,
+  style,
+  ...rest
+}) {
+  const { field, fieldState } = useController({ control, name });
+  const error = fieldState.error?.message;
+
+  return (
+    <View style={style}>
+      <TextInput
+        ref={field.ref}
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        error={Boolean(error)}
+        {...rest}
+      />
+      {error || hint ? (
+        <HelperText
+          type={error ? 'error' : 'info'}
+          role={error ? 'alert' : undefined}
+        >
+          {error ?? hint}
+        </HelperText>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { wrap } from 'comlink';
+
+// Long enough for a reloading page to let go of the lock.
+const LOCK_WAIT_MS = 1500;
+
+let engine;
+
+/** The browser gives its database files to one tab at a time; the lock is held until this tab closes. */
+const claimFiles = () =>
+  new Promise((claimed, refuse) => {
+    navigator.locks
+      .request(
+        'sqlite',
+        { signal: AbortSignal.timeout(LOCK_WAIT_MS) },
+        () => new Promise(() => claimed()),
+      )
+      .catch(() =>
+        refuse(
+          new Error(
+            'EV Telemetry is open in another tab. Close that tab, then try again.',
+          ),
+        ),
+      );
+  });
+
+async function startEngine() {
+  try {
+    await claimFiles();
+  } catch (error) {
+    engine = undefined;
+    throw error;
+  }
+  return wrap(
+    new Worker(new URL('./sqliteWorker.web.js', import.meta.url), {
+      type: 'module',
+    }),
+  );
+}
+
+export async function openSqlite(name) {
+  const worker = await (engine ??= startEngine());
+  await worker.open(name);
+  return {
+    query: (sql, values) => worker.query(name, sql, values),
+    batch: statements => worker.batch(name, statements),
+    erase: () => worker.erase(name),
+  };
+}

@@ -1,0 +1,18 @@
+/** What a new install starts with, given a locale such as "en-GB". */
+export function defaultSettings(locale) {
+  const american = locale.endsWith('-US');
+  return {
+    units: american
+      ? { distance: 'mi', temperature: 'F', pressure: 'psi' }
+      : { distance: 'km', temperature: 'C', pressure: 'bar' },
+    currency: american ? 'USD' : 'EUR',
+    // The HUD and the statement lay these over defaults of their own.
+    hud: {},
+    statement: {},
+    activeVehicleId: null,
+    // The demo car being shown; null outside the demo.
+    demoVehicleId: null,
+    // The owner chose to use the toolkit and the HUD before connecting a car.
+    withoutCar: false,
+  };
+}

@@ -1,0 +1,53 @@
+import { WHEELS } from './reading';
+
+// Values that still say something when old. The others, such as gear or charging power, describe a moment.
+const LASTING = [
+  'rangeKm',
+  'socPct',
+  'batteryCapKwhEst',
+  'chargingState',
+  'chargeLimitPct',
+  'cabinC',
+  'outsideC',
+  'locked',
+  'sentryOn',
+  'odometerKm',
+  'lat',
+  'lng',
+  'recommendedFrontPsi',
+  'recommendedRearPsi',
+];
+
+/**
+ * The newest reading, with what it lacks filled in from the one before.
+ * `carriedFromMs` dates each value filled in that way, by field or wheel.
+ */
+export function mergeLatest(previous, reading) {
+  const latest = {
+    ...reading,
+    tirePsi: { ...reading.tirePsi },
+    tireSeenAtMs: { ...reading.tireSeenAtMs },
+    carriedFromMs: {},
+  };
+  if (!previous) {
+    return latest;
+  }
+  for (const field of LASTING) {
+    if (reading[field] === null && previous[field] !== null) {
+      latest[field] = previous[field];
+      latest.carriedFromMs[field] = knownAtMs(previous, field);
+    }
+  }
+  for (const wheel of WHEELS) {
+    if (reading.tirePsi[wheel] === null && previous.tirePsi[wheel] !== null) {
+      latest.tirePsi[wheel] = previous.tirePsi[wheel];
+      latest.tireSeenAtMs[wheel] = previous.tireSeenAtMs[wheel];
+      latest.carriedFromMs[wheel] = knownAtMs(previous, wheel);
+    }
+  }
+  return latest;
+}
+
+/** When the car last reported a field or wheel of the latest reading. */
+export const knownAtMs = (latest, field) =>
+  latest.carriedFromMs[field] ?? latest.takenAtMs;

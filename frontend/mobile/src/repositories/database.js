@@ -1,0 +1,94 @@
+import { MIGRATIONS, SCHEMA_VERSION } from '@database/migrations';
+import { Mutex } from 'async-mutex';
+import { openSqlite } from '@/device/sqlite';
+import { createSignal } from '@/utils/signal';
+
+const WRITTEN_TABLE =
+  /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM)\s+(\w+)/;
+
+/** Emits the names of the tables that a committed write changed. */
+export const tablesChanged = createSignal();
+
+async function openMigrated(name) {
+  const connection = await openSqlite(name);
+  const [{ user_version: version }] = await connection.query(
+    'PRAGMA user_version',
+    [],
+  );
+  if (version > SCHEMA_VERSION) {
+    throw new Error(
+      'Your data was saved by a newer version of this app. Update the app to open it.',
+    );
+  }
+  if (version < SCHEMA_VERSION) {
+    const steps = [
+      ...MIGRATIONS.slice(version).flat(),
+      `PRAGMA user_version = ${SCHEMA_VERSION}`,
+    ];
+    await connection.batch(steps.map(sql => [sql, []]));
+  }
+  return connection;
+}
+
+function writeFailure(cause) {
+  const message = /disk is full|SQLITE_FULL/i.test(cause.message)
+    ? 'This phone’s storage is full, so nothing was saved. Free some space and try again.'
+    : `Nothing was saved: ${cause.message}`;
+  return Object.assign(new Error(message, { cause }), { kind: 'storage' });
+}
+
+function createDatabase(name) {
+  const turn = new Mutex();
+  let opening = null;
+
+  const connect = () =>
+    (opening ??= openMigrated(name).catch(error => {
+      opening = null;
+      throw error;
+    }));
+
+  const query = async (sql, values = []) =>
+    (await connect()).query(sql, values);
+
+  return {
+    query,
+    first: async (sql, values) => (await query(sql, values))[0] ?? null,
+
+    /** Commits `[sql, values]` statements, all or none. */
+    async write(statements) {
+      if (statements.length === 0) {
+        return;
+      }
+      await (await connect()).batch(statements).catch(cause => {
+        throw writeFailure(cause);
+      });
+      const tables = statements.map(([sql]) => WRITTEN_TABLE.exec(sql)?.[1]);
+      tablesChanged.emit([...new Set(tables)].filter(Boolean));
+    },
+
+    /** For work that writes what it has just read: one such piece runs at a time. Not re-entrant. */
+    exclusive: work => turn.runExclusive(work),
+
+    async erase() {
+      const connection = await connect();
+      const erased = connection.erase();
+      // A query that arrives meanwhile waits for the new, empty file.
+      opening = erased.then(() => openMigrated(name));
+      await opening;
+    },
+  };
+}
+
+export const ownerDatabase = createDatabase('owner.db');
+
+/** The demo has a file of its own, so no query, export or backup can mix it with the owner's data. */
+export const demoDatabase = createDatabase('demo.db');
+
+const readOnlyDemo = {
+  ...demoDatabase,
+  write: () => Promise.reject(new Error('Demo cars are read-only.')),
+};
+
+/** The database behind a scope: `{vehicleId, isDemo}`. */
+export const databaseFor = ({ isDemo }) =>
+  isDemo ? readOnlyDemo : ownerDatabase;

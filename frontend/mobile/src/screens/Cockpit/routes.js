@@ -1,0 +1,9 @@
+export default [
+  {
+    name: 'Cockpit',
+    path: 'cockpit',
+    title: 'Cockpit',
+    load: () => import('./Cockpit'),
+    options: { headerShown: false },
+  },
+];

@@ -1,0 +1,78 @@
+import { clock } from '@/device/clock';
+import { allowanceFor, allowsVehicles } from '@/models/plan/allowance';
+import { databaseFor, ownerDatabase } from '@/repositories/database';
+import { vehicleRepository } from '@/repositories/vehicleRepository';
+import { billing } from './billingService';
+import { loadSettings, saveSettings } from './settingsService';
+
+/** What the plan allows within a scope. Services ask this themselves, so no screen can skip a limit. */
+export const allowanceIn = async ({ isDemo }) =>
+  allowanceFor(await billing.currentEntitlement(), isDemo);
+
+/** Which cars there are, which is shown, and under what settings and plan. */
+export async function loadGarage() {
+  const [settings, entitlement] = await Promise.all([
+    loadSettings(),
+    billing.currentEntitlement(),
+  ]);
+  const isDemo = settings.demoVehicleId !== null;
+  const vehicles = await vehicleRepository.all(databaseFor({ isDemo }));
+  const chosenId = settings.demoVehicleId ?? settings.activeVehicleId;
+  const vehicle =
+    vehicles.find(({ id }) => id === chosenId) ?? vehicles[0] ?? null;
+  return {
+    settings,
+    entitlement,
+    allowance: allowanceFor(entitlement, isDemo),
+    vehicles,
+    vehicle,
+    scope: { vehicleId: vehicle?.id ?? null, isDemo },
+  };
+}
+
+export const chooseVehicle = ({ id, isDemo }) =>
+  saveSettings(
+    isDemo
+      ? { demoVehicleId: id }
+      : { activeVehicleId: id, demoVehicleId: null },
+  );
+
+/** Adds the cars that are not yet in the garage. */
+export const addVehicles = cars =>
+  ownerDatabase.exclusive(async () => {
+    const known = await vehicleRepository.all(ownerDatabase);
+    const added = cars
+      .filter(car => !known.some(({ id }) => id === car.id))
+      .map((car, index) => ({
+        ...car,
+        isDemo: false,
+        addedAtMs: clock.now() + index,
+      }));
+    const allowance = await allowanceIn({ isDemo: false });
+    if (
+      added.length > 0 &&
+      !allowsVehicles(allowance, known.length + added.length)
+    ) {
+      throw new Error('The free plan follows one car. Upgrade to add more.');
+    }
+    await ownerDatabase.write(vehicleRepository.saveAll(added));
+  });
+
+/** Changes a car's `displayName` or `wrapId`. */
+export const updateVehicle = ({ id, isDemo, ...changes }) =>
+  ownerDatabase.exclusive(async () => {
+    const db = databaseFor({ isDemo });
+    await db.write([
+      vehicleRepository.save({
+        ...(await vehicleRepository.byId(db, id)),
+        ...changes,
+      }),
+    ]);
+  });
+
+/** Removes a car with everything recorded for it. */
+export const removeVehicle = ({ id, isDemo }) =>
+  ownerDatabase.exclusive(async () => {
+    const db = databaseFor({ isDemo });
+    await db.write(await vehicleRepository.removeWithRecords(db, id));
+  });

@@ -1,0 +1,13 @@
+import { carStateRepository } from '@/repositories/carStateRepository';
+import { databaseFor } from '@/repositories/database';
+import { latestReadingRepository } from '@/repositories/latestReadingRepository';
+
+/** What the phone already knows of a car, with no request. Either part is null until first seen. */
+export async function loadStoredStatus(scope) {
+  const db = databaseFor(scope);
+  const [reading, state] = await Promise.all([
+    latestReadingRepository.forVehicle(db, scope.vehicleId),
+    carStateRepository.forVehicle(db, scope.vehicleId),
+  ]);
+  return { reading, state };
+}

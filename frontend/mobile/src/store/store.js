@@ -1,0 +1,14 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { records } from './records';
+
+export const createStore = () =>
+  configureStore({
+    reducer: { [records.reducerPath]: records.reducer },
+    middleware: defaults =>
+      defaults({ immutableCheck: false, serializableCheck: false }).concat(
+        records.middleware,
+      ),
+    // The default waits for an animation frame, which would hold back every first paint.
+    enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
+    devTools: __DEV__,
+  });

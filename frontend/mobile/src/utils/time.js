@@ -1,0 +1,51 @@
+import dayjs from 'dayjs';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const formatClock = ms => dayjs(ms).format('HH:mm');
+export const formatDate = ms => dayjs(ms).format('D MMM YYYY');
+
+const NEARBY_DAYS = { [-1]: 'yesterday ', 0: '', 1: 'tomorrow ' };
+
+/** "14:02" today; any other day is named: "yesterday 14:02", "Mon 4 Jan 14:02". */
+export function formatMoment(ms, nowMs) {
+  const moment = dayjs(ms);
+  const days = Math.round(
+    (moment.startOf('day') - dayjs(nowMs).startOf('day')) / DAY_MS,
+  );
+  const day =
+    NEARBY_DAYS[days] ??
+    moment.format(Math.abs(days) < 180 ? 'ddd D MMM ' : 'D MMM YYYY ');
+  return day + formatClock(ms);
+}
+
+/** "just now", "5 min ago", "3 h ago", "2 days ago". */
+export function formatAge(ms, nowMs) {
+  const ageMs = nowMs - ms;
+  if (ageMs < MINUTE_MS) {
+    return 'just now';
+  }
+  if (ageMs < HOUR_MS) {
+    return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  }
+  return ageMs < 2 * DAY_MS
+    ? `${Math.floor(ageMs / HOUR_MS)} h ago`
+    : `${Math.floor(ageMs / DAY_MS)} days ago`;
+}
+
+export const formatAsOf = (ms, nowMs) =>
+  `as of ${formatMoment(ms, nowMs)} · ${formatAge(ms, nowMs)}`;
+
+/** "45 min", "2 h", "2 h 5 min". */
+export function formatDuration(ms) {
+  const total = Math.round(ms / MINUTE_MS);
+  const hours = Math.floor(total / 60);
+  const minutes = total % 60;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}

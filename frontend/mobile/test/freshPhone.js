@@ -1,0 +1,9 @@
+import { resetPhoneState } from './phoneState';
+
+globalThis.__DEV__ = true;
+
+beforeEach(async () => {
+  resetPhoneState();
+  const { demoDatabase, ownerDatabase } = require('@/repositories/database');
+  await Promise.all([ownerDatabase.erase(), demoDatabase.erase()]);
+});

@@ -1,0 +1,21 @@
+import {
+  configure,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { LINK_PREFIX } from '@/config/links';
+import App from '../App';
+
+// A screen's first import compiles it, which is slow on a cold cache.
+configure({ asyncUtilTimeout: 30_000 });
+
+/** Starts the whole app, as a tap on a link to `path` would. Unmount and call again for a restart. */
+export async function openApp(path = '') {
+  Linking.getInitialURL.mockReturnValue(Promise.resolve(LINK_PREFIX + path));
+  render(<App />);
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  return userEvent.setup();
+}

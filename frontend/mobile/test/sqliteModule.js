@@ -1,0 +1,66 @@
+// The native half of react-native-sqlite-storage over real SQLite, so the library's own JavaScript runs above it.
+import fs from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { phoneState } from './phoneState';
+
+const MAX_BOUND_VALUES_ON_ANDROID = 999;
+
+const files = (globalThis.sqliteFiles ??= new Map());
+
+/** Set `folder` to keep databases on disk. `beforeStatement(sql, name)` may throw to play a failing disk. */
+export const sqliteDisk = phoneState('sqlite', () => ({
+  folder: null,
+  beforeStatement: null,
+}));
+
+function execute(name, sql, params) {
+  sqliteDisk.beforeStatement?.(sql, name);
+  if (params.length > MAX_BOUND_VALUES_ON_ANDROID) {
+    throw new Error('too many SQL variables');
+  }
+  const statement = files.get(name).prepare(sql);
+  if (statement.reader) {
+    // Android binds a query's values as text, and null as ''.
+    return { rows: statement.all(params.map(value => String(value ?? ''))) };
+  }
+  return { rowsAffected: statement.run(params).changes };
+}
+
+export const sqliteModule = {
+  open({ name }, done) {
+    if (!files.has(name)) {
+      const { folder } = sqliteDisk;
+      files.set(
+        name,
+        new Database(folder ? path.join(folder, name) : ':memory:'),
+      );
+    }
+    Promise.resolve().then(done);
+  },
+  close(options, done) {
+    Promise.resolve().then(done);
+  },
+  delete({ path: name }, done) {
+    const file = files.get(name)?.close();
+    if (file && !file.memory) {
+      fs.rmSync(file.name);
+    }
+    files.delete(name);
+    Promise.resolve().then(done);
+  },
+  backgroundExecuteSqlBatch({ dbargs, executes }, done) {
+    const results = executes.map(({ qid, sql, params }) => {
+      try {
+        return {
+          qid,
+          type: 'success',
+          result: execute(dbargs.dbname, sql, params),
+        };
+      } catch ({ message }) {
+        return { qid, type: 'error', result: { message } };
+      }
+    });
+    Promise.resolve(results).then(done);
+  },
+};

@@ -1,0 +1,36 @@
+import icons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKit from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { AppRegistry } from 'react-native';
+import bold from '@/assets/fonts/Inter-Bold.ttf';
+import medium from '@/assets/fonts/Inter-Medium.ttf';
+import regular from '@/assets/fonts/Inter-Regular.ttf';
+import semiBold from '@/assets/fonts/Inter-SemiBold.ttf';
+import app from '../app.json';
+
+const FONTS = {
+  MaterialDesignIcons: icons,
+  'Inter-Regular': regular,
+  'Inter-Medium': medium,
+  'Inter-SemiBold': semiBold,
+  'Inter-Bold': bold,
+};
+
+async function loadFont([family, url]) {
+  document.fonts.add(await new FontFace(family, `url(${url})`).load());
+}
+
+async function start() {
+  // Skia binds to CanvasKit when it is first imported, so the app loads second.
+  await Promise.all([
+    LoadSkiaWeb({ locateFile: () => canvasKit }),
+    ...Object.entries(FONTS).map(loadFont),
+  ]);
+  const { default: App } = await import('../App');
+  AppRegistry.registerComponent(app.name, () => App);
+  AppRegistry.runApplication(app.name, {
+    rootTag: document.getElementById('root'),
+  });
+}
+
+start();
