@@ -56,4 +56,12 @@ export default [
     sinceMs INTEGER NOT NULL,
     checkedAtMs INTEGER NOT NULL
   )`,
+  `CREATE TABLE car_request (
+    vehicleId TEXT NOT NULL,
+    atMs INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    cause TEXT NOT NULL,
+    result TEXT NOT NULL
+  )`,
+  'CREATE INDEX car_request_time ON car_request (vehicleId, atMs)',
 ];
