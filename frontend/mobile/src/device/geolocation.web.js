@@ -1,0 +1,3 @@
+export const { geolocation } = navigator;
+
+export const meansSwitchedOff = error => error.code === error.PERMISSION_DENIED;
