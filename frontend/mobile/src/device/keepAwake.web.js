@@ -1,0 +1,7 @@
+export function holdScreenAwake() {
+  // A browser refuses the lock in power saving mode. The display then dims as usual.
+  const lock = navigator.wakeLock.request('screen').catch(() => null);
+  return () => {
+    lock.then(held => held?.release());
+  };
+}
