@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: 'Toolkit',
+    path: 'toolkit',
+    title: 'Toolkit',
+    load: () => import('./Toolkit'),
+  },
+];
