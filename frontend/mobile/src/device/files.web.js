@@ -1,0 +1,55 @@
+import { base64 } from '@scure/base';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
+
+// Blobs by path. A folder is only the start of its files' paths.
+const blobs = createStore('files', 'blobs');
+
+const pathsUnder = async folder =>
+  (await keys(blobs)).filter(path => path.startsWith(`${folder}/`));
+
+export const keptPath = name => `/kept/${name}`;
+export const cachePath = name => `/cache/${name}`;
+
+export async function readBlob(path) {
+  const blob = await get(path, blobs);
+  if (!blob) {
+    throw new Error(`No such file '${path}'`);
+  }
+  return blob;
+}
+
+export const writeFile = async (path, data, encoding) =>
+  set(
+    path,
+    new Blob([encoding === 'base64' ? base64.decode(data) : data]),
+    blobs,
+  );
+
+export async function readFile(path, encoding) {
+  const blob = await readBlob(path);
+  return encoding === 'base64'
+    ? base64.encode(new Uint8Array(await blob.arrayBuffer()))
+    : blob.text();
+}
+
+export async function listFiles(folder) {
+  const names = (await pathsUnder(folder)).map(
+    path => path.slice(folder.length + 1).split('/')[0],
+  );
+  return [...new Set(names)];
+}
+
+export const removeFile = async path =>
+  delMany([path, ...(await pathsUnder(path))], blobs);
+
+export async function moveFile(from, to) {
+  await set(to, await readBlob(from), blobs);
+  await removeFile(from);
+}
+
+// A browser tells an image's format from its bytes, whatever type is declared.
+export const imageUri = async path =>
+  `data:image/jpeg;base64,${await readFile(path, 'base64')}`;
+
+/** A browser backs up nothing. */
+export const keepOffCloud = async () => {};

@@ -1,0 +1,62 @@
+// The library's file calls over real files, in a temporary folder that each test starts without.
+import { existsSync, mkdirSync, promises as files, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { phoneState } from '../phoneState';
+
+const ROOT = path.join(os.tmpdir(), `ev-telemetry-phone-${process.pid}`);
+
+/** Set `full` to make writes fail. `offCloud` lists the paths kept out of iCloud. */
+export const disk = phoneState('disk', () => ({
+  wiped: false,
+  full: false,
+  offCloud: [],
+}));
+
+function appFolder(name) {
+  if (!disk.wiped) {
+    rmSync(ROOT, { recursive: true, force: true });
+    disk.wiped = true;
+  }
+  const folder = path.join(ROOT, name);
+  mkdirSync(folder, { recursive: true });
+  return folder;
+}
+
+const fs = {
+  dirs: {
+    get DocumentDir() {
+      return appFolder('Documents');
+    },
+    get CacheDir() {
+      return appFolder('Caches');
+    },
+  },
+  exists: async file => existsSync(file),
+  ls: folder => files.readdir(folder),
+  readFile: (file, encoding = 'utf8') => files.readFile(file, encoding),
+  unlink: file => files.rm(file, { recursive: true }),
+
+  async writeFile(file, data, encoding) {
+    if (disk.full) {
+      throw new Error('No space left on device');
+    }
+    await files.mkdir(path.dirname(file), { recursive: true });
+    await files.writeFile(file, data, encoding);
+  },
+
+  async mv(from, to) {
+    if (existsSync(to)) {
+      throw new Error('An item with the same name already exists.');
+    }
+    await files.rename(from, to);
+  },
+};
+
+const ios = {
+  async excludeFromBackupKey(file) {
+    disk.offCloud.push(file);
+  },
+};
+
+export default { fs, ios };
