@@ -1,0 +1,15 @@
+import { defineTable } from './table';
+
+export const inspectionReportRepository = {
+  ...defineTable('inspection_report', {
+    columns: ['id', 'carName', 'vinEnd', 'createdAtMs'],
+  }),
+
+  all: db =>
+    db.query('SELECT * FROM inspection_report ORDER BY createdAtMs DESC, id'),
+
+  byId: (db, id) =>
+    db.first('SELECT * FROM inspection_report WHERE id = ?', [id]),
+
+  remove: id => ['DELETE FROM inspection_report WHERE id = ?', [id]],
+};
