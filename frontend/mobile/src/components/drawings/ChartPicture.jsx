@@ -1,0 +1,70 @@
+import { Canvas } from '@shopify/react-native-skia';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { fonts } from '@/config/theme';
+import { LABEL } from './chartLayout';
+import ChartScene from './ChartScene';
+
+const CLEARANCE = 6;
+
+/** The part of a chart that scrubbing leaves alone: its lines and labels. */
+function ChartPicture({ layout }) {
+  const { colors } = useTheme();
+  const { plot, textScale, xTicks, yTicks, endLabels } = layout;
+  const lineHeight = LABEL.height * textScale;
+  const type = {
+    color: colors.onSurfaceVariant,
+    fontSize: LABEL.fontSize * textScale,
+    lineHeight,
+  };
+
+  const labels = [
+    ...yTicks.map(({ label, top }) => ({
+      label,
+      top: top - lineHeight / 2,
+      left: -CLEARANCE,
+      width: plot.left,
+      textAlign: 'right',
+    })),
+    ...xTicks.map(({ label, left, width }) => ({
+      label,
+      bottom: 0,
+      left: left - width,
+      width: 2 * width,
+      textAlign: 'center',
+    })),
+    ...endLabels.map(({ label, top, color }) => ({
+      label,
+      top: top - lineHeight / 2,
+      left: plot.right + CLEARANCE,
+      color,
+      fontFamily: fonts.semiBold,
+    })),
+  ];
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.picture]}>
+      <Canvas style={styles.canvas}>
+        <ChartScene layout={layout} colors={colors} />
+      </Canvas>
+      {labels.map(({ label, ...place }, index) => (
+        <Text
+          key={index}
+          allowFontScaling={false}
+          style={[styles.label, type, place]}
+        >
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export default memo(ChartPicture);
+
+const styles = StyleSheet.create({
+  picture: { pointerEvents: 'none' },
+  canvas: { flex: 1 },
+  label: { position: 'absolute', fontFamily: fonts.regular },
+});

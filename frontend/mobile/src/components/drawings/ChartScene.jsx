@@ -1,0 +1,83 @@
+import {
+  DashPathEffect,
+  Group,
+  Line,
+  Path,
+  Points,
+} from '@shopify/react-native-skia';
+
+// With this much room for each point, every reading gets a dot of its own.
+const ROOMY_PX_PER_POINT = 12;
+
+const corner = (left, top) => `${left.toFixed(1)} ${top.toFixed(1)}`;
+
+const strokeOf = run =>
+  `M${run.map(({ left, top }) => corner(left, top)).join('L')}`;
+
+function bandOf(run) {
+  const upper = run.map(({ left, highTop }) => corner(left, highTop));
+  const lower = run.map(({ left, lowTop }) => corner(left, lowTop));
+  return `M${[...upper, ...lower.reverse()].join('L')}Z`;
+}
+
+function Level({ plot, top, ...paint }) {
+  const y = Math.round(top) + 0.5;
+  return (
+    <Line
+      p1={{ x: plot.left, y }}
+      p2={{ x: plot.right, y }}
+      strokeWidth={1}
+      {...paint}
+    />
+  );
+}
+
+function SeriesLine({ color, runs, plot }) {
+  const joined = runs.filter(run => run.length > 1);
+  const roomy =
+    runs.flat().length * ROOMY_PX_PER_POINT <= plot.right - plot.left;
+  const dots = runs.filter(run => roomy || run.length === 1).flat();
+
+  return (
+    <Group color={color} strokeCap="round" strokeJoin="round">
+      {joined.length > 0 && (
+        <>
+          <Path path={joined.map(bandOf).join('')} opacity={0.16} />
+          <Path
+            path={joined.map(strokeOf).join('')}
+            style="stroke"
+            strokeWidth={2}
+          />
+        </>
+      )}
+      {dots.length > 0 && (
+        <Points
+          mode="points"
+          points={dots.map(({ left, top }) => ({ x: left, y: top }))}
+          style="stroke"
+          strokeWidth={5}
+        />
+      )}
+    </Group>
+  );
+}
+
+/** The grid and lines of a chart laid out by `layOutChart`. */
+export default function ChartScene({ layout, colors }) {
+  const { plot, yTicks, lines, referenceTop } = layout;
+  return (
+    <>
+      {yTicks.map(({ top }) => (
+        <Level key={top} plot={plot} top={top} color={colors.outlineVariant} />
+      ))}
+      {referenceTop !== null && (
+        <Level plot={plot} top={referenceTop} color={colors.onSurfaceVariant}>
+          <DashPathEffect intervals={[5, 4]} />
+        </Level>
+      )}
+      {lines.map(({ name, color, runs }) => (
+        <SeriesLine key={name} color={color} runs={runs} plot={plot} />
+      ))}
+    </>
+  );
+}

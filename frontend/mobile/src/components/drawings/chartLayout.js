@@ -1,0 +1,104 @@
+import { max } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+import { splitAtGaps, valueExtent } from './chartSeries';
+
+export const LABEL = { fontSize: 11, height: 14, charWidth: 7 };
+const MARGIN = 8;
+const Y_TICK_COUNT = 4;
+const X_TICK_SPACING = 56;
+
+function valueScale({ series, reference, domainY, minSpanY }) {
+  if (domainY) {
+    return scaleLinear().domain(domainY);
+  }
+  const [low, high] = valueExtent([
+    ...series.flatMap(({ points }) => points),
+    ...(reference ? [reference] : []),
+  ]);
+  const span = Math.max(high - low, minSpanY);
+  const padded = (low + high - span) / 2;
+  const start = low >= 0 ? Math.max(0, padded) : padded;
+  return scaleLinear()
+    .domain([start, start + span])
+    .nice(Y_TICK_COUNT);
+}
+
+/** Moves labels apart until none overlaps, keeping their order and staying above `floor`. */
+function spread(labels, spacing, floor) {
+  const sorted = [...labels].sort((a, b) => a.top - b.top);
+  let previousTop = -Infinity;
+  return sorted.map((label, index) => {
+    const lowest = floor - (sorted.length - 1 - index) * spacing;
+    previousTop = Math.min(lowest, Math.max(label.top, previousTop + spacing));
+    return { ...label, top: previousTop };
+  });
+}
+
+/** Keeps each label that clears the one before it and the chart's edges. */
+function thin(labels, chartWidth) {
+  let freeFrom = 0;
+  return labels.filter(({ left, width }) => {
+    const fits =
+      left - width / 2 >= freeFrom && left + width / 2 <= chartWidth + MARGIN;
+    if (fits) {
+      freeFrom = left + width / 2 + MARGIN / 2;
+    }
+    return fits;
+  });
+}
+
+function placeLine({ name, color, points }, gapX, scaleX, scaleY) {
+  const place = ({ x, y, low = y, high = y }) => ({
+    left: scaleX(x),
+    top: scaleY(y),
+    lowTop: scaleY(low),
+    highTop: scaleY(high),
+  });
+  return {
+    name,
+    color,
+    runs: splitAtGaps(points, gapX).map(run => run.map(place)),
+  };
+}
+
+/** Where everything of a chart goes, in pixels from its top left corner. */
+export function layOutChart(chart, { width, height, textScale }) {
+  const { series, reference, fromX, toX, gapX, xAxis } = chart;
+  const widthOf = (text = '') => text.length * LABEL.charWidth * textScale;
+  const lineHeight = LABEL.height * textScale;
+
+  const bottom = height - lineHeight - MARGIN;
+  const scaleY = valueScale(chart).range([bottom, lineHeight / 2]);
+  const formatTick = scaleY.tickFormat(Y_TICK_COUNT);
+  const yTicks = scaleY
+    .ticks(Y_TICK_COUNT)
+    .map(y => ({ top: scaleY(y), label: formatTick(y) }));
+
+  const left = max(yTicks, tick => widthOf(tick.label)) + MARGIN;
+  const right = width - max(series, one => widthOf(one.endLabel)) - MARGIN;
+  const scaleX = scaleLinear([fromX, toX], [left, right]).clamp(true);
+  const tickCount = Math.max(2, (right - left) / (X_TICK_SPACING * textScale));
+  const xTicks = xAxis
+    .ticks(fromX, toX, Math.floor(tickCount))
+    .map(({ x, label }) => ({ label, left: scaleX(x), width: widthOf(label) }));
+
+  const endLabels = series
+    .filter(({ endLabel, points }) => endLabel && points.length > 0)
+    .map(({ endLabel, color, points }) => ({
+      label: endLabel,
+      color,
+      top: scaleY(points[points.length - 1].y),
+    }));
+
+  return {
+    plot: { left, right, top: lineHeight / 2, bottom },
+    textScale,
+    scaleX,
+    scaleY,
+    yTicks,
+    xTicks: thin(xTicks, width),
+    endLabels: spread(endLabels, lineHeight - 2, bottom),
+    lines: series.map(one => placeLine(one, gapX, scaleX, scaleY)),
+    referenceTop: reference ? scaleY(reference.y) : null,
+  };
+}

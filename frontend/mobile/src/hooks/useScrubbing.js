@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import {
+  useHoverGesture,
+  usePanGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+const ON_JS_THREAD = { disableReanimated: true };
+
+/**
+ * `left` is where the owner last tapped, dragged or hovered, in pixels, or null.
+ * Only a sideways drag is taken, so the page still scrolls from anywhere.
+ */
+export default function useScrubbing() {
+  const [left, setLeft] = useState(null);
+  const follow = ({ x }) => setLeft(x);
+
+  const drag = usePanGesture({
+    ...ON_JS_THREAD,
+    activeOffsetX: [-6, 6],
+    failOffsetY: [-8, 8],
+    onActivate: follow,
+    onUpdate: follow,
+  });
+  const tap = useTapGesture({
+    ...ON_JS_THREAD,
+    maxDistance: 8,
+    onActivate: follow,
+  });
+  const hover = useHoverGesture({
+    ...ON_JS_THREAD,
+    onUpdate: follow,
+    onFinalize: () => setLeft(null),
+  });
+
+  return { left, gesture: useSimultaneousGestures(drag, tap, hover) };
+}
