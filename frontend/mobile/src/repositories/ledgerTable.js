@@ -1,0 +1,56 @@
+import { defineTable } from './table';
+
+const PAGE_SIZE = 30;
+
+/** A table of a car's records that have an `id` and are listed newest first, by the column `datedBy`. */
+export function defineLedgerTable(name, { datedBy, listedIf = '1', ...shape }) {
+  const table = defineTable(name, shape);
+
+  const where = async (db, clause, values) =>
+    (await db.query(`SELECT * FROM ${name} WHERE ${clause}`, values)).map(
+      table.fromRow,
+    );
+
+  return {
+    ...table,
+    where,
+    remove: id => [`DELETE FROM ${name} WHERE id = ?`, [id]],
+
+    byId: async (db, id) => (await where(db, 'id = ?', [id]))[0] ?? null,
+
+    /** All of a car's listed records, oldest first. */
+    forVehicle: (db, vehicleId) =>
+      where(db, `vehicleId = ? AND ${listedIf} ORDER BY ${datedBy}, id`, [
+        vehicleId,
+      ]),
+
+    /** `{items, nextCursor}`. `matching` maps conditions such as 'category = ?' to their values. */
+    async page(db, vehicleId, { cursor, limit = PAGE_SIZE, matching = {} }) {
+      const conditions = {
+        'vehicleId = ?': vehicleId,
+        ...matching,
+        ...(cursor && { [`(${datedBy}, id) < (?, ?)`]: cursor }),
+      };
+      const found = await where(
+        db,
+        `${Object.keys(conditions).join(' AND ')} AND ${listedIf} ORDER BY ${datedBy} DESC, id DESC LIMIT ?`,
+        [...Object.values(conditions).flat(), limit + 1],
+      );
+      const last = found[limit - 1];
+      return {
+        items: found.slice(0, limit),
+        nextCursor: found.length > limit ? [last[datedBy], last.id] : null,
+      };
+    },
+
+    /** The date of a car's first listed record, or null. */
+    async firstDate(db, vehicleId) {
+      const [first] = await where(
+        db,
+        `vehicleId = ? AND ${listedIf} ORDER BY ${datedBy} LIMIT 1`,
+        [vehicleId],
+      );
+      return first?.[datedBy] ?? null;
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { defineLedgerTable } from './ledgerTable';
+
+const table = defineLedgerTable('trip', {
+  columns: [
+    'id',
+    'vehicleId',
+    'startAtMs',
+    'endAtMs',
+    'distanceKm',
+    'energyKwh',
+    'startLat',
+    'startLng',
+    'endLat',
+    'endLng',
+    'source',
+    'edited',
+    'recordedKm',
+    'recordedKwh',
+  ],
+  booleans: ['edited'],
+  datedBy: 'startAtMs',
+  // A trip that others cover whole is kept, to count again if they are deleted.
+  listedIf: 'distanceKm > 0',
+});
+
+export const tripRepository = {
+  ...table,
+
+  /** Listed or not. The plus keeps SQLite on the index of end times, where recent trips are a short range. */
+  overlapping: (db, { vehicleId, startAtMs, endAtMs }) =>
+    table.where(
+      db,
+      'vehicleId = ? AND endAtMs > ? AND +startAtMs < CAST(? AS INTEGER)',
+      [vehicleId, startAtMs, endAtMs],
+    ),
+
+  /** `{source, count, distanceKm}` for each source of the trips that start in a period. */
+  sumsBetween: (db, vehicleId, { fromMs, untilMs }) =>
+    db.query(
+      `SELECT source, COUNT(*) AS count, SUM(distanceKm) AS distanceKm FROM trip
+       WHERE vehicleId = ? AND startAtMs >= ? AND startAtMs < ? AND distanceKm > 0 GROUP BY source`,
+      [vehicleId, fromMs, untilMs],
+    ),
+};

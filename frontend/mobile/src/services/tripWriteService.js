@@ -1,0 +1,30 @@
+import { max, min } from 'd3-array';
+import { settleOverlaps } from '@/models/trips/overlaps';
+import { tripRepository } from '@/repositories/tripRepository';
+
+/** The stored trips that share time with these, directly or through one another. */
+async function tripsAround(db, trips, knownCount = 0) {
+  const found = await tripRepository.overlapping(db, {
+    vehicleId: trips[0].vehicleId,
+    startAtMs: min(trips, trip => trip.startAtMs),
+    endAtMs: max(trips, trip => trip.endAtMs),
+  });
+  return found.length === knownCount
+    ? found
+    : tripsAround(db, [...trips, ...found], found.length);
+}
+
+/** The statements that put the trips `added` in the place of `replaced` (or null), with no kilometre counted twice. */
+export async function planTripChange(db, replaced, added) {
+  const touched = [replaced, ...added].filter(Boolean);
+  const nearby = await Promise.all(
+    touched.map(trip => tripsAround(db, [trip])),
+  );
+  const trips = new Map(nearby.flat().map(trip => [trip.id, trip]));
+  trips.delete(replaced?.id);
+  added.forEach(trip => trips.set(trip.id, trip));
+  return [
+    ...(replaced ? [tripRepository.remove(replaced.id)] : []),
+    ...tripRepository.saveAll(settleOverlaps([...trips.values()])),
+  ];
+}

@@ -1,0 +1,65 @@
+// An amount is a whole number of its currency's minor units. A price per unit is a decimal with four places.
+import { UNKNOWN } from './text';
+
+export const PRICE_DECIMALS = 4;
+
+// ISO 4217's exceptions to two decimals. Intl's differ between phones, and stored amounts must not.
+const WITHOUT_DECIMALS =
+  /BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF/;
+const WITH_THREE_DECIMALS = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
+
+export function decimalsOf(currency) {
+  if (WITHOUT_DECIMALS.test(currency)) {
+    return 0;
+  }
+  return WITH_THREE_DECIMALS.test(currency) ? 3 : 2;
+}
+
+/** 4.2 dollars are 420. Halves round up, also those that binary fractions put a hair below, such as 1.005. */
+export const toMinor = (amount, currency) =>
+  Math.round(Number((amount * 10 ** decimalsOf(currency)).toPrecision(15)));
+
+export const fromMinor = (minor, currency) =>
+  minor / 10 ** decimalsOf(currency);
+
+// Building a formatter is slow on Hermes, so each is built once.
+const formatters = {};
+
+function formatIn(currency, amount, mostDecimals) {
+  formatters[currency + mostDecimals] ??= new Intl.NumberFormat('en-US', {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimalsOf(currency),
+    maximumFractionDigits: mostDecimals,
+  });
+  return formatters[currency + mostDecimals].format(amount);
+}
+
+/** "$1,234.50", or a dash for null. */
+export const formatMoney = (minor, currency) =>
+  minor === null
+    ? UNKNOWN
+    : formatIn(currency, fromMinor(minor, currency), decimalsOf(currency));
+
+/** A price per unit: "$0.15", "$0.1234". */
+export const formatPrice = (price, currency) =>
+  formatIn(currency, price, PRICE_DECIMALS);
+
+/** Adds `{currency, minor}` amounts into one per currency. Those without a currency are unpriced, and left out. */
+export function subtotals(amounts) {
+  const sums = new Map();
+  for (const { currency, minor } of amounts) {
+    if (currency !== null) {
+      sums.set(currency, (sums.get(currency) ?? 0) + minor);
+    }
+  }
+  return [...sums.keys()]
+    .sort()
+    .map(currency => ({ currency, minor: sums.get(currency) }));
+}
+
+/** "€20.00 + NOK 200.00", or a dash for none. */
+export const formatSubtotals = amounts =>
+  amounts
+    .map(({ minor, currency }) => formatMoney(minor, currency))
+    .join(' + ') || UNKNOWN;
