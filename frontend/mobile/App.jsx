@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { darkTheme, lightTheme } from '@/config/theme';
+import { FoldProvider } from '@/device/fold';
 import Shell from '@/navigation/Shell';
 import { createStore } from '@/store/store';
 
@@ -20,7 +21,9 @@ export default function App() {
             <StatusBar
               barStyle={theme.dark ? 'light-content' : 'dark-content'}
             />
-            <Shell />
+            <FoldProvider>
+              <Shell />
+            </FoldProvider>
           </PaperProvider>
         </SafeAreaProvider>
       </Provider>

@@ -54,7 +54,14 @@ export default [
     vehicleId TEXT PRIMARY KEY NOT NULL,
     carState TEXT NOT NULL,
     sinceMs INTEGER NOT NULL,
-    checkedAtMs INTEGER NOT NULL
+    checkedAtMs INTEGER NOT NULL,
+    restedAtMs INTEGER
+  )`,
+  `CREATE TABLE read_pace (
+    vehicleId TEXT PRIMARY KEY NOT NULL,
+    askedAtMs INTEGER NOT NULL,
+    waitMs INTEGER NOT NULL,
+    reason TEXT NOT NULL
   )`,
   `CREATE TABLE car_request (
     vehicleId TEXT NOT NULL,

@@ -2,7 +2,7 @@ import { defineTable } from './table';
 
 export const carStateRepository = {
   ...defineTable('car_state', {
-    columns: ['vehicleId', 'carState', 'sinceMs', 'checkedAtMs'],
+    columns: ['vehicleId', 'carState', 'sinceMs', 'checkedAtMs', 'restedAtMs'],
   }),
 
   forVehicle: (db, vehicleId) =>

@@ -1,13 +1,15 @@
 import { carStateRepository } from '@/repositories/carStateRepository';
 import { databaseFor } from '@/repositories/database';
 import { latestReadingRepository } from '@/repositories/latestReadingRepository';
+import { readPaceRepository } from '@/repositories/readPaceRepository';
 
-/** What the phone already knows of a car, with no request. Either part is null until first seen. */
+/** What the phone already knows of a car, with no request. Each part is null until first seen. */
 export async function loadStoredStatus(scope) {
   const db = databaseFor(scope);
-  const [reading, state] = await Promise.all([
+  const [reading, state, pace] = await Promise.all([
     latestReadingRepository.forVehicle(db, scope.vehicleId),
     carStateRepository.forVehicle(db, scope.vehicleId),
+    readPaceRepository.forVehicle(db, scope.vehicleId),
   ]);
-  return { reading, state };
+  return { reading, state, pace };
 }

@@ -25,7 +25,7 @@ async function outcomeOf(work) {
 }
 
 /**
- * `reads` names what a service call depends on: tables, 'settings' or 'entitlement'.
+ * `reads` names what a service call depends on: tables, 'settings', 'entitlement' or 'account'.
  * A committed write to any of them reloads it, so no screen has to ask.
  */
 export const addEndpoints = describe =>

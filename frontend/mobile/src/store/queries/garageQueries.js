@@ -5,6 +5,10 @@ import { addEndpoints } from '../records';
 export const { useGarageQuery, useStoredStatusQuery } = addEndpoints(
   ({ query }) => ({
     garage: query(loadGarage, ['vehicle', 'settings', 'entitlement']),
-    storedStatus: query(loadStoredStatus, ['latest_reading', 'car_state']),
+    storedStatus: query(loadStoredStatus, [
+      'latest_reading',
+      'car_state',
+      'read_pace',
+    ]),
   }),
 );

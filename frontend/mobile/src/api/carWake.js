@@ -1,0 +1,4 @@
+import { callCar } from './fleetApi';
+
+export const sendWake = (access, vin) =>
+  callCar(access, 'POST', `vehicles/${vin}/wake_up`);

@@ -1,0 +1,61 @@
+import { isForeground } from '@/device/foreground';
+import { fault } from '@/models/status/faults';
+import { serviceAddresses } from './addresses';
+import { send } from './send';
+
+const KIND_BY_STATUS = {
+  401: 'tokenRefused',
+  402: 'publisherLimit',
+  403: 'missingScope',
+  404: 'carGone',
+  405: 'inService',
+  408: 'carSilent',
+  412: 'wrongRegion',
+  423: 'accountLocked',
+  451: 'privacyBlocked',
+  540: 'carError',
+};
+
+function fleetFault({ status, data }) {
+  // A body may be an object, plain text or empty.
+  const text = JSON.stringify(data ?? '');
+  if (status === 421) {
+    // The token goes only to a region that this build names, whatever the reply suggests.
+    const suggested = /use base URL: ([^\s,"]+)/.exec(text)?.[1];
+    const { regions, regionUrls } = serviceAddresses();
+    return fault('wrongRegion', {
+      region: regions.find(region => regionUrls[region] === suggested),
+    });
+  }
+  if (text.includes('mobile_access_disabled')) {
+    return fault('mobileAccessOff');
+  }
+  if (text.includes('EXCEEDED_LIMIT')) {
+    return fault('publisherLimit');
+  }
+  return status in KIND_BY_STATUS ? fault(KIND_BY_STATUS[status]) : null;
+}
+
+export const callFleet = ({ accessToken, region }, method, path) =>
+  send(
+    {
+      method,
+      url: `${serviceAddresses().regionUrls[region]}/api/1/${path}`,
+      headers: {
+        Authorization: `Bearer ${accessToken}`,
+        'Content-Type': 'application/json',
+      },
+      // The service answers 406 without that type, which axios drops unless the body is an untouched null.
+      data: null,
+      transformRequest: [],
+    },
+    fleetFault,
+  );
+
+/** For the calls that reach the car itself. */
+export async function callCar(access, method, path) {
+  if (!isForeground()) {
+    throw fault('withheld');
+  }
+  return callFleet(access, method, path);
+}

@@ -1,0 +1,6 @@
+import { LINK_PREFIX } from '@/config/links';
+
+/** Where `npm start` listens. A release build has no such place. */
+export const localOrigin = () => (__DEV__ ? 'http://127.0.0.1:4310' : null);
+
+export const signInReturnUrl = `${LINK_PREFIX}signed-in`;

@@ -1,0 +1,3 @@
+export const localOrigin = () => location.origin;
+
+export const signInReturnUrl = `${location.origin}/signed-in.html`;

@@ -1,0 +1,59 @@
+import { sum } from 'd3-array';
+import { capitalize, countOf } from '@/utils/text';
+import { MINUTE_MS } from '@/utils/time';
+import { FAULTS } from './faults';
+
+export const RECORD_DAYS = 7;
+// As often as the system lets the background check run. Every time zone's midnight starts a slot.
+export const SLOT_MS = 15 * MINUTE_MS;
+
+const sightingIn = slot =>
+  (slot?.online && 'online') || (slot?.resting && 'asleep') || 'unchecked';
+
+/** The totals of a span, and its `runs`: stretches of 'online', 'asleep' or 'unchecked', counted in slots. */
+export function summarizeSpan(slots, fromMs, toMs) {
+  const within = slots.filter(
+    ({ startMs }) => startMs >= fromMs && startMs < toMs,
+  );
+  const byStart = new Map(within.map(slot => [slot.startMs, slot]));
+  const runs = [];
+  for (let startMs = fromMs; startMs < toMs; startMs += SLOT_MS) {
+    const seen = sightingIn(byStart.get(startMs));
+    if (runs.at(-1)?.seen === seen) {
+      runs.at(-1).slots += 1;
+    } else {
+      runs.push({ startMs, seen, slots: 1 });
+    }
+  }
+  return {
+    fromMs,
+    runs,
+    checks: sum(within, slot => slot.checks),
+    readings: sum(within, slot => slot.readings),
+    wakes: sum(within, slot => slot.wakes),
+  };
+}
+
+export const countOrNone = (count, noun) =>
+  count === 0 ? `No ${noun}s` : countOf(count, noun);
+
+const KINDS = { state: 'State check', data: 'Reading', wake: 'Wake' };
+const CAUSES = {
+  open: 'the app was open',
+  refresh: 'you tapped Refresh',
+  wake: 'you confirmed a wake',
+  background: 'background refresh',
+};
+const RESULTS = {
+  read: 'Received',
+  unanswered: 'No answer',
+  // The faults' own title, "Offline", would read as the car's state here.
+  unreachable: 'No connection',
+  outage: 'Service fault',
+};
+
+export const describeRequest = ({ kind, cause, result }) => ({
+  kind: KINDS[kind],
+  cause: CAUSES[cause],
+  result: RESULTS[result] ?? FAULTS[result]?.title ?? capitalize(result),
+});
