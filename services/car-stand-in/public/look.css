@@ -1,0 +1,3 @@
+body {
+  font-family: system-ui, sans-serif;
+}

@@ -1,0 +1,57 @@
+export const MODEL_Y = {
+  vin: '7SAYGDEE0RF482913',
+  // Odd and above 2^53, so a client that reads it as a number gets it wrong.
+  id: '37440000000482913',
+  name: 'Juniper',
+  carType: 'modely',
+  state: 'online',
+  sleepAfterS: 15 * 60,
+  wakeDelayS: 12,
+  hourlyCheckInS: 0,
+  capacityKwh: 76.5,
+  fullRangeMiles: 304,
+  socPct: 62,
+  chargeLimitPct: 80,
+  odometerMiles: 11_482.6,
+  home: { latitude: 39.7047, longitude: -105.0214 },
+  tiresBar: { fl: 2.9, fr: 2.9, rl: 2.875, rr: 2.9 },
+  cabinC: 19.5,
+  outsideC: 14,
+  locked: true,
+  sentry: false,
+};
+
+export const MODEL_3 = {
+  ...MODEL_Y,
+  vin: '5YJ3E1EB0NF207356',
+  id: '37440000000207357',
+  name: 'Comet',
+  carType: 'model3',
+  state: 'asleep',
+  capacityKwh: 73.8,
+  fullRangeMiles: 334,
+  socPct: 48,
+  odometerMiles: 34_905.2,
+  tiresBar: { fl: 2.925, fr: 2.9, rl: 2.9, rr: 2.925 },
+  cabinC: 16,
+};
+
+export const OLD_MODEL_S = {
+  ...MODEL_Y,
+  vin: '5YJSA1E20JF264180',
+  id: '37440000000264181',
+  name: '',
+  carType: 'models2',
+  state: 'offline',
+  wakeDelayS: 25,
+  hourlyCheckInS: 120,
+  capacityKwh: 67.2,
+  fullRangeMiles: 232,
+  socPct: 71,
+  chargeLimitPct: 90,
+  odometerMiles: 88_214.9,
+  tiresBar: { fl: 2.95, fr: 2.975, rl: 2.95, rr: 2.95 },
+  cabinC: 15.5,
+  // It has no Sentry Mode, so its replies lack the field.
+  sentry: undefined,
+};
