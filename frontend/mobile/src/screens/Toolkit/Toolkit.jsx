@@ -1,10 +1,8 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
+import GroupHeading from '@/components/common/GroupHeading';
 import LinkRow from '@/components/common/LinkRow';
 import Page from '@/components/layout/Page';
-import { space } from '@/config/theme';
 
 const GROUPS = {
   'Look it up': [
@@ -65,9 +63,7 @@ export default function Toolkit({ navigation }) {
       </Caption>
       {Object.entries(GROUPS).map(([heading, tools]) => (
         <Fragment key={heading}>
-          <Text role="heading" variant="titleSmall" style={styles.heading}>
-            {heading}
-          </Text>
+          <GroupHeading>{heading}</GroupHeading>
           {tools.map(({ route, ...tool }) => (
             <LinkRow
               key={route}
@@ -80,7 +76,3 @@ export default function Toolkit({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: space.gap },
-});

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import Panel from '@/components/cards/Panel';
+import ActionButton from '@/components/common/ActionButton';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import FailureNotice from '@/components/common/FailureNotice';
+import GroupHeading from '@/components/common/GroupHeading';
+import LinkRow from '@/components/common/LinkRow';
+import Page from '@/components/layout/Page';
+import useInspection from '@/hooks/useInspection';
+import { countOf } from '@/utils/text';
+import LoadedReport from './LoadedReport';
+import Progress from './Progress';
+import ReportSummary from './ReportSummary';
+
+function NextSteps({ report, exportPdf, onOpenSection }) {
+  const unfinished = report.sections.find(({ tally }) => tally.unchecked > 0);
+  return (
+    <>
+      {unfinished && (
+        <ActionButton onPress={() => onOpenSection(unfinished.id)}>
+          {report.tally.checked > 0 ? 'Continue checking' : 'Start checking'}
+        </ActionButton>
+      )}
+      <ActionButton
+        mode={unfinished ? 'outlined' : 'contained'}
+        icon="file-pdf-box"
+        busy={exportPdf.busy}
+        onPress={exportPdf.run}
+      >
+        Export PDF
+      </ActionButton>
+      <FailureNotice error={exportPdf.error} />
+    </>
+  );
+}
+
+export default function Inspection({ navigation, route }) {
+  const { reportId } = route.params;
+  const { query, exportPdf, remove } = useInspection(reportId);
+  const [askingToDelete, setAskingToDelete] = useState(false);
+
+  const openSection = sectionId =>
+    navigation.navigate('InspectionSection', { reportId, sectionId });
+
+  async function deleteAndLeave() {
+    if ((await remove.run()).ok) {
+      navigation.popTo('Inspections');
+    }
+  }
+
+  return (
+    <LoadedReport query={query}>
+      {report => (
+        <Page>
+          <Panel>
+            <ReportSummary report={report} />
+          </Panel>
+          <NextSteps
+            report={report}
+            exportPdf={exportPdf}
+            onOpenSection={openSection}
+          />
+
+          {report.failures.length > 0 && (
+            <GroupHeading>
+              {countOf(report.failures.length, 'failed item')}
+            </GroupHeading>
+          )}
+          {report.failures.map(({ itemNo, text, note, sectionId }) => (
+            <LinkRow
+              key={itemNo}
+              title={`${itemNo}. ${text}`}
+              description={note}
+              onPress={() => openSection(sectionId)}
+            />
+          ))}
+
+          <GroupHeading>Sections</GroupHeading>
+          {report.sections.map(({ id, title, tally }) => (
+            <Panel key={id} title={title} onPress={() => openSection(id)}>
+              <Progress tally={tally} />
+            </Panel>
+          ))}
+
+          <ActionButton
+            mode="text"
+            icon="pencil-outline"
+            onPress={() => navigation.navigate('EditInspection', { reportId })}
+          >
+            Edit car details
+          </ActionButton>
+          <ActionButton
+            mode="text"
+            destructive
+            icon="delete-outline"
+            onPress={() => setAskingToDelete(true)}
+          >
+            Delete inspection
+          </ActionButton>
+          <ConfirmDialog
+            visible={askingToDelete}
+            title="Delete this inspection?"
+            message="Its marks, notes and photos are deleted from this phone."
+            confirmLabel="Delete"
+            destructive
+            busy={remove.busy}
+            onConfirm={deleteAndLeave}
+            onCancel={() => setAskingToDelete(false)}
+          >
+            <FailureNotice error={remove.error} />
+          </ConfirmDialog>
+        </Page>
+      )}
+    </LoadedReport>
+  );
+}

@@ -1,0 +1,77 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { Text, TextInput, useTheme } from 'react-native-paper';
+import Panel from '@/components/cards/Panel';
+import ActionButton from '@/components/common/ActionButton';
+import FailureNotice from '@/components/common/FailureNotice';
+import Notice from '@/components/common/Notice';
+import useInspectionItem from '@/hooks/useInspectionItem';
+import ItemPhoto from './ItemPhoto';
+import PhotoButton from './PhotoButton';
+import StatusChoice from './StatusChoice';
+import styles from './styles';
+
+function ItemCard({ reportId, item }) {
+  const { colors } = useTheme();
+  const { mark, writeNote, photo } = useInspectionItem(reportId, item);
+  // What is typed stays here, so that a slow or failed save never takes it back.
+  const [typedNote, setTypedNote] = useState(null);
+  const note = typedNote ?? item.note;
+
+  return (
+    <Panel
+      role="group"
+      aria-label={`Item ${item.itemNo}`}
+      style={
+        item.status === 'fail' && { backgroundColor: colors.errorContainer }
+      }
+      contentStyle={styles.card}
+    >
+      <Text variant="bodyLarge">
+        {item.itemNo}. {item.text}
+      </Text>
+      <StatusChoice
+        label={item.text}
+        status={item.status}
+        onChange={mark.run}
+      />
+      <FailureNotice error={mark.error} />
+      {note !== null && (
+        <TextInput
+          mode="outlined"
+          label="Note"
+          aria-label="Note"
+          multiline
+          autoFocus={typedNote === ''}
+          value={note}
+          onChangeText={typed => {
+            setTypedNote(typed);
+            writeNote.run(typed);
+          }}
+        />
+      )}
+      {writeNote.error && (
+        <Notice tone="error" message={writeNote.error}>
+          <ActionButton mode="outlined" onPress={() => writeNote.run(note)}>
+            Try again
+          </ActionButton>
+        </Notice>
+      )}
+      <ItemPhoto item={item} photo={photo} />
+      <View style={styles.row}>
+        {note === null && (
+          <ActionButton
+            mode="text"
+            icon="note-edit-outline"
+            onPress={() => setTypedNote('')}
+          >
+            Add note
+          </ActionButton>
+        )}
+        <PhotoButton item={item} photo={photo} />
+      </View>
+    </Panel>
+  );
+}
+
+export default memo(ItemCard);

@@ -1,0 +1,41 @@
+import { Image } from 'react-native';
+import ActionButton from '@/components/common/ActionButton';
+import FailureNotice from '@/components/common/FailureNotice';
+import Loaded from '@/components/common/Loaded';
+import Notice from '@/components/common/Notice';
+import styles from './styles';
+
+/** An item's photo, and whatever stood in the way of one. */
+export default function ItemPhoto({ item, photo }) {
+  const renderPhoto = uri =>
+    uri ? (
+      <Image
+        accessible
+        accessibilityLabel={`Photo of item ${item.itemNo}`}
+        source={{ uri }}
+        resizeMode="contain"
+        style={styles.photo}
+      />
+    ) : (
+      <Notice tone="warning" message="This photo’s file is missing." />
+    );
+
+  return (
+    <>
+      {item.photoName ? (
+        <Loaded query={photo.query}>{renderPhoto}</Loaded>
+      ) : null}
+      <FailureNotice error={photo.attach.error ?? photo.remove.error} />
+      {photo.cameraDenied && (
+        <Notice
+          tone="warning"
+          message="This app may not use the camera. Allow it in settings, or choose a photo from your library."
+        >
+          <ActionButton mode="outlined" onPress={photo.openSettings}>
+            Open settings
+          </ActionButton>
+        </Notice>
+      )}
+    </>
+  );
+}
