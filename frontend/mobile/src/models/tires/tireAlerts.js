@@ -1,0 +1,124 @@
+// An alert is an episode: raised once, open until the tire recovers, and resumed if the recovery was false.
+import { WHEELS } from '@/models/status/reading';
+import { DAY_MS } from '@/utils/time';
+import {
+  findLeak,
+  holdsPressure,
+  LEAK_WINDOW_MS,
+  withoutOddSamples,
+} from './leakRule';
+import {
+  gainPsi,
+  isKnown,
+  sampleOf,
+  TOP_UP_PSI,
+  toppedUp,
+  trackOf,
+} from './tireTrack';
+
+export const LOW_PSI = 38;
+const RECOVERED_PSI = 39;
+
+const LOW_RESUMES_WITHIN_MS = LEAK_WINDOW_MS;
+const LEAK_RESUMES_WITHIN_MS = 3 * DAY_MS;
+
+const isOpen = alert => alert?.resolvedAtMs === null;
+
+const resolvedWithin = (alert, now, spanMs) =>
+  Boolean(alert) && now.atMs - alert.resolvedAtMs <= spanMs;
+
+const sinceResolved = (track, alert) =>
+  alert ? track.filter(({ atMs }) => atMs >= alert.resolvedAtMs) : track;
+
+// Each review gives `{raise}` with a new alert's details, `{change}` for the last alert, or null.
+
+function reviewLow(last, now, track) {
+  if (isOpen(last)) {
+    return now.psi >= RECOVERED_PSI
+      ? { change: { resolvedAtMs: now.atMs } }
+      : null;
+  }
+  if (now.psi >= LOW_PSI) {
+    return null;
+  }
+  // Driving warms a tire by more than the hysteresis. Cooling with the others is no new fault.
+  const onlyCooled =
+    resolvedWithin(last, now, LOW_RESUMES_WITHIN_MS) &&
+    sinceResolved(track, last).every(
+      sample => gainPsi(sample, now).most > -TOP_UP_PSI,
+    );
+  return onlyCooled ? { change: { resolvedAtMs: null } } : { raise: {} };
+}
+
+const refilledSince = (alert, sample) =>
+  toppedUp(sampleOf(alert.tirePsi, alert.wheel, alert.detectedAtMs), sample);
+
+function reviewOpenLeak(alert, now, believed) {
+  const leak = findLeak(believed);
+  if (refilledSince(alert, now) || (!leak && holdsPressure(believed))) {
+    return { change: { resolvedAtMs: now.atMs } };
+  }
+  return leak?.lostPsi > alert.lostPsi ? { change: leak } : null;
+}
+
+function reviewLeak(last, now, track) {
+  const believed = withoutOddSamples(track);
+  if (isOpen(last)) {
+    return reviewOpenLeak(last, now, believed);
+  }
+  const sinceRecovery = sinceResolved(believed, last);
+  const leak = findLeak(sinceRecovery);
+  if (leak) {
+    return { raise: leak };
+  }
+  const refilled = sample => refilledSince(last, sample);
+  const refillWasOneOddSample =
+    resolvedWithin(last, now, LEAK_RESUMES_WITHIN_MS) &&
+    ![...sinceRecovery, now].some(refilled) &&
+    findLeak(believed) !== null;
+  return refillWasOneOddSample ? { change: { resolvedAtMs: null } } : null;
+}
+
+const REVIEWS = { slowLeak: reviewLeak, low: reviewLow };
+
+const newAlert = ({ vehicleId, takenAtMs, tirePsi }, wheel, kind) => ({
+  id: [vehicleId, wheel, kind, takenAtMs].join('-'),
+  vehicleId,
+  wheel,
+  kind,
+  detectedAtMs: takenAtMs,
+  dismissed: false,
+  resolvedAtMs: null,
+  tirePsi,
+  lostPsi: null,
+  lostOverMs: null,
+});
+
+/**
+ * What the newest of a car's `readings` does to its `alerts`, both oldest first:
+ * the alerts that it `raised`, and the earlier ones that it `changed`.
+ */
+export function reviewTires(readings, alerts) {
+  const reading = readings.at(-1);
+  const week = readings.filter(
+    ({ takenAtMs }) => reading.takenAtMs - takenAtMs <= LEAK_WINDOW_MS,
+  );
+  const raised = [];
+  const changed = [];
+  for (const wheel of WHEELS.filter(each => isKnown(reading.tirePsi[each]))) {
+    const now = sampleOf(reading.tirePsi, wheel, reading.takenAtMs);
+    const track = trackOf(week, wheel);
+    for (const [kind, review] of Object.entries(REVIEWS)) {
+      const last = alerts.findLast(
+        alert => alert.wheel === wheel && alert.kind === kind,
+      );
+      const { raise, change } = review(last, now, track) ?? {};
+      if (raise) {
+        raised.push({ ...newAlert(reading, wheel, kind), ...raise });
+      } else if (change) {
+        changed.push({ ...last, ...change });
+      }
+    }
+  }
+  return { raised, changed };
+}

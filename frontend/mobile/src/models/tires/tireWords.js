@@ -1,0 +1,50 @@
+import { WHEELS } from '@/models/status/reading';
+import { countOf } from '@/utils/text';
+import { DAY_MS } from '@/utils/time';
+import { formatPressure } from '@/utils/units';
+import { LOW_PSI } from './tireAlerts';
+
+export const WHEEL_NAMES = {
+  fl: 'front left',
+  fr: 'front right',
+  rl: 'rear left',
+  rr: 'rear right',
+};
+
+export const ALERT_BADGES = { slowLeak: 'slow leak', low: 'low' };
+
+function nameWheels(alerts) {
+  if (alerts.length === WHEELS.length) {
+    return 'all four tires';
+  }
+  return alerts
+    .map(({ wheel }) => WHEEL_NAMES[wheel])
+    .join(', ')
+    .replace(/, (?!.*, )/, ' and ');
+}
+
+function describeLeak(alert, units) {
+  const days = Math.round(alert.lostOverMs / DAY_MS);
+  const span = days === 0 ? 'under a day' : countOf(days, 'day');
+  return {
+    alerts: [alert],
+    title: `Slow leak, ${WHEEL_NAMES[alert.wheel]}`,
+    message: `Down ${formatPressure(alert.lostPsi, units)} in ${span} against the other tires. Check it for a nail or a leaking valve.`,
+  };
+}
+
+const describeLow = (alerts, units) => ({
+  alerts,
+  title: `Low pressure, ${nameWheels(alerts)}`,
+  message: `Fell below ${formatPressure(LOW_PSI, units)}. Add air while the tires are cold.`,
+});
+
+/** `{title, message, alerts}` for each leak, and one for all low tires: a cold night lowers them together. */
+export function describeAlerts(alerts, units) {
+  const low = alerts.filter(({ kind }) => kind === 'low');
+  const leaks = alerts.filter(({ kind }) => kind === 'slowLeak');
+  return [
+    ...leaks.map(alert => describeLeak(alert, units)),
+    ...(low.length > 0 ? [describeLow(low, units)] : []),
+  ];
+}

@@ -1,0 +1,45 @@
+// Reads the tire columns of the snapshot table. SQL thins the rows, so that few cross into JavaScript.
+import { perWheel, WHEELS } from '@/models/status/reading';
+import { HOUR_MS } from '@/utils/time';
+
+const OUTLINE_BUCKET_MS = 6 * HOUR_MS;
+const OUTLINE_NEWEST_COUNT = 4;
+
+const eachWheel = sqlFor => WHEELS.map(sqlFor).join(', ');
+
+const TIRE_COLUMNS = eachWheel(wheel => `${wheel}Psi, ${wheel}SeenAtMs`);
+const BUCKET = 'takenAtMs / CAST(? AS INTEGER)';
+const IN_SPAN = 'FROM snapshot WHERE vehicleId = ? AND takenAtMs >= ?';
+
+export const tirePressureRepository = {
+  /**
+   * Enough of the readings since `sinceMs` to judge a leak, oldest first: the first of every six hours
+   * and the newest few. They are real rows, since an average would spread an odd value over its neighbours.
+   */
+  async outline(db, vehicleId, sinceMs) {
+    const rows = await db.query(
+      `SELECT MIN(takenAtMs) AS atMs, ${TIRE_COLUMNS} ${IN_SPAN}
+       GROUP BY ${BUCKET}, ${eachWheel(wheel => `${wheel}Psi > 0`)}
+       UNION SELECT * FROM (
+         SELECT takenAtMs, ${TIRE_COLUMNS} ${IN_SPAN}
+         ORDER BY takenAtMs DESC LIMIT ${OUTLINE_NEWEST_COUNT}
+       ) ORDER BY atMs`,
+      [vehicleId, sinceMs, OUTLINE_BUCKET_MS, vehicleId, sinceMs],
+    );
+    return rows.map(row => ({
+      takenAtMs: row.atMs,
+      tirePsi: perWheel(wheel => row[`${wheel}Psi`]),
+      tireSeenAtMs: perWheel(wheel => row[`${wheel}SeenAtMs`]),
+    }));
+  },
+
+  /** One wheel's mean `{atMs, psi}` for each bucket. A repeated sensor value counts once. */
+  trend: (db, vehicleId, wheel, { sinceMs, bucketMs }) =>
+    db.query(
+      `SELECT AVG(takenAtMs) AS atMs, AVG(psi) AS psi FROM (
+         SELECT MIN(takenAtMs) AS takenAtMs, ${wheel}Psi AS psi ${IN_SPAN} AND ${wheel}Psi > 0
+         GROUP BY COALESCE(${wheel}SeenAtMs, takenAtMs), ${wheel}Psi
+       ) GROUP BY ${BUCKET} ORDER BY atMs`,
+      [vehicleId, sinceMs, bucketMs],
+    ),
+};
