@@ -1,0 +1,24 @@
+import { Canvas } from '@shopify/react-native-skia';
+import { View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { DARK_INKS, LIGHT_INKS } from './carInks';
+import CarScene from './CarScene';
+import { FRAME } from './carShapes';
+
+/** The car scene on a canvas, in the theme's inks. */
+export default function CarPicture({ label, height, style, ...scene }) {
+  const { dark } = useTheme();
+  const width = Math.round((height * FRAME.width) / FRAME.height);
+
+  return (
+    <View accessible role="img" aria-label={label} style={style}>
+      <Canvas style={{ width, height }}>
+        <CarScene
+          height={height}
+          inks={dark ? DARK_INKS : LIGHT_INKS}
+          {...scene}
+        />
+      </Canvas>
+    </View>
+  );
+}
