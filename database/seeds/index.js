@@ -1,18 +1,20 @@
 import dayjs from 'dayjs';
 import { mergeLatest } from '@/models/status/latestReading';
+import { reviewTires } from '@/models/tires/tireAlerts';
 import { seededRandom } from '@/utils/random';
 import { DEMO_CARS } from './cars';
+import { expensesOf, geofencesIn, sessionsOf, tripsOf } from './ledger';
 import { requestsOf, stateAt } from './requests';
 import { liveUntilNow } from './routine';
 import { createSimulatedCar } from './simulatedCar';
 
 const DEMO_DAYS = 120;
 
-function recordsOf(car, index, { nowMs }) {
-  const random = seededRandom(index);
-  const startMs = +dayjs(nowMs).subtract(DEMO_DAYS, 'day').startOf('day');
-  const simulated = createSimulatedCar(car, { startMs, nowMs, random });
-  liveUntilNow(simulated, random);
+function recordsOf(car, index, world) {
+  const { startMs, nowMs, geofences } = world;
+  const setting = { ...world, random: seededRandom(index) };
+  const simulated = createSimulatedCar(car, setting);
+  liveUntilNow(simulated, setting.random);
 
   const life = { car, ...simulated.log };
   const { readings } = life;
@@ -20,16 +22,23 @@ function recordsOf(car, index, { nowMs }) {
   return {
     vehicle: { ...car.vehicle, isDemo: true, addedAtMs: startMs + index },
     snapshots: readings,
-    latest: {
-      vehicleId,
-      reading: mergeLatest(null, readings[readings.length - 1]),
-    },
+    latest: { vehicleId, reading: mergeLatest(null, readings.at(-1)) },
     state: { vehicleId, ...stateAt(nowMs, life), checkedAtMs: nowMs },
-    requests: requestsOf(life, { nowMs, random }),
+    requests: requestsOf(life, setting),
+    tireAlerts: reviewTires(readings, []).raised,
+    trips: tripsOf(life),
+    chargeSessions: sessionsOf(life, geofences),
+    expenses: expensesOf(life, setting),
   };
 }
 
 /** Four cars' records for the 120 days that end at `nowMs`. The same arguments give the same demo. */
-export const generateDemo = options => ({
-  cars: DEMO_CARS.map((car, index) => recordsOf(car, index, options)),
-});
+export function generateDemo({ nowMs, currency }) {
+  const geofences = geofencesIn(currency);
+  const firstDay = dayjs(nowMs).subtract(DEMO_DAYS, 'day').startOf('day');
+  const world = { startMs: firstDay.valueOf(), nowMs, currency, geofences };
+  return {
+    geofences,
+    cars: DEMO_CARS.map((car, index) => recordsOf(car, index, world)),
+  };
+}
