@@ -6,6 +6,7 @@ import bold from '@/assets/fonts/Inter-Bold.ttf';
 import medium from '@/assets/fonts/Inter-Medium.ttf';
 import regular from '@/assets/fonts/Inter-Regular.ttf';
 import semiBold from '@/assets/fonts/Inter-SemiBold.ttf';
+import angular from '@/assets/fonts/Oxanium-SemiBold.ttf';
 import app from '../app.json';
 
 const FONTS = {
@@ -14,6 +15,7 @@ const FONTS = {
   'Inter-Medium': medium,
   'Inter-SemiBold': semiBold,
   'Inter-Bold': bold,
+  'Oxanium-SemiBold': angular,
 };
 
 async function loadFont([family, url]) {

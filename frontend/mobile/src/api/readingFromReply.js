@@ -136,6 +136,7 @@ export function readingFromReply(reply, vin, nowMs) {
   const takenAtMs = replyTimeMs(reply, nowMs + DAY_MS) ?? nowMs;
   return Object.assign(
     blankReading(vin, takenAtMs),
+    { rightHandDrive: flag(car.vehicle_config?.rhd) },
     ...sections.map(name => SECTION_READERS[name](car[name], takenAtMs)),
   );
 }

@@ -16,7 +16,6 @@ export const linking = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Welcome: 'welcome',
       Tabs: { screens: tabs },
       ...pathsOf(ABOVE_TABS),
     },

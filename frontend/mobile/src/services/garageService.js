@@ -1,5 +1,9 @@
 import { clock } from '@/device/clock';
-import { allowanceFor, allowsVehicles } from '@/models/plan/allowance';
+import {
+  allowanceFor,
+  allowsVehicles,
+  vehicleChoice,
+} from '@/models/plan/allowance';
 import { databaseFor, ownerDatabase } from '@/repositories/database';
 import { vehicleRepository } from '@/repositories/vehicleRepository';
 import { billing } from './billingService';
@@ -20,27 +24,40 @@ export async function loadGarage() {
   const chosenId = settings.demoVehicleId ?? settings.activeVehicleId;
   const vehicle =
     vehicles.find(({ id }) => id === chosenId) ?? vehicles[0] ?? null;
+  const allowance = allowanceFor(entitlement, isDemo);
+  const pinned = settings.vehiclePinned && vehicle?.id === chosenId;
   return {
     settings,
     entitlement,
-    allowance: allowanceFor(entitlement, isDemo),
+    allowance,
     vehicles,
     vehicle,
+    vehicleChoice: vehicleChoice(allowance, vehicles.length, pinned),
     scope: { vehicleId: vehicle?.id ?? null, isDemo },
   };
 }
 
-export const chooseVehicle = ({ id, isDemo }) =>
-  saveSettings(
-    isDemo
-      ? { demoVehicleId: id }
-      : { activeVehicleId: id, demoVehicleId: null },
-  );
+/** The owner's cars, also during the demo. */
+export const loadOwnVehicles = () => vehicleRepository.all(ownerDatabase);
+
+export async function chooseVehicle({ id, isDemo }) {
+  if (isDemo) {
+    return saveSettings({ demoVehicleId: id });
+  }
+  const garage = await loadGarage();
+  if (garage.vehicleChoice === 'made' && id !== garage.vehicle.id) {
+    throw new Error('The free plan follows one car. Upgrade to switch.');
+  }
+  return saveSettings({
+    activeVehicleId: id,
+    vehiclePinned: garage.vehicleChoice !== 'open',
+  });
+}
 
 /** Adds the cars that are not yet in the garage. */
 export const addVehicles = cars =>
   ownerDatabase.exclusive(async () => {
-    const known = await vehicleRepository.all(ownerDatabase);
+    const known = await loadOwnVehicles();
     const added = cars
       .filter(car => !known.some(({ id }) => id === car.id))
       .map((car, index) => ({

@@ -1,9 +1,13 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { records } from './records';
+import { liveSlice } from './slices/liveSlice';
 
 export const createStore = () =>
   configureStore({
-    reducer: { [records.reducerPath]: records.reducer },
+    reducer: {
+      [records.reducerPath]: records.reducer,
+      live: liveSlice.reducer,
+    },
     middleware: defaults =>
       defaults({ immutableCheck: false, serializableCheck: false }).concat(
         records.middleware,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ActionButton from './ActionButton';
 import EmptyState from './EmptyState';
 
-export default function NoCarState({ message }) {
+export default function NoCarState({ message, children }) {
   const navigation = useNavigation();
   return (
     <EmptyState
@@ -13,6 +13,7 @@ export default function NoCarState({ message }) {
       <ActionButton onPress={() => navigation.navigate('Connect')}>
         Connect car
       </ActionButton>
+      {children}
     </EmptyState>
   );
 }

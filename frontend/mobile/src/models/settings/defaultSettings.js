@@ -10,6 +10,8 @@ export function defaultSettings(locale) {
     hud: {},
     statement: {},
     activeVehicleId: null,
+    // The active car is the one that the owner kept when a plan lapsed.
+    vehiclePinned: false,
     // The demo car being shown; null outside the demo.
     demoVehicleId: null,
     // The owner chose to use the toolkit and the HUD before connecting a car.

@@ -1,3 +1,4 @@
+import { formatMoment } from '@/utils/time';
 import { WHEELS } from './reading';
 
 // Values that still say something when old. The others, such as gear or charging power, describe a moment.
@@ -16,6 +17,7 @@ const LASTING = [
   'lng',
   'recommendedFrontPsi',
   'recommendedRearPsi',
+  'rightHandDrive',
 ];
 
 /**
@@ -51,3 +53,9 @@ export function mergeLatest(previous, reading) {
 /** When the car last reported a field or wheel of the latest reading. */
 export const knownAtMs = (latest, field) =>
   latest.carriedFromMs[field] ?? latest.takenAtMs;
+
+/** "as of 14:02" for a value that is older than the reading, else null. */
+export const carriedNote = ({ carriedFromMs }, field, nowMs) =>
+  field in carriedFromMs
+    ? `as of ${formatMoment(carriedFromMs[field], nowMs)}`
+    : null;

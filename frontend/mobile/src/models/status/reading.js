@@ -39,6 +39,7 @@ export const blankReading = (vehicleId, takenAtMs) => ({
   // Only the latest reading keeps the rest; a snapshot does not.
   recommendedFrontPsi: null,
   recommendedRearPsi: null,
+  rightHandDrive: null,
   userPresent: null,
   updating: null,
   // The names of whatever stands open, such as "driver door" or "trunk".

@@ -1,29 +1,31 @@
-import StatTile from '@/components/cards/StatTile';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import Loaded from '@/components/common/Loaded';
-import NoCarState from '@/components/common/NoCarState';
-import Page from '@/components/layout/Page';
 import useGarage from '@/hooks/useGarage';
 import useStoredStatus from '@/hooks/useStoredStatus';
-import { formatDistance } from '@/utils/units';
+import CarCockpit from './CarCockpit';
+import CockpitWithoutCar from './CockpitWithoutCar';
 
 export default function Cockpit() {
-  const { vehicle, settings } = useGarage();
+  const { vehicle } = useGarage();
   const status = useStoredStatus();
-  if (!vehicle) {
-    return (
-      <NoCarState message="Connect your car to see its range, cabin and tires." />
-    );
-  }
+
   return (
-    <Page>
-      <Loaded query={status}>
-        {({ reading }) => (
-          <StatTile
-            label="Range"
-            value={formatDistance(reading?.rangeKm, settings.units)}
-          />
-        )}
-      </Loaded>
-    </Page>
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      {vehicle ? (
+        <Loaded query={status}>
+          {/* Keyed, so that a question asked about one car is never answered for another. */}
+          {stored => (
+            <CarCockpit key={vehicle.id} vehicle={vehicle} {...stored} />
+          )}
+        </Loaded>
+      ) : (
+        <CockpitWithoutCar />
+      )}
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

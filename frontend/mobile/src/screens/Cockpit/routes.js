@@ -6,4 +6,10 @@ export default [
     load: () => import('./Cockpit'),
     options: { headerShown: false },
   },
+  {
+    name: 'Requests',
+    path: 'requests',
+    title: 'Requests',
+    load: () => import('./Requests'),
+  },
 ];

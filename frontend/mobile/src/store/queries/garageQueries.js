@@ -1,14 +1,18 @@
-import { loadGarage } from '@/services/garageService';
+import { freshenDemo } from '@/services/demoService';
+import { loadGarage, loadOwnVehicles } from '@/services/garageService';
 import { loadStoredStatus } from '@/services/storedStatusService';
 import { addEndpoints } from '../records';
 
-export const { useGarageQuery, useStoredStatusQuery } = addEndpoints(
-  ({ query }) => ({
-    garage: query(loadGarage, ['vehicle', 'settings', 'entitlement']),
+export const { useGarageQuery, useOwnVehiclesQuery, useStoredStatusQuery } =
+  addEndpoints(({ query }) => ({
+    garage: query(
+      () => freshenDemo().then(loadGarage),
+      ['vehicle', 'settings', 'entitlement'],
+    ),
+    ownVehicles: query(loadOwnVehicles, ['vehicle']),
     storedStatus: query(loadStoredStatus, [
       'latest_reading',
       'car_state',
       'read_pace',
     ]),
-  }),
-);
+  }));

@@ -1,0 +1,28 @@
+import { SLOT_MS } from '@/models/status/requestRecord';
+import {
+  useRecentRequestsQuery,
+  useRequestsInfiniteQuery,
+  useRequestWeekQuery,
+} from '@/store/queries/statusQueries';
+import useGarage from './useGarage';
+
+/** The query for today's totals and the last 24 hours. It moves on with the clock. */
+export function useRecentRequests(nowMs) {
+  return useRecentRequestsQuery({
+    scope: useGarage().scope,
+    slot: Math.floor(nowMs / SLOT_MS),
+  });
+}
+
+export function useRequestRecord(withChecks) {
+  const { scope } = useGarage();
+  const { data, hasNextPage, fetchNextPage } = useRequestsInfiniteQuery({
+    scope,
+    withChecks,
+  });
+  return {
+    week: useRequestWeekQuery(scope),
+    requests: data?.pages.flatMap(page => page.items),
+    loadMore: () => hasNextPage && fetchNextPage(),
+  };
+}

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import TireAlertNotice from '@/components/cards/TireAlertNotice';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import Notice from '@/components/common/Notice';
+import PosturePanes from '@/components/layout/PosturePanes';
+import { space } from '@/config/theme';
+import useGarage from '@/hooks/useGarage';
+import useLiveCar from '@/hooks/useLiveCar';
+import useNow from '@/hooks/useNow';
+import usePosture from '@/hooks/usePosture';
+import useTireAlerts from '@/hooks/useTireAlerts';
+import { describeOpenings, insightsFrom } from '@/models/status/statusWords';
+import { formatAsOf } from '@/utils/time';
+import CabinTiles from './CabinTiles';
+import CarActions from './CarActions';
+import CarTitle from './CarTitle';
+import ConnectionNotice from './ConnectionNotice';
+import DemoNotice from './DemoNotice';
+import Insights from './Insights';
+import LongerView from './LongerView';
+import RangeCard from './RangeCard';
+import SleepCard from './SleepCard';
+import TiresCard from './TiresCard';
+
+export default function CarCockpit({ vehicle, reading, state, pace }) {
+  const { units } = useGarage().settings;
+  const nowMs = useNow();
+  const live = useLiveCar(vehicle, nowMs);
+  const alerts = useTireAlerts();
+  const posture = usePosture();
+  const [askingToWake, setAskingToWake] = useState(false);
+
+  const folded = posture === 'folded';
+  const onTable = posture === 'tabletop';
+  const standsOpen = reading && describeOpenings(reading);
+
+  const actions = (
+    <CarActions
+      live={live}
+      state={state}
+      onWake={() => setAskingToWake(true)}
+    />
+  );
+  const details = (
+    <>
+      {standsOpen && (
+        <Notice
+          tone="warning"
+          icon="car-door"
+          title={standsOpen}
+          message={formatAsOf(reading.takenAtMs, nowMs)}
+        />
+      )}
+      <Insights
+        insights={insightsFrom({
+          vehicle,
+          reading,
+          state,
+          pace,
+          lastLook: live.lastLook,
+          units,
+          nowMs,
+        })}
+      />
+      {reading && (
+        <TiresCard
+          reading={reading}
+          alerts={alerts}
+          units={units}
+          vehicle={vehicle}
+        />
+      )}
+      <TireAlertNotice alerts={alerts} units={units} />
+    </>
+  );
+
+  return (
+    <>
+      <PosturePanes
+        first={
+          <>
+            <CarTitle vehicle={vehicle} state={state} nowMs={nowMs} />
+            <ConnectionNotice notice={live.notice} onRetry={live.refresh} />
+            <RangeCard reading={reading} units={units} nowMs={nowMs} />
+            {reading && (
+              <CabinTiles reading={reading} units={units} nowMs={nowMs} />
+            )}
+            {!onTable && details}
+          </>
+        }
+        second={
+          <>
+            {!folded && actions}
+            {onTable && details}
+            <SleepCard nowMs={nowMs} />
+            {reading && (
+              <LongerView reading={reading} units={units} nowMs={nowMs} />
+            )}
+            {vehicle.isDemo && <DemoNotice />}
+          </>
+        }
+      />
+      {folded && <View style={styles.dock}>{actions}</View>}
+      <ConfirmDialog
+        visible={askingToWake}
+        title={`Wake ${vehicle.displayName}?`}
+        message="The car will stay awake for about 15 minutes, which uses a little charge. The app sends one wake, then takes a reading."
+        confirmLabel="Wake"
+        onCancel={() => setAskingToWake(false)}
+        onConfirm={() => {
+          setAskingToWake(false);
+          live.confirmWake();
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { paddingHorizontal: space.page, paddingVertical: space.gap },
+});

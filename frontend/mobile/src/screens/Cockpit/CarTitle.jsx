@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import ActionButton from '@/components/common/ActionButton';
+import Caption from '@/components/common/Caption';
+import Notice from '@/components/common/Notice';
+import { space, TOUCH_TARGET } from '@/config/theme';
+import useGarage from '@/hooks/useGarage';
+import { describeVehicle } from '@/models/garage/vin';
+import CarSwitcher from './CarSwitcher';
+import StatePill from './StatePill';
+
+export default function CarTitle({ vehicle, state, nowMs }) {
+  const { colors } = useTheme();
+  const { vehicleChoice } = useGarage();
+  const [switching, setSwitching] = useState(false);
+  const openSwitcher = () => setSwitching(true);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <TouchableRipple
+          role="button"
+          aria-label={`${vehicle.displayName}, switch car`}
+          borderless
+          onPress={openSwitcher}
+          style={styles.car}
+        >
+          <View>
+            <View style={styles.nameRow}>
+              <Text
+                variant="headlineSmall"
+                numberOfLines={2}
+                style={styles.name}
+              >
+                {vehicle.displayName}
+              </Text>
+              <Icon
+                source="chevron-down"
+                size={22}
+                color={colors.onSurfaceVariant}
+              />
+            </View>
+            <Caption>
+              {vehicle.isDemo && 'Demo · '}
+              {describeVehicle(vehicle)}
+            </Caption>
+          </View>
+        </TouchableRipple>
+        <StatePill
+          state={state}
+          nowMs={vehicle.isDemo ? state?.checkedAtMs : nowMs}
+        />
+      </View>
+      {state?.carState === 'offline' && (
+        <Caption>
+          A sleeping car often reports offline. It may also have no signal.
+        </Caption>
+      )}
+      {vehicleChoice === 'due' && (
+        <Notice
+          title="Pick your active car"
+          message="The free plan follows one car. The others keep their data."
+        >
+          <ActionButton mode="outlined" onPress={openSwitcher}>
+            Pick a car
+          </ActionButton>
+        </Notice>
+      )}
+      <CarSwitcher visible={switching} onClose={() => setSwitching(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.gap,
+    paddingTop: space.gap,
+  },
+  car: { flexShrink: 1, minHeight: TOUCH_TARGET, borderRadius: 4 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import ActionButton from '@/components/common/ActionButton';
+import FailureNotice from '@/components/common/FailureNotice';
+import Notice from '@/components/common/Notice';
+import useDemo from '@/hooks/useDemo';
+
+export default function DemoNotice() {
+  const navigation = useNavigation();
+  const { leave } = useDemo();
+
+  return (
+    <>
+      <Notice
+        icon="flask-outline"
+        title="This is a demo car"
+        message="Its data is made up and read-only, so there is nothing to refresh or wake."
+      >
+        <ActionButton
+          mode="outlined"
+          onPress={() => navigation.navigate('Connect')}
+        >
+          Connect car
+        </ActionButton>
+        <ActionButton mode="text" busy={leave.busy} onPress={leave.run}>
+          Leave demo
+        </ActionButton>
+      </Notice>
+      <FailureNotice error={leave.error} />
+    </>
+  );
+}
