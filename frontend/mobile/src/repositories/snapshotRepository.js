@@ -85,4 +85,15 @@ export const snapshotRepository = {
     );
     return rows.map(fromRow);
   },
+
+  /** Oldest first, with only the fields that say what the battery held and why that changed. */
+  async batteryTrail(db, vehicleId, sinceMs) {
+    const rows = await db.query(
+      `SELECT takenAtMs, rangeKm, socPct, shownSocPct, usableSocPct, chargingState,
+         energyAddedKwh, odometerKm, gear, ${table.booleans.join(', ')}
+       FROM snapshot WHERE vehicleId = ? AND takenAtMs >= ? ORDER BY takenAtMs`,
+      [vehicleId, sinceMs],
+    );
+    return rows.map(table.fromRow);
+  },
 };

@@ -87,7 +87,7 @@ export function layOutChart(chart, { width, height, textScale }) {
     .map(({ endLabel, color, points }) => ({
       label: endLabel,
       color,
-      top: scaleY(points[points.length - 1].y),
+      top: scaleY(points.at(-1).y),
     }));
 
   return {

@@ -12,7 +12,7 @@ export function splitAtGaps(points, gapX) {
     if (index === 0 || point.x - points[index - 1].x > gapX) {
       runs.push([]);
     }
-    runs[runs.length - 1].push(point);
+    runs.at(-1).push(point);
   });
   return runs;
 }
@@ -43,7 +43,7 @@ export function summarize({ label, series, reference, gapX, xAxis, formatY }) {
     }
     const [lowest, highest] = valueExtent(points).map(y => formatY(y));
     const gaps = splitAtGaps(points, gapX).length > 1 ? ', with gaps' : '';
-    return `${name}: from ${formatY(points[0].y)} to ${formatY(points[points.length - 1].y)}, lowest ${lowest}, highest ${highest}${gaps}`;
+    return `${name}: from ${formatY(points[0].y)} to ${formatY(points.at(-1).y)}, lowest ${lowest}, highest ${highest}${gaps}`;
   };
   return [
     `${label}, ${xAxis.describe(firstX)} to ${xAxis.describe(lastX)}`,

@@ -1,0 +1,26 @@
+import dayjs from 'dayjs';
+import { COMPARED_AFTER_DAYS } from '@/models/battery/health';
+import { formatNumber, UNKNOWN } from '@/utils/text';
+
+export const formatPercent = (pct, decimals = 0) =>
+  pct === null ? UNKNOWN : `${formatNumber(pct, decimals)}%`;
+
+export const formatCapacity = kwh => `${formatNumber(kwh, 1)} kWh`;
+
+export const formatDrain = ({ pctPerDay }) =>
+  `${formatPercent(pctPerDay, 1)} a day`;
+
+/** A battery does not grow: more than 100% is the method's noise. */
+export const formatRetention = ({ pct }) => formatPercent(Math.min(100, pct));
+
+/** Claims a loss only where it is larger than the margin. */
+export function describeRetention(retention) {
+  if (retention === null) {
+    return `Ageing shows once readings are over ${COMPARED_AFTER_DAYS} days apart`;
+  }
+  const { pct, uncertaintyPct, firstKwh, sinceMs } = retention;
+  const month = dayjs(sinceMs).format('MMMM YYYY');
+  return 100 - pct > uncertaintyPct
+    ? `Down ${formatPercent(100 - pct, 1)} from ${formatCapacity(firstKwh)} in ${month}`
+    : `No loss beyond the margin since ${month}`;
+}

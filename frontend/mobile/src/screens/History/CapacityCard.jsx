@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import Panel from '@/components/cards/Panel';
+import {
+  describeRetention,
+  formatCapacity,
+  formatRetention,
+} from '@/models/history/historyWords';
+import { formatNumber } from '@/utils/text';
+import { formatDate } from '@/utils/time';
+import shared from './styles';
+
+export default function CapacityCard({ estimate }) {
+  const { colors } = useTheme();
+  const { capacityKwh, uncertaintyKwh, retention, toMs } = estimate;
+  const strong = { color: colors.onHero };
+  const soft = { color: colors.onHeroVariant };
+
+  return (
+    <Panel style={{ backgroundColor: colors.hero }}>
+      <Text variant="labelLarge" style={soft}>
+        Estimated capacity
+      </Text>
+      <View style={shared.spread}>
+        <Text variant="displayMedium" style={[styles.figure, strong]}>
+          {formatNumber(capacityKwh, 1)}
+          <Text variant="bodyLarge" style={soft}>
+            {' kWh'}
+          </Text>
+        </Text>
+        {retention && (
+          <Text variant="headlineLarge" style={{ color: colors.accent }}>
+            {formatRetention(retention)}
+          </Text>
+        )}
+      </View>
+      <Text variant="titleSmall" style={strong}>
+        {describeRetention(retention)}
+      </Text>
+      <Text variant="bodySmall" style={soft}>
+        {`Give or take ${formatCapacity(uncertaintyKwh)} · as of ${formatDate(toMs)}`}
+      </Text>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexShrink: 1 },
+});

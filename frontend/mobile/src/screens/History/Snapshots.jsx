@@ -1,0 +1,91 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import ActionButton from '@/components/common/ActionButton';
+import GroupHeading from '@/components/common/GroupHeading';
+import Loaded from '@/components/common/Loaded';
+import NoCarState from '@/components/common/NoCarState';
+import Sheet from '@/components/common/Sheet';
+import PageList from '@/components/layout/PageList';
+import useGarage from '@/hooks/useGarage';
+import useSnapshots from '@/hooks/useSnapshots';
+import { factsOf } from '@/models/history/snapshotWords';
+import { formatClock, formatDate } from '@/utils/time';
+import Fact from './Fact';
+import NoSnapshots from './NoSnapshots';
+import OlderHistoryPrompt from './OlderHistoryPrompt';
+import SnapshotRow from './SnapshotRow';
+
+const dayOf = ({ takenAtMs }) => dayjs(takenAtMs).format('dddd D MMM YYYY');
+const keyOf = ({ takenAtMs }) => String(takenAtMs);
+
+function SnapshotSheet({ snapshot, units, onDismiss }) {
+  const { takenAtMs } = snapshot;
+  return (
+    <Sheet
+      visible
+      title={`${formatDate(takenAtMs)}, ${formatClock(takenAtMs)}`}
+      onDismiss={onDismiss}
+      actions={<ActionButton onPress={onDismiss}>Close</ActionButton>}
+    >
+      {factsOf(snapshot, units).map(([label, value]) => (
+        <Fact key={label} label={label} value={value} />
+      ))}
+    </Sheet>
+  );
+}
+
+function SnapshotList({ pages, units, onOpen, onEndReached }) {
+  const snapshots = pages.flatMap(page => page.items);
+  const { nextCursor, olderLocked } = pages.at(-1);
+
+  const renderSnapshot = ({ item, index }) => (
+    <>
+      {(index === 0 || dayOf(item) !== dayOf(snapshots[index - 1])) && (
+        <GroupHeading>{dayOf(item)}</GroupHeading>
+      )}
+      <SnapshotRow snapshot={item} units={units} onPress={() => onOpen(item)} />
+    </>
+  );
+
+  return (
+    <PageList
+      data={snapshots}
+      keyExtractor={keyOf}
+      renderItem={renderSnapshot}
+      onEndReached={nextCursor === null ? undefined : onEndReached}
+      empty={olderLocked ? null : <NoSnapshots />}
+      footer={olderLocked && nextCursor === null && <OlderHistoryPrompt />}
+    />
+  );
+}
+
+export default function Snapshots() {
+  const { vehicle, settings } = useGarage();
+  const query = useSnapshots();
+  const [opened, setOpened] = useState(null);
+
+  if (!vehicle) {
+    return <NoCarState message="Connect your car to keep its snapshots." />;
+  }
+  return (
+    <>
+      <Loaded query={query}>
+        {({ pages }) => (
+          <SnapshotList
+            pages={pages}
+            units={settings.units}
+            onOpen={setOpened}
+            onEndReached={() => query.fetchNextPage()}
+          />
+        )}
+      </Loaded>
+      {opened && (
+        <SnapshotSheet
+          snapshot={opened}
+          units={settings.units}
+          onDismiss={() => setOpened(null)}
+        />
+      )}
+    </>
+  );
+}

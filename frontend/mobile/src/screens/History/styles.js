@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/config/theme';
+
+export default StyleSheet.create({
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.page,
+  },
+});
