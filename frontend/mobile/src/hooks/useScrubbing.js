@@ -6,8 +6,6 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-const ON_JS_THREAD = { disableReanimated: true };
-
 /**
  * `left` is where the owner last tapped, dragged or hovered, in pixels, or null.
  * Only a sideways drag is taken, so the page still scrolls from anywhere.
@@ -17,19 +15,19 @@ export default function useScrubbing() {
   const follow = ({ x }) => setLeft(x);
 
   const drag = usePanGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     activeOffsetX: [-6, 6],
     failOffsetY: [-8, 8],
     onActivate: follow,
     onUpdate: follow,
   });
   const tap = useTapGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     maxDistance: 8,
     onActivate: follow,
   });
   const hover = useHoverGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     onUpdate: follow,
     onFinalize: () => setLeft(null),
   });
