@@ -6,8 +6,11 @@ const OUTLINE_BUCKET_MS = 6 * HOUR_MS;
 const OUTLINE_NEWEST_COUNT = 4;
 
 const eachWheel = sqlFor => WHEELS.map(sqlFor).join(', ');
+const seenAtOf = wheel => `${wheel}SeenAtMs`;
+const isKnown = wheel => `${wheel}Psi > 0`;
+const meanOf = wheel => `AVG(NULLIF(${wheel}Psi, 0)) AS ${wheel}`;
 
-const TIRE_COLUMNS = eachWheel(wheel => `${wheel}Psi, ${wheel}SeenAtMs`);
+const TIRE_COLUMNS = eachWheel(wheel => `${wheel}Psi, ${seenAtOf(wheel)}`);
 const BUCKET = 'takenAtMs / CAST(? AS INTEGER)';
 const IN_SPAN = 'FROM snapshot WHERE vehicleId = ? AND takenAtMs >= ?';
 
@@ -19,7 +22,7 @@ export const tirePressureRepository = {
   async outline(db, vehicleId, sinceMs) {
     const rows = await db.query(
       `SELECT MIN(takenAtMs) AS atMs, ${TIRE_COLUMNS} ${IN_SPAN}
-       GROUP BY ${BUCKET}, ${eachWheel(wheel => `${wheel}Psi > 0`)}
+       GROUP BY ${BUCKET}, ${eachWheel(isKnown)}
        UNION SELECT * FROM (
          SELECT takenAtMs, ${TIRE_COLUMNS} ${IN_SPAN}
          ORDER BY takenAtMs DESC LIMIT ${OUTLINE_NEWEST_COUNT}
@@ -29,16 +32,16 @@ export const tirePressureRepository = {
     return rows.map(row => ({
       takenAtMs: row.atMs,
       tirePsi: perWheel(wheel => row[`${wheel}Psi`]),
-      tireSeenAtMs: perWheel(wheel => row[`${wheel}SeenAtMs`]),
+      tireSeenAtMs: perWheel(wheel => row[seenAtOf(wheel)]),
     }));
   },
 
-  /** One wheel's mean `{atMs, psi}` for each bucket. A repeated sensor value counts once. */
-  trend: (db, vehicleId, wheel, { sinceMs, bucketMs }) =>
+  /** The mean `{atMs, fl, fr, rl, rr}` of each bucket. What the sensors only repeated counts once. */
+  trend: (db, vehicleId, { sinceMs, bucketMs }) =>
     db.query(
-      `SELECT AVG(takenAtMs) AS atMs, AVG(psi) AS psi FROM (
-         SELECT MIN(takenAtMs) AS takenAtMs, ${wheel}Psi AS psi ${IN_SPAN} AND ${wheel}Psi > 0
-         GROUP BY COALESCE(${wheel}SeenAtMs, takenAtMs), ${wheel}Psi
+      `SELECT MAX(takenAtMs) AS atMs, ${eachWheel(meanOf)} FROM (
+         SELECT MIN(takenAtMs) AS takenAtMs, ${TIRE_COLUMNS} ${IN_SPAN}
+         GROUP BY ${TIRE_COLUMNS}, COALESCE(${eachWheel(seenAtOf)}, takenAtMs)
        ) GROUP BY ${BUCKET} ORDER BY atMs`,
       [vehicleId, sinceMs, bucketMs],
     ),

@@ -9,20 +9,26 @@ const POINTS_PER_WHEEL = 30;
 
 /** Each wheel's `{atMs, psi}` points over as many days as the plan allows. */
 export async function loadTireTrend(scope) {
-  const { tireTrendDays: days } = await allowanceIn(scope);
-  const untilMs = clock.now();
-  const sinceMs = untilMs - days * DAY_MS;
-  const bucketMs = DAY_MS / Math.round(POINTS_PER_WHEEL / days);
-  const wheels = await Promise.all(
-    WHEELS.map(async wheel => ({
-      wheel,
-      points: await tirePressureRepository.trend(
-        databaseFor(scope),
-        scope.vehicleId,
-        wheel,
-        { sinceMs, bucketMs },
-      ),
-    })),
+  const { tireTrendDays } = await allowanceIn(scope);
+  const nowMs = clock.now();
+  const span = {
+    sinceMs: nowMs - tireTrendDays * DAY_MS,
+    bucketMs: DAY_MS / Math.round(POINTS_PER_WHEEL / tireTrendDays),
+  };
+  const means = await tirePressureRepository.trend(
+    databaseFor(scope),
+    scope.vehicleId,
+    span,
   );
-  return { days, sinceMs, untilMs, wheels };
+  return {
+    ...span,
+    // The car's clock can run ahead of the phone's.
+    untilMs: Math.max(nowMs, means.at(-1)?.atMs ?? 0),
+    wheels: WHEELS.map(wheel => ({
+      wheel,
+      points: means
+        .filter(mean => mean[wheel] !== null)
+        .map(mean => ({ atMs: mean.atMs, psi: mean[wheel] })),
+    })),
+  };
 }

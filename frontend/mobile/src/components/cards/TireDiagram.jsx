@@ -71,7 +71,7 @@ export default function TireDiagram({
       {side('fl', 'rl')}
       <View style={[styles.car, { width: FRAME.trackWidth * scale }]}>
         <CarPicture
-          label={`${vehicle.displayName} from above${wrap ? `, wrapped in ${wrap.name}` : ''}`}
+          name={vehicle.displayName}
           height={height}
           wrap={wrap}
           reading={reading}

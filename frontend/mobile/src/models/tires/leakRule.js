@@ -18,36 +18,34 @@ const STEADY_PSI = 0.5 + ROUNDING_PSI;
 // The shorter spans find a leak that began late in the week.
 const FITTED_SPANS_MS = [LEAK_WINDOW_MS, 4 * DAY_MS, 2 * DAY_MS, DAY_MS];
 // Across a longer gap than this, a slow leak looks like a jump.
-const SUDDEN_MS = 3 * DAY_MS;
+const SUDDEN_MS = 1.5 * DAY_MS;
 const HOLDING_MS = 5 * DAY_MS;
 
 const isSudden = (from, to) => Math.abs(to.atMs - from.atMs) < SUDDEN_MS;
 
-/** 1 or -1 when this wheel alone is suddenly above or below the neighbouring sample, else 0. */
-function jump(neighbour, sample) {
-  const { least, most } = gainPsi(neighbour, sample);
-  return isSudden(neighbour, sample)
-    ? Number(least > NOISE_PSI) - Number(most < -NOISE_PSI)
-    : 0;
+/** How far this wheel alone rose (positive) or fell (negative): 0 if any other kept up with it. */
+function loneMovePsi(from, to) {
+  const { least, most } = gainPsi(from, to);
+  return Math.max(least, 0) + Math.min(most, 0);
 }
 
+const jumps = (from, to) =>
+  isSudden(from, to) && Math.abs(loneMovePsi(from, to)) > NOISE_PSI;
+
 function isOdd(sample, index, track) {
-  const jumps = [track[index - 1], track[index + 1]]
-    .filter(Boolean)
-    .map(neighbour => jump(neighbour, sample));
-  if (!jumps.some(Boolean)) {
+  const neighbours = [track[index - 1], track[index + 1]].filter(Boolean);
+  if (!neighbours.some(neighbour => jumps(neighbour, sample))) {
     return false;
   }
-  if (jumps.length === 2) {
-    const into = gainPsi(track[index - 1], sample);
-    const outOf = gainPsi(sample, track[index + 1]);
-    return (
-      (into.least > 0 && outOf.most < 0) || (into.most < 0 && outOf.least > 0)
-    );
+  const moves = neighbours.map(neighbour => loneMovePsi(neighbour, sample));
+  if (moves.length === 2) {
+    return Math.sign(moves[0]) === Math.sign(moves[1]);
   }
   // Nothing lies beyond an end to confirm it, so it is believed only if the rest falls too.
-  const rest = track.filter(other => other !== sample);
-  return !lostAgainstEach(rest, STEADY_PSI);
+  return !lostAgainstEach(
+    track.filter(other => other !== sample),
+    Math.max(STEADY_PSI, Math.abs(moves[0]) / 3),
+  );
 }
 
 export const withoutOddSamples = track =>

@@ -1,6 +1,7 @@
+import { min } from 'd3-array';
 import { WHEELS } from '@/models/status/reading';
 import { countOf } from '@/utils/text';
-import { DAY_MS } from '@/utils/time';
+import { DAY_MS, formatAge } from '@/utils/time';
 import { formatPressure } from '@/utils/units';
 import { LOW_PSI } from './tireAlerts';
 
@@ -47,4 +48,21 @@ export function describeAlerts(alerts, units) {
     ...leaks.map(alert => describeLeak(alert, units)),
     ...(low.length > 0 ? [describeLow(low, units)] : []),
   ];
+}
+
+/** The cold pressure that the car asks for, or null if it does not say. */
+export function describeRecommended(reading, units) {
+  const { recommendedFrontPsi, recommendedRearPsi } = reading;
+  if (recommendedFrontPsi === null && recommendedRearPsi === null) {
+    return null;
+  }
+  const front = formatPressure(recommendedFrontPsi, units);
+  const rear = formatPressure(recommendedRearPsi, units);
+  return `Recommended ${front === rear ? front : `${front} front, ${rear} rear`}`;
+}
+
+/** The age of the oldest pressure, or null if the car gives none. */
+export function describeSensorAge({ tireSeenAtMs }, nowMs) {
+  const seenAtMs = min(Object.values(tireSeenAtMs));
+  return seenAtMs ? `Tires measured ${formatAge(seenAtMs, nowMs)}` : null;
 }

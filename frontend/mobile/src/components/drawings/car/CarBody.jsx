@@ -14,6 +14,7 @@ import {
   GLINTS,
   HEADLAMP,
   HOOD_CREASE,
+  HOOD_SHEEN,
   LIDS,
   MIRROR,
   PATTERNS,
@@ -21,12 +22,10 @@ import {
 } from './carShapes';
 
 const NOSE_TO_TAIL = { start: { x: 0, y: 0 }, end: { x: 0, y: FRAME.height } };
-const SIDE_TO_SIDE = { start: { x: -96, y: 0 }, end: { x: 96, y: 0 } };
 
 /** Paint or wrap, panel lines, lamps and glass. */
 export default function CarBody({ inks, wrap }) {
   const { paint } = wrap ?? inks;
-  const { shade, sheen } = inks;
 
   return (
     <>
@@ -45,13 +44,14 @@ export default function CarBody({ inks, wrap }) {
           <Path style="stroke" color={wrap.ink} {...PATTERNS[wrap.pattern]} />
         </Group>
       )}
-      <Path path={BODY}>
-        <LinearGradient
-          {...SIDE_TO_SIDE}
-          colors={[shade, '#0000', '#FFF0', sheen, '#FFF0', '#0000', shade]}
-          positions={[0, 0.17, 0.17, 0.38, 0.8, 0.8, 1]}
-        />
-      </Path>
+      <Group clip={BODY}>
+        <Stroke path={BODY} color={inks.shade} width={14}>
+          <BlurMask blur={6} />
+        </Stroke>
+        <Stroke path={HOOD_SHEEN} color={inks.sheen} width={34}>
+          <BlurMask blur={12} />
+        </Stroke>
+      </Group>
       <Stroke path={BODY} color={inks.edge} width={1.6} />
       <Stroke path={`${LIDS.frunk} ${LIDS.trunk}`} color={inks.seam} />
       <BothSides>

@@ -5,7 +5,7 @@ import { DOORS, LIDS } from './carShapes';
 const SWING_RADIANS = -0.42;
 
 const door = ({ x, y, length }) => ({
-  path: `M-2,0 H4 Q10,${length / 2} 4,${length} H0 Q-7,${length / 2} -2,0 Z`,
+  path: `M-3,0 H4 Q8,${length / 2} 4,${length} H0 L-6,${length - 8} V10 Z`,
   transform: [{ translateX: x }, { translateY: y }, { rotate: SWING_RADIANS }],
 });
 

@@ -6,12 +6,18 @@ import CarScene from './CarScene';
 import { FRAME } from './carShapes';
 
 /** The car scene on a canvas, in the theme's inks. */
-export default function CarPicture({ label, height, style, ...scene }) {
+export default function CarPicture({ name, height, style, ...scene }) {
   const { dark } = useTheme();
   const width = Math.round((height * FRAME.width) / FRAME.height);
+  const wrapped = scene.wrap ? `, wrapped in ${scene.wrap.name}` : '';
 
   return (
-    <View accessible role="img" aria-label={label} style={style}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${name} from above${wrapped}`}
+      style={style}
+    >
       <Canvas style={{ width, height }}>
         <CarScene
           height={height}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import ActionButton from '@/components/common/ActionButton';
+import FailureNotice from '@/components/common/FailureNotice';
+import NoCarState from '@/components/common/NoCarState';
+import Notice from '@/components/common/Notice';
+import UpgradePrompt from '@/components/common/UpgradePrompt';
+import CarPicture from '@/components/drawings/car/CarPicture';
+import Page from '@/components/layout/Page';
+import useGarage from '@/hooks/useGarage';
+import useWrapChoice from '@/hooks/useWrapChoice';
+import { shownWrap, WRAPS } from '@/models/garage/wraps';
+import styles from './styles';
+import WrapOption from './WrapOption';
+
+const PREVIEW_HEIGHT = 280;
+
+function SaveWrap({ wrap, onSaved }) {
+  const { scope, allowance } = useGarage();
+  const choice = useWrapChoice();
+
+  if (scope.isDemo) {
+    return <Notice message="Try any wrap. Demo cars cannot keep one." />;
+  }
+  if (!allowance.wraps) {
+    return <UpgradePrompt message="Try any wrap. A paid plan keeps it on." />;
+  }
+
+  async function save() {
+    if ((await choice.run(wrap?.id ?? null)).ok) {
+      onSaved();
+    }
+  }
+  return (
+    <>
+      <FailureNotice error={choice.error} />
+      <ActionButton busy={choice.busy} onPress={save}>
+        Save
+      </ActionButton>
+    </>
+  );
+}
+
+export default function Wrap({ navigation }) {
+  const { vehicle, allowance } = useGarage();
+  const [wrap, setWrap] = useState(vehicle && shownWrap(vehicle, allowance));
+  if (!vehicle) {
+    return <NoCarState message="Connect your car to give it a wrap." />;
+  }
+
+  return (
+    <Page>
+      <CarPicture
+        name={vehicle.displayName}
+        height={PREVIEW_HEIGHT}
+        wrap={wrap}
+        style={styles.preview}
+      />
+      <View role="radiogroup" aria-label="Wrap" style={styles.options}>
+        {[null, ...WRAPS].map(option => (
+          <WrapOption
+            key={option?.id ?? 'none'}
+            wrap={option}
+            chosen={option === wrap}
+            onPress={() => setWrap(option)}
+          />
+        ))}
+      </View>
+      <SaveWrap wrap={wrap} onSaved={navigation.goBack} />
+    </Page>
+  );
+}
