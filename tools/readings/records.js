@@ -1,0 +1,42 @@
+// Stored records as a report prints them: ISO times, decimal money and points as pairs.
+import { fromMinor } from '@/utils/money';
+
+const mapEntries = (object, change) =>
+  Object.fromEntries(
+    Object.entries(object).map(([key, value]) => change(key, value)),
+  );
+
+function asDates(value) {
+  if (value === null) {
+    return null;
+  }
+  return typeof value === 'number'
+    ? new Date(value).toISOString()
+    : mapEntries(value, (key, ms) => [key, asDates(ms)]);
+}
+
+const withDates = record =>
+  mapEntries(record, (key, value) =>
+    /(At|From)Ms$/.test(key)
+      ? [key.slice(0, -2), asDates(value)]
+      : [key, value],
+  );
+
+const point = (lat, lng) => (lat === null ? null : { lat, lng });
+
+export const asSnapshot = reading =>
+  withDates({ id: `${reading.vehicleId}-${reading.takenAtMs}`, ...reading });
+
+export const asTireAlert = withDates;
+
+export const asTrip = ({ startLat, startLng, endLat, endLng, ...trip }) => ({
+  ...withDates(trip),
+  startLatLng: point(startLat, startLng),
+  endLatLng: point(endLat, endLng),
+  manual: trip.source === 'manual',
+});
+
+export const asChargeSession = ({ costMinor, ...session }) => ({
+  ...withDates(session),
+  cost: costMinor === null ? null : fromMinor(costMinor, session.currency),
+});

@@ -1,0 +1,75 @@
+import { readingFromReply, replyTimeMs } from '@/api/readingFromReply';
+import { clock } from '@/device/clock';
+import { modelOf, yearOf } from '@/models/garage/vin';
+import { chargeSessionRepository } from '@/repositories/chargeSessionRepository';
+import { ownerDatabase as db } from '@/repositories/database';
+import { latestReadingRepository } from '@/repositories/latestReadingRepository';
+import { snapshotRepository } from '@/repositories/snapshotRepository';
+import { tireAlertRepository } from '@/repositories/tireAlertRepository';
+import { tripRepository } from '@/repositories/tripRepository';
+import { addVehicles } from '@/services/garageService';
+import { saveReading } from '@/services/readingService';
+import { asChargeSession, asSnapshot, asTireAlert, asTrip } from './records';
+
+function onlyVin(replies) {
+  const vins = [
+    ...new Set(replies.map(reply => reply.response?.vin).filter(Boolean)),
+  ];
+  if (vins.length > 1) {
+    throw new Error(
+      `The replies are about ${vins.length} cars; give one car's.`,
+    );
+  }
+  // An owner may well have cut the VIN out of a report.
+  return String(vins[0] ?? 'unknown');
+}
+
+/** Feeds replies through the app's parsing, rules and database. `onSkip(index)` hears of each with no reading. */
+export async function replayReplies(entries, onSkip) {
+  const replies = entries.map(entry =>
+    entry?.response === undefined ? { response: entry } : entry,
+  );
+  const vin = onlyVin(replies);
+  let nowMs =
+    replies.map(reply => replyTimeMs(reply)).find(Boolean) ?? clock.now();
+  clock.now = () => nowMs;
+  await addVehicles([
+    {
+      id: vin,
+      displayName: modelOf(vin),
+      model: modelOf(vin),
+      year: yearOf(vin),
+    },
+  ]);
+
+  for (const [index, reply] of replies.entries()) {
+    nowMs = Math.max(nowMs, replyTimeMs(reply));
+    try {
+      await saveReading(readingFromReply(reply, vin, nowMs));
+    } catch (error) {
+      if (error.kind !== 'unreadable') {
+        throw error;
+      }
+      onSkip(index);
+    }
+  }
+
+  const latest = await latestReadingRepository.forVehicle(db, vin);
+  if (!latest) {
+    throw new Error('The file holds no vehicle_data reply.');
+  }
+  const snapshots = await snapshotRepository.page(db, vin, {
+    limit: replies.length,
+  });
+  return {
+    latest: asSnapshot(latest),
+    snapshots: snapshots.reverse().map(asSnapshot),
+    tireAlerts: (await tireAlertRepository.forVehicle(db, vin)).map(
+      asTireAlert,
+    ),
+    trips: (await tripRepository.forVehicle(db, vin)).map(asTrip),
+    chargeSessions: (await chargeSessionRepository.forVehicle(db, vin)).map(
+      asChargeSession,
+    ),
+  };
+}
