@@ -45,7 +45,11 @@ export class ControlController {
 
   @Get('cars')
   cars() {
-    return this.world.fleet.cars.map(carView);
+    const { fleet } = this.world;
+    return fleet.cars.map(car => ({
+      ...carView(car),
+      isRecorded: Boolean(fleet.recorded('data', car.profile.vin)),
+    }));
   }
 
   @Patch('account')

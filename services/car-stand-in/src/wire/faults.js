@@ -1,4 +1,4 @@
-/** Failures waiting for a call to happen to. The oldest match goes first. */
+/** Failures waiting for a call to happen to. Single ones queue up; after them the newest lasting one holds. */
 export class Faults {
   pending = [];
 
@@ -11,12 +11,11 @@ export class Faults {
   }
 
   take({ kind, vin }) {
-    const match = this.pending.find(
+    const matches = this.pending.filter(
       fault => fault.kind === kind && (fault.vin ?? vin) === vin,
     );
-    if (match?.once) {
-      this.pending = this.pending.filter(fault => fault !== match);
-    }
-    return match;
+    const single = matches.find(fault => fault.once);
+    this.pending = this.pending.filter(fault => fault !== single);
+    return single ?? matches.at(-1);
   }
 }
