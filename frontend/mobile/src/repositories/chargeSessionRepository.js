@@ -34,25 +34,32 @@ export const chargeSessionRepository = {
       endAtMs,
     ]),
 
-  /** Every car's sessions that have a position but belong to no geofence, newest first. */
-  unplaced: db =>
+  pageBetween: (db, vehicleId, { fromMs, untilMs }, cursor) =>
+    table.page(db, vehicleId, {
+      cursor,
+      matching: { 'startAtMs >= ?': fromMs, 'startAtMs < ?': untilMs },
+    }),
+
+  /** Every car's sessions that have a position but no site type, newest first. */
+  unplaced: (db, limit = -1) =>
     table.where(
       db,
-      'geofenceId IS NULL AND lat IS NOT NULL ORDER BY startAtMs DESC',
+      "siteType = 'unknown' AND lat IS NOT NULL ORDER BY startAtMs DESC LIMIT ?",
+      [limit],
     ),
 
-  /** `{siteType, source, currency, count, kwh, minor}` for the sessions that start in a period. */
+  /** `{siteType, source, edited, currency, count, kwh, minor}` for the sessions that start in a period. */
   sumsBetween: (db, vehicleId, { fromMs, untilMs }) =>
     db.query(
-      `SELECT siteType, source, currency, COUNT(*) AS count, SUM(kwh) AS kwh, SUM(costMinor) AS minor
+      `SELECT siteType, source, edited, currency, COUNT(*) AS count, SUM(kwh) AS kwh, SUM(costMinor) AS minor
        FROM charge_session WHERE vehicleId = ? AND startAtMs >= ? AND startAtMs < ?
-       GROUP BY siteType, source, currency`,
+       GROUP BY siteType, source, edited, currency`,
       [vehicleId, fromMs, untilMs],
     ),
 
   relabelFor: ({ id, name, type }) => [
-    'UPDATE charge_session SET stationName = ?, siteType = ? WHERE geofenceId = ?',
-    [name, type, id],
+    'UPDATE charge_session SET stationName = ?, siteType = ? WHERE geofenceId = ? AND (stationName, siteType) IS NOT (?, ?)',
+    [name, type, id, name, type],
   ],
 
   detachFrom: geofenceId => [

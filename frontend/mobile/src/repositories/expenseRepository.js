@@ -1,24 +1,33 @@
 import { defineLedgerTable } from './ledgerTable';
 
-export const expenseRepository = {
-  ...defineLedgerTable('expense', {
-    columns: [
-      'id',
-      'vehicleId',
-      'date',
-      'category',
-      'amountMinor',
-      'currency',
-      'note',
-    ],
-    datedBy: 'date',
-  }),
+const table = defineLedgerTable('expense', {
+  columns: [
+    'id',
+    'vehicleId',
+    'date',
+    'category',
+    'amountMinor',
+    'currency',
+    'note',
+  ],
+  datedBy: 'date',
+});
 
-  /** `{currency, minor}` for one category in a month ("2026-10"). */
-  sumsIn: (db, vehicleId, month, category) =>
+export const expenseRepository = {
+  ...table,
+
+  /** A null category is all of them. */
+  pageIn: (db, vehicleId, category, cursor) =>
+    table.page(db, vehicleId, {
+      cursor,
+      matching: category && { 'category = ?': category },
+    }),
+
+  /** `{heading, currency, minor}` for a month ("2026-10"). The heading is the category, as in the all-time sums. */
+  sumsIn: (db, vehicleId, month) =>
     db.query(
-      `SELECT currency, SUM(amountMinor) AS minor FROM expense
-       WHERE vehicleId = ? AND category = ? AND date BETWEEN ? AND ? GROUP BY currency`,
-      [vehicleId, category, `${month}-01`, `${month}-31`],
+      `SELECT category AS heading, currency, SUM(amountMinor) AS minor FROM expense INDEXED BY expense_date
+       WHERE vehicleId = ? AND date BETWEEN ? AND ? GROUP BY category, currency`,
+      [vehicleId, `${month}-01`, `${month}-31`],
     ),
 };

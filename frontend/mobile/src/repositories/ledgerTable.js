@@ -25,7 +25,7 @@ export function defineLedgerTable(name, { datedBy, listedIf = '1', ...shape }) {
       ]),
 
     /** `{items, nextCursor}`. `matching` maps conditions such as 'category = ?' to their values. */
-    async page(db, vehicleId, { cursor, limit = PAGE_SIZE, matching = {} }) {
+    async page(db, vehicleId, { cursor, limit = PAGE_SIZE, matching }) {
       const conditions = {
         'vehicleId = ?': vehicleId,
         ...matching,

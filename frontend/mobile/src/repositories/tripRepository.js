@@ -34,11 +34,11 @@ export const tripRepository = {
       [vehicleId, startAtMs, endAtMs],
     ),
 
-  /** `{source, count, distanceKm}` for each source of the trips that start in a period. */
+  /** `{source, edited, distanceKm}` for the trips that start in a period. */
   sumsBetween: (db, vehicleId, { fromMs, untilMs }) =>
     db.query(
-      `SELECT source, COUNT(*) AS count, SUM(distanceKm) AS distanceKm FROM trip
-       WHERE vehicleId = ? AND startAtMs >= ? AND startAtMs < ? AND distanceKm > 0 GROUP BY source`,
+      `SELECT source, edited, SUM(distanceKm) AS distanceKm FROM trip
+       WHERE vehicleId = ? AND startAtMs >= ? AND startAtMs < ? GROUP BY source, edited`,
       [vehicleId, fromMs, untilMs],
     ),
 };

@@ -25,13 +25,16 @@ export const saveHudDrive = ({
     });
     const saved = await tripRepository.byId(db, trip.id);
     if (!saved?.edited) {
-      await db.write(await planTripChange(db, saved, [trip]));
+      await db.write(await planTripChange(db, { added: [trip] }));
     }
     return trip.id;
   });
 
 /** Forgets a drive that was made in another car. What the odometer showed for that time counts again. */
 export const discardHudDrive = id =>
-  db.exclusive(async () =>
-    db.write(await planTripChange(db, await tripRepository.byId(db, id), [])),
-  );
+  db.exclusive(async () => {
+    const trip = await tripRepository.byId(db, id);
+    if (trip) {
+      await db.write(await planTripChange(db, { removed: [trip] }));
+    }
+  });

@@ -14,17 +14,16 @@ async function tripsAround(db, trips, knownCount = 0) {
     : tripsAround(db, [...trips, ...found], found.length);
 }
 
-/** The statements that put the trips `added` in the place of `replaced` (or null), with no kilometre counted twice. */
-export async function planTripChange(db, replaced, added) {
-  const touched = [replaced, ...added].filter(Boolean);
+/** The statements that remove and add trips, with no kilometre counted twice afterwards. */
+export async function planTripChange(db, { removed = [], added = [] }) {
   const nearby = await Promise.all(
-    touched.map(trip => tripsAround(db, [trip])),
+    [...removed, ...added].map(trip => tripsAround(db, [trip])),
   );
   const trips = new Map(nearby.flat().map(trip => [trip.id, trip]));
-  trips.delete(replaced?.id);
+  removed.forEach(({ id }) => trips.delete(id));
   added.forEach(trip => trips.set(trip.id, trip));
   return [
-    ...(replaced ? [tripRepository.remove(replaced.id)] : []),
+    ...removed.map(({ id }) => tripRepository.remove(id)),
     ...tripRepository.saveAll(settleOverlaps([...trips.values()])),
   ];
 }

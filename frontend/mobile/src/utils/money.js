@@ -1,5 +1,6 @@
 // An amount is a whole number of its currency's minor units. A price per unit is a decimal with four places.
 import { UNKNOWN } from './text';
+import { toTypedNumber } from './typedNumber';
 
 export const PRICE_DECIMALS = 4;
 
@@ -7,6 +8,21 @@ export const PRICE_DECIMALS = 4;
 const WITHOUT_DECIMALS =
   /BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF/;
 const WITH_THREE_DECIMALS = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
+
+const LOCAL_SIGNS = {
+  CHF: 'Fr',
+  CZK: 'Kč',
+  DKK: 'kr',
+  EUR: 'euro',
+  HUF: 'Ft',
+  ISK: 'kr',
+  NOK: 'kr',
+  PLN: 'zł',
+  SEK: 'kr',
+  USD: 'US$',
+};
+
+export const isCurrency = code => /^[A-Z]{3}$/.test(code);
 
 export function decimalsOf(currency) {
   if (WITHOUT_DECIMALS.test(currency)) {
@@ -63,3 +79,26 @@ export const formatSubtotals = amounts =>
   amounts
     .map(({ minor, currency }) => formatMoney(minor, currency))
     .join(' + ') || UNKNOWN;
+
+export const toTypedAmount = (minor, currency) =>
+  minor === null
+    ? ''
+    : toTypedNumber(
+        fromMinor(minor, currency),
+        decimalsOf(currency),
+        decimalsOf(currency),
+      );
+
+export const toTypedPrice = (price, currency) =>
+  toTypedNumber(price, PRICE_DECIMALS, decimalsOf(currency));
+
+/** What people type beside an amount: for CAD, "CAD", "CA$" and "$". */
+export function spellingsOf(currency) {
+  const sign = formatMoney(0, currency).replace(/[\d.\s]/g, '');
+  return [
+    currency,
+    sign,
+    sign.replace(/[A-Z]/g, ''),
+    LOCAL_SIGNS[currency],
+  ].filter(Boolean);
+}

@@ -2,6 +2,9 @@ import { least } from 'd3-array';
 import { metresBetween } from '@/utils/geo';
 import { toMinor } from '@/utils/money';
 
+// A bill is higher than the car's count by the charging losses, and typed figures are rounded.
+const SAME_CHARGE = { kwhShare: 0.25, metres: 1000 };
+
 /**
  * A whole, unpriced session from at least `{id, vehicleId, startAtMs, endAtMs, kwh, source}`.
  *
@@ -56,3 +59,15 @@ export function priceSession(session, geofences) {
     session.geofenceId === null && geofenceAt(session, geofences);
   return geofence ? assignTo(session, geofence) : atOwnTariff(session);
 }
+
+const knownToDiffer = (one, other) =>
+  one !== null && other !== null && one !== other;
+
+/** Whether two sessions that share time look like two records of one charge. */
+export const isSameCharge = (one, other) =>
+  Math.abs(one.kwh - other.kwh) <=
+    Math.max(one.kwh, other.kwh) * SAME_CHARGE.kwhShare &&
+  !knownToDiffer(one.geofenceId, other.geofenceId) &&
+  (one.lat === null ||
+    other.lat === null ||
+    metresBetween(one, other) <= SAME_CHARGE.metres);

@@ -73,9 +73,6 @@ function trustOdometer(hudClaims, gaps) {
   }
 }
 
-const isFromOdometer = ({ source }) =>
-  source === 'readings' || source === 'gap';
-
 /**
  * Makes each kilometre count once among trips that may describe the same driving. What the owner typed stands; then
  * come the car's readings, the HUD, and last the estimates. It starts from what each source recorded, so removing a
@@ -94,14 +91,13 @@ export function settleOverlaps(recorded) {
   const [readings, hudDrives, gaps] = ['readings', 'hud', 'gap'].map(source =>
     trips.filter(trip => trip.source === source && !trip.edited),
   );
-  const typed = trips.filter(trip => trip.source === 'manual' || trip.edited);
-  const typedClaims = claimsOf(typed.filter(trip => !isFromOdometer(trip)));
-
-  deduct(typedClaims, [...readings, ...gaps]);
-  deduct(
-    claimsOf([...typed.filter(({ source }) => source !== 'gap'), ...readings]),
-    hudDrives,
+  // An odometer trip that the owner edited neither gives nor takes.
+  const typed = trips.filter(
+    ({ source, edited }) => source === 'manual' || (source === 'hud' && edited),
   );
+
+  deduct(claimsOf(typed), [...readings, ...gaps]);
+  deduct(claimsOf([...typed, ...readings]), hudDrives);
   const hudClaims = claimsOf(hudDrives);
   deduct(hudClaims, gaps);
   trustOdometer(hudClaims, gaps);
@@ -114,12 +110,26 @@ export function settleOverlaps(recorded) {
 }
 
 /**
- * The part of an odometer trip that other trips cover, or null. The owner edits or deletes only the part on show, so
- * this part is kept for the day that those others are discarded.
+ * `{removed, added}`: what goes with an odometer trip that the owner edits or deletes, and what stays. The owner acts
+ * on the kilometres on show, so HUD drives lose their hidden copy of those, and any that others cover are kept.
  */
-export function coveredPart(trip, id) {
-  const recordedKm = trip.recordedKm - trip.distanceKm;
-  return isFromOdometer(trip) && recordedKm > ROUNDING_KM
-    ? { ...trip, id, recordedKm, recordedKwh: kwhOver(recordedKm, trip) }
-    : null;
+export function withdrawal(trip, overlapping, id) {
+  const copies = overlapping.filter(
+    ({ source }) => source === 'hud' && trip.source === 'readings',
+  );
+  const coveredKm = ['readings', 'gap'].includes(trip.source)
+    ? trip.recordedKm - trip.distanceKm
+    : 0;
+  return {
+    removed: [trip, ...copies],
+    added: [
+      {
+        ...trip,
+        id,
+        recordedKm: coveredKm,
+        recordedKwh: kwhOver(coveredKm, trip),
+      },
+      ...copies.map(drive => ({ ...drive, recordedKm: drive.distanceKm })),
+    ].filter(({ recordedKm }) => recordedKm > ROUNDING_KM),
+  };
 }

@@ -1,0 +1,146 @@
+import { mixed, object, string } from 'yup';
+import {
+  amountField,
+  currencyField,
+  endField,
+  numberField,
+  pastField,
+  priceField,
+  textField,
+} from '@/utils/formFields';
+import { toTypedAmount, toTypedPrice } from '@/utils/money';
+import { toTypedNumber } from '@/utils/typedNumber';
+
+/** The place of a session that was in none of the geofences. */
+export const ELSEWHERE = '';
+
+const RADIUS_M = { min: 50, max: 1000, usual: 100 };
+// A ten-centimetre step.
+const DEGREE_DECIMALS = 6;
+
+const degreesField = (max, ifEmpty) =>
+  numberField({
+    min: -max,
+    max,
+    decimals: 20,
+    units: ['degrees', '°'],
+    ifEmpty,
+  });
+
+const position = {
+  lat: degreesField(90, 'Enter the latitude.'),
+  lng: degreesField(180, 'Enter the longitude.'),
+};
+
+export const positionValues = ({ lat = null, lng = null }) => ({
+  lat: toTypedNumber(lat, DEGREE_DECIMALS),
+  lng: toTypedNumber(lng, DEGREE_DECIMALS),
+});
+
+/** The `{lat, lng}` texts in "52.5163, 13.3777", as map apps copy a position, or null. */
+export function readCoordinatePair(text) {
+  const [, lat, lng] =
+    /^[\s(]*(-?\d+[.,]\d+)[\s,;]+(-?\d+[.,]\d+)[\s)]*$/.exec(text) ?? [];
+  return lat ? { lat, lng } : null;
+}
+
+/** What a new geofence starts as: the owner's home until there is one, and at a session's position if given one. */
+export function suggestGeofence(session, geofences, currency) {
+  const { lat, lng, stationName, fastCharger } = session ?? {};
+  const isHome =
+    !stationName &&
+    !fastCharger &&
+    !geofences.some(({ type }) => type === 'home');
+  return {
+    name: isHome ? 'Home' : (stationName ?? ''),
+    type: isHome ? 'home' : 'public',
+    lat,
+    lng,
+    radiusM: RADIUS_M.usual,
+    pricePerKwh: null,
+    currency,
+  };
+}
+
+export const geofenceSchema = object({
+  name: textField(60).required('Enter a name.'),
+  type: string().oneOf(['home', 'public']),
+  ...position,
+  radiusM: numberField({
+    ...RADIUS_M,
+    decimals: 0,
+    units: ['metres', 'meters', 'm'],
+    ifEmpty: 'Enter the radius.',
+  }),
+  pricePerKwh: priceField('kWh', {
+    ifEmpty: 'Enter the price, or 0 if charging is free.',
+  }),
+  currency: currencyField(),
+});
+
+export const geofenceValues = ({
+  name,
+  type,
+  radiusM,
+  pricePerKwh,
+  currency,
+  ...centre
+}) => ({
+  name,
+  type,
+  ...positionValues(centre),
+  radiusM: String(radiusM),
+  pricePerKwh: toTypedPrice(pricePerKwh, currency),
+  currency,
+});
+
+/** The named fields of a half-filled form, cleaned, or null while one of them has an error. */
+export function readFields(schema, names, values) {
+  const part = schema.pick(names);
+  return part.isValidSync(values)
+    ? part.validateSync(values, { stripUnknown: true })
+    : null;
+}
+
+const onlyElsewhere = field =>
+  mixed().when('geofenceId', ([id]) =>
+    id === ELSEWHERE ? field : mixed().strip(),
+  );
+
+const optionalDegrees = (max, otherName) =>
+  degreesField(max).test(
+    'pair',
+    'Enter both coordinates, or neither.',
+    (degrees, { parent }) => degrees !== null || parent[otherName] === null,
+  );
+
+export const sessionSchema = object({
+  kwh: numberField({
+    min: 0.001,
+    max: 999,
+    decimals: 3,
+    units: ['kWh'],
+    ifEmpty: 'Enter the energy.',
+  }),
+  startAtMs: pastField(),
+  endAtMs: endField(0),
+  geofenceId: string(),
+  stationName: onlyElsewhere(textField(60)),
+  lat: onlyElsewhere(optionalDegrees(90, 'lng')),
+  lng: onlyElsewhere(optionalDegrees(180, 'lat')),
+  cost: amountField(),
+  currency: currencyField(),
+});
+
+export const sessionValues = (session, usualCurrency) => ({
+  kwh: toTypedNumber(session.kwh, 3),
+  startAtMs: session.startAtMs,
+  endAtMs: session.endAtMs,
+  geofenceId: session.geofenceId ?? ELSEWHERE,
+  stationName: (session.geofenceId === null && session.stationName) || '',
+  ...positionValues(session),
+  cost: session.costEdited
+    ? toTypedAmount(session.costMinor, session.currency)
+    : '',
+  currency: session.currency ?? usualCurrency,
+});

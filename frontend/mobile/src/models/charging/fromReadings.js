@@ -1,0 +1,136 @@
+import { HOUR_MS } from '@/utils/time';
+import { countChanged, isAnotherPlugIn, moved } from './plugIn';
+import { newSession } from './session';
+
+const SMALLEST_SESSION_KWH = 0.1;
+// The range counter moves in half miles, so a smaller charge gives a poor ratio.
+const SMALLEST_MEASURE_KWH = 5;
+const KWH_PER_RANGE_KM = { least: 0.09, most: 0.35 };
+const PLUGGED_IN = [
+  'NoPower',
+  'Starting',
+  'Charging',
+  'Complete',
+  'Stopped',
+  'Calibrating',
+];
+// No current has flowed yet, so the counter may still be that of the plug-in before.
+const BEFORE_CURRENT = ['NoPower', 'Starting'];
+
+/** The energy in a kilometre of rated range, from the two charge counters, or null. */
+export function measureKwhPerRangeKm({ energyAddedKwh, rangeAddedKm }) {
+  const ratio = energyAddedKwh / rangeAddedKm;
+  return energyAddedKwh >= SMALLEST_MEASURE_KWH &&
+    ratio >= KWH_PER_RANGE_KM.least &&
+    ratio <= KWH_PER_RANGE_KM.most
+    ? ratio
+    : null;
+}
+
+const sightingOf = (reading, mark) => ({
+  atMs: reading.takenAtMs,
+  countedKwh: reading.energyAddedKwh,
+  pluggedIn: PLUGGED_IN.includes(reading.chargingState),
+  charging: reading.chargingState === 'Charging',
+  hasCharged: ['Charging', 'Complete'].includes(reading.chargingState),
+  // Whether the plug-in that `countedKwh` belongs to is known to be over.
+  ended: reading.chargingState === 'Disconnected',
+  chargerKw: reading.chargerKw,
+  odometerKm: reading.odometerKm || (mark?.odometerKm ?? null),
+  rangeKm: reading.rangeKm,
+  lat: reading.lat,
+  lng: reading.lng,
+  sessionId: mark?.sessionId ?? null,
+});
+
+const msToAdd = (kwh, { charging, chargerKw }) =>
+  charging && chargerKw > 0 ? Math.round((kwh / chargerKw) * HOUR_MS) : null;
+
+/** The sightings that were made where the car charged. */
+function madeAtCharger(mark, seen, { shownSocPct, chargeLimitPct }) {
+  if (!moved(mark, seen)) {
+    return [seen, mark];
+  }
+  const stillFull = chargeLimitPct !== null && shownSocPct === chargeLimitPct;
+  const wasWaiting = mark.pluggedIn && mark.ended;
+  return seen.pluggedIn
+    ? [seen]
+    : [wasWaiting && mark, stillFull && seen].filter(Boolean);
+}
+
+function openSession(mark, seen, reading, identity) {
+  const place = madeAtCharger(mark ?? seen, seen, reading).find(
+    ({ lat }) => lat !== null,
+  );
+  const sinceMs =
+    seen.atMs - (msToAdd(seen.countedKwh, seen) ?? (mark ? Infinity : 0));
+  return newSession({
+    ...identity,
+    startAtMs: Math.max(sinceMs, mark?.atMs ?? 0),
+    endAtMs: seen.atMs,
+    kwh: seen.countedKwh,
+    ...(place && { lat: place.lat, lng: place.lng }),
+    fastCharger: seen.pluggedIn ? reading.fastCharger : null,
+    source: seen.charging ? 'readings' : 'gap',
+  });
+}
+
+function extendSession(session, mark, seen, reading) {
+  const addedKwh = seen.countedKwh - session.kwh;
+  const place =
+    seen.pluggedIn && !moved(mark, seen) && session.lat === null
+      ? reading
+      : session;
+  return {
+    ...session,
+    kwh: seen.countedKwh,
+    endAtMs: seen.charging
+      ? seen.atMs
+      : Math.min(seen.atMs, mark.atMs + (msToAdd(addedKwh, mark) ?? Infinity)),
+    lat: place.lat,
+    lng: place.lng,
+  };
+}
+
+/**
+ * Turns the charge counter's advance since `mark` into a session, or adds it to `lastSession`, the stored one that
+ * `mark.sessionId` names. Gives `{mark, session, addedKwh}`; the session is null when there is none to save.
+ */
+export function followCounter(
+  mark,
+  reading,
+  { lastSession, kwhPerRangeKm, identity },
+) {
+  const nothingAdded = next => ({ mark: next, session: null, addedKwh: 0 });
+  if (reading.energyAddedKwh === null) {
+    return nothingAdded(mark);
+  }
+  const seen = sightingOf(reading, mark);
+  const cleared = seen.countedKwh < SMALLEST_SESSION_KWH;
+  const ended = !mark || mark.ended || seen.ended || moved(mark, seen);
+  if (cleared || BEFORE_CURRENT.includes(reading.chargingState)) {
+    return nothingAdded({
+      ...seen,
+      countedKwh: mark?.countedKwh ?? 0,
+      ended: ended || cleared,
+    });
+  }
+  // A first reading's counter, with the car unplugged, is of a charge at an unknown time and place before the app's.
+  if (mark ? isAnotherPlugIn(mark, seen, kwhPerRangeKm) : seen.pluggedIn) {
+    return {
+      mark: { ...seen, sessionId: identity.id },
+      session: openSession(mark, seen, reading, identity),
+      addedKwh: seen.countedKwh,
+    };
+  }
+  if (!mark || mark.ended || !countChanged(mark, seen)) {
+    return nothingAdded({ ...seen, ended });
+  }
+  const grows =
+    lastSession && !lastSession.edited && seen.countedKwh > lastSession.kwh;
+  return {
+    mark: seen,
+    session: grows ? extendSession(lastSession, mark, seen, reading) : null,
+    addedKwh: Math.max(0, seen.countedKwh - mark.countedKwh),
+  };
+}

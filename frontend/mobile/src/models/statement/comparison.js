@@ -1,0 +1,115 @@
+// The gasoline car that the statement compares with: `{gasPricePerL, compareLPer100km, premiumMinor, currency}`.
+import { object, string } from 'yup';
+import { amountField, numberField, priceField } from '@/utils/formFields';
+import {
+  formatPrice,
+  toMinor,
+  toTypedAmount,
+  toTypedPrice,
+} from '@/utils/money';
+import { toTypedNumber } from '@/utils/typedNumber';
+import { KM_PER_MILE } from '@/utils/units';
+
+const LITRES_PER_US_GALLON = 3.785411784;
+const LITRES_PER_UK_GALLON = 4.54609;
+
+const BY_LITRE = { volume: 'L', volumeName: 'litre', litres: 1 };
+const BY_GALLON = {
+  volume: 'gal',
+  volumeName: 'gallon',
+  litres: LITRES_PER_US_GALLON,
+};
+
+// `flipEconomy` turns L/100 km into the owner's unit, and that back again.
+const PER_100_KM = {
+  economy: 'L/100 km',
+  mostEconomy: 50,
+  flipEconomy: same => same,
+};
+const milesPer = (litres, economy) => ({
+  economy,
+  mostEconomy: 250,
+  flipEconomy: value => (100 * litres) / KM_PER_MILE / value,
+});
+
+export function fuelUnitsFor({ units, currency }) {
+  if (units.distance === 'km') {
+    return { ...BY_LITRE, ...PER_100_KM };
+  }
+  // Britain buys fuel by the litre, and counts miles to a larger gallon.
+  return currency === 'GBP'
+    ? { ...BY_LITRE, ...milesPer(LITRES_PER_UK_GALLON, 'UK mpg') }
+    : { ...BY_GALLON, ...milesPer(LITRES_PER_US_GALLON, 'mpg') };
+}
+
+/** The demo has a sample. The owner's is null until entered, and again after a change of currency. */
+export function comparisonIn({ statement, currency }, isDemo) {
+  if (isDemo) {
+    return {
+      gasPricePerL: currency === 'USD' ? 3.6 / LITRES_PER_US_GALLON : 1.8,
+      compareLPer100km: 8.4,
+      premiumMinor: toMinor(6000, currency),
+      currency,
+    };
+  }
+  return statement.currency === currency ? statement : null;
+}
+
+export function comparisonSchema(settings) {
+  const fuel = fuelUnitsFor(settings);
+  return object({
+    gasPrice: priceField(fuel.volume, {
+      min: 0.0001,
+      ifEmpty: 'Enter the gasoline price.',
+    }),
+    economy: numberField({
+      min: 1,
+      max: fuel.mostEconomy,
+      decimals: 2,
+      units: [fuel.economy],
+      ifEmpty: 'Enter the fuel economy.',
+    }),
+    premium: amountField(),
+    currency: string(),
+  });
+}
+
+export function comparisonValues(comparison, settings) {
+  const { currency } = settings;
+  const fuel = fuelUnitsFor(settings);
+  return {
+    gasPrice: toTypedPrice(
+      comparison && comparison.gasPricePerL * fuel.litres,
+      currency,
+    ),
+    economy: toTypedNumber(
+      comparison && fuel.flipEconomy(comparison.compareLPer100km),
+      2,
+    ),
+    premium: toTypedAmount(comparison && comparison.premiumMinor, currency),
+    currency,
+  };
+}
+
+export function comparisonFrom(
+  { gasPrice, economy, premium, currency },
+  settings,
+) {
+  const fuel = fuelUnitsFor(settings);
+  return {
+    gasPricePerL: gasPrice / fuel.litres,
+    compareLPer100km: fuel.flipEconomy(economy),
+    premiumMinor: premium === null ? null : toMinor(premium, currency),
+    currency,
+  };
+}
+
+/** "7 L/100 km at $1.80 a litre". */
+export function describeComparison(
+  { gasPricePerL, compareLPer100km, currency },
+  settings,
+) {
+  const fuel = fuelUnitsFor(settings);
+  const economy = toTypedNumber(fuel.flipEconomy(compareLPer100km), 2);
+  return `${economy} ${fuel.economy} at ${formatPrice(gasPricePerL * fuel.litres, currency)} a ${fuel.volumeName}`;
+}

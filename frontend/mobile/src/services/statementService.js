@@ -1,0 +1,96 @@
+import { min, sum } from 'd3-array';
+import { clock } from '@/device/clock';
+import { chargingTotals } from '@/models/charging/totals';
+import { ENERGY_CATEGORY } from '@/models/expenses/expense';
+import { comparisonIn } from '@/models/statement/comparison';
+import {
+  compareWithGasoline,
+  lacksCharging,
+  paybackOf,
+} from '@/models/statement/savings';
+import { isEstimate } from '@/models/trips/origin';
+import { chargeSessionRepository } from '@/repositories/chargeSessionRepository';
+import { databaseFor } from '@/repositories/database';
+import { expenseRepository } from '@/repositories/expenseRepository';
+import { ledgerTotalRepository } from '@/repositories/ledgerTotalRepository';
+import { tripRepository } from '@/repositories/tripRepository';
+import { subtotals } from '@/utils/money';
+import { monthPeriod } from '@/utils/month';
+import { allowanceIn } from './garageService';
+import { isMonthLocked } from './ledgerAccess';
+import { loadSettings, saveSettings } from './settingsService';
+
+const isForEnergy = line => line.heading === ENERGY_CATEGORY;
+
+async function loadPayback(db, vehicleId, comparison) {
+  const [trips, sessions, expenses, ...firstTimes] = await Promise.all([
+    ledgerTotalRepository.of(db, vehicleId, tripRepository),
+    ledgerTotalRepository.of(db, vehicleId, chargeSessionRepository),
+    ledgerTotalRepository.of(db, vehicleId, expenseRepository),
+    tripRepository.firstDate(db, vehicleId),
+    chargeSessionRepository.firstDate(db, vehicleId),
+  ]);
+  const nowMs = clock.now();
+  const [distanceKm, chargedKwh] = [trips, sessions].map(lines =>
+    sum(lines, line => line.quantity),
+  );
+  const { savingsMinor, leftOut } = compareWithGasoline(
+    distanceKm,
+    [...sessions, ...expenses.filter(isForEnergy)],
+    comparison,
+  );
+  return {
+    ...paybackOf({
+      ...comparison,
+      savingsMinor,
+      recordedMs: nowMs - min([...firstTimes, nowMs]),
+    }),
+    savingsMinor,
+    leftOut,
+    lacksCharging: lacksCharging(distanceKm, chargedKwh),
+    unpricedCount: sum(sessions, line =>
+      line.currency === null ? line.count : 0,
+    ),
+  };
+}
+
+/**
+ * A month's figures, or null if the plan locks the month. `versus` is null until the owner has entered a
+ * `comparison`, and `payback` also on a plan without it.
+ */
+export async function loadStatement({ scope, month }) {
+  if (await isMonthLocked(scope, month)) {
+    return null;
+  }
+  const db = databaseFor(scope);
+  const { vehicleId } = scope;
+  const period = monthPeriod(month);
+  const [trips, sessions, expenses, settings, allowance] = await Promise.all([
+    tripRepository.sumsBetween(db, vehicleId, period),
+    chargeSessionRepository.sumsBetween(db, vehicleId, period),
+    expenseRepository.sumsIn(db, vehicleId, month),
+    loadSettings(),
+    allowanceIn(scope),
+  ]);
+  const comparison = comparisonIn(settings, scope.isDemo);
+  const distanceKm = sum(trips, line => line.distanceKm);
+  const charging = chargingTotals(sessions);
+  const energyExpenses = subtotals(expenses.filter(isForEnergy));
+  const evCosts = subtotals([...sessions, ...energyExpenses]);
+  return {
+    distanceKm,
+    estimatedKm: sum(trips.filter(isEstimate), line => line.distanceKm),
+    charging,
+    lacksCharging: lacksCharging(distanceKm, charging.kwh),
+    energyExpenses,
+    evCosts,
+    comparison,
+    versus: comparison && compareWithGasoline(distanceKm, evCosts, comparison),
+    payback:
+      comparison && allowance.payback
+        ? await loadPayback(db, vehicleId, comparison)
+        : null,
+  };
+}
+
+export const saveComparison = statement => saveSettings({ statement });

@@ -1,0 +1,64 @@
+import { v4 as newId } from 'uuid';
+import { withdrawal } from '@/models/trips/overlaps';
+import { newTrip } from '@/models/trips/trip';
+import { databaseFor } from '@/repositories/database';
+import { tripRepository } from '@/repositories/tripRepository';
+import { allowanceIn } from './garageService';
+import { commitPlan, findRecord, requireRecord } from './ledgerAccess';
+import { planTripChange } from './tripWriteService';
+
+/** `{items, nextCursor, locked}`. `locked` says that the plan hides older trips. */
+export async function loadTripPage(scope, cursor) {
+  const { tripCount } = await allowanceIn(scope);
+  const page = options =>
+    tripRepository.page(databaseFor(scope), scope.vehicleId, options);
+  if (tripCount === null) {
+    return page({ cursor });
+  }
+  const { items, nextCursor } = await page({ limit: tripCount });
+  return { items, nextCursor: null, locked: nextCursor !== null };
+}
+
+/** Null for a trip that is gone, or that the plan hides. */
+export async function loadTrip({ scope, id }) {
+  const { items, locked } = await loadTripPage(scope, null);
+  return locked
+    ? (items.find(trip => trip.id === id) ?? null)
+    : findRecord(tripRepository, scope, id);
+}
+
+async function planReplacement(db, trip, replacements) {
+  const { removed, added } = withdrawal(
+    trip,
+    await tripRepository.overlapping(db, trip),
+    newId(),
+  );
+  return planTripChange(db, { removed, added: [...added, ...replacements] });
+}
+
+export const addTrip = (scope, fields) =>
+  commitPlan(scope, db =>
+    planTripChange(db, {
+      added: [
+        newTrip({
+          ...fields,
+          id: newId(),
+          vehicleId: scope.vehicleId,
+          source: 'manual',
+        }),
+      ],
+    }),
+  );
+
+export const editTrip = (scope, id, changes) =>
+  commitPlan(scope, async db => {
+    const trip = await requireRecord(tripRepository, scope, id);
+    return planReplacement(db, trip, [
+      newTrip({ ...trip, ...changes, edited: true }),
+    ]);
+  });
+
+export const deleteTrip = (scope, id) =>
+  commitPlan(scope, async db =>
+    planReplacement(db, await requireRecord(tripRepository, scope, id), []),
+  );

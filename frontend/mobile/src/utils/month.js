@@ -1,0 +1,15 @@
+// A month is text such as "2026-10", in the phone's time zone. Months compare as text does.
+import dayjs from 'dayjs';
+
+/** The month of a time in ms, or of a date such as "2026-10-25". */
+export const monthOf = when => dayjs(when).format('YYYY-MM');
+
+export const shiftMonth = (month, count) =>
+  monthOf(dayjs(month).add(count, 'month'));
+
+export const formatMonth = month => dayjs(month).format('MMMM YYYY');
+
+export const monthPeriod = month => ({
+  fromMs: dayjs(month).valueOf(),
+  untilMs: dayjs(shiftMonth(month, 1)).valueOf(),
+});
