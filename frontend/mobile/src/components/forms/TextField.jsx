@@ -24,6 +24,7 @@ export default function TextField({
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
+        editable={!field.disabled}
         error={Boolean(error)}
         {...rest}
       />

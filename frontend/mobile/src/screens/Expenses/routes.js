@@ -1,1 +1,14 @@
-export default [];
+export default [
+  {
+    name: 'Expenses',
+    path: 'expenses',
+    title: 'Expenses',
+    load: () => import('./Expenses'),
+  },
+  {
+    name: 'ExpenseForm',
+    path: 'expense-form/:id?',
+    title: 'Expense',
+    load: () => import('./ExpenseForm'),
+  },
+];

@@ -1,1 +1,14 @@
-export default [];
+export default [
+  {
+    name: 'Statement',
+    path: 'statement',
+    title: 'Monthly statement',
+    load: () => import('./Statement'),
+  },
+  {
+    name: 'Comparison',
+    path: 'statement/comparison',
+    title: 'Gasoline comparison',
+    load: () => import('./Comparison'),
+  },
+];

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import Panel from '@/components/cards/Panel';
+import Caption from '@/components/common/Caption';
+import { space } from '@/config/theme';
+
+/** A list's row: a title with its figure opposite, over lines of notes. */
+export default function RecordRow({ icon, title, figure, notes, onPress }) {
+  const { colors } = useTheme();
+  const lines = notes.filter(Boolean);
+
+  return (
+    <Panel
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={[title, figure, ...lines].filter(Boolean).join(', ')}
+      onPress={onPress}
+      contentStyle={styles.row}
+    >
+      <Icon source={icon} size={24} color={colors.primary} />
+      <View style={styles.words}>
+        <View style={styles.headline}>
+          <Text variant="titleMedium" style={styles.title}>
+            {title}
+          </Text>
+          {figure ? <Text variant="titleMedium">{figure}</Text> : null}
+        </View>
+        {lines.map((line, index) => (
+          <Caption key={index} numberOfLines={3}>
+            {line}
+          </Caption>
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: 12,
+  },
+  words: { flex: 1, gap: 2 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.gap,
+  },
+  title: { flexShrink: 1 },
+});

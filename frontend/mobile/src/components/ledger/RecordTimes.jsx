@@ -1,0 +1,16 @@
+import { Text } from 'react-native-paper';
+import useNow from '@/hooks/useNow';
+import { describeTimes, isEstimate } from '@/models/trips/origin';
+import { formatDuration } from '@/utils/time';
+
+/** When a trip or session was and, unless its times are only a window, how long it took. */
+export default function RecordTimes({ record }) {
+  const times = describeTimes(record, useNow());
+  return (
+    <Text variant="titleMedium">
+      {isEstimate(record)
+        ? times
+        : `${times} · ${formatDuration(record.endAtMs - record.startAtMs)}`}
+    </Text>
+  );
+}

@@ -1,0 +1,138 @@
+import { useWatch } from 'react-hook-form';
+import ChoiceField from '@/components/forms/ChoiceField';
+import Loaded from '@/components/common/Loaded';
+import FormPage from '@/components/forms/FormPage';
+import MoneyField from '@/components/forms/MoneyField';
+import NumberField from '@/components/forms/NumberField';
+import TextField from '@/components/forms/TextField';
+import needsCar from '@/components/ledger/needsCar';
+import PinMap from '@/components/media/PinMap';
+import { useSession } from '@/hooks/useChargeLog';
+import useGarage from '@/hooks/useGarage';
+import { useGeofences, useUnplacedSessions } from '@/hooks/useGeofences';
+import useRecordForm from '@/hooks/useRecordForm';
+import {
+  geofenceSchema,
+  geofenceValues,
+  readFields,
+  suggestGeofence,
+} from '@/models/charging/chargingForms';
+import { countOf } from '@/utils/text';
+import { formatTariff, SITES } from './chargingWords';
+import PositionFields, { setPosition } from './PositionFields';
+
+const TYPES = ['home', 'public'].map(value => ({ value, ...SITES[value] }));
+
+const pricingOffer = (count, geofence) => ({
+  title: `Price ${countOf(count, 'earlier session')}?`,
+  message: `${countOf(count, 'unpriced session lies', 'unpriced sessions lie')} inside this place. The tariff is ${formatTariff(geofence)}.`,
+  no: 'Leave unpriced',
+  yes: 'Apply tariff',
+});
+
+function GeofenceMap({ form, others }) {
+  const typed = useWatch({ control: form.control });
+  const centre = readFields(geofenceSchema, ['lat', 'lng'], typed);
+  return (
+    <PinMap
+      label="Map of the place and its radius"
+      pins={
+        centre
+          ? [
+              {
+                ...centre,
+                ...readFields(geofenceSchema, ['radiusM'], typed),
+                title: 'Charger',
+              },
+            ]
+          : []
+      }
+      dots={[...useUnplacedSessions(), ...others]}
+      onPick={
+        form.formState.disabled ? undefined : point => setPosition(form, point)
+      }
+    />
+  );
+}
+
+function PlaceFields({ id, geofences, session, actions }) {
+  const { currency } = useGarage().settings;
+  const stored = geofences.find(geofence => geofence.id === id);
+  const form = useRecordForm(geofenceSchema, () =>
+    geofenceValues(stored ?? suggestGeofence(session, geofences, currency)),
+  );
+  const { control } = form;
+
+  async function save({ values, ask }) {
+    const geofence = { ...stored, ...values };
+    const count = await actions.countUnpricedInside(geofence);
+    const priceSessions =
+      count > 0 && (await ask(pricingOffer(count, geofence)));
+    return priceSessions !== null && actions.save(geofence, { priceSessions });
+  }
+
+  return (
+    <FormPage
+      form={form}
+      noun="place"
+      onSave={save}
+      deletion={
+        stored && {
+          message: 'Its sessions keep their type and cost.',
+          onDelete: () => actions.remove(id),
+        }
+      }
+    >
+      <ChoiceField
+        control={control}
+        name="type"
+        label="Site type"
+        options={TYPES}
+      />
+      <TextField control={control} name="name" label="Name" />
+      <MoneyField
+        control={control}
+        name="pricePerKwh"
+        label="Price per kWh"
+        hint={stored && 'Past sessions keep their cost.'}
+      />
+      <GeofenceMap
+        form={form}
+        others={geofences.filter(geofence => geofence !== stored)}
+      />
+      <PositionFields form={form} />
+      <NumberField
+        control={control}
+        name="radiusM"
+        label="Radius (m)"
+        inputMode="numeric"
+        hint="From 50 to 1,000 m."
+      />
+    </FormPage>
+  );
+}
+
+/** Edits the geofence `id`, or adds one, if wanted where the session `sessionId` was. */
+function PlaceForm({ route }) {
+  const { id, sessionId } = route.params ?? {};
+  const { query, ...actions } = useGeofences();
+  const origin = useSession(sessionId);
+  return (
+    <Loaded query={query}>
+      {geofences => (
+        <Loaded query={origin.query}>
+          {session => (
+            <PlaceFields
+              id={id}
+              geofences={geofences}
+              session={session}
+              actions={actions}
+            />
+          )}
+        </Loaded>
+      )}
+    </Loaded>
+  );
+}
+
+export default needsCar(PlaceForm, 'price its charging by place');

@@ -1,0 +1,139 @@
+import { useWatch } from 'react-hook-form';
+import Loaded from '@/components/common/Loaded';
+import Notice from '@/components/common/Notice';
+import ChoiceField from '@/components/forms/ChoiceField';
+import FormPage from '@/components/forms/FormPage';
+import MoneyField from '@/components/forms/MoneyField';
+import NumberField from '@/components/forms/NumberField';
+import TextField from '@/components/forms/TextField';
+import TimeSpanFields from '@/components/forms/TimeSpanFields';
+import LoadedRecord from '@/components/ledger/LoadedRecord';
+import needsCar from '@/components/ledger/needsCar';
+import { useSession } from '@/hooks/useChargeLog';
+import useGarage from '@/hooks/useGarage';
+import { useGeofences } from '@/hooks/useGeofences';
+import useRecordForm, { changesIn } from '@/hooks/useRecordForm';
+import {
+  ELSEWHERE,
+  readFields,
+  sessionSchema,
+  sessionValues,
+} from '@/models/charging/chargingForms';
+import { reviseSession } from '@/models/charging/reviseSession';
+import { newSession } from '@/models/charging/session';
+import { usualTimes } from '@/models/trips/origin';
+import { formatKwh } from '@/utils/energy';
+import { formatCost, formatTariff, SITES } from './chargingWords';
+import PositionFields from './PositionFields';
+
+const BLANK = newSession({ kwh: null });
+const PRICED_BY = ['kwh', 'geofenceId', 'lat', 'lng', 'cost', 'currency'];
+
+const twinQuestion = twin => ({
+  title: 'Is this the same charge?',
+  message: `The car already counted ${formatKwh(twin.kwh)} at about this time. Replace that session, so that the energy counts once?`,
+  no: 'Keep both',
+  yes: 'Replace it',
+});
+
+/** What saving would make of the form so far. */
+function PricePreview({ form, session, geofences }) {
+  const values = readFields(
+    sessionSchema,
+    PRICED_BY,
+    useWatch({ control: form.control }),
+  );
+  if (!values || values.cost !== null) {
+    return null;
+  }
+  const draft = reviseSession(
+    session,
+    { values, changes: changesIn(form, values) },
+    geofences,
+  );
+  return (
+    <Notice
+      icon={SITES[draft.siteType].icon}
+      message={
+        draft.pricePerKwh === null
+          ? 'Outside your places, a session stays unpriced unless you enter its cost.'
+          : `${formatCost(draft)} at ${draft.stationName} (${formatTariff(draft)}), unless you enter another cost.`
+      }
+    />
+  );
+}
+
+function SessionFields({ session, geofences, actions }) {
+  const { currency } = useGarage().settings;
+  const form = useRecordForm(sessionSchema, nowMs =>
+    sessionValues(session ?? { ...BLANK, ...usualTimes(nowMs) }, currency),
+  );
+  const { control } = form;
+  const places = [
+    ...geofences.map(({ id, name, type }) => ({
+      value: id,
+      label: name,
+      icon: SITES[type].icon,
+    })),
+    { value: ELSEWHERE, label: 'Elsewhere' },
+  ];
+
+  async function add({ values, ask }) {
+    const twin = await actions.findTwin(values);
+    const replaces = twin !== null && (await ask(twinQuestion(twin)));
+    return replaces !== null && actions.add(values, replaces ? twin.id : null);
+  }
+
+  return (
+    <FormPage form={form} noun="session" onSave={session ? actions.edit : add}>
+      <NumberField control={control} name="kwh" label="Energy (kWh)" />
+      <TimeSpanFields form={form} isNew={!session} />
+      {geofences.length > 0 && (
+        <ChoiceField
+          control={control}
+          name="geofenceId"
+          label="Place"
+          options={places}
+        />
+      )}
+      {useWatch({ control, name: 'geofenceId' }) === ELSEWHERE && (
+        <>
+          <TextField
+            control={control}
+            name="stationName"
+            label="Station name (optional)"
+          />
+          <PositionFields form={form} />
+        </>
+      )}
+      <MoneyField control={control} name="cost" label="Cost" />
+      <PricePreview
+        form={form}
+        session={session ?? BLANK}
+        geofences={geofences}
+      />
+    </FormPage>
+  );
+}
+
+function SessionForm({ route }) {
+  const id = route.params?.id;
+  const { query, ...actions } = useSession(id);
+  return (
+    <Loaded query={useGeofences().query}>
+      {geofences => (
+        <LoadedRecord query={query} id={id} noun="session">
+          {session => (
+            <SessionFields
+              session={session}
+              geofences={geofences}
+              actions={actions}
+            />
+          )}
+        </LoadedRecord>
+      )}
+    </Loaded>
+  );
+}
+
+export default needsCar(SessionForm, 'track what its charging costs');

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { Divider } from 'react-native-paper';
+import Panel from '@/components/cards/Panel';
+import Caption from '@/components/common/Caption';
+import EmptyState from '@/components/common/EmptyState';
+import ChargingLines from '@/components/ledger/ChargingLines';
+import EarlierMonthsPrompt from '@/components/ledger/EarlierMonthsPrompt';
+import FactLine from '@/components/ledger/FactLine';
+import ListActions from '@/components/ledger/ListActions';
+import MonthStepper from '@/components/ledger/MonthStepper';
+import RecordList from '@/components/ledger/RecordList';
+import RecordRow from '@/components/ledger/RecordRow';
+import { useSessions } from '@/hooks/useChargeLog';
+import useMonth from '@/hooks/useMonth';
+import useNow from '@/hooks/useNow';
+import { describeTimes, originLabel } from '@/models/trips/origin';
+import { formatKwh } from '@/utils/energy';
+import { formatSubtotals } from '@/utils/money';
+import { countOf } from '@/utils/text';
+import { formatCost, placeName, SITES } from './chargingWords';
+
+function MonthTotals({ totals }) {
+  return (
+    <Panel>
+      <ChargingLines totals={totals} />
+      <Divider />
+      <FactLine
+        strong
+        label={`Total · ${formatKwh(totals.kwh)}`}
+        value={formatSubtotals(totals.costs)}
+      />
+      {totals.unpricedCount > 0 && (
+        <Caption>
+          {`${countOf(totals.unpricedCount, 'session is', 'sessions are')} unpriced (${formatKwh(totals.unpricedKwh)}). Open one to give it a place or a cost.`}
+        </Caption>
+      )}
+    </Panel>
+  );
+}
+
+export default function Sessions({ switcher }) {
+  const navigation = useNavigation();
+  const stepper = useMonth();
+  const { query, items, totals, locked } = useSessions(stepper.month);
+  const nowMs = useNow();
+
+  return (
+    <RecordList
+      query={query}
+      items={items}
+      header={
+        <>
+          {switcher}
+          <MonthStepper {...stepper} />
+          {totals?.count > 0 && <MonthTotals totals={totals} />}
+          <ListActions noun="session" formRoute="SessionForm" />
+        </>
+      }
+      renderRecord={session => (
+        <RecordRow
+          icon={SITES[session.siteType].icon}
+          title={placeName(session)}
+          figure={formatCost(session)}
+          notes={[
+            describeTimes(session, nowMs),
+            [
+              SITES[session.siteType].label,
+              formatKwh(session.kwh),
+              originLabel(session),
+            ].join(' · '),
+          ]}
+          onPress={() => navigation.navigate('Session', { id: session.id })}
+        />
+      )}
+      empty={
+        locked ? (
+          <EarlierMonthsPrompt />
+        ) : (
+          <EmptyState
+            icon="ev-station"
+            title="No charging this month"
+            message="Open the app during or after a charge and it appears here. Add your home under Places to have it priced."
+          />
+        )
+      }
+    />
+  );
+}

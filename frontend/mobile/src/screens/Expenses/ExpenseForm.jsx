@@ -1,0 +1,64 @@
+import { useWatch } from 'react-hook-form';
+import Caption from '@/components/common/Caption';
+import ChoiceField from '@/components/forms/ChoiceField';
+import DateField from '@/components/forms/DateField';
+import FormPage from '@/components/forms/FormPage';
+import MoneyField from '@/components/forms/MoneyField';
+import TextField from '@/components/forms/TextField';
+import LoadedRecord from '@/components/ledger/LoadedRecord';
+import needsCar from '@/components/ledger/needsCar';
+import { useExpense } from '@/hooks/useExpenseLog';
+import useGarage from '@/hooks/useGarage';
+import useRecordForm from '@/hooks/useRecordForm';
+import {
+  ENERGY_CATEGORY,
+  expenseFields,
+  expenseSchema,
+  expenseValues,
+} from '@/models/expenses/expense';
+import { CATEGORY_OPTIONS } from './categories';
+
+function ExpenseFields({ expense, save, remove }) {
+  const { currency } = useGarage().settings;
+  const form = useRecordForm(expenseSchema, nowMs =>
+    expenseValues(expense ?? { currency, category: 'other', date: nowMs }),
+  );
+  const { control } = form;
+
+  return (
+    <FormPage
+      form={form}
+      noun="expense"
+      onSave={({ values }) => save(expenseFields(values))}
+      deletion={expense && { onDelete: remove }}
+    >
+      <MoneyField control={control} name="amount" label="Amount" />
+      <ChoiceField
+        control={control}
+        name="category"
+        label="Category"
+        options={CATEGORY_OPTIONS}
+      />
+      {useWatch({ control, name: 'category' }) === ENERGY_CATEGORY && (
+        <Caption>
+          The statement adds this to your sessions’ costs, so use it for what
+          they leave out, such as a subscription.
+        </Caption>
+      )}
+      <DateField control={control} name="dateMs" label="Date" />
+      <TextField control={control} name="note" label="Note (optional)" />
+    </FormPage>
+  );
+}
+
+function ExpenseForm({ route }) {
+  const id = route.params?.id;
+  const { query, ...actions } = useExpense(id);
+  return (
+    <LoadedRecord query={query} id={id} noun="expense">
+      {expense => <ExpenseFields expense={expense} {...actions} />}
+    </LoadedRecord>
+  );
+}
+
+export default needsCar(ExpenseForm, 'keep a ledger of its expenses');

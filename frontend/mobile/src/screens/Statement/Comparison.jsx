@@ -1,0 +1,54 @@
+import Caption from '@/components/common/Caption';
+import FormPage from '@/components/forms/FormPage';
+import NumberField from '@/components/forms/NumberField';
+import needsCar from '@/components/ledger/needsCar';
+import useGarage from '@/hooks/useGarage';
+import useRecordForm from '@/hooks/useRecordForm';
+import { useComparison } from '@/hooks/useStatement';
+import {
+  comparisonFrom,
+  comparisonSchema,
+  comparisonValues,
+  fuelUnitsFor,
+} from '@/models/statement/comparison';
+
+function Comparison() {
+  const { settings } = useGarage();
+  const { currency } = settings;
+  const { comparison, save } = useComparison();
+  const form = useRecordForm(comparisonSchema(settings), () =>
+    comparisonValues(comparison, settings),
+  );
+  const fuel = fuelUnitsFor(settings);
+
+  return (
+    <FormPage
+      form={form}
+      noun="comparison"
+      onSave={({ values }) => save(comparisonFrom(values, settings))}
+    >
+      <Caption variant="bodyMedium">
+        The statement works out what each month’s distance would have cost in
+        this gasoline car.
+      </Caption>
+      <NumberField
+        control={form.control}
+        name="gasPrice"
+        label={`Gasoline price (${currency}/${fuel.volume})`}
+      />
+      <NumberField
+        control={form.control}
+        name="economy"
+        label={`Fuel economy (${fuel.economy})`}
+      />
+      <NumberField
+        control={form.control}
+        name="premium"
+        label={`Price premium (${currency})`}
+        hint="Optional, for payback: how much more your car cost than the gasoline one."
+      />
+    </FormPage>
+  );
+}
+
+export default needsCar(Comparison, 'see what it saves against gasoline');

@@ -1,0 +1,88 @@
+import Panel from '@/components/cards/Panel';
+import StatTile from '@/components/cards/StatTile';
+import Caption from '@/components/common/Caption';
+import Page from '@/components/layout/Page';
+import TileRow from '@/components/layout/TileRow';
+import FactLine from '@/components/ledger/FactLine';
+import LoadedRecord from '@/components/ledger/LoadedRecord';
+import needsCar from '@/components/ledger/needsCar';
+import RecordActions from '@/components/ledger/RecordActions';
+import RecordTimes from '@/components/ledger/RecordTimes';
+import PinMap from '@/components/media/PinMap';
+import useGarage from '@/hooks/useGarage';
+import { useTrip } from '@/hooks/useTripLog';
+import { originLabel } from '@/models/trips/origin';
+import { formatKwh } from '@/utils/energy';
+import { formatDistance } from '@/utils/units';
+import { formatEfficiency, TRIP_SOURCES } from './tripWords';
+
+const TILE_WIDTH = 112;
+
+const formatPoint = ({ lat, lng }) =>
+  lat === null ? 'Unknown' : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+
+function TripFacts({ trip }) {
+  const { units } = useGarage().settings;
+  const start = { title: 'Start', lat: trip.startLat, lng: trip.startLng };
+  const end = { title: 'End', lat: trip.endLat, lng: trip.endLng, isEnd: true };
+  const pins = [start, end].filter(pin => pin.lat !== null);
+
+  return (
+    <>
+      <RecordTimes record={trip} />
+      <TileRow>
+        <StatTile
+          minWidth={TILE_WIDTH}
+          label="Distance"
+          value={formatDistance(trip.distanceKm, units, 1)}
+        />
+        <StatTile
+          minWidth={TILE_WIDTH}
+          label="Energy"
+          value={
+            trip.energyKwh === null ? 'Unknown' : formatKwh(trip.energyKwh)
+          }
+        />
+        <StatTile
+          minWidth={TILE_WIDTH + 20}
+          label="Efficiency"
+          value={formatEfficiency(trip, units) ?? 'Unknown'}
+        />
+      </TileRow>
+      {pins.length > 0 && (
+        <PinMap label="Map of the trip’s start and end" pins={pins} />
+      )}
+      <Panel title={originLabel(trip)}>
+        {!trip.edited && (
+          <Caption variant="bodyMedium">
+            {TRIP_SOURCES[trip.source].story}
+          </Caption>
+        )}
+        <FactLine label="Start point" value={formatPoint(start)} />
+        <FactLine label="End point" value={formatPoint(end)} />
+      </Panel>
+    </>
+  );
+}
+
+function Trip({ route }) {
+  const { id } = route.params;
+  const { query, remove } = useTrip(id);
+  return (
+    <LoadedRecord query={query} id={id} noun="trip">
+      {trip => (
+        <Page>
+          <TripFacts trip={trip} />
+          <RecordActions
+            noun="trip"
+            id={id}
+            formRoute="TripForm"
+            onDelete={remove}
+          />
+        </Page>
+      )}
+    </LoadedRecord>
+  );
+}
+
+export default needsCar(Trip, 'log its trips');
