@@ -32,9 +32,14 @@ const EXPLANATIONS = {
 
 /**
  * Mounts `children` once precise location is allowed. Until then it says why `feature` needs it
- * and offers the way there, followed by `otherActions`.
+ * and offers the way there, between `header` and `otherActions`.
  */
-export default function LocationGate({ feature, otherActions, children }) {
+export default function LocationGate({
+  feature,
+  header,
+  otherActions,
+  children,
+}) {
   const { verdict, ask, openSettings } = useLocationPermission();
   if (verdict === 'granted') {
     return children;
@@ -45,24 +50,27 @@ export default function LocationGate({ feature, otherActions, children }) {
 
   const { icon, title, advice } = EXPLANATIONS[verdict];
   return (
-    <Page>
-      <EmptyState
-        icon={icon}
-        title={title}
-        message={`${feature} needs your location to measure speed, only while it is open. ${advice}`}
-      >
-        {verdict === 'askable' ? (
-          <ActionButton busy={ask.busy} onPress={ask.run}>
-            Allow location
-          </ActionButton>
-        ) : (
-          <ActionButton icon="open-in-new" onPress={openSettings.run}>
-            Open settings
-          </ActionButton>
-        )}
-        {otherActions}
-      </EmptyState>
-      <FailureNotice error={ask.error ?? openSettings.error} />
-    </Page>
+    <>
+      {header}
+      <Page>
+        <EmptyState
+          icon={icon}
+          title={title}
+          message={`${feature} needs your location to measure speed, only while it is open. ${advice}`}
+        >
+          {verdict === 'askable' ? (
+            <ActionButton busy={ask.busy} onPress={ask.run}>
+              Allow location
+            </ActionButton>
+          ) : (
+            <ActionButton icon="open-in-new" onPress={openSettings.run}>
+              Open settings
+            </ActionButton>
+          )}
+          {otherActions}
+        </EmptyState>
+        <FailureNotice error={ask.error ?? openSettings.error} />
+      </Page>
+    </>
   );
 }

@@ -1,0 +1,66 @@
+import { Canvas, Group, select, useTypeface } from '@shopify/react-native-skia';
+import { memo, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import interLight from '@/assets/fonts/Inter-Light.ttf';
+import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
+import oxanium from '@/assets/fonts/Oxanium-SemiBold.ttf';
+import useHudFrame from '@/hooks/useHudFrame';
+import { fitLayout } from './themes';
+
+function useTypefaces() {
+  const light = useTypeface(interLight);
+  const strong = useTypeface(interSemiBold);
+  const angular = useTypeface(oxanium);
+  return useMemo(
+    () => light && strong && angular && { light, strong, angular },
+    [light, strong, angular],
+  );
+}
+
+function PosedScene({ theme, layout, typefaces, unit, frame, noticeInk }) {
+  const { build, pose, Scene } = theme;
+  const { art, rig } = useMemo(
+    () => build(layout, typefaces, unit),
+    [build, layout, typefaces, unit],
+  );
+  const posed = useDerivedValue(() => pose(frame.get(), rig));
+  return (
+    <Scene art={art} live={name => select(posed, name)} noticeInk={noticeInk} />
+  );
+}
+
+/** A theme, fitted to `size` and driven by the shared value `gauge`. */
+function HudCanvas({ theme, size, gauge, ...rest }) {
+  const typefaces = useTypefaces();
+  const frame = useHudFrame(gauge);
+  const { layout, scale } = fitLayout(theme, size);
+  const fitted = [
+    { translateX: size.width / 2 },
+    { translateY: size.height / 2 },
+    { scale },
+  ];
+
+  return (
+    <Canvas style={styles.canvas}>
+      <Group transform={fitted}>
+        {typefaces && (
+          <PosedScene
+            key={theme.name}
+            theme={theme}
+            layout={layout}
+            typefaces={typefaces}
+            frame={frame}
+            {...rest}
+          />
+        )}
+      </Group>
+    </Canvas>
+  );
+}
+
+export default memo(HudCanvas);
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+});

@@ -1,0 +1,7 @@
+export default {
+  accent: '#FFB02E',
+  figure: '#FFE2A8',
+  quiet: '#B0874A',
+  line: '#7A5012',
+  panel: '#1A1002',
+};

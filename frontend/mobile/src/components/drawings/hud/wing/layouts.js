@@ -1,0 +1,38 @@
+// The right wing's feathers stand along two curves, lowest first: one through their roots and
+// one through their tips. A curve is its start, control point and end.
+export default [
+  {
+    width: 800,
+    height: 320,
+    numerals: { centre: [0, -14], size: 206 },
+    caption: { centre: [0, 98], size: 24 },
+    featherWidth: 1,
+    // How far each wing steps in when the speed has a digit fewer.
+    stepPerDigit: 52,
+    roots: '196,78 186,20 212,-34',
+    restingTips: '188,150 330,160 420,-40',
+    liftedTips: '222,146 402,96 388,-156',
+  },
+  {
+    width: 400,
+    height: 380,
+    numerals: { centre: [0, -84], size: 158 },
+    caption: { centre: [0, 4], size: 21 },
+    featherWidth: 0.8,
+    stepPerDigit: 0,
+    roots: '10,122 22,78 74,52',
+    restingTips: '14,186 130,190 196,40',
+    liftedTips: '30,184 196,160 194,-62',
+  },
+  {
+    width: 390,
+    height: 600,
+    numerals: { centre: [0, -150], size: 186 },
+    caption: { centre: [0, -44], size: 24 },
+    featherWidth: 1,
+    stepPerDigit: 0,
+    roots: '10,160 16,100 62,56',
+    restingTips: '14,262 150,250 190,20',
+    liftedTips: '26,256 214,190 184,-104',
+  },
+];

@@ -1,0 +1,51 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useFadingControls from '@/hooks/useFadingControls';
+import useHudFeed from '@/hooks/useHudFeed';
+import usePosture from '@/hooks/usePosture';
+import useScreenAwake from '@/hooks/useScreenAwake';
+import Controls from './Controls';
+import Face from './Face';
+import KeepDriveSheet from './KeepDriveSheet';
+import Offers from './Offers';
+import TouchSurface from './TouchSurface';
+
+function useShape() {
+  const posture = usePosture();
+  const { width, height } = useWindowDimensions();
+  if (posture === 'tabletop' || posture === 'book') {
+    return posture;
+  }
+  return width > height ? 'landscape' : 'portrait';
+}
+
+export default function LiveHud({ theme, choices, demo }) {
+  const shape = useShape();
+  const feed = useHudFeed(demo.playing, choices);
+  const controls = useFadingControls();
+  useScreenAwake();
+
+  return (
+    <View style={styles.hud}>
+      <TouchSurface controls={controls} choices={choices} />
+      <Face
+        shape={shape}
+        theme={theme}
+        choices={choices}
+        feed={feed}
+        isDemo={demo.playing}
+      />
+      <Controls shape={shape} controls={controls} choices={choices}>
+        <Offers
+          status={feed.readout.status}
+          demo={demo}
+          controlsVisible={controls.visible}
+        />
+      </Controls>
+      <KeepDriveSheet feed={feed} unit={choices.unit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hud: { flex: 1 },
+});

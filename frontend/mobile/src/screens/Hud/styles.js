@@ -1,0 +1,22 @@
+import { darkTheme, radius } from '@/config/theme';
+
+const TRAY = '#171717';
+
+/** Paper's theme inside the HUD: dark whatever the system says, and tinted like the instrument. */
+export const controlsTheme = ({ inks }) => ({
+  ...darkTheme,
+  colors: {
+    ...darkTheme.colors,
+    primary: inks.accent,
+    secondary: inks.accent,
+    onPrimary: '#000000',
+  },
+});
+
+/** The rounded ground under a group of controls. */
+export const trayStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  borderRadius: radius.card,
+  backgroundColor: TRAY,
+};
