@@ -1,5 +1,6 @@
 export default [
   // One row an episode. It is open while resolvedAtMs is null.
+  // tirePsi and resolvedTirePsi hold the four pressures at its start and end, as JSON.
   `CREATE TABLE tire_alert (
     id TEXT PRIMARY KEY NOT NULL,
     vehicleId TEXT NOT NULL,
@@ -9,6 +10,7 @@ export default [
     dismissed INTEGER NOT NULL,
     resolvedAtMs INTEGER,
     tirePsi TEXT NOT NULL,
+    resolvedTirePsi TEXT,
     lostPsi REAL,
     lostOverMs INTEGER
   )`,

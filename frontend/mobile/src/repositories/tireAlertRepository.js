@@ -10,11 +10,12 @@ const table = defineTable('tire_alert', {
     'dismissed',
     'resolvedAtMs',
     'tirePsi',
+    'resolvedTirePsi',
     'lostPsi',
     'lostOverMs',
   ],
   booleans: ['dismissed'],
-  json: ['tirePsi'],
+  json: ['tirePsi', 'resolvedTirePsi'],
 });
 
 const select = async (db, sql, values) =>
@@ -48,5 +49,9 @@ export const tireAlertRepository = {
       [vehicleId],
     ),
 
-  dismiss: id => ['UPDATE tire_alert SET dismissed = 1 WHERE id = ?', [id]],
+  dismiss: (vehicleId, ids) => [
+    `UPDATE tire_alert SET dismissed = 1
+     WHERE vehicleId = ? AND id IN (${ids.map(() => '?').join(', ')})`,
+    [vehicleId, ...ids],
+  ],
 };

@@ -29,8 +29,9 @@ export const loadOpenTireAlerts = scope =>
 
 export function dismissTireAlerts(scope, alerts) {
   const db = databaseFor(scope);
+  const ids = alerts.map(({ id }) => id);
   // Waits its turn, or a reading being saved could write the alert back undismissed.
   return db.exclusive(() =>
-    db.write(alerts.map(({ id }) => tireAlertRepository.dismiss(id))),
+    db.write([tireAlertRepository.dismiss(scope.vehicleId, ids)]),
   );
 }

@@ -13,7 +13,7 @@ import { formatAge } from '@/utils/time';
 import TirePressure from './TirePressure';
 
 const SIDE_WIDTH = { min: 76, max: 108 };
-const LARGE_FROM_HEIGHT = 300;
+const LARGE_FROM_HEIGHT = 340;
 // Half the height of a figure with its unit, which centres the two on their axle.
 const FIGURE_RISE = 24;
 

@@ -6,6 +6,7 @@ import {
   othersChangePsi,
   TOP_UP_PSI,
   toppedUp,
+  typicalLossPsi,
 } from './tireTrack';
 
 export const LEAK_WINDOW_MS = 7 * DAY_MS;
@@ -19,9 +20,14 @@ const STEADY_PSI = 0.5 + ROUNDING_PSI;
 const FITTED_SPANS_MS = [LEAK_WINDOW_MS, 4 * DAY_MS, 2 * DAY_MS, DAY_MS];
 // Across a longer gap than this, a slow leak looks like a jump.
 const SUDDEN_MS = 1.5 * DAY_MS;
+// A jump is doubted for longer when the other wheels moved too, since the plain rule then has no claim.
+const DOUBTED_MS = 3 * DAY_MS;
 const HOLDING_MS = 5 * DAY_MS;
 
-const isSudden = (from, to) => Math.abs(to.atMs - from.atMs) < SUDDEN_MS;
+const isWithin = (spanMs, from, to) => Math.abs(to.atMs - from.atMs) < spanMs;
+
+const othersSteady = (from, to) =>
+  othersChangePsi(from, to).every(change => Math.abs(change) <= STEADY_PSI);
 
 /** How far this wheel alone rose (positive) or fell (negative): 0 if any other kept up with it. */
 function loneMovePsi(from, to) {
@@ -30,7 +36,8 @@ function loneMovePsi(from, to) {
 }
 
 const jumps = (from, to) =>
-  isSudden(from, to) && Math.abs(loneMovePsi(from, to)) > NOISE_PSI;
+  Math.abs(loneMovePsi(from, to)) > NOISE_PSI &&
+  isWithin(othersSteady(from, to) ? SUDDEN_MS : DOUBTED_MS, from, to);
 
 function isOdd(sample, index, track) {
   const neighbours = [track[index - 1], track[index + 1]].filter(Boolean);
@@ -61,17 +68,13 @@ function plainLosses(track) {
   const newest = track.at(-1);
   return track
     .filter(
-      from =>
-        from.psi - newest.psi >= LEAK_PSI &&
-        othersChangePsi(from, newest).every(
-          change => Math.abs(change) <= STEADY_PSI,
-        ),
+      from => from.psi - newest.psi >= LEAK_PSI && othersSteady(from, newest),
     )
     .map(from => lossBetween(from, newest, from.psi - newest.psi));
 }
 
 const othersToppedUp = (from, to) =>
-  isSudden(from, to) &&
+  isWithin(SUDDEN_MS, from, to) &&
   from.psi - to.psi <= NOISE_PSI &&
   gainPsi(from, to).most <= -TOP_UP_PSI;
 
@@ -114,4 +117,4 @@ export function findLeak(track) {
 export const holdsPressure = track =>
   track.length >= 2 &&
   track.at(-1).atMs - track[0].atMs >= HOLDING_MS &&
-  !lostAgainstEach(track, STEADY_PSI);
+  typicalLossPsi(track) < STEADY_PSI;

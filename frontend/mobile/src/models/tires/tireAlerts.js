@@ -22,6 +22,8 @@ const RECOVERED_PSI = 39;
 const LOW_RESUMES_WITHIN_MS = LEAK_WINDOW_MS;
 const LEAK_RESUMES_WITHIN_MS = 3 * DAY_MS;
 
+const OPEN = { resolvedAtMs: null, resolvedTirePsi: null };
+
 const isOpen = alert => alert?.resolvedAtMs === null;
 
 const resolvedWithin = (alert, now, spanMs) =>
@@ -30,13 +32,11 @@ const resolvedWithin = (alert, now, spanMs) =>
 const sinceResolved = (track, alert) =>
   alert ? track.filter(({ atMs }) => atMs >= alert.resolvedAtMs) : track;
 
-// Each review gives `{raise}` with a new alert's details, `{change}` for the last alert, or null.
+// A review gives `{raise}` with a new alert's details, `{change}` or `{resolve}` for the last alert, or null.
 
 function reviewLow(last, now, track) {
   if (isOpen(last)) {
-    return now.psi >= RECOVERED_PSI
-      ? { change: { resolvedAtMs: now.atMs } }
-      : null;
+    return { resolve: now.psi >= RECOVERED_PSI };
   }
   if (now.psi >= LOW_PSI) {
     return null;
@@ -44,10 +44,11 @@ function reviewLow(last, now, track) {
   // Driving warms a tire by more than the hysteresis. Cooling with the others is no new fault.
   const onlyCooled =
     resolvedWithin(last, now, LOW_RESUMES_WITHIN_MS) &&
-    sinceResolved(track, last).every(
-      sample => gainPsi(sample, now).most > -TOP_UP_PSI,
-    );
-  return onlyCooled ? { change: { resolvedAtMs: null } } : { raise: {} };
+    [
+      sampleOf(last.resolvedTirePsi, last.wheel, last.resolvedAtMs),
+      ...sinceResolved(track, last),
+    ].every(sample => gainPsi(sample, now).most > -TOP_UP_PSI);
+  return onlyCooled ? { change: OPEN } : { raise: {} };
 }
 
 const refilledSince = (alert, sample) =>
@@ -56,7 +57,7 @@ const refilledSince = (alert, sample) =>
 function reviewOpenLeak(alert, now, believed) {
   const leak = findLeak(believed);
   if (refilledSince(alert, now) || (!leak && holdsPressure(believed))) {
-    return { change: { resolvedAtMs: now.atMs } };
+    return { resolve: true };
   }
   return leak?.lostPsi > alert.lostPsi ? { change: leak } : null;
 }
@@ -76,7 +77,7 @@ function reviewLeak(last, now, track) {
     resolvedWithin(last, now, LEAK_RESUMES_WITHIN_MS) &&
     ![...sinceRecovery, now].some(refilled) &&
     findLeak(believed) !== null;
-  return refillWasOneOddSample ? { change: { resolvedAtMs: null } } : null;
+  return refillWasOneOddSample ? { change: OPEN } : null;
 }
 
 const REVIEWS = { slowLeak: reviewLeak, low: reviewLow };
@@ -88,7 +89,7 @@ const newAlert = ({ vehicleId, takenAtMs, tirePsi }, wheel, kind) => ({
   kind,
   detectedAtMs: takenAtMs,
   dismissed: false,
-  resolvedAtMs: null,
+  ...OPEN,
   tirePsi,
   lostPsi: null,
   lostOverMs: null,
@@ -112,11 +113,17 @@ export function reviewTires(readings, alerts) {
       const last = alerts.findLast(
         alert => alert.wheel === wheel && alert.kind === kind,
       );
-      const { raise, change } = review(last, now, track) ?? {};
+      const { raise, change, resolve } = review(last, now, track) ?? {};
       if (raise) {
         raised.push({ ...newAlert(reading, wheel, kind), ...raise });
       } else if (change) {
         changed.push({ ...last, ...change });
+      } else if (resolve) {
+        changed.push({
+          ...last,
+          resolvedAtMs: reading.takenAtMs,
+          resolvedTirePsi: reading.tirePsi,
+        });
       }
     }
   }

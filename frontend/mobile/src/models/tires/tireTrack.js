@@ -74,9 +74,9 @@ function fittedFall(points) {
   return median(falls);
 }
 
-/** Whether the wheel lost `psi` or more over the track against each of the others. */
-export function lostAgainstEach(track, psi) {
-  const comparisons = OTHERS.map(other =>
+/** For each other wheel with a working sensor, this wheel's `{atMs, leadPsi}` over it. */
+const comparisonsIn = track =>
+  OTHERS.map(other =>
     track
       .filter(({ othersPsi }) => isKnown(othersPsi[other]))
       .map(sample => ({
@@ -85,6 +85,12 @@ export function lostAgainstEach(track, psi) {
       })),
   ).filter(points => points.length >= 2);
 
+/** The loss against the middle one of the others, so that a second faulty tire does not hide it. */
+export const typicalLossPsi = track => median(comparisonsIn(track), fittedFall);
+
+/** Whether the wheel lost `psi` or more over the track against each of the others. */
+export function lostAgainstEach(track, psi) {
+  const comparisons = comparisonsIn(track);
   // A line fitted across a step overshoots it, so the loss must also have been seen.
   const seenToFall = points => {
     const lastPsi = points.at(-1).leadPsi;

@@ -16,12 +16,14 @@ import Cutaway from './Cutaway';
 import NotificationOffer from './NotificationOffer';
 import PressureTrend from './PressureTrend';
 
-const MIN_CAR_HEIGHT = 210;
-const CAR_SHARE_OF_WINDOW = {
-  folded: 0.48,
-  tabletop: 0.34,
-  book: 0.6,
-  unfolded: 0.6,
+const MIN_CAR_HEIGHT = 190;
+// The title bar, the tabs and the captions under the car.
+const SURROUNDINGS_HEIGHT = 190;
+const CAR_SHARE_OF_ROOM = {
+  folded: 0.62,
+  tabletop: 0.44,
+  book: 0.9,
+  unfolded: 0.9,
 };
 
 function CabinAndTires({ reading, onOpenWraps }) {
@@ -32,15 +34,15 @@ function CabinAndTires({ reading, onOpenWraps }) {
   const { height } = useWindowDimensions();
   const { units } = settings;
 
-  // On a table, whatever has a button belongs below the hinge.
-  const onTable = posture === 'tabletop';
+  // With two panes the car has one to itself, and whatever has a button goes in the other.
+  const folded = posture === 'folded';
   const notices = <TireAlertNotice alerts={alerts} units={units} />;
 
   return (
     <PosturePanes
       first={
         <>
-          {!onTable && notices}
+          {folded && notices}
           <Cutaway
             reading={reading}
             alerts={alerts}
@@ -48,7 +50,7 @@ function CabinAndTires({ reading, onOpenWraps }) {
             vehicle={vehicle}
             nowMs={nowMs}
             height={Math.max(
-              height * CAR_SHARE_OF_WINDOW[posture],
+              (height - SURROUNDINGS_HEIGHT) * CAR_SHARE_OF_ROOM[posture],
               MIN_CAR_HEIGHT,
             )}
           />
@@ -56,7 +58,7 @@ function CabinAndTires({ reading, onOpenWraps }) {
       }
       second={
         <>
-          {onTable && notices}
+          {!folded && notices}
           <CabinStatus reading={reading} units={units} nowMs={nowMs} />
           <PressureTrend alerts={alerts} units={units} />
           {!scope.isDemo && <NotificationOffer />}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import NoCarState from '@/components/common/NoCarState';
@@ -13,7 +13,7 @@ import { shownWrap, WRAPS } from '@/models/garage/wraps';
 import styles from './styles';
 import WrapOption from './WrapOption';
 
-const PREVIEW_HEIGHT = 280;
+const PREVIEW_SHARE_OF_WINDOW = 0.36;
 
 function SaveWrap({ wrap, onSaved }) {
   const { scope, allowance } = useGarage();
@@ -43,6 +43,7 @@ function SaveWrap({ wrap, onSaved }) {
 
 export default function Wrap({ navigation }) {
   const { vehicle, allowance } = useGarage();
+  const { height } = useWindowDimensions();
   const [wrap, setWrap] = useState(vehicle && shownWrap(vehicle, allowance));
   if (!vehicle) {
     return <NoCarState message="Connect your car to give it a wrap." />;
@@ -52,7 +53,7 @@ export default function Wrap({ navigation }) {
     <Page>
       <CarPicture
         name={vehicle.displayName}
-        height={PREVIEW_HEIGHT}
+        height={Math.round(height * PREVIEW_SHARE_OF_WINDOW)}
         wrap={wrap}
         style={styles.preview}
       />
