@@ -2,7 +2,17 @@ import { NestFactory } from '@nestjs/core';
 import { BrokerModule } from './broker.module';
 import { FailureFilter } from './failures/failure.filter';
 
-const BODY_LIMIT = '8kb';
+const isContainer = value => typeof value === 'object' && value !== null;
+
+// Validation recurses, and even a small body can nest deeply enough to overflow the stack.
+function refuseNesting(key, value) {
+  if (isContainer(value) && Object.values(value).some(isContainer)) {
+    throw new SyntaxError('The body is nested.');
+  }
+  return value;
+}
+
+const BODY_RULES = { limit: '8kb', inflate: false, reviver: refuseNesting };
 
 /** The broker as an initialised Nest application that is not yet listening. See settings.js for `settings`. */
 export async function createBroker(settings, logger = ['warn', 'error']) {
@@ -19,7 +29,7 @@ export async function createBroker(settings, logger = ['warn', 'error']) {
       response.set('Cache-Control', 'no-store');
       next();
     })
-    .useBodyParser('json', { limit: BODY_LIMIT, inflate: false })
+    .useBodyParser('json', BODY_RULES)
     .useGlobalFilters(new FailureFilter())
     .init();
 }

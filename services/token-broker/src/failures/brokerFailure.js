@@ -1,5 +1,5 @@
 const FAILURES = {
-  bad_request: [400, 'The body must be a JSON object.'],
+  bad_request: [400, 'The body must be a flat JSON object.'],
   refused: [401, 'The car maker refused this sign-in. Connect again.'],
   not_found: [404, 'Only POST /auth/exchange and /auth/refresh are served.'],
   too_large: [413, 'The body is too large.'],
