@@ -32,7 +32,7 @@ module.exports = {
       ...app,
       displayName: 'logic',
       testMatch: ['**/*.test.js'],
-      transform: { '\\.jsx?$': 'babel-jest', ...assets },
+      transform: { '\\.m?jsx?$': 'babel-jest', ...assets },
       moduleNameMapper: headlessDoubles,
     },
     {
@@ -43,7 +43,7 @@ module.exports = {
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       resolver: 'react-native-reanimated/jest/resolver.js',
       transform: {
-        '\\.[jt]sx?$': ['babel-jest', { caller: { rendersScreens: true } }],
+        '\\.m?[jt]sx?$': ['babel-jest', { caller: { rendersScreens: true } }],
         ...assets,
       },
       moduleNameMapper: nativeDoubles,

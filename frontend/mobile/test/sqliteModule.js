@@ -22,7 +22,9 @@ function execute(name, sql, params) {
   const statement = files.get(name).prepare(sql);
   if (statement.reader) {
     // Android binds a query's values as text, and null as ''.
-    return { rows: statement.all(params.map(value => String(value ?? ''))) };
+    return {
+      rows: [...statement.all(params.map(value => String(value ?? '')))],
+    };
   }
   return { rowsAffected: statement.run(params).changes };
 }
