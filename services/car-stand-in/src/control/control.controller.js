@@ -89,7 +89,7 @@ export class ControlController {
 
   @Delete('recordings')
   clearRecordings() {
-    this.world.fleet.recordings.clear();
+    this.world.fleet.clearRecordings();
   }
 
   @Get('log')

@@ -1,6 +1,8 @@
 import { MODEL_3, MODEL_Y, OLD_MODEL_S } from '../simulation/profiles';
 import { SimulatedCar } from '../simulation/simulatedCar';
 
+const OWN_CARS = [MODEL_Y, MODEL_3, OLD_MODEL_S];
+
 const recordingKey = (kind, vin) => (kind === 'list' ? kind : `${kind} ${vin}`);
 
 /** The account's cars, and the recorded replies that speak in their place. */
@@ -10,9 +12,7 @@ export class Fleet {
 
   constructor(now) {
     this.now = now;
-    this.cars = [MODEL_Y, MODEL_3, OLD_MODEL_S].map(
-      profile => new SimulatedCar(profile, now),
-    );
+    this.cars = OWN_CARS.map(profile => new SimulatedCar(profile, now));
   }
 
   /** `tag` is a VIN or an id. */
@@ -48,6 +48,12 @@ export class Fleet {
       this.takeControl(described.vin).setState(described.state);
     }
     this.recordings.set(recordingKey(kind, cars[0]?.vin), bytes);
+  }
+
+  /** The cars that recordings brought leave with them, or they would report another car's figures. */
+  clearRecordings() {
+    this.recordings.clear();
+    this.cars = this.cars.slice(0, OWN_CARS.length);
   }
 
   recorded(kind, vin) {
