@@ -2,7 +2,7 @@ import { min, sum } from 'd3-array';
 import { clock } from '@/device/clock';
 import { chargingTotals } from '@/models/charging/totals';
 import { ENERGY_CATEGORY } from '@/models/expenses/expense';
-import { comparisonIn } from '@/models/statement/comparison';
+import { sampleComparison } from '@/models/statement/comparison';
 import {
   compareWithGasoline,
   lacksCharging,
@@ -12,6 +12,7 @@ import { isEstimate } from '@/models/trips/origin';
 import { chargeSessionRepository } from '@/repositories/chargeSessionRepository';
 import { databaseFor } from '@/repositories/database';
 import { expenseRepository } from '@/repositories/expenseRepository';
+import { geofenceRepository } from '@/repositories/geofenceRepository';
 import { ledgerTotalRepository } from '@/repositories/ledgerTotalRepository';
 import { tripRepository } from '@/repositories/tripRepository';
 import { subtotals } from '@/utils/money';
@@ -21,6 +22,16 @@ import { isMonthLocked } from './ledgerAccess';
 import { loadSettings, saveSettings } from './settingsService';
 
 const isForEnergy = line => line.heading === ENERGY_CATEGORY;
+
+/** Null until the owner has entered one, and again after a change of currency. */
+export async function loadComparison(scope) {
+  if (scope.isDemo) {
+    const [home] = await geofenceRepository.all(databaseFor(scope));
+    return sampleComparison(home);
+  }
+  const { statement, currency } = await loadSettings();
+  return statement.currency === currency ? statement : null;
+}
 
 async function loadPayback(db, vehicleId, comparison) {
   const [trips, sessions, expenses, ...firstTimes] = await Promise.all([
@@ -65,14 +76,13 @@ export async function loadStatement({ scope, month }) {
   const db = databaseFor(scope);
   const { vehicleId } = scope;
   const period = monthPeriod(month);
-  const [trips, sessions, expenses, settings, allowance] = await Promise.all([
+  const [trips, sessions, expenses, comparison, allowance] = await Promise.all([
     tripRepository.sumsBetween(db, vehicleId, period),
     chargeSessionRepository.sumsBetween(db, vehicleId, period),
     expenseRepository.sumsIn(db, vehicleId, month),
-    loadSettings(),
+    loadComparison(scope),
     allowanceIn(scope),
   ]);
-  const comparison = comparisonIn(settings, scope.isDemo);
   const distanceKm = sum(trips, line => line.distanceKm);
   const charging = chargingTotals(sessions);
   const energyExpenses = subtotals(expenses.filter(isForEnergy));

@@ -1,5 +1,5 @@
 const PARTS =
-  /^(?<before>[^\d.,]*|\D+\.\s)(?<figure>[\d.,](?:[\d.,'\s]*[\d.,])?)(?<after>[^\d.,].*)?$/;
+  /^(?<before>\D+\.\s|[^\d.,]*)(?<figure>[\d.,](?:[\d.,'\s]*[\d.,])?)(?<after>[^\d.,].*)?$/;
 const PLAIN = /^(?<whole>\d*)(?:[.,](?<fraction>\d*))?$/;
 const GROUPED =
   /^(?<whole>[1-9]\d{0,2}([.,'\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](?<fraction>\d*))?$/;
@@ -60,7 +60,7 @@ export function readTypedNumber(text, { decimals, max, units = [] }) {
   const couldBeGrouped = grouped && (!plain || Math.abs(grouped.value) <= max);
   if (plain && couldBeGrouped && (decimals >= 3 || figure.includes('.'))) {
     return {
-      problem: `“${figure}” can be read two ways. Type ${grouped.value} or ${plain.value.toFixed(decimals === 3 ? 4 : decimals)}.`,
+      problem: `“${figure}” can be read two ways. Type ${grouped.value} or ${toTypedNumber(plain.value, decimals)}.`,
     };
   }
   const reading = couldBeGrouped ? grouped : plain;

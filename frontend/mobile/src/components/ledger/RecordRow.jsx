@@ -46,8 +46,7 @@ const styles = StyleSheet.create({
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: space.gap,
   },
-  title: { flexShrink: 1 },
+  title: { flexBasis: 100, flexGrow: 1 },
 });

@@ -166,6 +166,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: -TITLE_WIDTH / 2,
     width: TITLE_WIDTH,
+    maxWidth: TITLE_WIDTH,
     textAlign: 'center',
   },
   titleAbove: { bottom: PIN_SIZE - 3 },

@@ -28,6 +28,10 @@ export const chargingTotals = lines => ({
   })),
 });
 
+// Each cost was rounded to the cent, so a fourth decimal would be noise.
+const averagePrice = ({ minor, currency, quantity }) =>
+  Number((fromMinor(minor, currency) / quantity).toFixed(3));
+
 function stationOf(lines, geofences) {
   const [{ heading }] = lines;
   const geofence = geofences.find(({ id }) => id === heading);
@@ -43,9 +47,7 @@ function stationOf(lines, geofences) {
     count: countIn(lines),
     kwh: sum(lines, line => line.quantity),
     currency: priced?.currency ?? null,
-    pricePerKwh: priced
-      ? fromMinor(priced.minor, priced.currency) / priced.quantity
-      : null,
+    pricePerKwh: priced ? averagePrice(priced) : null,
   };
 }
 

@@ -42,18 +42,13 @@ export function fuelUnitsFor({ units, currency }) {
     : { ...BY_GALLON, ...milesPer(LITRES_PER_US_GALLON, 'mpg') };
 }
 
-/** The demo has a sample. The owner's is null until entered, and again after a change of currency. */
-export function comparisonIn({ statement, currency }, isDemo) {
-  if (isDemo) {
-    return {
-      gasPricePerL: currency === 'USD' ? 3.6 / LITRES_PER_US_GALLON : 1.8,
-      compareLPer100km: 8.4,
-      premiumMinor: toMinor(6000, currency),
-      currency,
-    };
-  }
-  return statement.currency === currency ? statement : null;
-}
+/** The demo's comparison, with prices in proportion to its home tariff so that they suit any currency. */
+export const sampleComparison = ({ pricePerKwh, currency }) => ({
+  gasPricePerL: pricePerKwh * 7,
+  compareLPer100km: 8.4,
+  premiumMinor: toMinor(pricePerKwh * 30_000, currency),
+  currency,
+});
 
 export function comparisonSchema(settings) {
   const fuel = fuelUnitsFor(settings);
@@ -111,5 +106,6 @@ export function describeComparison(
 ) {
   const fuel = fuelUnitsFor(settings);
   const economy = toTypedNumber(fuel.flipEconomy(compareLPer100km), 2);
-  return `${economy} ${fuel.economy} at ${formatPrice(gasPricePerL * fuel.litres, currency)} a ${fuel.volumeName}`;
+  const pumpPrice = Number((gasPricePerL * fuel.litres).toFixed(3));
+  return `${economy} ${fuel.economy} at ${formatPrice(pumpPrice, currency)} a ${fuel.volumeName}`;
 }

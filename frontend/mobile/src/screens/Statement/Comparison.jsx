@@ -1,4 +1,5 @@
 import Caption from '@/components/common/Caption';
+import Loaded from '@/components/common/Loaded';
 import FormPage from '@/components/forms/FormPage';
 import NumberField from '@/components/forms/NumberField';
 import needsCar from '@/components/ledger/needsCar';
@@ -12,10 +13,9 @@ import {
   fuelUnitsFor,
 } from '@/models/statement/comparison';
 
-function Comparison() {
+function ComparisonFields({ comparison, save }) {
   const { settings } = useGarage();
   const { currency } = settings;
-  const { comparison, save } = useComparison();
   const form = useRecordForm(comparisonSchema(settings), () =>
     comparisonValues(comparison, settings),
   );
@@ -48,6 +48,15 @@ function Comparison() {
         hint="Optional, for payback: how much more your car cost than the gasoline one."
       />
     </FormPage>
+  );
+}
+
+function Comparison() {
+  const { query, save } = useComparison();
+  return (
+    <Loaded query={query}>
+      {comparison => <ComparisonFields comparison={comparison} save={save} />}
+    </Loaded>
   );
 }
 

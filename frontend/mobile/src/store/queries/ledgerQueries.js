@@ -8,7 +8,7 @@ import {
   loadGeofences,
   loadUnplacedSessions,
 } from '@/services/geofenceService';
-import { loadStatement } from '@/services/statementService';
+import { loadComparison, loadStatement } from '@/services/statementService';
 import { loadTrip, loadTripPage } from '@/services/tripService';
 import { addEndpoints } from '../records';
 
@@ -22,6 +22,7 @@ export const {
   useGeofencesQuery,
   useExpensesInfiniteQuery,
   useExpenseQuery,
+  useComparisonQuery,
   useStatementQuery,
 } = addEndpoints(({ query, pages }) => ({
   trips: pages(loadTripPage, ['trip', 'entitlement']),
@@ -38,6 +39,7 @@ export const {
   geofences: query(loadGeofences, ['geofence']),
   expenses: pages(loadExpensePage, ['expense']),
   expense: query(loadExpense, ['expense']),
+  comparison: query(loadComparison, ['settings']),
   statement: query(loadStatement, [
     'trip',
     'charge_session',
