@@ -1,13 +1,26 @@
 import MiniSearch from 'minisearch';
 import { stem } from 'porter2';
 import { bodyTextOf, guideById, GUIDES } from './guides';
-import { formsOf, swapsOf, wordsOf } from './searchWords';
+import { formsOf, joinsOf, splitsOf, swapsOf, wordsOf } from './searchWords';
 
 export const MAX_QUERY_LENGTH = 100;
 
-const FIELD_WEIGHTS = { title: 4, keywords: 3, summary: 1.5, body: 1 };
+const FIELD_WEIGHTS = { title: 2, subject: 3, summary: 1.5, body: 1 };
 
 let builtIndex = null;
+
+// Keywords such as "snow tires, summer tires" must not count the title's words again.
+function documentOf(guide) {
+  const inTitle = wordsOf(guide.title).map(stem);
+  const keywords = wordsOf(guide.keywords).filter(
+    word => !inTitle.includes(stem(word)),
+  );
+  return {
+    ...guide,
+    subject: [guide.title, ...keywords].join(' '),
+    body: bodyTextOf(guide),
+  };
+}
 
 function buildIndex() {
   const index = new MiniSearch({
@@ -16,7 +29,7 @@ function buildIndex() {
     processTerm: formsOf,
     searchOptions: { boost: FIELD_WEIGHTS, processTerm: term => term },
   });
-  index.addAll(GUIDES.map(guide => ({ ...guide, body: bodyTextOf(guide) })));
+  index.addAll(GUIDES.map(documentOf));
   return index;
 }
 
@@ -26,6 +39,12 @@ const readingsOf = word => [
   { queries: [word], prefix: true },
   { queries: swapsOf(word).map(stem) },
   { queries: [word, stem(word)], fuzzy: 1 },
+  {
+    queries: splitsOf(word).map(halves => ({
+      queries: halves.map(stem),
+      combineWith: 'AND',
+    })),
+  },
   { queries: [word], fuzzy: 0.25, maxFuzzy: 2 },
 ];
 
@@ -36,9 +55,10 @@ export function searchGuides(typed) {
     return null;
   }
   const index = (builtIndex ??= buildIndex());
-  const queries = words.flatMap(
+  const readings = [...new Set(words)].flatMap(
     word =>
       readingsOf(word).find(reading => index.search(reading).length > 0) ?? [],
   );
+  const queries = [...readings, ...joinsOf(words).map(stem)];
   return index.search({ queries }).map(({ id }) => guideById(id));
 }

@@ -16,7 +16,7 @@ export const wordsOf = text =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/['’\u0300-\u036f]/g, '')
-    .split(/[^a-z\d]+/)
+    .split(/[^\p{L}\d]+/u)
     .filter(word => word !== '' && !IGNORED.has(word));
 
 /** Everything a guide's word is indexed under. The whole word serves half-typed and misspelled queries. */
@@ -33,3 +33,15 @@ export const swapsOf = word =>
     { length: word.length - 1 },
     (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
   );
+
+const SHORTEST_HALF = 3;
+
+/** "carwash" gives ["car", "wash"] and ["carw", "ash"]. */
+export const splitsOf = word =>
+  Array.from(word, (_, at) => [word.slice(0, at), word.slice(at)]).filter(
+    halves => halves.every(half => half.length >= SHORTEST_HALF),
+  );
+
+/** ["dash", "cam"] gives "dashcam". */
+export const joinsOf = words =>
+  words.slice(1).map((word, at) => words[at] + word);
