@@ -10,9 +10,9 @@ import useAction from './useAction';
 export default function useInspection(reportId) {
   return {
     query: useInspectionQuery(reportId),
-    edit: useAction(details => editInspection(reportId, details)),
+    edit: details => editInspection(reportId, details),
     passRest: useAction(sectionId => passUnchecked(reportId, sectionId)),
     exportPdf: useAction(() => exportInspection(reportId)),
-    remove: useAction(() => deleteInspection(reportId)),
+    remove: () => deleteInspection(reportId),
   };
 }

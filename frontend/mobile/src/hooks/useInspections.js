@@ -1,7 +1,6 @@
 import { startInspection } from '@/services/inspectionService';
 import { useInspectionsQuery } from '@/store/queries/inspectionQueries';
-import useAction from './useAction';
 
 export default function useInspections() {
-  return { query: useInspectionsQuery(), start: useAction(startInspection) };
+  return { query: useInspectionsQuery(), start: startInspection };
 }

@@ -1,51 +1,40 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import ActionButton from '@/components/common/ActionButton';
-import FailureNotice from '@/components/common/FailureNotice';
+import FormPage from '@/components/forms/FormPage';
 import TextField from '@/components/forms/TextField';
-import Page from '@/components/layout/Page';
 import { detailsSchema } from '@/models/inspection/inputs';
 
-/** Asks which car a report is about, and hands the answer to `action`. */
-export default function DetailsForm({
-  carName,
-  vinEnd,
-  submitLabel,
-  action,
-  onSaved,
-}) {
-  const { control, handleSubmit } = useForm({
+/** Asks which car a report is about. Unlike a `useRecordForm`, it stays editable in the demo. */
+export default function DetailsForm({ details, onSave }) {
+  const form = useForm({
     resolver: yupResolver(detailsSchema),
-    defaultValues: { carName: carName ?? '', vinEnd: vinEnd ?? '' },
-  });
-  const submit = handleSubmit(async details => {
-    const { ok, value } = await action.run(details);
-    if (ok) {
-      onSaved(value);
-    }
+    defaultValues: {
+      carName: details.carName ?? '',
+      vinEnd: details.vinEnd ?? '',
+    },
   });
 
   return (
-    <Page>
+    <FormPage
+      form={form}
+      noun="details"
+      onSave={({ values }) => onSave(values)}
+    >
       <TextField
-        control={control}
+        control={form.control}
         name="carName"
         label="Car"
         hint="Heads the report, such as “White Model Y”."
         autoCapitalize="words"
       />
       <TextField
-        control={control}
+        control={form.control}
         name="vinEnd"
         label="Last 6 of the VIN"
         hint="Optional. It is at the base of the windshield."
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FailureNotice error={action.error} />
-      <ActionButton busy={action.busy} onPress={submit}>
-        {submitLabel}
-      </ActionButton>
-    </Page>
+    </FormPage>
   );
 }

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import Panel from '@/components/cards/Panel';
 import ActionButton from '@/components/common/ActionButton';
-import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureNotice from '@/components/common/FailureNotice';
 import GroupHeading from '@/components/common/GroupHeading';
 import LinkRow from '@/components/common/LinkRow';
+import DeleteButton from '@/components/forms/DeleteButton';
 import Page from '@/components/layout/Page';
 import useInspection from '@/hooks/useInspection';
 import { countOf } from '@/utils/text';
@@ -37,16 +36,9 @@ function NextSteps({ report, exportPdf, onOpenSection }) {
 export default function Inspection({ navigation, route }) {
   const { reportId } = route.params;
   const { query, exportPdf, remove } = useInspection(reportId);
-  const [askingToDelete, setAskingToDelete] = useState(false);
 
   const openSection = sectionId =>
     navigation.navigate('InspectionSection', { reportId, sectionId });
-
-  async function deleteAndLeave() {
-    if ((await remove.run()).ok) {
-      navigation.popTo('Inspections');
-    }
-  }
 
   return (
     <LoadedReport query={query}>
@@ -89,26 +81,12 @@ export default function Inspection({ navigation, route }) {
           >
             Edit car details
           </ActionButton>
-          <ActionButton
-            mode="text"
-            destructive
-            icon="delete-outline"
-            onPress={() => setAskingToDelete(true)}
-          >
-            Delete inspection
-          </ActionButton>
-          <ConfirmDialog
-            visible={askingToDelete}
-            title="Delete this inspection?"
+          <DeleteButton
+            noun="inspection"
             message="Its marks, notes and photos are deleted from this phone."
-            confirmLabel="Delete"
-            destructive
-            busy={remove.busy}
-            onConfirm={deleteAndLeave}
-            onCancel={() => setAskingToDelete(false)}
-          >
-            <FailureNotice error={remove.error} />
-          </ConfirmDialog>
+            onDelete={remove}
+            onDeleted={() => navigation.popTo('Inspections')}
+          />
         </Page>
       )}
     </LoadedReport>

@@ -42,6 +42,7 @@ function ItemCard({ reportId, item }) {
           label="Note"
           aria-label="Note"
           multiline
+          numberOfLines={4}
           autoFocus={typedNote === ''}
           value={note}
           onChangeText={typed => {

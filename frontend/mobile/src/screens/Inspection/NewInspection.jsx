@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+import Spinner from '@/components/common/Spinner';
 import useGarage from '@/hooks/useGarage';
 import useInspections from '@/hooks/useInspections';
 import { suggestedDetails } from '@/models/inspection/inputs';
@@ -6,13 +8,23 @@ import DetailsForm from './DetailsForm';
 export default function NewInspection({ navigation }) {
   const { vehicle } = useGarage();
   const { start } = useInspections();
+  const [reportId, setReportId] = useState(null);
 
-  return (
-    <DetailsForm
-      {...suggestedDetails(vehicle)}
-      submitLabel="Start inspection"
-      action={start}
-      onSaved={reportId => navigation.replace('Inspection', { reportId })}
-    />
+  // Leaves only once the form has gone, or it would ask about discarding what was just saved.
+  useEffect(() => {
+    if (reportId) {
+      navigation.replace('Inspection', { reportId });
+    }
+  }, [navigation, reportId]);
+
+  async function startAndStay(details) {
+    setReportId(await start(details));
+    return false;
+  }
+
+  return reportId ? (
+    <Spinner />
+  ) : (
+    <DetailsForm details={suggestedDetails(vehicle)} onSave={startAndStay} />
   );
 }
