@@ -1,3 +1,4 @@
+import { clock } from '@/device/clock';
 import { phoneState } from '../phoneState';
 
 export const sensors = phoneState('sensors', () => ({
@@ -7,7 +8,7 @@ export const sensors = phoneState('sensors', () => ({
 }));
 
 /** Delivers a sample in the system's own units: a resting iPhone, face up, reads z = -1. */
-export const emitMotion = ({ x = 0, y = 0, z = 0, timestamp = Date.now() }) =>
+export const emitMotion = ({ x = 0, y = 0, z = 0, timestamp = clock.now() }) =>
   [...sensors.observers].forEach(({ next }) => next({ x, y, z, timestamp }));
 
 export const SensorTypes = { accelerometer: 'accelerometer' };

@@ -1,29 +1,119 @@
-import { GRAVITY_MPS2 } from '@/utils/units';
+import { SECOND_MS } from '@/utils/time';
+import { createFixReader } from './fixReader';
+import { createFusion } from './fusion';
+import { createMount } from './mount';
+import { isPlausible } from './plausibility';
+import { createReception, isFresh } from './reception';
 
+// Apart, so that the display does not flicker between 0 and a crawl.
+const STOPS_BELOW_MPS = 0.4;
+const STARTS_ABOVE_MPS = 0.7;
+
+// A phone that has felt nothing since the car stopped overrules fixes up to this speed.
+const PHANTOM_MPS = 1.5;
+
+const OUTAGE_MS = 5 * SECOND_MS;
+const STEADY_MPS2 = 0.5;
+const RESTING_NOISE_G = 0.02;
+
+function isSteady(from, to) {
+  const turnDeg = ((to.headingDeg - from.headingDeg + 540) % 360) - 180;
+  const changeMps = Math.hypot(
+    to.speedMps - from.speedMps,
+    (to.speedMps * turnDeg * Math.PI) / 180,
+  );
+  return changeMps < (STEADY_MPS2 * (to.atMs - from.atMs)) / SECOND_MS;
+}
+
+/**
+ * The car's speed now, from late GPS fixes and an accelerometer in any mounting. It has no clock:
+ * give it fixes and samples as they arrive, and read it at any moment from then on.
+ */
 export function createSpeedEstimator() {
-  let fix = null;
-  let sample = { atMs: 0, x: 0, z: 0 };
-  let speedMps = 0;
-  return {
-    addFix(next) {
-      fix = next;
-      speedMps = fix.speedMps ?? 0;
-    },
-    addMotion(next) {
-      sample = next;
-    },
-    read(atMs) {
-      const live = fix !== null && atMs - fix.atMs < 3000;
-      return {
-        atMs,
-        status: live ? 'good' : fix ? 'lost' : 'searching',
-        speedMps: live ? speedMps : null,
-        headingDeg: fix?.headingDeg ?? null,
-        forwardG: -sample.z / GRAVITY_MPS2,
-        lateralG: sample.x / GRAVITY_MPS2,
-        position: fix?.position ?? null,
-        accuracyM: fix?.accuracyM ?? null,
-      };
-    },
-  };
+  const reception = createReception();
+  const readFix = createFixReader();
+  const fusion = createFusion();
+  const mount = createMount(fusion.mount);
+  let accepted = null;
+  let doubted = null;
+  let steadySinceMs = 0;
+  let resting = true;
+
+  function accept(measured, afresh) {
+    const { atMs } = measured;
+    if (afresh || !isSteady(accepted, measured)) {
+      steadySinceMs = atMs;
+    } else if (atMs - steadySinceMs >= 3 * SECOND_MS) {
+      // Whatever the lag, this second lies within the steady stretch.
+      mount.levelOver(atMs - 3 * SECOND_MS, atMs - 2 * SECOND_MS);
+    }
+    fusion.add(measured, afresh);
+    accepted = measured;
+    doubted = null;
+  }
+
+  /** An implausible speed is dropped, unless the next fix bears it out. */
+  function judge(measured) {
+    const { atMs } = measured;
+    if (!accepted || Math.abs(atMs - accepted.atMs) > OUTAGE_MS) {
+      accept(measured, true);
+    } else if (isPlausible(measured, accepted, fusion.expectedMps(atMs))) {
+      accept(measured, false);
+    } else if (doubted && isPlausible(measured, doubted)) {
+      accept(measured, true);
+    } else {
+      doubted = measured;
+    }
+  }
+
+  function addFix(fix) {
+    const motion = reception.admit(fix) && readFix(fix);
+    if (!motion) {
+      return;
+    }
+    mount.releaseIfSilent(fix.atMs);
+    const phantom =
+      accepted?.speedMps === 0 &&
+      motion.speedMps < PHANTOM_MPS &&
+      mount.isStill();
+    judge({
+      atMs: fix.atMs,
+      speedMps: phantom ? 0 : motion.speedMps,
+      headingDeg: motion.headingDeg ?? accepted?.headingDeg ?? null,
+      extraNoiseMps: motion.extraNoiseMps,
+    });
+  }
+
+  function addMotion(sample) {
+    mount.add(sample);
+    if (mount.isStill() && !accepted?.speedMps) {
+      mount.level();
+    }
+  }
+
+  function speedAt(atMs) {
+    const speedMps = fusion.speedAt(atMs);
+    resting = speedMps < (resting ? STARTS_ABOVE_MPS : STOPS_BELOW_MPS);
+    return resting ? 0 : speedMps;
+  }
+
+  const calmed = g => (resting && Math.abs(g) < RESTING_NOISE_G ? 0 : g);
+
+  function read(atMs) {
+    const speedMps = isFresh(accepted, atMs) ? speedAt(atMs) : null;
+    const { forwardG, lateralG } = mount.forcesAlong(fusion.forwardAxis());
+    const fix = reception.fixAt(atMs);
+    return {
+      atMs,
+      status: reception.statusAt(atMs, speedMps !== null),
+      speedMps,
+      headingDeg: speedMps === null ? null : accepted.headingDeg,
+      forwardG: calmed(forwardG),
+      lateralG: calmed(lateralG),
+      position: fix?.position ?? null,
+      accuracyM: fix?.accuracyM ?? null,
+    };
+  }
+
+  return { addFix, addMotion, read };
 }

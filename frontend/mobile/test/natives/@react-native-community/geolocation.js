@@ -1,3 +1,4 @@
+import { clock } from '@/device/clock';
 import { phoneState } from '../../phoneState';
 
 const CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
@@ -14,7 +15,7 @@ const replyFor = ({
   accuracy = 5,
   speed = -1,
   heading = -1,
-  timestamp = Date.now(),
+  timestamp = clock.now(),
 }) => ({
   coords: { latitude: lat, longitude: lng, accuracy, speed, heading },
   timestamp,
