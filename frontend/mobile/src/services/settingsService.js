@@ -15,9 +15,15 @@ export const loadSettings = async () => ({
   ...(await readValue(KEY)),
 });
 
-/** Replaces the top-level settings named in `changes`. */
-export const saveSettings = changes =>
+const update = changesTo =>
   turn.runExclusive(async () => {
-    await writeValue(KEY, { ...(await loadSettings()), ...changes });
+    const settings = await loadSettings();
+    await writeValue(KEY, { ...settings, ...changesTo(settings) });
     settingsChanged.emit();
   });
+
+/** Replaces the top-level settings named in `changes`. */
+export const saveSettings = changes => update(() => changes);
+
+export const chooseUnit = (quantity, unit) =>
+  update(({ units }) => ({ units: { ...units, [quantity]: unit } }));

@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: 'Plans',
+    path: 'plans',
+    title: 'Plans',
+    load: () => import('./Plans'),
+  },
+];

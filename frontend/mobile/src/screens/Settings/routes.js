@@ -1,1 +1,33 @@
-export default [];
+export default [
+  {
+    name: 'Settings',
+    path: 'settings',
+    title: 'Settings',
+    load: () => import('./Settings'),
+  },
+  {
+    name: 'Vehicle',
+    path: 'settings/car/:id',
+    title: 'Car',
+    load: () => import('./Vehicle'),
+  },
+  // The picker again, in this tab's stack, so that going back leads to Settings.
+  {
+    name: 'SettingsWrap',
+    path: 'settings/wrap',
+    title: 'Custom wrap',
+    load: () => import('../Tires/Wrap'),
+  },
+  {
+    name: 'Units',
+    path: 'units',
+    title: 'Units',
+    load: () => import('./Units'),
+  },
+  {
+    name: 'About',
+    path: 'about',
+    title: 'About',
+    load: () => import('./About'),
+  },
+];

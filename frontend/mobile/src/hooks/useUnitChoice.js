@@ -1,0 +1,6 @@
+import { chooseUnit } from '@/services/settingsService';
+import useAction from './useAction';
+
+export default function useUnitChoice() {
+  return useAction(chooseUnit);
+}

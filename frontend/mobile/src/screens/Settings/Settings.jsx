@@ -1,0 +1,72 @@
+import GroupHeading from '@/components/common/GroupHeading';
+import LinkRow from '@/components/common/LinkRow';
+import Page from '@/components/layout/Page';
+import useGarage from '@/hooks/useGarage';
+import usePlans, { RESTORE } from '@/hooks/usePlans';
+import { describePlan } from '@/models/plan/planWords';
+import OrderButton from '../Plans/OrderButton';
+import AccountPanel from './AccountPanel';
+import { describeUnits } from './unitWords';
+import VehicleRows from './VehicleRows';
+
+export default function Settings({ navigation }) {
+  const { settings, entitlement } = useGarage();
+  const plans = usePlans();
+  const open = route => () => navigation.navigate(route);
+
+  return (
+    <Page>
+      <GroupHeading>Vehicles</GroupHeading>
+      <VehicleRows />
+
+      <GroupHeading>Display</GroupHeading>
+      <LinkRow
+        icon="ruler"
+        title="Units"
+        description={describeUnits(settings.units)}
+        onPress={open('Units')}
+      />
+      <LinkRow
+        icon="cash-multiple"
+        title="Currency"
+        description={settings.currency}
+        onPress={open('Currency')}
+      />
+      <LinkRow
+        icon="widgets-outline"
+        title="Widgets and watch"
+        onPress={open('Widgets')}
+      />
+
+      <GroupHeading>Plan</GroupHeading>
+      <LinkRow
+        icon="star-outline"
+        title="Plan and purchase"
+        description={describePlan(entitlement)}
+        onPress={open('Plans')}
+      />
+      <OrderButton plans={plans} order={RESTORE} mode="outlined">
+        Restore purchases
+      </OrderButton>
+
+      <GroupHeading>Your data</GroupHeading>
+      <LinkRow
+        icon="file-delimited-outline"
+        title="CSV export"
+        onPress={open('CsvExport')}
+      />
+      <LinkRow
+        icon="backup-restore"
+        title="Backup and restore"
+        onPress={open('Backup')}
+      />
+      <LinkRow
+        icon="shield-lock-outline"
+        title="About"
+        description="What leaves this phone"
+        onPress={open('About')}
+      />
+      <AccountPanel />
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import ActionButton from '@/components/common/ActionButton';
+import FailureNotice from '@/components/common/FailureNotice';
+import LinkRow from '@/components/common/LinkRow';
+import Notice from '@/components/common/Notice';
+import useDemo from '@/hooks/useDemo';
+import useGarage from '@/hooks/useGarage';
+import { describeVehicle } from '@/models/garage/vin';
+import { shownWrap } from '@/models/garage/wraps';
+import { allowsVehicles } from '@/models/plan/allowance';
+
+function LeaveDemo() {
+  const { leave } = useDemo();
+  return (
+    <>
+      <Notice
+        icon="flask-outline"
+        title="The demo is showing"
+        message="Leaving clears its cars. Your own records stay."
+      >
+        <ActionButton mode="outlined" busy={leave.busy} onPress={leave.run}>
+          Leave demo
+        </ActionButton>
+      </Notice>
+      <FailureNotice error={leave.error} />
+    </>
+  );
+}
+
+export default function VehicleRows() {
+  const { navigate } = useNavigation();
+  const { vehicle, vehicles, scope, allowance } = useGarage();
+  const cars = scope.isDemo ? [] : vehicles;
+  const hasRoom = allowsVehicles(allowance, cars.length + 1);
+
+  return (
+    <>
+      {scope.isDemo && <LeaveDemo />}
+      {cars.map(car => (
+        <LinkRow
+          key={car.id}
+          icon="car-electric-outline"
+          title={car.displayName}
+          description={describeVehicle(car)}
+          onPress={() => navigate('Vehicle', { id: car.id })}
+        />
+      ))}
+      <LinkRow
+        icon="plus"
+        title={cars.length > 0 ? 'Add a car' : 'Connect car'}
+        description={hasRoom ? null : 'Comes with a paid plan'}
+        onPress={() => navigate(hasRoom ? 'Connect' : 'Plans')}
+      />
+      {vehicle && (
+        <LinkRow
+          icon="palette-outline"
+          title="Custom wrap"
+          description={shownWrap(vehicle, allowance)?.name ?? 'None'}
+          onPress={() => navigate('SettingsWrap')}
+        />
+      )}
+    </>
+  );
+}
