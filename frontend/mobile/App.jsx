@@ -4,10 +4,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import Glyph from '@/components/common/Glyph';
 import { darkTheme, lightTheme } from '@/config/theme';
 import { FoldProvider } from '@/device/fold';
 import Shell from '@/navigation/Shell';
 import { createStore } from '@/store/store';
+
+const PAPER_SETTINGS = { icon: Glyph };
 
 export default function App() {
   const [store] = useState(createStore);
@@ -17,7 +20,7 @@ export default function App() {
     <GestureHandlerRootView>
       <Provider store={store}>
         <SafeAreaProvider>
-          <PaperProvider theme={theme}>
+          <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar
               barStyle={theme.dark ? 'light-content' : 'dark-content'}
             />

@@ -8,14 +8,14 @@ const MAX_BOUND_VALUES_ON_ANDROID = 999;
 
 const files = (globalThis.sqliteFiles ??= new Map());
 
-/** Set `folder` to keep databases on disk. `beforeStatement(sql, name)` may throw to play a failing disk. */
+/** Set `folder` to keep databases on disk. `beforeStatement(sql, name, file)` may throw to play a failing disk. */
 export const sqliteDisk = phoneState('sqlite', () => ({
   folder: null,
   beforeStatement: null,
 }));
 
 function execute(name, sql, params) {
-  sqliteDisk.beforeStatement?.(sql, name);
+  sqliteDisk.beforeStatement?.(sql, name, files.get(name));
   if (params.length > MAX_BOUND_VALUES_ON_ANDROID) {
     throw new Error('too many SQL variables');
   }

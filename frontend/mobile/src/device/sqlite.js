@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import SQLite from 'react-native-sqlite-storage';
 
 // The library's promise mode resolves before the file is open and hides a failure, so this uses its callbacks.
@@ -9,17 +10,32 @@ export async function openSqlite(name) {
   const connection = await settled((done, fail) =>
     SQLite.openDatabase({ ...file }, done, fail),
   );
+  const queue = new Mutex();
+  const execute = (sql, values = []) =>
+    settled((done, fail) => connection.executeSql(sql, values, done, fail));
+
+  // A full disk makes SQLite roll back by itself. The library's `sqlBatch` would
+  // run on after that, and the rest of the batch would be stored without its start.
+  async function commit(statements) {
+    await execute('BEGIN');
+    try {
+      for (const [sql, values] of statements) {
+        await execute(sql, values);
+      }
+      await execute('COMMIT');
+    } catch (error) {
+      await execute('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+
   return {
-    async query(sql, values) {
-      const { rows } = await settled((done, fail) =>
-        connection.executeSql(sql, values, done, fail),
-      );
-      return rows.raw();
-    },
-    // Unlike the library's `transaction`, `sqlBatch` rolls back whole.
-    batch: statements =>
-      settled((done, fail) => connection.sqlBatch(statements, done, fail)),
+    query: (sql, values) =>
+      queue.runExclusive(async () => (await execute(sql, values)).rows.raw()),
+    batch: statements => queue.runExclusive(() => commit(statements)),
     erase: () =>
-      settled((done, fail) => SQLite.deleteDatabase(file, done, fail)),
+      queue.runExclusive(() =>
+        settled((done, fail) => SQLite.deleteDatabase(file, done, fail)),
+      ),
   };
 }

@@ -17,3 +17,9 @@ export const countOf = (count, noun, plural = `${noun}s`) =>
   `${formatNumber(count)} ${count === 1 ? noun : plural}`;
 
 export const capitalize = text => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "a, b and c". */
+export const joined = parts =>
+  parts.length < 2
+    ? parts[0]
+    : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;

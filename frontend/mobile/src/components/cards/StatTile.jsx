@@ -3,6 +3,9 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import Panel from './Panel';
 
+const PADDING = 12;
+const LETTER_WIDTH = 11;
+
 /** A label, a big value and a note. Tiles share a `TileRow`, wrapping below `minWidth`. */
 export default function StatTile({
   icon,
@@ -15,6 +18,10 @@ export default function StatTile({
 }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  // Wide enough that no word of the value has to break.
+  const wordWidths = String(value)
+    .split(' ')
+    .map(word => word.length * LETTER_WIDTH + 2 * PADDING);
 
   return (
     <Panel
@@ -22,7 +29,10 @@ export default function StatTile({
       role={onPress ? 'button' : 'group'}
       aria-label={[label, value, note].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: minWidth * fontScale }]}
+      style={[
+        styles.tile,
+        { flexBasis: Math.max(minWidth, ...wordWidths) * fontScale },
+      ]}
       contentStyle={styles.content}
     >
       <View style={styles.label}>
@@ -44,8 +54,8 @@ export default function StatTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  content: { gap: 2, padding: 12 },
+  content: { gap: 2, padding: PADDING },
   label: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   labelText: { flexShrink: 1 },
-  value: { fontSize: 19 },
+  value: { fontSize: 18 },
 });

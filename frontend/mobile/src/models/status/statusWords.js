@@ -1,4 +1,4 @@
-import { capitalize, formatNumber } from '@/utils/text';
+import { capitalize, formatNumber, joined } from '@/utils/text';
 import { formatMoment, MINUTE_MS } from '@/utils/time';
 import { formatDistance } from '@/utils/units';
 import { isCharging, isDriving } from './reading';
@@ -30,11 +30,6 @@ export function describeCharge(reading, nowMs) {
       : '';
   return `Charging${power}${goal}`;
 }
-
-const joined = parts =>
-  parts.length < 2
-    ? parts[0]
-    : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 
 /** "Driver door and trunk open". */
 export const describeOpenings = ({ openings }) =>

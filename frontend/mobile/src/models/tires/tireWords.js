@@ -1,6 +1,6 @@
 import { min } from 'd3-array';
 import { WHEELS } from '@/models/status/reading';
-import { countOf } from '@/utils/text';
+import { countOf, joined } from '@/utils/text';
 import { DAY_MS, formatAge } from '@/utils/time';
 import { formatPressure } from '@/utils/units';
 import { LOW_PSI } from './tireAlerts';
@@ -18,10 +18,7 @@ function nameWheels(alerts) {
   if (alerts.length === WHEELS.length) {
     return 'all four tires';
   }
-  return alerts
-    .map(({ wheel }) => WHEEL_NAMES[wheel])
-    .join(', ')
-    .replace(/, (?!.*, )/, ' and ');
+  return joined(alerts.map(({ wheel }) => WHEEL_NAMES[wheel]));
 }
 
 function describeLeak(alert, units) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import CabinTiles from '@/components/cards/CabinTiles';
 import TireAlertNotice from '@/components/cards/TireAlertNotice';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import Notice from '@/components/common/Notice';
@@ -12,7 +13,6 @@ import usePosture from '@/hooks/usePosture';
 import useTireAlerts from '@/hooks/useTireAlerts';
 import { describeOpenings, insightsFrom } from '@/models/status/statusWords';
 import { formatAsOf } from '@/utils/time';
-import CabinTiles from './CabinTiles';
 import CarActions from './CarActions';
 import CarTitle from './CarTitle';
 import ConnectionNotice from './ConnectionNotice';
@@ -91,7 +91,9 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
         }
         second={
           <>
-            {!folded && actions}
+            {!folded && (
+              <View style={!onTable && styles.besideTitle}>{actions}</View>
+            )}
             {onTable && details}
             <SleepCard nowMs={nowMs} />
             {reading && (
@@ -118,5 +120,6 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
 }
 
 const styles = StyleSheet.create({
+  besideTitle: { paddingTop: space.gap },
   dock: { paddingHorizontal: space.page, paddingVertical: space.gap },
 });

@@ -1,9 +1,9 @@
+import CabinTiles from '@/components/cards/CabinTiles';
 import StatTile from '@/components/cards/StatTile';
 import Notice from '@/components/common/Notice';
 import TileRow from '@/components/layout/TileRow';
 import { carriedNote } from '@/models/status/latestReading';
 import { describeOpenings } from '@/models/status/statusWords';
-import CabinTiles from '@/screens/Cockpit/CabinTiles';
 import { formatTemperature } from '@/utils/units';
 
 const CLIMATE_WORDS = { true: 'On', false: 'Off', null: 'Unknown' };

@@ -5,6 +5,7 @@ import Panel from '@/components/cards/Panel';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import FailureNotice from '@/components/common/FailureNotice';
+import SleepingCar from '@/components/drawings/SleepingCar';
 import Page from '@/components/layout/Page';
 import { space } from '@/config/theme';
 import useCarAccount from '@/hooks/useCarAccount';
@@ -55,7 +56,7 @@ export default function Welcome({ navigation }) {
           style={[styles.hero, { backgroundColor: colors.hero }]}
           contentStyle={styles.heroContent}
         >
-          <Icon source="car-electric" size={56} color={colors.accent} />
+          <SleepingCar style={styles.picture} />
           <View>
             <Text variant="titleMedium" style={{ color: colors.accent }}>
               EV Telemetry
@@ -65,7 +66,7 @@ export default function Welcome({ navigation }) {
               variant="headlineLarge"
               style={{ color: colors.onHero }}
             >
-              Know your car. Let it sleep.
+              {'Know your car.\nLet it sleep.'}
             </Text>
           </View>
           {PROMISES.map(({ icon, text }) => (
@@ -104,8 +105,9 @@ export default function Welcome({ navigation }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   page: { justifyContent: 'center', maxWidth: 480 },
-  hero: { flexGrow: 1, justifyContent: 'flex-end', marginBottom: space.gap },
-  heroContent: { gap: 14, padding: space.section },
+  hero: { flexGrow: 1, marginBottom: space.gap },
+  heroContent: { flexGrow: 1, gap: 12, padding: space.section },
+  picture: { flexGrow: 1, minHeight: 110 },
   promise: { flexDirection: 'row', gap: 12 },
   promiseText: { flex: 1 },
   small: { textAlign: 'center' },

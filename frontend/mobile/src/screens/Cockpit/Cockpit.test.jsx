@@ -1,0 +1,271 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
+import {
+  answerSignIn,
+  givenLinkedOwner,
+  VINS,
+  withStandIn,
+} from '@test/linkedOwner';
+import { setHalfFold } from '@test/natives/@logicwind/react-native-fold-detection';
+import { setConnected } from '@test/natives/@react-native-community/netinfo';
+import { signInPage } from '@test/natives/react-native-inappbrowser-reborn';
+import { openApp } from '@test/openApp';
+import { clock } from '@/device/clock';
+import { billing, sandboxStore } from '@/services/billingService';
+import { addVehicles } from '@/services/garageService';
+import { saveReading } from '@/services/readingService';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@/utils/time';
+
+const NOW_MS = new Date(2026, 5, 3, 17, 2).getTime();
+const COMET = {
+  id: VINS.model3,
+  displayName: 'Comet',
+  model: 'Model 3',
+  year: 2022,
+};
+
+const standIn = withStandIn();
+
+const setNow = ms => jest.spyOn(clock, 'now').mockReturnValue(ms);
+const button = name => screen.findByRole('button', { name });
+const see = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+const seeLabel = async label =>
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+// The app goes on working while the test waits for the stand-in.
+const requests = () => act(standIn.kinds);
+
+beforeEach(async () => {
+  setNow(NOW_MS);
+  await standIn.reset({ nowMs: NOW_MS });
+});
+
+async function openWithSleepingCar() {
+  await givenLinkedOwner();
+  await standIn.car().sleep();
+  await saveReading(aReading(NOW_MS - 3 * HOUR_MS));
+  const owner = await openApp();
+  await see('Asleep');
+  return owner;
+}
+
+function restart() {
+  screen.unmount();
+  return openApp();
+}
+
+describe('a sleeping car', () => {
+  test('acceptance check 1: Sleeping car', async () => {
+    await openWithSleepingCar();
+    await seeLabel('Range 341 km');
+    await see('72%');
+    await see('as of 14:02 · 3 h ago');
+    await see('No wakes from this app today');
+    expect(await requests()).toEqual(['state']);
+  });
+
+  test('acceptance check 2: Wake confirmation', async () => {
+    const owner = await openWithSleepingCar();
+    await owner.press(await button('Wake car'));
+    await see('Wake Juniper?');
+    await owner.press(await button('Cancel'));
+    expect(screen.queryByText('Wake Juniper?')).toBeNull();
+    expect(await requests()).toEqual(['state']);
+  });
+
+  test('is left alone by Refresh', async () => {
+    const owner = await openWithSleepingCar();
+    await owner.press(await button('Refresh'));
+    await see('The car is not awake, so it was left alone.');
+    expect(await requests()).toEqual(['state', 'state']);
+  });
+
+  test('is woken once and then read, after a question that outlasts folding the phone', async () => {
+    await standIn.car().adjust({ wakeDelayS: 0 });
+    const owner = await openWithSleepingCar();
+    await owner.press(await button('Wake car'));
+    act(() => setHalfFold('tabletop'));
+    expect(
+      screen.getByTestId('posture-tabletop', { hidden: true }),
+    ).toBeTruthy();
+    await owner.press(await button('Wake'));
+
+    await see('Waking the car…');
+    await see('62%');
+    await see('1 wake today, confirmed by you');
+    await see(
+      /Since your last look: driven 6,479 km, charge down from 72% to 62%/,
+    );
+    expect(await requests()).toEqual([
+      'state',
+      'state',
+      'wake',
+      'state',
+      'data',
+    ]);
+
+    await owner.press(screen.getByText('1 wake today, confirmed by you'));
+    await see('Wake: sent');
+  });
+
+  test('that reports offline and was never read says both, and can be woken', async () => {
+    await givenLinkedOwner();
+    await standIn.car().goOffline();
+    await openApp();
+    await see('No data yet; open the app while the car is awake.');
+    await see(/A sleeping car often reports offline/);
+    expect(await button('Wake car')).toBeEnabled();
+  });
+});
+
+describe('a first start', () => {
+  test('links a car, reads it once, and shows that reading later with no network', async () => {
+    const owner = await openApp();
+    await owner.press(await button('Connect car'));
+    await owner.press(await screen.findByRole('radio', { name: /Comet/ }));
+    await owner.press(screen.getByRole('radio', { name: /Juniper/ }));
+    expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(1);
+    await owner.press(await button('Continue'));
+    await see('62%');
+    await see(/Holding back so the car can sleep. Next reading at 17:27/);
+
+    screen.unmount();
+    await standIn.clearLog();
+    setConnected(false);
+    setNow(NOW_MS + DAY_MS + HOUR_MS / 2);
+    await openApp();
+    await see('62%');
+    await see(/as of yesterday 17:0\d · 24 h ago/);
+    await see(/This phone has no connection/);
+    expect(await button('Refresh')).toBeDisabled();
+    expect(await requests()).toEqual([]);
+  });
+
+  test('says so when access is denied', async () => {
+    signInPage.answer = url => answerSignIn(url, { allow: false });
+    const owner = await openApp();
+    await owner.press(await button('Connect car'));
+    await see('Access was not allowed, so nothing was connected.');
+  });
+
+  test('shows the demo without a request, and offers to clear it once a car is connected', async () => {
+    const owner = await openApp();
+    await owner.press(await button('Try demo'));
+    await owner.press(await button('Juniper, switch car'));
+    expect(screen.getAllByRole('radio')).toHaveLength(4);
+    await owner.press(screen.getByRole('radio', { name: /Atlas/ }));
+    await see('Probably awake because Sentry is on.');
+    expect(await requests()).toEqual([]);
+
+    await owner.press(await button('Connect car'));
+    await owner.press(await button('Sign in'));
+    await owner.press(await button('Continue'));
+    await owner.press(await button('Clear demo'));
+    await see('2024 Model Y · 482913');
+    await see('62%');
+  });
+});
+
+describe('a value', () => {
+  test('that the newest reply lacks keeps its older time, and one never known is unknown', async () => {
+    await givenOwner();
+    await saveReading(aReading(NOW_MS - 3 * HOUR_MS, { sentryOn: null }));
+    await saveReading(
+      aReading(NOW_MS, {
+        locked: null,
+        sentryOn: null,
+        openings: ['driver door', 'trunk'],
+      }),
+    );
+    await openApp();
+    await seeLabel('Doors, Locked, as of 14:02');
+    await seeLabel('Sentry, Unknown');
+    await see('Driver door and trunk open');
+  });
+});
+
+describe('a failure', () => {
+  test('of a 408 leaves the stored snapshot, with no error', async () => {
+    await givenLinkedOwner();
+    await saveReading(aReading(NOW_MS - 3 * HOUR_MS));
+    await standIn.fail({ kind: 'data', status: 408 });
+    await openApp();
+    await see(/Holding back so the car can sleep/);
+    await see('72%');
+    expect(screen.queryByText('The car did not answer')).toBeNull();
+    expect(await requests()).toEqual(['state', 'data']);
+  });
+
+  test('of a 429 asking for 10 hours still holds after a restart, and says until when', async () => {
+    await givenLinkedOwner();
+    await standIn.fail({
+      kind: 'state',
+      status: 429,
+      headers: { 'Retry-After': '36000' },
+      once: true,
+    });
+    await openApp();
+    await see('Too many requests');
+
+    setNow(NOW_MS + 61 * SECOND_MS);
+    await restart();
+    await see(/wait until tomorrow 03:02/);
+    expect(await button('Refresh')).toBeDisabled();
+    expect(await requests()).toEqual(['state']);
+  });
+
+  test('of the service shows the offline banner until it answers again', async () => {
+    await givenLinkedOwner();
+    await standIn.fail({ kind: 'state', status: 503, once: true });
+    const owner = await openApp();
+    await owner.press(await button('Try again'));
+    await see('62%');
+    expect(screen.queryByText('Offline')).toBeNull();
+  });
+
+  test('of a refused refresh asks to reconnect, which resumes the readings', async () => {
+    await givenLinkedOwner();
+    await standIn.revoke();
+    const owner = await openApp();
+    await see('Reconnect your car account');
+    await owner.press(await button('Sign in'));
+    await see('62%');
+  });
+});
+
+describe('with two cars', () => {
+  test('only the shown one is asked about', async () => {
+    await givenPaidPlan();
+    await givenLinkedOwner();
+    await addVehicles([COMET]);
+    const owner = await openApp();
+    await see('62%');
+    await owner.press(await button('Juniper, switch car'));
+    await owner.press(screen.getByRole('radio', { name: /Comet/ }));
+    await see('Asleep');
+    expect(
+      (await act(standIn.log)).map(({ kind, vin }) => [kind, vin]),
+    ).toEqual([
+      ['state', VINS.juniper],
+      ['data', VINS.juniper],
+      ['state', VINS.model3],
+    ]);
+  });
+
+  test('the owner of a lapsed plan picks one, and the other waits for an upgrade', async () => {
+    sandboxStore.delayMs = 0;
+    await billing.purchase('monthly');
+    await givenOwner();
+    await addVehicles([COMET]);
+    setNow(NOW_MS + 40 * DAY_MS);
+
+    const owner = await openApp();
+    await owner.press(await button('Pick a car'));
+    await owner.press(screen.getByRole('radio', { name: /Comet/ }));
+    await waitFor(() =>
+      expect(screen.queryByText('Pick your active car')).toBeNull(),
+    );
+    await owner.press(await button('Comet, switch car'));
+    await seeLabel(/Juniper.*Upgrade to open/);
+  });
+});

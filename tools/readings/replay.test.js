@@ -1,0 +1,73 @@
+import { DAY_MS } from '@/utils/time';
+import { replayReplies } from './replay';
+
+const vin = '5YJ3E1EB0NF207356';
+const START_MS = Date.UTC(2026, 5, 1);
+
+// A synthetic reply.
+const reply = (day, { miles, flBar, addedKwh }) => ({
+  response: {
+    vin,
+    charge_state: {
+      timestamp: START_MS + day * DAY_MS,
+      battery_level: 50 + addedKwh,
+      battery_range: 150 + 4 * addedKwh,
+      charging_state: addedKwh ? 'Complete' : 'Disconnected',
+      charge_energy_added: addedKwh,
+    },
+    drive_state: { shift_state: null, latitude: 10, longitude: -30 },
+    vehicle_state: {
+      odometer: miles,
+      tpms_pressure_fl: flBar,
+      tpms_pressure_fr: 2.9,
+      tpms_pressure_rl: 2.9,
+      tpms_pressure_rr: 2.9,
+    },
+  },
+});
+const first = reply(0, { miles: 1000, flBar: 2.9, addedKwh: 0 });
+
+test('a report is replayed into snapshots, alerts, trips and charges', async () => {
+  const onSkip = jest.fn();
+  const result = await replayReplies(
+    [
+      first,
+      { response: null, error: 'vehicle unavailable' },
+      reply(6, { miles: 1010, flBar: 2.725, addedKwh: 20 }).response,
+    ],
+    onSkip,
+  );
+
+  expect(onSkip.mock.calls).toEqual([[1]]);
+  expect(result).toMatchObject({
+    latest: {
+      vehicleId: vin,
+      takenAt: '2026-06-07T00:00:00.000Z',
+      socPct: 70,
+      locked: null,
+    },
+    snapshots: [{ socPct: 50 }, { socPct: 70 }],
+    tireAlerts: [
+      { wheel: 'fl', kind: 'slowLeak', detectedAt: '2026-06-07T00:00:00.000Z' },
+    ],
+    trips: [
+      {
+        distanceKm: expect.closeTo(16.09, 1),
+        endLatLng: { lat: 10, lng: -30 },
+        manual: false,
+      },
+    ],
+    chargeSessions: [{ kwh: 20, cost: null, siteType: 'unknown' }],
+  });
+});
+
+test.each([
+  [
+    'two cars',
+    [first, { response: { ...first.response, vin: 'other' } }],
+    /2 cars/,
+  ],
+  ['no reply', [{ hello: 1 }], /no vehicle_data reply/],
+])('a file with %s is refused', async (name, entries, message) => {
+  await expect(replayReplies(entries, () => {})).rejects.toThrow(message);
+});
