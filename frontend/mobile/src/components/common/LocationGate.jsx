@@ -1,5 +1,5 @@
 import Page from '@/components/layout/Page';
-import useLocationPermission from '@/hooks/useLocationPermission';
+import usePermission from '@/hooks/usePermission';
 import ActionButton from './ActionButton';
 import EmptyState from './EmptyState';
 import FailureNotice from './FailureNotice';
@@ -40,7 +40,7 @@ export default function LocationGate({
   otherActions,
   children,
 }) {
-  const { verdict, ask, openSettings } = useLocationPermission();
+  const { verdict, ask, openSettings } = usePermission('location');
   if (verdict === 'granted') {
     return children;
   }
