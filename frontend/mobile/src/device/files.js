@@ -11,6 +11,12 @@ export const cachePath = name => `${fs.dirs.CacheDir}/${name}`;
 export const writeFile = (path, data, encoding) =>
   fs.writeFile(path, data, encoding);
 
+/** Writes the text that `produce(append)` gives, for a file too large to hold in memory. */
+export async function writeInPieces(path, produce) {
+  await writeFile(path, '', 'utf8');
+  await produce(text => fs.appendFile(path, text, 'utf8'));
+}
+
 export const readFile = (path, encoding) => fs.readFile(path, encoding);
 
 export const listFiles = async folder =>
@@ -23,11 +29,24 @@ export async function removeFile(path) {
   }
 }
 
+// Neither platform makes the folder for a move or a copy, and iOS refuses one onto a file that exists.
+async function makeRoomFor(path) {
+  const folder = path.slice(0, path.lastIndexOf('/'));
+  await ((await fs.exists(folder)) ? removeFile(path) : fs.mkdir(folder));
+}
+
 export async function moveFile(from, to) {
-  // iOS refuses to move onto a file that exists.
-  await removeFile(to);
+  await makeRoomFor(to);
   await fs.mv(from, to);
 }
+
+export async function copyFile(from, to) {
+  await makeRoomFor(to);
+  await fs.cp(from, to);
+}
+
+/** In lower-case hexadecimal. */
+export const sha256Of = path => fs.hash(path, 'sha256');
 
 /** An address that `<Image>` can show. */
 export const imageUri = async path => `file://${path}`;

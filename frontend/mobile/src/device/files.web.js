@@ -1,10 +1,10 @@
-import { base64 } from '@scure/base';
+import { base64, hex } from '@scure/base';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 // Blobs by path. A folder is only the start of its files' paths.
 const blobs = createStore('files', 'blobs');
 
-const pathsUnder = async folder =>
+export const pathsUnder = async folder =>
   (await keys(blobs)).filter(path => path.startsWith(`${folder}/`));
 
 export const keptPath = name => `/kept/${name}`;
@@ -25,6 +25,13 @@ export const writeFile = async (path, data, encoding) =>
     blobs,
   );
 
+export async function writeInPieces(path, produce) {
+  // A browser keeps blobs outside the page's memory.
+  const pieces = [];
+  await produce(async text => pieces.push(new Blob([text])));
+  await writeFile(path, new Blob(pieces));
+}
+
 export async function readFile(path, encoding) {
   const blob = await readBlob(path);
   return encoding === 'base64'
@@ -42,9 +49,19 @@ export async function listFiles(folder) {
 export const removeFile = async path =>
   delMany([path, ...(await pathsUnder(path))], blobs);
 
+export const copyFile = async (from, to) =>
+  set(to, await readBlob(from), blobs);
+
 export async function moveFile(from, to) {
-  await set(to, await readBlob(from), blobs);
-  await removeFile(from);
+  await copyFile(from, to);
+  await delMany([from], blobs);
+}
+
+export async function sha256Of(path) {
+  const bytes = await (await readBlob(path)).arrayBuffer();
+  return hex.encode(
+    new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)),
+  );
 }
 
 // A browser tells an image's format from its bytes, whatever type is declared.

@@ -1,4 +1,5 @@
 // The library's file calls over real files, in a temporary folder that each test starts without.
+import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, promises as files, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -23,6 +24,12 @@ function appFolder(name) {
   return folder;
 }
 
+export function checkSpace() {
+  if (disk.full) {
+    throw new Error('No space left on device');
+  }
+}
+
 const fs = {
   dirs: {
     get DocumentDir() {
@@ -35,14 +42,27 @@ const fs = {
   exists: async file => existsSync(file),
   ls: folder => files.readdir(folder),
   readFile: (file, encoding = 'utf8') => files.readFile(file, encoding),
+  hash: async (file, algorithm) =>
+    createHash(algorithm)
+      .update(await files.readFile(file))
+      .digest('hex'),
+  mkdir: folder => files.mkdir(folder, { recursive: true }),
   unlink: file => files.rm(file, { recursive: true }),
 
   async writeFile(file, data, encoding) {
-    if (disk.full) {
-      throw new Error('No space left on device');
-    }
+    checkSpace();
     await files.mkdir(path.dirname(file), { recursive: true });
     await files.writeFile(file, data, encoding);
+  },
+
+  async appendFile(file, data, encoding) {
+    checkSpace();
+    await files.appendFile(file, data, encoding);
+  },
+
+  async cp(from, to) {
+    checkSpace();
+    await files.copyFile(from, to, files.constants.COPYFILE_EXCL);
   },
 
   async mv(from, to) {

@@ -25,6 +25,18 @@ export default [
     load: () => import('./Units'),
   },
   {
+    name: 'CsvExport',
+    path: 'export',
+    title: 'CSV export',
+    load: () => import('./CsvExport'),
+  },
+  {
+    name: 'Backup',
+    path: 'backup',
+    title: 'Backup and restore',
+    load: () => import('./Backup'),
+  },
+  {
     name: 'About',
     path: 'about',
     title: 'About',

@@ -1,0 +1,21 @@
+import { writeFile } from './files.web';
+
+/** The browser's file chooser, on an input with these attributes. Null if the owner backs out. */
+export const chooseFile = (attributes = {}) =>
+  new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    Object.entries(attributes).forEach(([name, value]) =>
+      input.setAttribute(name, value),
+    );
+    input.onchange = () => resolve(input.files[0] ?? null);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+
+export async function pickFile() {
+  const file = await chooseFile();
+  return (
+    file && { sizeBytes: file.size, copyTo: path => writeFile(path, file) }
+  );
+}

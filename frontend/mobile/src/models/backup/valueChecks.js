@@ -1,0 +1,42 @@
+// Plain predicates, because yup is too slow for millions of cells. It checks only the few that hold JSON.
+import dayjs from 'dayjs';
+import { isCurrency } from '@/utils/money';
+
+const LATEST_MS = Date.UTC(2200, 0);
+
+export const isText = value => typeof value === 'string';
+
+export const between = (least, most) => value =>
+  typeof value === 'number' && value >= least && value <= most;
+
+/** Sums of these stay finite, and within SQLite's integers. */
+export const isNumber = between(-1e15, 1e15);
+
+export const oneOf = choices => value => choices.includes(value);
+
+export const isDay = value =>
+  isText(value) &&
+  dayjs(value).format('YYYY-MM-DD') === value &&
+  dayjs(value).isValid();
+
+export const fits = schema => value =>
+  schema.isValidSync(value, { strict: true });
+
+export const holdsJson = schema => text => {
+  try {
+    return isText(text) && fits(schema)(JSON.parse(text));
+  } catch {
+    return false;
+  }
+};
+
+const CHECKS_BY_NAME = [
+  [/(^at|At|^since)Ms$/, between(0, LATEST_MS)],
+  [/(^l|L)at$/, between(-90, 90)],
+  [/(^l|L)ng$/, between(-180, 180)],
+  [/^currency$/, value => isText(value) && isCurrency(value)],
+];
+
+/** The check that a field's name calls for, wherever it appears, or undefined. */
+export const checkByName = name =>
+  CHECKS_BY_NAME.find(([pattern]) => pattern.test(name))?.[1];

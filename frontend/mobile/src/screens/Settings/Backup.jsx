@@ -1,0 +1,97 @@
+import { Text } from 'react-native-paper';
+import Panel from '@/components/cards/Panel';
+import ActionButton from '@/components/common/ActionButton';
+import Caption from '@/components/common/Caption';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import FailureNotice from '@/components/common/FailureNotice';
+import Notice from '@/components/common/Notice';
+import Page from '@/components/layout/Page';
+import useBackup from '@/hooks/useBackup';
+import useHoldings from '@/hooks/useHoldings';
+import useRestore from '@/hooks/useRestore';
+import { formatClock, formatDate } from '@/utils/time';
+import Holdings, { holdsAnything } from './Holdings';
+import OwnRecords from './OwnRecords';
+import ProgressSheet from './ProgressSheet';
+
+function RestoreQuestion({ createdAtMs, holdings, replacing, answer }) {
+  const made = `${formatDate(createdAtMs)} at ${formatClock(createdAtMs)}`;
+  return (
+    <ConfirmDialog
+      visible
+      destructive
+      title="Replace your data?"
+      message={`This backup of ${made} holds your settings and${holdsAnything(holdings) ? ':' : ' no records.'}`}
+      confirmLabel="Replace"
+      onConfirm={() => answer(true)}
+      onCancel={() => answer(false)}
+    >
+      <Holdings holdings={holdings} replacing={replacing} />
+      <Text variant="bodyMedium">
+        Every record, photo and setting on this phone is replaced, which cannot
+        be undone. Your sign-in and plan stay.
+      </Text>
+    </ConfirmDialog>
+  );
+}
+
+export default function Backup() {
+  const holdings = useHoldings();
+  const backup = useBackup();
+  const restore = useRestore();
+
+  return (
+    <Page>
+      <Panel title="Back up">
+        <Text variant="bodyMedium">
+          One zip file with all your records, settings and inspection photos, on
+          any plan. Save it somewhere other than this phone.
+        </Text>
+        <Caption variant="bodyMedium">
+          It is not encrypted, and shows where the car has been. It holds no
+          sign-in or plan.
+        </Caption>
+        <ActionButton
+          icon="export-variant"
+          busy={backup.busy}
+          disabled={restore.busy}
+          onPress={backup.run}
+        >
+          Back up now
+        </ActionButton>
+      </Panel>
+      <FailureNotice error={backup.error} />
+
+      <Panel title="Restore">
+        <Text variant="bodyMedium">
+          The app checks the file and shows what it holds before anything
+          changes.
+        </Text>
+        <FailureNotice error={restore.error} />
+        {restore.restored && (
+          <Notice icon="check-circle-outline" title="Backup restored" />
+        )}
+        <ActionButton
+          mode="outlined"
+          icon="backup-restore"
+          busy={restore.busy}
+          disabled={backup.busy}
+          onPress={restore.start}
+        >
+          Restore a backup
+        </ActionButton>
+      </Panel>
+      <OwnRecords query={holdings} />
+
+      {backup.progress && (
+        <ProgressSheet title="Backing up" progress={backup.progress} />
+      )}
+      {restore.progress && !restore.question && (
+        <ProgressSheet title="Restoring" progress={restore.progress} />
+      )}
+      {restore.question && (
+        <RestoreQuestion {...restore.question} replacing={holdings.data} />
+      )}
+    </Page>
+  );
+}

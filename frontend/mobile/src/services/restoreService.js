@@ -1,0 +1,129 @@
+import { pickFile } from '@/device/filePicker';
+import { moveFile } from '@/device/files';
+import { photoStore } from '@/device/photoStore';
+import { partsOf, photoNameOf } from '@/models/backup/manifest';
+import { pageReader } from '@/models/backup/pages';
+import { damaged } from '@/models/backup/refusals';
+import { readSettings } from '@/models/backup/settings';
+import { TABLE_NAMES } from '@/models/backup/tables';
+import { ownerDatabase as db } from '@/repositories/database';
+import { restoreRepository } from '@/repositories/restoreRepository';
+import { columnsOf } from '@/repositories/wholeTables';
+import { startStep } from '@/utils/progress';
+import { openBackup } from './backupReadService';
+import {
+  settleRestore,
+  unpackingFolder,
+  waitingPhotosFolder,
+  withRestoreSettled,
+} from './restoreSettleService';
+
+async function stageTable(backup, table, advance) {
+  const readPage = pageReader(table, await columnsOf(db, table.name));
+  for (const page of table.pages) {
+    const rows = readPage(await backup.jsonOf(page), page.file);
+    await db.write(restoreRepository.saveAll(table, rows)).catch(error => {
+      throw /constraint/i.test(error.message)
+        ? damaged(`a row of ${page.file} is not valid`)
+        : error;
+    });
+    advance();
+  }
+  if ((await restoreRepository.countRows(db, table.name)) !== table.rowCount) {
+    throw damaged(`rows of its ${table.name} table are missing or doubled`);
+  }
+}
+
+/** Checks all of a backup while laying it ready beside the owner's data. */
+async function stage(picked, onProgress) {
+  startStep(onProgress, 'Unpacking');
+  // First, because the copies also tell the next start that there are files to clear away.
+  await db.write(await restoreRepository.createCopies(db, TABLE_NAMES));
+  const backup = await openBackup(picked, unpackingFolder());
+  const { manifest } = backup;
+
+  const advance = startStep(
+    onProgress,
+    'Checking the backup',
+    partsOf(manifest).length,
+  );
+  const settings = readSettings(await backup.jsonOf(manifest.settings));
+  advance();
+  for (const table of manifest.tables) {
+    await stageTable(backup, table, advance);
+  }
+  for (const photo of manifest.photos) {
+    await moveFile(
+      await backup.pathOf(photo),
+      `${waitingPhotosFolder()}/${photoNameOf(photo.file)}`,
+    );
+    advance();
+  }
+  return {
+    manifest,
+    settings,
+    holdings: await restoreRepository.countHoldings(db),
+  };
+}
+
+const replaceRecords = ({ manifest, settings, holdings }) =>
+  db.exclusive(async () => {
+    const restored = new Set(
+      manifest.photos.map(({ file }) => photoNameOf(file)),
+    );
+    await db.write(
+      restoreRepository.replaceTables(TABLE_NAMES, {
+        // With no car the app would go back to Welcome, and seem to have restored nothing.
+        settings: {
+          ...settings,
+          withoutCar: settings.withoutCar || holdings.cars === 0,
+        },
+        stalePhotos: (await photoStore.list()).filter(
+          name => !restored.has(name),
+        ),
+      }),
+    );
+  });
+
+async function replaceIfConfirmed(picked, onProgress, confirm) {
+  const staged = await stage(picked, onProgress);
+  if (
+    !(await confirm({
+      createdAtMs: Date.parse(staged.manifest.createdAt),
+      holdings: staged.holdings,
+    }))
+  ) {
+    return false;
+  }
+  startStep(onProgress, 'Replacing your data');
+  await replaceRecords(staged);
+  return true;
+}
+
+async function restoreFrom(picked, onProgress, confirm) {
+  let replaced = false;
+  try {
+    replaced = await replaceIfConfirmed(picked, onProgress, confirm);
+    await settleRestore();
+    return replaced;
+  } catch (cause) {
+    // Should this fail too, the next start tries again.
+    await settleRestore().catch(() => {});
+    const outcome = replaced
+      ? 'Your records are restored. Restart the app to finish with the photos and settings.'
+      : 'Nothing was changed.';
+    throw new Error(`${outcome} ${cause.message}`, { cause });
+  }
+}
+
+/**
+ * Has the owner pick a backup, checks all of it and asks `confirm({createdAtMs, holdings})`.
+ * Resolves to whether it then replaced the owner's data.
+ */
+export async function restoreBackup(onProgress, confirm) {
+  const picked = await pickFile();
+  return (
+    picked !== null &&
+    withRestoreSettled(() => restoreFrom(picked, onProgress, confirm))
+  );
+}
