@@ -12,10 +12,14 @@ import App from '../App';
 // A screen's first import compiles it, which is slow on a cold cache.
 configure({ asyncUtilTimeout: 30_000 });
 
+/** Waits until `find()` gives nothing. An `expect` on the element would spend seconds printing it at each try. */
+export const untilGone = find =>
+  waitFor(() => expect(Boolean(find())).toBe(false));
+
 /** Starts the whole app, as a tap on a link to `path` would. Unmount and call again for a restart. */
 export async function openApp(path = '') {
   Linking.getInitialURL.mockReturnValue(Promise.resolve(LINK_PREFIX + path));
   render(<App />);
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await untilGone(() => screen.queryAllByLabelText('Loading')[0]);
   return userEvent.setup();
 }

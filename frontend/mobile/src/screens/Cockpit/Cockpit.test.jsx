@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
 import {
   answerSignIn,
@@ -9,7 +9,7 @@ import {
 import { setHalfFold } from '@test/natives/@logicwind/react-native-fold-detection';
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { signInPage } from '@test/natives/react-native-inappbrowser-reborn';
-import { openApp } from '@test/openApp';
+import { openApp, untilGone } from '@test/openApp';
 import { clock } from '@/device/clock';
 import { billing, sandboxStore } from '@/services/billingService';
 import { addVehicles } from '@/services/garageService';
@@ -237,6 +237,7 @@ describe('with two cars', () => {
   test('only the shown one is asked about', async () => {
     await givenPaidPlan();
     await givenLinkedOwner();
+    setNow(NOW_MS + SECOND_MS);
     await addVehicles([COMET]);
     const owner = await openApp();
     await see('62%');
@@ -262,9 +263,7 @@ describe('with two cars', () => {
     const owner = await openApp();
     await owner.press(await button('Pick a car'));
     await owner.press(screen.getByRole('radio', { name: /Comet/ }));
-    await waitFor(() =>
-      expect(screen.queryByText('Pick your active car')).toBeNull(),
-    );
+    await untilGone(() => screen.queryByText('Pick your active car'));
     await owner.press(await button('Comet, switch car'));
     await seeLabel(/Juniper.*Upgrade to open/);
   });
