@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { space } from '@/config/theme';
 import useStoredStatus from '@/hooks/useStoredStatus';
 import { carFigure, driveFigures } from '@/models/hud/figures';
-import { formatClock } from '@/utils/time';
+import { formatClock, formatDate } from '@/utils/time';
 
 // Larger text would take its room from the speed.
 const LARGEST_TEXT = 1.25;
@@ -33,13 +33,18 @@ function Figure({ value, label, theme, style }) {
 }
 
 /** The car's stored charge and range, and the time of day in place of the hidden status bar. */
-export function CarFigures({ theme, unit, nowMs, isDemoCar, style }) {
+export function CarFigures({ theme, unit, nowMs, isDemoCar }) {
   const reading = useStoredStatus().currentData?.reading;
   const car = reading && carFigure(reading, { unit, nowMs, isDemoCar });
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {car && <Figure theme={theme} {...car} />}
-      <Figure theme={theme} value={formatClock(nowMs)} label="clock" />
+      <Figure
+        theme={theme}
+        value={formatClock(nowMs)}
+        label={formatDate(nowMs)}
+        style={car && styles.clock}
+      />
     </View>
   );
 }
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
   },
   columns: { gap: 0, paddingHorizontal: space.gap },
   column: { flex: 1, alignItems: 'center' },
+  clock: { alignItems: 'flex-end' },
   value: { fontSize: 20, lineHeight: 26, fontVariant: ['tabular-nums'] },
   label: { fontSize: 13, lineHeight: 18 },
 });

@@ -1,11 +1,12 @@
 import { Canvas, Group, select, useTypeface } from '@shopify/react-native-skia';
 import { memo, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import interLight from '@/assets/fonts/Inter-Light.ttf';
 import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
 import oxanium from '@/assets/fonts/Oxanium-SemiBold.ttf';
 import useHudFrame from '@/hooks/useHudFrame';
+import bakeSprite from './bakeSprite';
 import { fitLayout } from './themes';
 
 function useTypefaces() {
@@ -18,11 +19,24 @@ function useTypefaces() {
   );
 }
 
-function PosedScene({ theme, layout, typefaces, unit, frame, noticeInk }) {
+function PosedScene({
+  theme,
+  layout,
+  density,
+  typefaces,
+  unit,
+  frame,
+  noticeInk,
+}) {
   const { build, pose, Scene } = theme;
   const { art, rig } = useMemo(
-    () => build(layout, typefaces, unit),
-    [build, layout, typefaces, unit],
+    () =>
+      build(layout, {
+        typefaces,
+        unit,
+        bake: layers => bakeSprite(density, layers),
+      }),
+    [build, layout, density, typefaces, unit],
   );
   const posed = useDerivedValue(() => pose(frame.get(), rig));
   return (
@@ -36,8 +50,8 @@ function HudCanvas({ theme, size, gauge, ...rest }) {
   const frame = useHudFrame(gauge);
   const { layout, scale } = fitLayout(theme, size);
   const fitted = [
-    { translateX: size.width / 2 },
-    { translateY: size.height / 2 },
+    { translateX: PixelRatio.roundToNearestPixel(size.width / 2) },
+    { translateY: PixelRatio.roundToNearestPixel(size.height / 2) },
     { scale },
   ];
 
@@ -49,6 +63,7 @@ function HudCanvas({ theme, size, gauge, ...rest }) {
             key={theme.name}
             theme={theme}
             layout={layout}
+            density={scale * PixelRatio.get()}
             typefaces={typefaces}
             frame={frame}
             {...rest}

@@ -1,5 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
-
 // A point is `[x, y]`, measured from the middle of the instrument with y pointing down.
 
 export function mix(from, to, share) {
@@ -14,6 +12,7 @@ export function saturate(value) {
 
 /** The point at `degrees` clockwise from straight up. */
 export function polar(radius, degrees) {
+  'worklet';
   const radians = (degrees * Math.PI) / 180;
   return [radius * Math.sin(radians), -radius * Math.cos(radians)];
 }
@@ -26,10 +25,15 @@ export const bothSides = outlines =>
   outlines.flatMap(points => [points, points.map(([x, y]) => [-x, y])]);
 
 const pathOf = (outlines, ending) =>
-  Skia.Path.MakeFromSVGString(
-    outlines.map(points => `M${points.join('L')}${ending}`).join(''),
-  );
+  outlines.map(points => `M${points.join('L')}${ending}`).join('');
 
-/** One path from lists of points, left open or closed. */
+/** SVG path data from lists of points, left open or closed. */
 export const linesPath = outlines => pathOf(outlines, '');
 export const shapesPath = outlines => pathOf(outlines, 'Z');
+
+/** An arc about the middle, in two halves so that it may be a whole circle. */
+export function arcPath(radius, fromDeg = 0, toDeg = 360) {
+  const arcTo = degrees =>
+    `A${radius},${radius} 0 0 1 ${polar(radius, degrees)}`;
+  return `M${polar(radius, fromDeg)}${arcTo((fromDeg + toDeg) / 2)}${arcTo(toDeg)}`;
+}

@@ -4,7 +4,7 @@ import wing from './wing';
 
 /**
  * A theme draws in three steps, so that React has no work to do between frames:
- * - `build(layout, typefaces, unit)` runs once, giving `art` (paths and fonts) and `rig` (plain data);
+ * - `build(layout, {typefaces, unit, bake})` runs once, giving `art` (sprites and fonts) and `rig` (plain data);
  * - `pose(frame, rig)` runs on the UI thread each frame, giving every value that moves, by name;
  * - `Scene` draws the art, and reads those values through `live(name)`.
  */

@@ -3,5 +3,5 @@ export default {
   figure: '#FFE2A8',
   quiet: '#B0874A',
   line: '#7A5012',
-  panel: '#1A1002',
+  unlit: '#1F1404',
 };

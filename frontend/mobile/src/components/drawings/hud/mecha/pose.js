@@ -1,29 +1,21 @@
-import { mix, saturate } from '../geometry';
+import { saturate } from '../geometry';
 import { setCentred } from '../lettering';
 import { poseNumerals } from '../numerals';
-import { COMPASS_POINTS, TAPE_PX_PER_DEGREE, THRUST_CELLS } from './build';
+import { SEGMENT_COUNT, THRUST_CELLS } from './build';
 import inks from './inks';
+import { poseTape } from './tape';
 
-export const UNLIT = 0.15;
 const FULL_THRUST_G = 0.5;
 
-function headingText(headingDeg) {
-  'worklet';
-  if (headingDeg === null) {
-    return '– – –';
-  }
-  const point = COMPASS_POINTS[Math.round(headingDeg / 45) % 8];
-  return `${point} ${String(Math.round(headingDeg) % 360).padStart(3, '0')}°`;
-}
-
-// Three fixed places as on a counter: the speed fills them from the right, over unlit zeros.
+// Three fixed places as on a counter: the speed fills them from the right, after unlit zeros.
 function poseCounter(gauge, { metrics, centre }) {
   'worklet';
   const spare = gauge.speed === null ? 0 : Math.max(0, 3 - gauge.digitSpan);
   const x = centre[0] + (spare * metrics.glyphs[0].width) / 2;
-  const pose = poseNumerals(gauge, metrics, [x, centre[1]], inks.figure);
-  pose.spareZeros = setCentred(metrics, '000', centre).slice(0, spare);
-  return pose;
+  return {
+    ...poseNumerals(gauge, metrics, [x, centre[1]], inks.figure),
+    spareZeros: setCentred(metrics, '000', centre).slice(0, spare),
+  };
 }
 
 function thrustWindow(forwardG, { y, halfWidth }) {
@@ -37,19 +29,13 @@ function thrustWindow(forwardG, { y, halfWidth }) {
 
 export default function poseMecha(frame, rig) {
   'worklet';
-  const { headingDeg } = frame.gauge;
-  const pose = poseCounter(frame.gauge, rig);
-  pose.heading = setCentred(
-    rig.headingMetrics,
-    headingText(headingDeg),
-    rig.headingCentre,
-  );
-  pose.tapeShift = [{ translateX: -frame.headingDeg * TAPE_PX_PER_DEGREE }];
-  pose.tapeLight = headingDeg === null ? 2 * UNLIT : 1;
-  pose.thrustWindow = thrustWindow(frame.forwardG, rig.thrust);
-  for (let index = 0; index < rig.segmentCount; index++) {
-    const lit = saturate(frame.sweep * rig.segmentCount - index);
-    pose[`light${index}`] = mix(UNLIT, 1, lit);
+  const pose = {
+    ...poseCounter(frame.gauge, rig),
+    ...poseTape(frame, rig.tape),
+    thrustWindow: thrustWindow(frame.forwardG, rig.thrust),
+  };
+  for (let index = 0; index < SEGMENT_COUNT; index++) {
+    pose[`light${index}`] = saturate(frame.sweep * SEGMENT_COUNT - index);
   }
   return pose;
 }

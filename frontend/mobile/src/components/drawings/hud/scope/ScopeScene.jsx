@@ -1,104 +1,63 @@
 import {
-  Circle,
   Glyphs,
   Group,
-  Path,
+  ImageShader,
   Points,
-  RadialGradient,
-  SweepGradient,
+  Vertices,
 } from '@shopify/react-native-skia';
-import { mix, polar, times } from '../geometry';
-import { RING_START_DEG } from './build';
+import { mix, times } from '../geometry';
+import Sprite, { SMOOTH } from '../Sprite';
 import inks from './inks';
 import { TRAIL_STRETCHES } from './pose';
-
-const MIDDLE = { x: 0, y: 0 };
-const GLOW_RADIUS = 24;
-// Skia's sweep starts at three o'clock. A degree more takes in the whole of the first tick.
-const FROM_RING_START = [{ rotate: ((RING_START_DEG - 91) * Math.PI) / 180 }];
 
 const TRAIL = times(TRAIL_STRETCHES, index => {
   const age = index / (TRAIL_STRETCHES - 1);
   return {
     name: `trail${index}`,
-    width: mix(8, 1.5, age),
-    ink: `hsl(${mix(190, 216, age)}, 90%, ${mix(64, 12, age)}%)`,
+    width: 8.5 - index / 2,
+    ink: `hsl(${mix(190, 216, age)}, 90%, ${mix(64, 18, age)}%)`,
   };
 }).reverse();
 
-function SpeedRing({ art, live }) {
-  const r = art.dial.radius - 1;
-  const rim = `M${polar(r, -135)}A${r},${r} 0 1 1 ${polar(r, 135)}`;
+export default function ScopeScene({ art, live }) {
+  const [translateX, translateY] = art.dialCentre;
   return (
     <>
-      <Group style="stroke">
-        <SweepGradient
-          c={MIDDLE}
-          start={0}
-          end={live('sweptDeg')}
-          transform={FROM_RING_START}
-          colors={[inks.deep, inks.accent, inks.unlit]}
-          positions={[0, 0.999, 1]}
+      <Group transform={[{ translateX }, { translateY }]}>
+        <Sprite of={art.backdrop} />
+        <Vertices mode="triangleStrip" vertices={live('litBand')}>
+          <ImageShader
+            {...art.litRing}
+            fit="fill"
+            tx="clamp"
+            ty="clamp"
+            sampling={SMOOTH}
+          />
+        </Vertices>
+        <Sprite
+          of={art.needle}
+          opacity={live('needleLight')}
+          transform={live('needleTurn')}
         />
-        <Path path={rim} strokeWidth={5} />
-        <Path path={art.ticks} strokeWidth={2} />
-      </Group>
-      <Path
-        path={art.needle}
-        color="white"
-        opacity={live('needleLight')}
-        transform={live('needleTurn')}
-      />
-      <Glyphs font={art.scaleFont} glyphs={art.scale} color={inks.quiet} />
-    </>
-  );
-}
-
-function ForceScope({ art, live }) {
-  return (
-    <>
-      <Group style="stroke" strokeWidth={1.2} color={inks.line}>
-        {art.ringRadii.map(radius => (
-          <Circle key={radius} c={MIDDLE} r={radius} />
-        ))}
-        <Path path={art.crosshair} />
         {TRAIL.map(({ name, width, ink }) => (
           <Points
             key={name}
-            mode="polygon"
+            mode="points"
             points={live(name)}
             strokeCap="round"
             strokeWidth={width}
             color={ink}
           />
         ))}
-        <Circle c={live('peak')} r={5} strokeWidth={1.5} color={inks.figure} />
-      </Group>
-      <Circle c={live('dot')} r={GLOW_RADIUS}>
-        <RadialGradient
-          c={live('dot')}
-          r={GLOW_RADIUS}
-          colors={[inks.accent, `${inks.accent}40`, `${inks.accent}00`]}
-        />
-      </Circle>
-      <Circle c={live('dot')} r={7} color="white" />
-    </>
-  );
-}
-
-export default function ScopeScene({ art, live }) {
-  const [translateX, translateY] = art.dial.centre;
-  return (
-    <>
-      <Group transform={[{ translateX }, { translateY }]}>
-        <SpeedRing art={art} live={live} />
-        <ForceScope art={art} live={live} />
+        <Sprite of={art.peak} transform={live('peakPlace')} />
+        <Sprite of={art.dot} transform={live('dotPlace')} />
+        <Glyphs font={art.scaleFont} glyphs={art.scale} color={inks.quiet} />
       </Group>
       <Glyphs font={art.nameFont} glyphs={art.names} color={inks.quiet} />
       <Glyphs
         font={art.figureFont}
         glyphs={live('figures')}
-        color={inks.figure}
+        color={inks.accent}
       />
       <Glyphs
         font={art.numeralFont}

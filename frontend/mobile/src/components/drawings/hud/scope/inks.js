@@ -3,6 +3,6 @@ export default {
   figure: '#DDF5FC',
   quiet: '#7C9CA8',
   deep: '#1667D8',
-  line: '#17414F',
+  line: '#1B4C5E',
   unlit: '#12303A',
 };

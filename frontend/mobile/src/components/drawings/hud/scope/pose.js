@@ -1,54 +1,79 @@
 import { TRAIL_LENGTH } from '@/models/hud/frame';
 import { totalG } from '@/models/hud/gauge';
+import { polar } from '../geometry';
 import { setCentred } from '../lettering';
 import { poseNumerals } from '../numerals';
-import { FULL_SCALE_G, RING_SPAN_DEG, RING_START_DEG } from './build';
+import { degreesAt, FULL_SCALE_G, RADII } from './dial';
 
 // The trail is drawn in stretches, each thinner and darker than the one before.
 export const TRAIL_STRETCHES = 12;
+const BAND = { facets: 14, inner: 0.8, outer: 1.1 };
 
 // A force beyond the scope stays on its rim.
-function plot(force, pxPerG) {
+function plot(force, radius) {
   'worklet';
-  const scale = pxPerG / Math.max(1, totalG(force) / FULL_SCALE_G);
-  return { x: force.lateralG * scale, y: -force.forwardG * scale };
+  const pxPerG = (radius * RADII.scope) / Math.max(FULL_SCALE_G, totalG(force));
+  return { x: force.lateralG * pxPerG, y: -force.forwardG * pxPerG };
 }
 
-function figureTexts({ heldForce, peakForce }) {
+// Off this grid, rounding makes a dot very slightly oval, and Skia then draws it the slow way.
+function onGrid({ x, y }) {
   'worklet';
-  const { forwardG, lateralG } = heldForce;
-  const text = g => `${Math.abs(g).toFixed(2)} g`;
-  const sign = forwardG <= -0.005 ? '–' : '';
-  return [sign + text(forwardG), text(lateralG), text(totalG(peakForce))];
+  return { x: Math.round(x * 8) / 8, y: Math.round(y * 8) / 8 };
 }
 
-function setFigures(gauge, { figureMetrics, figureCentres }) {
+function moveTo({ x, y }) {
   'worklet';
-  return figureTexts(gauge).flatMap((text, index) => {
-    const [x, y] = figureCentres[index];
-    // A minus sign hangs outside the column, so that the digits stay put.
-    const overhang = text[0] === '–' ? figureMetrics.glyphs['–'].width : 0;
-    return setCentred(figureMetrics, text, [x - overhang / 2, y]);
-  });
+  return [{ translateX: x }, { translateY: y }];
+}
+
+/** A strip of triangles over the ring as far as the needle, through which the lit ring shows. */
+function litBand(sweep, radius) {
+  'worklet';
+  const corners = [];
+  for (let facet = 0; facet <= BAND.facets; facet++) {
+    const degrees = degreesAt((sweep * facet) / BAND.facets);
+    corners.push(
+      polar(radius * BAND.inner, degrees),
+      polar(radius * BAND.outer, degrees),
+    );
+  }
+  return corners.map(([x, y]) => ({ x, y }));
+}
+
+function setForce(g, metrics, [x, y]) {
+  'worklet';
+  const text = `${Math.abs(g).toFixed(2)} g`;
+  // A minus sign hangs outside the column, so that the digits stay put.
+  return g <= -0.005
+    ? setCentred(metrics, `–${text}`, [x - metrics.glyphs['–'].width / 2, y])
+    : setCentred(metrics, text, [x, y]);
 }
 
 export default function poseScope(frame, rig) {
   'worklet';
   const { gauge, sweep } = frame;
-  const pose = poseNumerals(gauge, rig.metrics, rig.centre, '#FFFFFF');
-  pose.figures = setFigures(gauge, rig);
-
-  const sweptDeg = RING_SPAN_DEG * sweep;
-  pose.sweptDeg = Math.max(0.01, sweptDeg);
-  pose.needleTurn = [{ rotate: ((RING_START_DEG + sweptDeg) * Math.PI) / 180 }];
-  pose.needleLight = gauge.speed === null ? 0 : 1;
-
-  pose.dot = plot(frame, rig.pxPerG);
-  pose.peak = plot(gauge.peakForce, rig.pxPerG);
-  const trail = [pose.dot].concat(frame.trail.map(at => plot(at, rig.pxPerG)));
-  const steps = TRAIL_LENGTH / TRAIL_STRETCHES;
+  const { heldForce, peakForce } = gauge;
+  const forces = [
+    heldForce.forwardG,
+    Math.abs(heldForce.lateralG),
+    totalG(peakForce),
+  ];
+  const pose = {
+    ...poseNumerals(gauge, rig.metrics, rig.centre, '#FFFFFF'),
+    figures: forces.flatMap((g, index) =>
+      setForce(g, rig.figureMetrics, rig.figureCentres[index]),
+    ),
+    litBand: litBand(sweep, rig.radius),
+    needleTurn: [{ rotate: (degreesAt(sweep) * Math.PI) / 180 }],
+    needleLight: gauge.speed === null ? 0 : 1,
+    dotPlace: moveTo(plot(frame, rig.radius)),
+    peakPlace: moveTo(plot(peakForce, rig.radius)),
+  };
+  const trail = frame.trail.map(force => onGrid(plot(force, rig.radius)));
+  const dots = TRAIL_LENGTH / TRAIL_STRETCHES;
   for (let index = 0; index < TRAIL_STRETCHES; index++) {
-    pose[`trail${index}`] = trail.slice(index * steps, (index + 1) * steps + 1);
+    pose[`trail${index}`] = trail.slice(index * dots, (index + 1) * dots);
   }
   return pose;
 }
