@@ -10,6 +10,7 @@ const shipsUncompiled = [
   '@litertjs',
   '@noble',
   '@scure',
+  'country-to-currency',
   'd3-',
   'internmap',
   'react-error-boundary',

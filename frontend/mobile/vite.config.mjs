@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 import aliases from '../../tools/importAliases.js';
 import babelConfig from './babel.config.js';
 
@@ -30,9 +31,42 @@ const ownSource = {
   },
 };
 
+// The browser has no native animation driver, and warns when Paper asks for it.
+const paperAnimations = {
+  name: 'paper-animations',
+  transform: {
+    filter: { id: /react-native-paper/, code: 'useNativeDriver: true' },
+    handler: code =>
+      code.replaceAll('useNativeDriver: true', 'useNativeDriver: false'),
+  },
+};
+
+// A phone holds the whole app. A service worker gives the browser the same copy for when the network goes.
+const offlineCopy = VitePWA({
+  injectRegister: false,
+  manifest: false,
+  workbox: {
+    globPatterns: ['index.html', 'assets/*'],
+    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    clientsClaim: true,
+    skipWaiting: true,
+    // With a network the page itself always comes from the server, so a new build shows at once.
+    directoryIndex: null,
+    navigateFallback: null,
+    runtimeCaching: [
+      {
+        urlPattern: ({ request, url }) =>
+          request.mode === 'navigate' && !url.pathname.startsWith('/stand-in'),
+        handler: 'NetworkOnly',
+        options: { precacheFallback: { fallbackURL: 'index.html' } },
+      },
+    ],
+  },
+});
+
 export default defineConfig(({ mode }) => ({
   root: path.join(import.meta.dirname, 'web'),
-  plugins: [ownSource],
+  plugins: [ownSource, paperAnimations, offlineCopy],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,

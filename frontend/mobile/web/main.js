@@ -9,6 +9,9 @@ import semiBold from '@/assets/fonts/Inter-SemiBold.ttf';
 import angular from '@/assets/fonts/Oxanium-SemiBold.ttf';
 import app from '../app.json';
 
+// The first screen comes before the copy for offline use.
+const OFFLINE_COPY_DELAY_MS = 1000;
+
 const FONTS = {
   MaterialDesignIcons: icons,
   'Inter-Regular': regular,
@@ -33,6 +36,10 @@ async function start() {
   AppRegistry.runApplication(app.name, {
     rootTag: document.getElementById('root'),
   });
+  setTimeout(
+    () => navigator.serviceWorker.register('/sw.js'),
+    OFFLINE_COPY_DELAY_MS,
+  );
 }
 
 start();

@@ -1,5 +1,4 @@
-import { configuredService } from '@/config/env';
-import { localOrigin, signInReturnUrl } from '@/device/host';
+import { configuredService, localOrigin, signInReturnUrl } from '@/device/host';
 import { fault } from '@/models/status/faults';
 
 const standInAt = origin => ({

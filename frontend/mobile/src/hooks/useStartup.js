@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { entitlementAt } from '@/models/plan/allowance';
 import { onStoredChange } from '@/services/changeService';
+import { resumeRestore } from '@/services/restoreSettleService';
 import { useGarageQuery } from '@/store/queries/garageQueries';
 import { storedChanged } from '@/store/records';
 import useNow from './useNow';
@@ -16,6 +17,10 @@ export default function useStartup() {
     () => onStoredChange(names => dispatch(storedChanged(names))),
     [dispatch],
   );
+
+  useEffect(() => {
+    resumeRestore();
+  }, []);
 
   const entitlement = garage.data?.entitlement;
   const planLapsed =

@@ -43,9 +43,9 @@ export default function Welcome({ navigation }) {
     }
   }
 
-  async function goWithoutCar() {
+  async function goWithoutCar(...place) {
     if ((await saveSettings.run({ withoutCar: true })).ok) {
-      openTabs(navigation, 'ToolkitTab');
+      openTabs(navigation, ...place);
     }
   }
 
@@ -90,9 +90,17 @@ export default function Welcome({ navigation }) {
         <ActionButton mode="outlined" busy={enter.busy} onPress={tryDemo}>
           Try demo
         </ActionButton>
-        <ActionButton mode="text" onPress={goWithoutCar}>
-          Use the toolkit without a car
-        </ActionButton>
+        <View style={styles.others}>
+          <ActionButton mode="text" onPress={() => goWithoutCar('ToolkitTab')}>
+            No car yet
+          </ActionButton>
+          <ActionButton
+            mode="text"
+            onPress={() => goWithoutCar('SettingsTab', 'Backup')}
+          >
+            Restore a backup
+          </ActionButton>
+        </View>
         <Caption style={styles.small}>
           For Tesla owners. Independent, and not affiliated with or endorsed by
           Tesla.
@@ -110,5 +118,10 @@ const styles = StyleSheet.create({
   picture: { flexGrow: 1, minHeight: 110 },
   promise: { flexDirection: 'row', gap: 12 },
   promiseText: { flex: 1 },
+  others: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+  },
   small: { textAlign: 'center' },
 });
