@@ -1,5 +1,7 @@
 import { runPeriodically } from '@/device/backgroundFetch';
 import { checkStateInBackground } from '@/services/stateCheckService';
+import { publishGlance } from './publishing';
 
+// The system may stop the app as soon as the run ends, so the run waits for the publishing.
 export const schedulePeriodicRefresh = () =>
-  runPeriodically(checkStateInBackground);
+  runPeriodically(() => checkStateInBackground().finally(publishGlance));

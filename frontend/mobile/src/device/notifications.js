@@ -35,7 +35,11 @@ export async function showNotification({ channel, ...notification }) {
   });
   await notifee.displayNotification({
     ...notification,
-    android: { channelId, pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+    },
   });
 }
 

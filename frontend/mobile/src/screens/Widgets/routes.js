@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: 'Widgets',
+    path: 'widgets',
+    title: 'Widgets and watch',
+    load: () => import('./Widgets'),
+  },
+];

@@ -1,0 +1,17 @@
+import { Platform } from 'react-native';
+import {
+  getIsWatchAppInstalled,
+  updateApplicationContext,
+} from 'react-native-watch-connectivity';
+import { sendMessage } from 'react-native-wear-connectivity';
+
+/** An Apple Watch gets the last one sent when it next can; a Wear OS watch only while it is near. Having none is no failure. */
+export async function sendToWatch(glance) {
+  // As text, because Apple's property lists cannot hold null.
+  const message = { glance: JSON.stringify(glance) };
+  if (Platform.OS === 'android') {
+    await new Promise(settle => sendMessage(message, settle, settle));
+  } else if (await getIsWatchAppInstalled()) {
+    updateApplicationContext(message);
+  }
+}

@@ -1,0 +1,1 @@
+export { useGlanceQuery as default } from '@/store/queries/glanceQueries';
