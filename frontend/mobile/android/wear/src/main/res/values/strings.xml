@@ -1,0 +1,3 @@
+<resources>
+    <string name="waiting">Open EV Telemetry on your phone.</string>
+</resources>
