@@ -41,11 +41,13 @@ function createDatabase(name) {
   const turn = new Mutex();
   let opening = null;
 
-  const connect = () =>
-    (opening ??= openMigrated(name).catch(error => {
+  // A failure is not remembered, so that the next call tries again.
+  const open = attempt =>
+    (opening = attempt.catch(error => {
       opening = null;
       throw error;
     }));
+  const connect = () => opening ?? open(openMigrated(name));
 
   const query = async (sql, values = []) =>
     (await connect()).query(sql, values);
@@ -73,8 +75,7 @@ function createDatabase(name) {
       const connection = await connect();
       const erased = connection.erase();
       // A query that arrives meanwhile waits for the new, empty file.
-      opening = erased.then(() => openMigrated(name));
-      await opening;
+      await open(erased.then(() => openMigrated(name)));
     },
   };
 }
