@@ -22,7 +22,7 @@ export default function useLiveCar({ id, isDemo }, nowMs) {
   return {
     ...live,
     notice,
-    canAsk: !isDemo && !notice?.blocksRequests,
+    canAsk: !notice?.blocksRequests,
     refresh: () => dispatch(refresh(id)),
     confirmWake: () => dispatch(wakeOnConfirmation(id)),
   };

@@ -14,6 +14,7 @@ function colorsFor(mode, tint, colors) {
 export default function ActionButton({
   mode = 'contained',
   icon,
+  compact,
   destructive,
   busy,
   disabled,
@@ -45,7 +46,7 @@ export default function ActionButton({
       ]}
       {...rest}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, compact && styles.compact]}>
         {busy && <ActivityIndicator aria-hidden color={ink} />}
         {icon && !busy && <Icon source={icon} size={18} color={ink} />}
         <Text variant="labelLarge" style={[styles.label, { color: ink }]}>
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.gap,
   },
+  compact: { paddingHorizontal: space.gap },
   label: { flexShrink: 1, textAlign: 'center' },
   disabled: { opacity: 0.4 },
 });

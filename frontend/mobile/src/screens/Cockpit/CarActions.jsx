@@ -5,7 +5,7 @@ import Notice from '@/components/common/Notice';
 import { space } from '@/config/theme';
 import WakeProgress from './WakeProgress';
 
-export default function CarActions({ live, state, onWake }) {
+export default function CarActions({ live, state, onRefresh, onWake }) {
   const navigation = useNavigation();
   const resting = state !== null && state.carState !== 'online';
   const disabledUnless = action =>
@@ -23,6 +23,7 @@ export default function CarActions({ live, state, onWake }) {
       <View style={styles.row}>
         <ActionButton
           onPress={() => navigation.navigate('Hud')}
+          compact
           style={styles.button}
         >
           Speed HUD
@@ -31,7 +32,8 @@ export default function CarActions({ live, state, onWake }) {
           mode="outlined"
           busy={live.busy === 'refresh'}
           disabled={disabledUnless('refresh')}
-          onPress={live.refresh}
+          onPress={onRefresh}
+          compact
           style={styles.button}
         >
           Refresh
@@ -41,6 +43,7 @@ export default function CarActions({ live, state, onWake }) {
             mode="outlined"
             disabled={disabledUnless(null)}
             onPress={onWake}
+            compact
             style={styles.button}
           >
             Wake car

@@ -16,7 +16,7 @@ import { formatAsOf } from '@/utils/time';
 import CarActions from './CarActions';
 import CarTitle from './CarTitle';
 import ConnectionNotice from './ConnectionNotice';
-import DemoNotice from './DemoNotice';
+import DemoNotice, { DemoDialog } from './DemoNotice';
 import Insights from './Insights';
 import LongerView from './LongerView';
 import RangeCard from './RangeCard';
@@ -29,7 +29,8 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
   const live = useLiveCar(vehicle, nowMs);
   const alerts = useTireAlerts();
   const posture = usePosture();
-  const [askingToWake, setAskingToWake] = useState(false);
+  const [dialog, setDialog] = useState(null);
+  const closeDialog = () => setDialog(null);
 
   const folded = posture === 'folded';
   const onTable = posture === 'tabletop';
@@ -39,7 +40,8 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
     <CarActions
       live={live}
       state={state}
-      onWake={() => setAskingToWake(true)}
+      onRefresh={vehicle.isDemo ? () => setDialog('demo') : live.refresh}
+      onWake={() => setDialog(vehicle.isDemo ? 'demo' : 'wake')}
     />
   );
   const details = (
@@ -104,14 +106,15 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
         }
       />
       {folded && <View style={styles.dock}>{actions}</View>}
+      <DemoDialog visible={dialog === 'demo'} onClose={closeDialog} />
       <ConfirmDialog
-        visible={askingToWake}
+        visible={dialog === 'wake'}
         title={`Wake ${vehicle.displayName}?`}
         message="The car will stay awake for about 15 minutes, which uses a little charge. The app sends one wake, then takes a reading."
         confirmLabel="Wake"
-        onCancel={() => setAskingToWake(false)}
+        onCancel={closeDialog}
         onConfirm={() => {
-          setAskingToWake(false);
+          closeDialog();
           live.confirmWake();
         }}
       />

@@ -1,8 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import ActionButton from '@/components/common/ActionButton';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
 import useDemo from '@/hooks/useDemo';
+
+const WORDS = {
+  title: 'This is a demo car',
+  message:
+    'Its data is made up and read-only, so there is nothing to refresh or wake.',
+};
+
+export function DemoDialog({ visible, onClose }) {
+  const navigation = useNavigation();
+  return (
+    <ConfirmDialog
+      {...WORDS}
+      visible={visible}
+      confirmLabel="Connect car"
+      onCancel={onClose}
+      onConfirm={() => {
+        onClose();
+        navigation.navigate('Connect');
+      }}
+    />
+  );
+}
 
 export default function DemoNotice() {
   const navigation = useNavigation();
@@ -10,11 +33,7 @@ export default function DemoNotice() {
 
   return (
     <>
-      <Notice
-        icon="flask-outline"
-        title="This is a demo car"
-        message="Its data is made up and read-only, so there is nothing to refresh or wake."
-      >
+      <Notice icon="flask-outline" {...WORDS}>
         <ActionButton
           mode="outlined"
           onPress={() => navigation.navigate('Connect')}

@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: space.gap,
+    marginBottom: 2,
   },
   request: { paddingVertical: space.gap },
 });
