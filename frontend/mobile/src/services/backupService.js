@@ -120,6 +120,7 @@ async function writeZip(onProgress) {
 
 /** Shares one zip of all the owner's records, settings and photos, whatever the plan and never the demo's. */
 export async function backUp(onProgress) {
+  startStep(onProgress, 'Preparing');
   const path = await withRestoreSettled(() => writeZip(onProgress));
   await shareFiles({
     paths: [path],

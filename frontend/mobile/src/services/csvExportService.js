@@ -75,6 +75,7 @@ async function writeCsvFiles(folder, onProgress) {
 export async function exportCsv(onProgress) {
   // The files stay until the next export, because the app that receives them may read them much later.
   const folder = cachePath('csv');
+  startStep(onProgress, 'Preparing');
   const paths = await db
     .exclusive(async () => {
       await removeFile(folder);

@@ -19,7 +19,7 @@ function cellCheck(table, { name, type, required }) {
  * `storedColumns` are the `{name, type, required}` of that table on this phone.
  */
 export function pageReader({ name: table, columns }, storedColumns) {
-  const { together = [] } = BACKUP_TABLES[table];
+  const { neededWith = {} } = BACKUP_TABLES[table];
   const checks = columns.map(column => {
     const stored = storedColumns.find(({ name }) => name === column);
     if (!stored) {
@@ -41,8 +41,8 @@ export function pageReader({ name: table, columns }, storedColumns) {
       });
       const invalid =
         columns.find((_, place) => !checks[place](values[place])) ??
-        together.find(
-          column => (row[column] === null) !== (row[together[0]] === null),
+        Object.keys(neededWith).find(
+          column => row[column] === null && row[neededWith[column]] !== null,
         );
       if (invalid) {
         throw damaged(`row ${index + 1} of ${file} has no valid ${invalid}`);

@@ -1,6 +1,7 @@
 import { array, mixed, number, object, string } from 'yup';
 import { EXPENSE_CATEGORIES } from '@/models/expenses/expense';
 import { blankReading, perWheel } from '@/models/status/reading';
+import { originLabel } from '@/models/trips/origin';
 import {
   between,
   checkByName,
@@ -21,19 +22,21 @@ const figure = nullOr(isNumber);
 
 const wheelFigures = object(perWheel(() => figure)).required();
 const isCarState = oneOf(['online', 'asleep', 'offline']);
-const isFigureOrFlag = value => isNumber(value) || typeof value === 'boolean';
+const isSource = source => isText(originLabel({ source }));
+
+const NAMED_WITH_UNIT = /(Km|Pct|Kwh|KwhEst|Kw|C|Psi)$|^minutes/;
+const isSingleValue = value => typeof value !== 'object';
+
+function readingField(name) {
+  const check =
+    checkByName(name) ??
+    (NAMED_WITH_UNIT.test(name) ? isNumber : isSingleValue);
+  // A reading that an earlier version of the app stored lacks the fields added since.
+  return nullOr(value => value === undefined || check(value));
+}
 
 const latestReading = object({
-  // A reading that an earlier version of the app stored lacks the fields added since.
-  ...fieldsOf(Object.keys(blankReading()), name =>
-    nullOr(
-      value =>
-        value === undefined || (checkByName(name) ?? isFigureOrFlag)(value),
-    ),
-  ),
-  ...fieldsOf(['vehicleId', 'carState', 'chargingState', 'gear'], () =>
-    string().nullable(),
-  ),
+  ...fieldsOf(Object.keys(blankReading()), readingField),
   takenAtMs: mixed().test(checkByName('takenAtMs')),
   tirePsi: wheelFigures,
   tireSeenAtMs: wheelFigures,
@@ -50,7 +53,7 @@ const sighting = object({
 
 /**
  * The tables that a backup holds. `checks` says what a column's value must be, beyond what its type, its name and
- * the schema's constraints demand. The columns of `together` are all null or all set.
+ * the schema's constraints demand. A column in `neededWith` must be set wherever the other one is.
  */
 export const BACKUP_TABLES = {
   vehicle: {
@@ -64,25 +67,21 @@ export const BACKUP_TABLES = {
   latest_reading: { checks: { reading: holdsJson(latestReading) } },
   car_state: { checks: { carState: isCarState } },
   read_pace: {},
-  car_request: {
-    checks: {
-      kind: oneOf(['state', 'data', 'wake']),
-    },
-  },
+  car_request: {},
   tire_alert: {
     checks: {
       tirePsi: holdsJson(wheelFigures),
       resolvedTirePsi: holdsJson(wheelFigures),
     },
-    together: ['resolvedAtMs', 'resolvedTirePsi'],
+    neededWith: { resolvedTirePsi: 'resolvedAtMs' },
   },
-  trip: { checks: { source: oneOf(['readings', 'hud', 'gap', 'manual']) } },
+  trip: { checks: { source: isSource } },
   charge_session: {
     checks: {
       siteType: oneOf(['home', 'public', 'unknown']),
-      source: oneOf(['readings', 'gap', 'manual']),
+      source: isSource,
     },
-    together: ['costMinor', 'currency'],
+    neededWith: { currency: 'costMinor' },
   },
   geofence: {
     checks: { radiusM: between(50, 1000), type: oneOf(['home', 'public']) },

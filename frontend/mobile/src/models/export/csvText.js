@@ -5,6 +5,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const STARTS_LIKE_FORMULA = /^[\t\r]|^\s*[=+\-@]/;
 const NEWLINE = '\r\n';
 
+// Where the list separator is a semicolon or a tab, a spreadsheet would start a new cell there.
+const needsQuotes = value => typeof value === 'string' && /[;\t]/.test(value);
+
 const linesOf = rows =>
   rows.length === 0
     ? ''
@@ -13,9 +16,6 @@ const linesOf = rows =>
         escapeFormulae: STARTS_LIKE_FORMULA,
         quotes: needsQuotes,
       }) + NEWLINE;
-
-// Where the list separator is a semicolon or a tab, a spreadsheet would start a new cell there.
-const needsQuotes = value => typeof value === 'string' && /[;\t]/.test(value);
 
 /** `columns` maps each heading to the function that gives its value for a record. */
 export const csvHeader = columns =>

@@ -1,11 +1,9 @@
+import { customsOf } from './regions';
+
 /** What a new install starts with, given a locale such as "en-GB". */
 export function defaultSettings(locale) {
-  const american = locale.endsWith('-US');
   return {
-    units: american
-      ? { distance: 'mi', temperature: 'F', pressure: 'psi' }
-      : { distance: 'km', temperature: 'C', pressure: 'bar' },
-    currency: american ? 'USD' : 'EUR',
+    ...customsOf(locale),
     // The HUD and the statement lay these over defaults of their own.
     hud: {},
     statement: {},

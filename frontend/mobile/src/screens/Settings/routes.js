@@ -25,6 +25,12 @@ export default [
     load: () => import('./Units'),
   },
   {
+    name: 'Currency',
+    path: 'currency',
+    title: 'Currency',
+    load: () => import('./Currency'),
+  },
+  {
     name: 'CsvExport',
     path: 'export',
     title: 'CSV export',
