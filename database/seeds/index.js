@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { mergeLatest } from '@/models/status/latestReading';
 import { reviewTires } from '@/models/tires/tireAlerts';
 import { seededRandom } from '@/utils/random';
+import { DAY_MS } from '@/utils/time';
 import { DEMO_CARS } from './cars';
 import { expensesOf, geofencesIn, sessionsOf, tripsOf } from './ledger';
 import { requestsOf, stateAt } from './requests';
@@ -9,6 +10,14 @@ import { liveUntilNow } from './routine';
 import { createSimulatedCar } from './simulatedCar';
 
 const DEMO_DAYS = 120;
+const FULLY_KEPT_MS = 31 * DAY_MS;
+
+// Storing snapshots is most of the wait for the demo, and older days are charted only as daily means.
+const thinOlder = (readings, nowMs) =>
+  readings.filter(
+    ({ takenAtMs }, index) =>
+      nowMs - takenAtMs < FULLY_KEPT_MS || index % 3 === 0,
+  );
 
 function recordsOf(car, index, world) {
   const { startMs, nowMs, geofences } = world;
@@ -21,7 +30,7 @@ function recordsOf(car, index, world) {
   const vehicleId = car.vehicle.id;
   return {
     vehicle: { ...car.vehicle, isDemo: true, addedAtMs: startMs + index },
-    snapshots: readings,
+    snapshots: thinOlder(readings, nowMs),
     latest: { vehicleId, reading: mergeLatest(null, readings.at(-1)) },
     state: { vehicleId, ...stateAt(nowMs, life), checkedAtMs: nowMs },
     requests: requestsOf(life, setting),

@@ -5,7 +5,7 @@ import { UNKNOWN } from '@/utils/text';
 
 function spreadOf({ y, low = y, high = y }, formatY) {
   const [from, to] = [formatY(low), formatY(high)];
-  return from === to ? '' : ` · ${from} to ${to}`;
+  return from === to ? '' : ` · average of ${from} to ${to}`;
 }
 
 /** The values at the selected x. It sits above the chart, where no finger covers it. */

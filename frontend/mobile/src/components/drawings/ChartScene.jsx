@@ -7,7 +7,7 @@ import {
 } from '@shopify/react-native-skia';
 
 // With this much room for each point, every reading gets a dot of its own.
-const ROOMY_PX_PER_POINT = 12;
+const ROOMY_PX_PER_POINT = 8;
 
 const corner = (left, top) => `${left.toFixed(1)} ${top.toFixed(1)}`;
 
@@ -32,7 +32,7 @@ function Level({ plot, top, ...paint }) {
   );
 }
 
-function SeriesLine({ color, runs, plot }) {
+function SeriesLine({ color, runs, bridges, plot }) {
   const joined = runs.filter(run => run.length > 1);
   const roomy =
     runs.flat().length * ROOMY_PX_PER_POINT <= plot.right - plot.left;
@@ -40,6 +40,16 @@ function SeriesLine({ color, runs, plot }) {
 
   return (
     <Group color={color} strokeCap="round" strokeJoin="round">
+      {bridges.length > 0 && (
+        <Path
+          path={bridges.map(strokeOf).join('')}
+          style="stroke"
+          strokeWidth={1.5}
+          opacity={0.55}
+        >
+          <DashPathEffect intervals={[0.1, 4]} />
+        </Path>
+      )}
       {joined.length > 0 && (
         <>
           <Path path={joined.map(bandOf).join('')} opacity={0.16} />
@@ -75,8 +85,8 @@ export default function ChartScene({ layout, colors }) {
           <DashPathEffect intervals={[5, 4]} />
         </Level>
       )}
-      {lines.map(({ name, color, runs }) => (
-        <SeriesLine key={name} color={color} runs={runs} plot={plot} />
+      {lines.map(({ name, ...line }) => (
+        <SeriesLine key={name} plot={plot} {...line} />
       ))}
     </>
   );

@@ -47,8 +47,8 @@ function Scrubbable({ chart, layout, ...frame }) {
 /**
  * A line chart of one to four `series`: `{name, endLabel?, color?, points}`.
  * Points are `{x, y, low?, high?}` in display units, by rising x; `low` and `high` draw a band.
- * Points more than `gapX` apart are not joined. The y axis is `domainY`, or else fits the
- * values and `reference` (`{y, label}`) over at least `minSpanY`.
+ * Points more than `gapX` apart are not joined, though up to `bridgeX` faint dots lead the eye across.
+ * The y axis is `domainY`, or else fits the values and `reference` (`{y, label}`) over at least `minSpanY`.
  */
 export default function TimeChart({
   series,
@@ -71,6 +71,7 @@ export default function TimeChart({
     fromX,
     toX,
     gapX: Infinity,
+    bridgeX: 0,
     minSpanY: 1,
     xAxis: timeAxis,
     ...options,

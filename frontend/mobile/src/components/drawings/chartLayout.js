@@ -1,11 +1,11 @@
-import { max } from 'd3-array';
+import { max, pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { splitAtGaps, valueExtent } from './chartSeries';
 
 export const LABEL = { fontSize: 11, height: 14, charWidth: 7 };
 const MARGIN = 8;
 const Y_TICK_COUNT = 4;
-const X_TICK_SPACING = 56;
+const X_TICKS = { spacing: 56, fewest: 2, most: 7 };
 
 function valueScale({ series, reference, domainY, minSpanY }) {
   if (domainY) {
@@ -47,7 +47,7 @@ function thin(labels, chartWidth) {
   });
 }
 
-function placeLine({ name, color, points }, gapX, scaleX, scaleY) {
+function placeLine({ name, color, points }, { gapX, bridgeX }, scaleX, scaleY) {
   const place = ({ x, y, low = y, high = y }) => ({
     left: scaleX(x),
     top: scaleY(y),
@@ -58,12 +58,15 @@ function placeLine({ name, color, points }, gapX, scaleX, scaleY) {
     name,
     color,
     runs: splitAtGaps(points, gapX).map(run => run.map(place)),
+    bridges: pairs(points)
+      .filter(([from, to]) => to.x - from.x > gapX && to.x - from.x <= bridgeX)
+      .map(ends => ends.map(place)),
   };
 }
 
 /** Where everything of a chart goes, in pixels from its top left corner. */
 export function layOutChart(chart, { width, height, textScale }) {
-  const { series, reference, fromX, toX, gapX, xAxis } = chart;
+  const { series, reference, fromX, toX, xAxis } = chart;
   const widthOf = (text = '') => text.length * LABEL.charWidth * textScale;
   const lineHeight = LABEL.height * textScale;
 
@@ -77,9 +80,10 @@ export function layOutChart(chart, { width, height, textScale }) {
   const left = max(yTicks, tick => widthOf(tick.label)) + MARGIN;
   const right = width - max(series, one => widthOf(one.endLabel)) - MARGIN;
   const scaleX = scaleLinear([fromX, toX], [left, right]).clamp(true);
-  const tickCount = Math.max(2, (right - left) / (X_TICK_SPACING * textScale));
+  const room = Math.floor((right - left) / (X_TICKS.spacing * textScale));
+  const tickCount = Math.min(X_TICKS.most, Math.max(X_TICKS.fewest, room));
   const xTicks = xAxis
-    .ticks(fromX, toX, Math.floor(tickCount))
+    .ticks(fromX, toX, tickCount)
     .map(({ x, label }) => ({ label, left: scaleX(x), width: widthOf(label) }));
 
   const endLabels = series
@@ -98,7 +102,7 @@ export function layOutChart(chart, { width, height, textScale }) {
     yTicks,
     xTicks: thin(xTicks, width),
     endLabels: spread(endLabels, lineHeight - 2, bottom),
-    lines: series.map(one => placeLine(one, gapX, scaleX, scaleY)),
+    lines: series.map(one => placeLine(one, chart, scaleX, scaleY)),
     referenceTop: reference ? scaleY(reference.y) : null,
   };
 }

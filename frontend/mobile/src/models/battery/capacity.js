@@ -16,21 +16,19 @@ const isCold = reading =>
   holdsBackCharge(reading) ||
   (reading.outsideC !== null && reading.outsideC < MIN_OUTSIDE_C);
 
-/**
- * What a full battery holds, or null if the reading cannot tell. The last charge gives
- * the energy of one rated kilometre; the range and the level give the kilometres at 100%.
- */
-export function estimateCapacityKwh(reading) {
-  const { energyAddedKwh, rangeAddedKm, rangeKm, socPct } = reading;
+/** The energy in a kilometre of rated range, from the two charge counters, or null. */
+export function measureKwhPerRangeKm({ energyAddedKwh, rangeAddedKm }) {
   const kwhPerKm = energyAddedKwh / rangeAddedKm;
-  const telling =
-    energyAddedKwh >= MIN_CHARGE_KWH &&
-    kwhPerKm >= RATED_KWH_PER_KM.lowest &&
-    kwhPerKm <= RATED_KWH_PER_KM.highest &&
-    socPct >= MIN_LEVEL_PCT &&
-    rangeKm > 0 &&
-    !isCold(reading);
-  if (!telling) {
+  const { lowest, highest } = RATED_KWH_PER_KM;
+  const believable = kwhPerKm >= lowest && kwhPerKm <= highest;
+  return energyAddedKwh >= MIN_CHARGE_KWH && believable ? kwhPerKm : null;
+}
+
+/** What a full battery holds, or null if the reading cannot tell. */
+export function estimateCapacityKwh(reading) {
+  const { rangeKm, socPct } = reading;
+  const kwhPerKm = measureKwhPerRangeKm(reading);
+  if (!kwhPerKm || !rangeKm || socPct < MIN_LEVEL_PCT || isCold(reading)) {
     return null;
   }
   const fullRangeKm = (rangeKm * 100) / socPct;

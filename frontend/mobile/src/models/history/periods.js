@@ -16,8 +16,8 @@ const MOST_BUCKETS = 200;
 // a night without readings is a hole in a day's chart and nothing in a month's.
 const RESOLUTIONS = [
   { upToDays: 1, bucketMs: 5 * MINUTE_MS, gapMs: 2.5 * HOUR_MS },
-  { upToDays: 7, bucketMs: 30 * MINUTE_MS, gapMs: 16 * HOUR_MS },
-  { upToDays: 45, bucketMs: 4 * HOUR_MS, gapMs: 2 * DAY_MS },
+  { upToDays: 7, bucketMs: 20 * MINUTE_MS, gapMs: 6 * HOUR_MS },
+  { upToDays: 45, bucketMs: 4 * HOUR_MS, gapMs: DAY_MS },
 ];
 
 function resolutionFor(spanMs) {
@@ -54,7 +54,7 @@ export function chartWindow(period, { allowance, firstMs, nowMs }) {
 /** Capacity moves over months and single days are noisy, so its chart takes a week or more at a time. */
 export function capacityWindow(window) {
   const bucketMs = Math.max(window.bucketMs, 7 * DAY_MS);
-  return { ...window, bucketMs, gapMs: 5 * bucketMs };
+  return { ...window, bucketMs, gapMs: 3 * bucketMs };
 }
 
 /** A day is too short to measure parked drain over, and a year would hide how the car behaves now. */

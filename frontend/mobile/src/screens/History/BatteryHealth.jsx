@@ -28,7 +28,7 @@ function CapacityTrend() {
       {trend =>
         trend ? (
           <BucketChart
-            title="Capacity"
+            title="Capacity over time"
             window={trend}
             field="batteryCapKwhEst"
             minSpanY={LEAST_AXIS_KWH}

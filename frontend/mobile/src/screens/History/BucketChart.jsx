@@ -3,6 +3,9 @@ import { timeAxis } from '@/components/drawings/chartAxes';
 import TimeChart from '@/components/drawings/TimeChart';
 import { DAY_MS, formatDate, HOUR_MS } from '@/utils/time';
 
+// An owner who looks once a day would otherwise see only scattered dots.
+const BRIDGED_GAPS = 6;
+
 // A point stands for all the readings of its bucket, so its date claims no more than that.
 function axisFor(bucketMs) {
   if (bucketMs < HOUR_MS) {
@@ -13,7 +16,7 @@ function axisFor(bucketMs) {
   return { ...timeAxis, describe: ms => around + format(ms) };
 }
 
-/** One `field` of a chart window's buckets: its mean as the line, its lowest and highest as the band. */
+/** One `field` of a chart window's buckets: its mean as the line, and the spread of whole days as the band. */
 export default function BucketChart({
   title,
   window,
@@ -28,8 +31,10 @@ export default function BucketChart({
     .map(bucket => ({
       x: bucket.atMs,
       y: toDisplay(bucket[field]),
-      low: toDisplay(bucket[`${field}Low`]),
-      high: toDisplay(bucket[`${field}High`]),
+      ...(bucketMs >= DAY_MS && {
+        low: toDisplay(bucket[`${field}Low`]),
+        high: toDisplay(bucket[`${field}High`]),
+      }),
     }));
 
   return (
@@ -40,6 +45,7 @@ export default function BucketChart({
         fromX={fromMs}
         toX={toMs}
         gapX={gapMs}
+        bridgeX={BRIDGED_GAPS * gapMs}
         xAxis={axisFor(bucketMs)}
         emptyMessage="The car did not report this in the period."
         {...options}

@@ -22,7 +22,7 @@ export default function HistoryCharts({ history, units }) {
         formatY={formatPercent}
       >
         <Caption>
-          {`From ${countOf(snapshotCount, 'snapshot')}. Drag across a chart to read it. In a gap the car slept or the app was closed.`}
+          {`From ${countOf(snapshotCount, 'snapshot')}. Drag to read a value. Dotted or blank: the car slept or the app was closed.`}
         </Caption>
       </BucketChart>
       <BucketChart

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
+import { View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import GroupHeading from '@/components/common/GroupHeading';
 import Loaded from '@/components/common/Loaded';
@@ -14,6 +15,7 @@ import Fact from './Fact';
 import NoSnapshots from './NoSnapshots';
 import OlderHistoryPrompt from './OlderHistoryPrompt';
 import SnapshotRow from './SnapshotRow';
+import styles from './styles';
 
 const dayOf = ({ takenAtMs }) => dayjs(takenAtMs).format('dddd D MMM YYYY');
 const keyOf = ({ takenAtMs }) => String(takenAtMs);
@@ -39,12 +41,12 @@ function SnapshotList({ pages, units, onOpen, onEndReached }) {
   const { nextCursor, olderLocked } = pages.at(-1);
 
   const renderSnapshot = ({ item, index }) => (
-    <>
+    <View style={styles.stack}>
       {(index === 0 || dayOf(item) !== dayOf(snapshots[index - 1])) && (
         <GroupHeading>{dayOf(item)}</GroupHeading>
       )}
       <SnapshotRow snapshot={item} units={units} onPress={() => onOpen(item)} />
-    </>
+    </View>
   );
 
   return (

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/config/theme';
 
 export default StyleSheet.create({
+  stack: { gap: space.gap },
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',

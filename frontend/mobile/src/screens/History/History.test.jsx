@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
+import { openApp } from '@test/openApp';
+import { clock } from '@/device/clock';
+import { saveReading } from '@/services/readingService';
+import { saveSettings } from '@/services/settingsService';
+import { DAY_MS } from '@/utils/time';
+
+const NOW_MS = new Date(2026, 5, 20, 18).getTime();
+
+const chart = name => screen.findByRole('img', { name });
+
+/** Each entry is `[days ago, what differs from a parked car]`. */
+async function givenReadings(entries) {
+  for (const [days, changes] of entries) {
+    await saveReading(aReading(NOW_MS - days * DAY_MS, changes));
+  }
+}
+
+const charged = rangeKm => ({ rangeKm, energyAddedKwh: 30, rangeAddedKm: 200 });
+
+beforeEach(async () => {
+  jest.spyOn(clock, 'now').mockReturnValue(NOW_MS);
+  await givenOwner();
+});
+
+test('History starts empty, and charts the first reading as it arrives', async () => {
+  await saveSettings({
+    units: { distance: 'mi', temperature: 'F', pressure: 'psi' },
+  });
+  await openApp('history');
+  expect(await screen.findByText(/builds your history/)).toBeVisible();
+
+  await act(() => givenReadings([[0, { cabinC: null }]]));
+  expect(await chart(/Range: from 212 mi to 212 mi/)).toBeVisible();
+  expect(
+    screen.getByText('The car did not report this in the period.'),
+  ).toBeVisible();
+  expect(
+    await screen.findByText(/It takes 6 hours of unplugged/),
+  ).toBeVisible();
+});
+
+test('free sees 7 days of a month, and the rest after upgrading', async () => {
+  await givenReadings([
+    [20, { socPct: 90, odometerKm: 11_000 }],
+    [4, { socPct: 72, rangeKm: 360 }],
+    [2, { socPct: 70, rangeKm: 350 }],
+  ]);
+  const user = await openApp('history');
+  expect(await screen.findByText('5.0 km of range a day')).toBeVisible();
+
+  await user.press(screen.getByRole('radio', { name: '24 h' }));
+  expect(
+    await screen.findByText(/The last is from Thu 18 Jun 18:00/),
+  ).toBeVisible();
+
+  await user.press(screen.getByRole('radio', { name: '30 days' }));
+  expect(await screen.findByText('The free plan shows 7 days')).toBeVisible();
+  expect(await chart(/Charge: from 72% to 70%.*with gaps/)).toBeVisible();
+
+  await act(givenPaidPlan);
+  expect(await chart(/Charge: from 90% to 70%/)).toBeVisible();
+  expect(await screen.findByText(/From 48 hours in 1 stay/)).toBeVisible();
+  expect(screen.queryByText('The free plan shows 7 days')).toBeNull();
+});
+
+test('a snapshot opens with its values, and a dash for each unknown one', async () => {
+  await givenReadings([
+    [9, {}],
+    [1, { chargingState: 'Charging', chargerKw: 11, locked: null }],
+  ]);
+  const user = await openApp('snapshots');
+  expect(await screen.findByText('Friday 19 Jun 2026')).toBeVisible();
+  expect(screen.getByText('The free plan shows 7 days')).toBeVisible();
+
+  await user.press(
+    screen.getByLabelText('18:00, Charging at 11 kW, 72%, 341 km'),
+  );
+  expect(await screen.findByLabelText('Odometer, 12,000 km')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Doors, –')).toBeOnTheScreen();
+});
+
+test('Battery health says what it still needs', async () => {
+  await givenReadings([[2, charged(360)]]);
+  await openApp('battery');
+  expect(await screen.findByText(/on 3 days, and has 1\./)).toBeVisible();
+  expect(screen.getByText('How it is worked out')).toBeVisible();
+});
+
+test('Battery health gives free the estimate and its margin, and paid the trend', async () => {
+  await givenReadings([
+    ...[370, 368, 366].map(days => [days, charged(360)]),
+    ...[5, 3, 1].map(days => [days, charged(342)]),
+  ]);
+  await openApp('battery');
+  expect(
+    await screen.findByText('Down 5.0% from 75.0 kWh in June 2025'),
+  ).toBeVisible();
+  expect(screen.getByText(/^Give or take 1\.2 kWh/)).toBeVisible();
+  expect(await screen.findByText('See capacity over time')).toBeVisible();
+
+  await act(givenPaidPlan);
+  expect(await chart(/from 75\.0 kWh to 71\.3 kWh/)).toBeVisible();
+});
