@@ -64,6 +64,7 @@ export default [
     costEdited INTEGER NOT NULL
   )`,
   'CREATE INDEX charge_session_start ON charge_session (vehicleId, startAtMs, id)',
+  'CREATE INDEX charge_session_end ON charge_session (vehicleId, endAtMs, startAtMs)',
   `CREATE TABLE geofence (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,

@@ -27,12 +27,13 @@ const table = defineLedgerTable('charge_session', {
 export const chargeSessionRepository = {
   ...table,
 
+  /** Ends included, as a session may be an instant. The plus keeps SQLite on the index of end times. */
   overlapping: (db, { vehicleId, startAtMs, endAtMs }) =>
-    table.where(db, 'vehicleId = ? AND endAtMs >= ? AND startAtMs <= ?', [
-      vehicleId,
-      startAtMs,
-      endAtMs,
-    ]),
+    table.where(
+      db,
+      'vehicleId = ? AND endAtMs >= ? AND +startAtMs <= CAST(? AS INTEGER)',
+      [vehicleId, startAtMs, endAtMs],
+    ),
 
   pageBetween: (db, vehicleId, { fromMs, untilMs }, cursor) =>
     table.page(db, vehicleId, {
@@ -58,7 +59,7 @@ export const chargeSessionRepository = {
     ),
 
   relabelFor: ({ id, name, type }) => [
-    'UPDATE charge_session SET stationName = ?, siteType = ? WHERE geofenceId = ? AND (stationName, siteType) IS NOT (?, ?)',
+    'UPDATE charge_session SET stationName = ?, siteType = ? WHERE geofenceId = ? AND (stationName IS NOT ? OR siteType != ?)',
     [name, type, id, name, type],
   ],
 

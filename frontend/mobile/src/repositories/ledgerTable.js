@@ -29,7 +29,13 @@ export function defineLedgerTable(name, { datedBy, listedIf = '1', ...shape }) {
       const conditions = {
         'vehicleId = ?': vehicleId,
         ...matching,
-        ...(cursor && { [`(${datedBy}, id) < (?, ?)`]: cursor }),
+        ...(cursor && {
+          [`${datedBy} <= ? AND (${datedBy} < ? OR id < ?)`]: [
+            cursor.date,
+            cursor.date,
+            cursor.id,
+          ],
+        }),
       };
       const found = await where(
         db,
@@ -39,7 +45,8 @@ export function defineLedgerTable(name, { datedBy, listedIf = '1', ...shape }) {
       const last = found[limit - 1];
       return {
         items: found.slice(0, limit),
-        nextCursor: found.length > limit ? [last[datedBy], last.id] : null,
+        nextCursor:
+          found.length > limit ? { date: last[datedBy], id: last.id } : null,
       };
     },
 

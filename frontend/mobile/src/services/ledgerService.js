@@ -1,8 +1,6 @@
 import { v4 as newId } from 'uuid';
-import {
-  followCounter,
-  measureKwhPerRangeKm,
-} from '@/models/charging/fromReadings';
+import { measureKwhPerRangeKm } from '@/models/battery/capacity';
+import { followCounter } from '@/models/charging/fromReadings';
 import { isSameCharge, priceSession } from '@/models/charging/session';
 import { followOdometer } from '@/models/trips/fromReadings';
 import { chargeSessionRepository } from '@/repositories/chargeSessionRepository';

@@ -22,9 +22,10 @@ export async function loadTripPage(scope, cursor) {
 /** Null for a trip that is gone, or that the plan hides. */
 export async function loadTrip({ scope, id }) {
   const { items, locked } = await loadTripPage(scope, null);
-  return locked
-    ? (items.find(trip => trip.id === id) ?? null)
-    : findRecord(tripRepository, scope, id);
+  const trip = locked
+    ? items.find(listed => listed.id === id)
+    : await findRecord(tripRepository, scope, id);
+  return trip?.distanceKm > 0 ? trip : null;
 }
 
 async function planReplacement(db, trip, replacements) {

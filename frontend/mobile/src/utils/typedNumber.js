@@ -51,7 +51,7 @@ export function readTypedNumber(text, { decimals, max, units = [] }) {
     return {
       problem:
         units.length > 0
-          ? `Enter this in ${units[0]}, without “${strangers[0]}”.`
+          ? `Enter this in ${units[0]}, not “${strangers[0]}”.`
           : 'Enter the number alone.',
     };
   }

@@ -41,9 +41,9 @@ test.each([
 test.each([
   ['1.234', 'dollars', '“1.234” can be read two ways. Type 1234 or 1.23.'],
   ['1,700', 'large price', '“1,700” can be read two ways. Type 1700 or 1.7.'],
-  ['€12', 'dollars', 'Enter this in USD, without “€”.'],
-  ['12 mi', 'km', 'Enter this in km, without “mi”.'],
-  ['5k', 'dollars', 'Enter this in USD, without “k”.'],
+  ['€12', 'dollars', 'Enter this in USD, not “€”.'],
+  ['12 mi', 'km', 'Enter this in km, not “mi”.'],
+  ['5k', 'dollars', 'Enter this in USD, not “k”.'],
   ['1e3', 'price', 'Enter the number alone.'],
   ['0.125', 'dollars', 'Use at most 2 decimals.'],
   ['12.5', 'yen', 'Enter a whole number.'],

@@ -3,9 +3,6 @@ import { countChanged, isAnotherPlugIn, moved } from './plugIn';
 import { newSession } from './session';
 
 const SMALLEST_SESSION_KWH = 0.1;
-// The range counter moves in half miles, so a smaller charge gives a poor ratio.
-const SMALLEST_MEASURE_KWH = 5;
-const KWH_PER_RANGE_KM = { least: 0.09, most: 0.35 };
 const PLUGGED_IN = [
   'NoPower',
   'Starting',
@@ -16,16 +13,6 @@ const PLUGGED_IN = [
 ];
 // No current has flowed yet, so the counter may still be that of the plug-in before.
 const BEFORE_CURRENT = ['NoPower', 'Starting'];
-
-/** The energy in a kilometre of rated range, from the two charge counters, or null. */
-export function measureKwhPerRangeKm({ energyAddedKwh, rangeAddedKm }) {
-  const ratio = energyAddedKwh / rangeAddedKm;
-  return energyAddedKwh >= SMALLEST_MEASURE_KWH &&
-    ratio >= KWH_PER_RANGE_KM.least &&
-    ratio <= KWH_PER_RANGE_KM.most
-    ? ratio
-    : null;
-}
 
 const sightingOf = (reading, mark) => ({
   atMs: reading.takenAtMs,

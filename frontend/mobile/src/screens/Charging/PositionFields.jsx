@@ -77,6 +77,11 @@ function PositionSources({ form }) {
 
 /** A form's `lat` and `lng`: typed, pasted as a pair, or taken from the phone or the car. */
 export default function PositionFields({ form }) {
+  function enter(name, text) {
+    const pasted = Math.abs(text.length - form.getValues(name).length) > 1;
+    fill(form, (pasted && readCoordinatePair(text)) || { [name]: text });
+  }
+
   const degrees = (name, label) => (
     <TextField
       control={form.control}
@@ -84,7 +89,7 @@ export default function PositionFields({ form }) {
       label={label}
       keyboardType={SIGNED_KEYPAD}
       autoCorrect={false}
-      onBlur={() => fill(form, readCoordinatePair(form.getValues(name)) ?? {})}
+      onChangeText={text => enter(name, text)}
       style={styles.degrees}
     />
   );

@@ -21,12 +21,14 @@ import { HOUR_MS } from '@/utils/time';
 const NOON_MS = new Date(2026, 9, 15, 12).getTime();
 const HERE = { lat: 52.5, lng: 13.4 };
 
-const press = async label => {
-  const target = await screen.findByLabelText(label);
-  await act(async () => {
-    fireEvent.press(target);
+/** Fires an event, and lets the storage work and navigation that follow it finish. */
+const fire = (...event) =>
+  act(async () => {
+    fireEvent(...event);
+    await new Promise(setImmediate);
   });
-};
+
+const press = async label => fire(await screen.findByLabelText(label), 'press');
 const seeLabel = async label =>
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 const seeText = async text =>
@@ -35,11 +37,9 @@ const seeText = async text =>
 async function fill(fields) {
   for (const [label, value] of Object.entries(fields)) {
     const field = await screen.findByLabelText(label);
-    await act(async () =>
-      value instanceof Date
-        ? fireEvent(field, 'valueChange', {}, value)
-        : fireEvent.changeText(field, value),
-    );
+    await (value instanceof Date
+      ? fire(field, 'valueChange', {}, value)
+      : fire(field, 'changeText', value));
   }
 }
 
@@ -73,6 +73,8 @@ afterEach(() => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 });
 beforeAll(() => {
+  // The navigators finish a change on their own timers, between a test's steps, where no `act` can reach.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.spyOn(clock, 'now').mockReturnValue(NOON_MS);
 });
 
@@ -237,11 +239,9 @@ describe('an owner', () => {
     await press('Use the car’s');
     await fill({ 'Radius (m)': '250 m' });
     const coordinate = { latitude: 52.502, longitude: 13.4 };
-    await act(async () =>
-      fireEvent(screen.getByTestId('map-marker'), 'dragEnd', {
-        nativeEvent: { coordinate },
-      }),
-    );
+    await fire(await screen.findByTestId('map-marker'), 'dragEnd', {
+      nativeEvent: { coordinate },
+    });
     expect(screen.getAllByTestId('map-circle').at(-1).props).toMatchObject({
       center: coordinate,
       radius: 250,
@@ -293,8 +293,8 @@ describe('an owner', () => {
 
   test('on Android gets the system’s date dialogs and, with no map key, the plain plane', async () => {
     await givenCarCharged20Kwh();
-    await openApp('charging');
     jest.replaceProperty(Platform, 'OS', 'android');
+    await openApp('charging');
     await press(/^Unknown place, Unpriced/);
     await seeText('↑ N');
     expect(screen.queryByTestId('map-marker')).toBeNull();
