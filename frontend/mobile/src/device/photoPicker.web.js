@@ -1,18 +1,10 @@
-const chooseFile = source =>
-  new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    if (source === 'camera') {
-      input.setAttribute('capture', 'environment');
-    }
-    input.onchange = () => resolve(input.files[0]);
-    input.oncancel = () => resolve(null);
-    input.click();
-  });
+import { chooseFile } from './filePicker.web';
 
 export async function pickPhoto(source, { maxSidePx, quality }) {
-  const file = await chooseFile(source);
+  const file = await chooseFile({
+    accept: 'image/*',
+    ...(source === 'camera' && { capture: 'environment' }),
+  });
   if (!file) {
     return null;
   }

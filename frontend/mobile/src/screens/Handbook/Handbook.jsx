@@ -62,6 +62,8 @@ export default function Handbook({ navigation }) {
       <View style={styles.search}>
         <Searchbar
           aria-label="Search the handbook"
+          icon="magnify"
+          clearIcon="close"
           placeholder={`Search ${GUIDES.length} guides`}
           autoCapitalize="none"
           autoCorrect={false}

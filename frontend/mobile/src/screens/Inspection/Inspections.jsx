@@ -42,7 +42,7 @@ export default function Inspections({ navigation }) {
             <EmptyState
               icon="clipboard-check-outline"
               title="No inspections yet"
-              message="Walk round the car with 136 checks before you accept it. Add notes and photos, then hand the seller an A4 report."
+              message="Walk around the car with 136 checks before you accept it. Add notes and photos, then hand the seller an A4 report."
             >
               {startButton}
             </EmptyState>
