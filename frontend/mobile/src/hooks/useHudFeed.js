@@ -7,9 +7,9 @@ import { SECOND_MS } from '@/utils/time';
 import useGarage from './useGarage';
 import useOnShow from './useOnShow';
 
-// What the words on the screen must follow at once.
-const gist = ({ status, speed, tooFast, unitLabel }) =>
-  `${status} ${speed === null} ${tooFast} ${unitLabel}`;
+// The part of a readout that cannot wait for the next second.
+const gistOf = ({ status, speed, tooFast, unitLabel, holdsTrip }) =>
+  [status, speed === null, tooFast, unitLabel, holdsTrip].join();
 
 /**
  * Runs the sensors while the screen is on show. Every sample goes to the shared value `gauge`;
@@ -23,25 +23,25 @@ export default function useHudFeed(isDemo, choices) {
   );
   const [readout, setReadout] = useState({ ...BLANK_GAUGE, ...log.read() });
   const gauge = useSharedValue(BLANK_GAUGE);
-  const latest = useRef({ gauge: BLANK_GAUGE }).current;
+  const latest = useRef({ gauge: BLANK_GAUGE, readout }).current;
   latest.choices = choices;
 
   useEffect(() => {
     if (!onShow) {
       return undefined;
     }
-    const publish = () => setReadout({ ...latest.gauge, ...log.read() });
 
     function show(next) {
-      const isNews = gist(next) !== gist(latest.gauge);
+      const gist = gistOf(latest.readout);
       latest.gauge = next;
+      latest.readout = { ...next, ...log.read() };
       gauge.set(next);
-      if (isNews) {
-        publish();
+      if (gistOf(latest.readout) !== gist) {
+        setReadout(latest.readout);
       }
     }
 
-    const timer = setInterval(publish, SECOND_MS);
+    const timer = setInterval(() => setReadout(latest.readout), SECOND_MS);
     const stopFeed = startSpeedFeed({ demo: isDemo }, sample => {
       log.add(sample);
       show(nextGauge(latest.gauge, sample, latest.choices));

@@ -1,4 +1,4 @@
-const NO_SPEED = {
+const DOUBTS = {
   searching: 'Searching for GPS',
   locationOff: 'Location is off',
   lost: 'No GPS',
@@ -6,19 +6,27 @@ const NO_SPEED = {
   good: 'Speed unknown',
 };
 
-/** The line under the numerals: the unit, or whatever matters more. `tone` is null, 'caution' or 'alarm'. */
-export function captionFor({ status, speed, tooFast }, choices, isDemo) {
-  const { label } = choices.unit;
-  if (speed === null) {
-    return { text: isDemo ? 'Demo drive' : NO_SPEED[status], tone: 'caution' };
+function remarkOn(
+  { status, speed, tooFast },
+  { unit, warns, warnAbove },
+  isDemo,
+) {
+  if (tooFast && warns) {
+    const over = `Over ${warnAbove} ${unit.label}`;
+    return { remark: isDemo ? `${over} · Demo` : over, tone: 'alarm' };
   }
-  if (tooFast && choices.warns) {
-    const over = `Over ${choices.warnAbove} ${label}`;
-    return { text: isDemo ? `${over} · Demo` : over, tone: 'alarm' };
+  if (isDemo || speed === null || status === 'weak') {
+    return { remark: isDemo ? 'Demo drive' : DOUBTS[status], tone: 'caution' };
   }
-  if (isDemo || status === 'weak') {
-    const doubt = isDemo ? 'Demo drive' : NO_SPEED.weak;
-    return { text: `${label} · ${doubt}`, tone: 'caution' };
-  }
-  return { text: label, tone: null };
+  return { remark: null, tone: null };
+}
+
+/** The line under the numerals: the unit and any `remark`, whose `tone` is 'caution' or 'alarm'. */
+export function captionFor(gauge, choices, isDemo) {
+  const { remark, tone } = remarkOn(gauge, choices, isDemo);
+  const needsUnit = gauge.speed !== null && tone !== 'alarm';
+  const text = [needsUnit && choices.unit.label, remark]
+    .filter(Boolean)
+    .join(' · ');
+  return { text, remark, tone };
 }

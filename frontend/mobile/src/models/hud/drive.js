@@ -74,8 +74,11 @@ export const isTrip = ({ distanceM, topMps }) =>
   distanceM >= SHORTEST_TRIP_M && topMps > RUNNING_MPS;
 
 /** The time since setting off, stops included. */
-export const drivenMs = drive =>
-  Math.max(0, drive.sampledAtMs - drive.startAtMs);
+export const drivenMs = ({ startAtMs }, nowMs) =>
+  Math.max(0, nowMs - (startAtMs ?? nowMs));
 
-export const averageMps = drive =>
-  drivenMs(drive) > 0 ? (drive.distanceM * SECOND_MS) / drivenMs(drive) : null;
+/** Up to the last known speed, so that it does not sink while the signal is lost. */
+export function averageMps(drive) {
+  const measuredMs = drivenMs(drive, drive.sampledAtMs);
+  return measuredMs > 0 ? (drive.distanceM * SECOND_MS) / measuredMs : null;
+}

@@ -16,14 +16,14 @@ function formatStopwatch(ms) {
 }
 
 /** Distance, time, average and top speed, each as `{value, label}`. */
-export function driveFigures(drive, unit) {
+export function driveFigures(drive, { unit, nowMs }) {
   const speed = mps => (mps ? formatNumber(speedIn(unit, mps)) : UNKNOWN);
   return [
     {
       value: distanceFigure(drive.distanceM / 1000, unit, 1),
       label: `${unit.distance} driven`,
     },
-    { value: formatStopwatch(drivenMs(drive)), label: 'time' },
+    { value: formatStopwatch(drivenMs(drive, nowMs)), label: 'time' },
     { value: speed(averageMps(drive)), label: 'average' },
     { value: speed(drive.topMps), label: 'top' },
   ];

@@ -2,8 +2,8 @@ const NEEDLE_LAG_MS = 140;
 const HEADING_LAG_MS = 450;
 const DOT_LAG_MS = 60;
 const SPAN_LAG_MS = 90;
-const TRAIL_STEP_MS = 40;
-export const TRAIL_LENGTH = 96;
+const TRAIL_STEP_MS = 80;
+export const TRAIL_LENGTH = 48;
 
 /** What a theme draws at one instant: the gauge, and moving parts that glide after it. */
 export const restingFrame = gauge => ({

@@ -3,7 +3,6 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import FailureNotice from '@/components/common/FailureNotice';
 import { HUD_INKS } from '@/components/drawings/hud/inks';
 import { space } from '@/config/theme';
 import CloseTool from './CloseTool';
@@ -31,14 +30,14 @@ function FadingBar({ controls: { visible, reveal }, style, children }) {
 export default function Controls({ shape, controls, choices, children }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, styles[shape]]}>
-      <FadingBar controls={controls} style={styles.themes}>
+      <FadingBar
+        controls={controls}
+        style={[styles.themes, shape === 'landscape' && styles.leading]}
+      >
         <CloseTool />
         <ThemeTabs choices={choices} />
       </FadingBar>
-      <View style={[styles.offers, OFFER_PLACES[shape]]}>
-        <FailureNotice error={choices.saveError} />
-        {children}
-      </View>
+      <View style={[styles.offers, OFFER_PLACES[shape]]}>{children}</View>
       <FadingBar controls={controls}>
         <ToolBar choices={choices} />
       </FadingBar>
@@ -52,9 +51,15 @@ const styles = StyleSheet.create({
   book: { left: '50%' },
   bar: { padding: space.gap, backgroundColor: HUD_INKS.ground },
   themes: { flexDirection: 'row', justifyContent: 'center', gap: space.gap },
+  leading: { justifyContent: 'flex-start' },
   offers: { alignItems: 'center', gap: space.gap, pointerEvents: 'box-none' },
   low: { marginTop: 'auto' },
-  corner: { position: 'absolute', top: space.gap, right: space.gap },
+  corner: {
+    position: 'absolute',
+    top: space.gap,
+    right: space.gap,
+    alignItems: 'flex-end',
+  },
 });
 
 const OFFER_PLACES = {

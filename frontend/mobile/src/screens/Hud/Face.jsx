@@ -9,7 +9,7 @@ import Instrument from './Instrument';
 const HINGE_CLEARANCE = 32;
 
 /** Everything that the driver reads. It mirrors, dims and drifts as one; the controls do not. */
-export default function Face({ shape, ...instrument }) {
+export default function Face({ shape, controlsVisible, ...instrument }) {
   const { theme, choices, feed } = instrument;
   const { scope } = useGarage();
   const nowMs = useNow();
@@ -32,12 +32,16 @@ export default function Face({ shape, ...instrument }) {
   return (
     <View testID="hud-face" style={[styles.face, arranged.face, { transform }]}>
       {shape === 'portrait' && car}
-      <Instrument {...instrument} />
+      <Instrument
+        {...instrument}
+        ducked={controlsVisible && shape === 'landscape'}
+      />
       <View style={arranged.figures}>
         {shape !== 'portrait' && car}
         <DriveFigures
           theme={theme}
           unit={choices.unit}
+          nowMs={nowMs}
           drive={feed.readout.drive}
           style={arranged.drive}
         />

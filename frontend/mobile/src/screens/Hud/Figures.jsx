@@ -49,10 +49,10 @@ export function CarFigures({ theme, unit, nowMs, isDemoCar }) {
   );
 }
 
-export function DriveFigures({ theme, unit, drive, style }) {
+export function DriveFigures({ theme, unit, nowMs, drive, style }) {
   return (
     <View style={[styles.row, styles.columns, style]}>
-      {driveFigures(drive, unit).map(figure => (
+      {driveFigures(drive, { unit, nowMs }).map(figure => (
         <Figure
           key={figure.label}
           theme={theme}

@@ -17,7 +17,7 @@ export default function Hud({ navigation, route }) {
   const choices = useHudChoices();
   const theme = HUD_THEMES[choices.themeId];
   const paperTheme = useMemo(() => controlsTheme(theme), [theme]);
-  const playing = Boolean(route.params?.demo);
+  const playing = [true, 'true', '1'].includes(route.params?.demo);
   const demo = {
     playing,
     toggle: () => navigation.setParams({ demo: playing ? undefined : true }),

@@ -1,17 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 import HudCanvas from '@/components/drawings/hud/HudCanvas';
 import { HUD_INKS } from '@/components/drawings/hud/inks';
 import { fitLayout } from '@/components/drawings/hud/themes';
 import { captionFor } from '@/models/hud/caption';
+import { BAR_HEIGHT } from './styles';
 
-function spokenSpeed({ speed, unitLabel }, caption) {
+function spokenReading(readout, caption, theme) {
+  const { speed, unitLabel } = readout;
   const figure = speed === null ? 'unknown' : `${speed} ${unitLabel}`;
-  return `Speed ${figure}${caption.tone ? `, ${caption.text}` : ''}`;
+  return [`Speed ${figure}`, caption.remark, theme.describe?.(readout)]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** The drawn theme, with its caption as text in the place that the theme leaves for it. */
-export default function Instrument({ theme, choices, feed, isDemo }) {
+export default function Instrument({ theme, choices, feed, isDemo, ducked }) {
   const [size, setSize] = useState(useWindowDimensions());
   const { layout, scale } = fitLayout(theme, size);
   const caption = captionFor(feed.readout, choices, isDemo);
@@ -24,6 +32,12 @@ export default function Instrument({ theme, choices, feed, isDemo }) {
     transform: [{ translateX: x * scale }, { translateY: y * scale }],
   };
 
+  // The controls must never cover the speed.
+  const shrink = ducked ? 1 - BAR_HEIGHT / size.height : 1;
+  const duck = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(shrink) }],
+  }));
+
   function measure({ nativeEvent }) {
     // A browser gives a covered screen no size.
     if (nativeEvent.layout.height > 0) {
@@ -32,12 +46,12 @@ export default function Instrument({ theme, choices, feed, isDemo }) {
   }
 
   return (
-    <View
+    <Animated.View
       accessible
       role="img"
-      aria-label={spokenSpeed(feed.readout, caption)}
+      aria-label={spokenReading(feed.readout, caption, theme)}
       onLayout={measure}
-      style={styles.instrument}
+      style={[styles.instrument, duck]}
     >
       <HudCanvas
         theme={theme}
@@ -54,12 +68,12 @@ export default function Instrument({ theme, choices, feed, isDemo }) {
           {caption.text}
         </Text>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  instrument: { flex: 1 },
+  instrument: { flex: 1, transformOrigin: 'bottom' },
   centred: { alignItems: 'center', justifyContent: 'center' },
   caption: { includeFontPadding: false },
 });

@@ -21,7 +21,7 @@ export default function KeepDriveSheet({ feed: { readout, log }, unit }) {
 
   usePreventRemove(readout.holdsTrip, ({ data }) => {
     log.checkpoint();
-    setLeaving({ action: data.action, drive: readout.drive });
+    setLeaving({ action: data.action, drive: log.read().drive });
   });
 
   if (!leaving) {

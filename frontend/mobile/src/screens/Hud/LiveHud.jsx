@@ -33,11 +33,13 @@ export default function LiveHud({ theme, choices, demo }) {
         choices={choices}
         feed={feed}
         isDemo={demo.playing}
+        controlsVisible={controls.visible}
       />
       <Controls shape={shape} controls={controls} choices={choices}>
         <Offers
           status={feed.readout.status}
           demo={demo}
+          saveError={choices.saveError}
           controlsVisible={controls.visible}
         />
       </Controls>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import Notice from '@/components/common/Notice';
 import { HUD_INKS } from '@/components/drawings/hud/inks';
@@ -17,16 +17,25 @@ export function DemoSwitch({ demo: { playing, toggle } }) {
   );
 }
 
+const Advice = props => (
+  <View style={styles.advice}>
+    <Notice {...props} />
+  </View>
+);
+
 /** What the owner can do about having no speed, and the way into and out of the demo drive. */
-export default function Offers({ status, demo, controlsVisible }) {
+export default function Offers({ status, demo, saveError, controlsVisible }) {
   const { scope } = useGarage();
   const waiting = status === 'searching' || status === 'locationOff';
-  const browsing = controlsVisible && (demo.playing || scope.isDemo);
+  const browsing = demo.playing || scope.isDemo || status === 'lost';
   return (
     <>
-      {(waiting || browsing) && <DemoSwitch demo={demo} />}
+      {(waiting || (browsing && controlsVisible)) && <DemoSwitch demo={demo} />}
       {status === 'locationOff' && (
-        <Notice message="Turn on location in the phone’s settings." />
+        <Advice message="Turn on location in the phone’s settings." />
+      )}
+      {saveError && controlsVisible && (
+        <Advice tone="error" title="Choice not saved" message={saveError} />
       )}
     </>
   );
@@ -34,4 +43,5 @@ export default function Offers({ status, demo, controlsVisible }) {
 
 const styles = StyleSheet.create({
   button: { backgroundColor: HUD_INKS.ground },
+  advice: { width: 230 },
 });

@@ -16,6 +16,7 @@ export default function ThemeTabs({ choices }) {
             key={id}
             borderless
             role="radio"
+            aria-label={HUD_THEMES[id].name}
             aria-checked={chosen}
             onPress={() => choices.chooseTheme(id)}
             style={[styles.tab, chosen && { backgroundColor: colors.primary }]}

@@ -1,5 +1,6 @@
-import { darkTheme, radius } from '@/config/theme';
+import { darkTheme, radius, space, TOUCH_TARGET } from '@/config/theme';
 
+export const BAR_HEIGHT = TOUCH_TARGET + 2 * space.gap;
 const TRAY = '#171717';
 
 /** Paper's theme inside the HUD: dark whatever the system says, and tinted like the instrument. */

@@ -7,6 +7,7 @@ import wing from './wing';
  * - `build(layout, {typefaces, unit, bake})` runs once, giving `art` (sprites and fonts) and `rig` (plain data);
  * - `pose(frame, rig)` runs on the UI thread each frame, giving every value that moves, by name;
  * - `Scene` draws the art, and reads those values through `live(name)`.
+ * Its optional `describe(gauge)` tells a screen reader what it shows besides the speed.
  */
 export const HUD_THEMES = { wing, mecha, scope };
 

@@ -5,19 +5,9 @@ import {
   Points,
   Vertices,
 } from '@shopify/react-native-skia';
-import { mix, times } from '../geometry';
 import Sprite, { SMOOTH } from '../Sprite';
 import inks from './inks';
-import { TRAIL_STRETCHES } from './pose';
-
-const TRAIL = times(TRAIL_STRETCHES, index => {
-  const age = index / (TRAIL_STRETCHES - 1);
-  return {
-    name: `trail${index}`,
-    width: 8.5 - index / 2,
-    ink: `hsl(${mix(190, 216, age)}, 90%, ${mix(64, 18, age)}%)`,
-  };
-}).reverse();
+import { TRAIL_STRETCHES } from './trail';
 
 export default function ScopeScene({ art, live }) {
   const [translateX, translateY] = art.dialCentre;
@@ -39,7 +29,7 @@ export default function ScopeScene({ art, live }) {
           opacity={live('needleLight')}
           transform={live('needleTurn')}
         />
-        {TRAIL.map(({ name, width, ink }) => (
+        {TRAIL_STRETCHES.map(({ name, width, ink }) => (
           <Points
             key={name}
             mode="points"

@@ -1,3 +1,4 @@
+import { totalG } from '@/models/hud/gauge';
 import build from './build';
 import inks from './inks';
 import layouts from './layouts';
@@ -8,6 +9,8 @@ export default {
   name: 'G-Scope',
   fontFamily: 'Inter-Medium',
   inks,
+  describe: ({ heldForce, peakForce }) =>
+    `${totalG(heldForce).toFixed(2)} g, peak ${totalG(peakForce).toFixed(2)} g`,
   layouts,
   build,
   pose,

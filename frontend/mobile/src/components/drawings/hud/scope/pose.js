@@ -1,12 +1,10 @@
-import { TRAIL_LENGTH } from '@/models/hud/frame';
 import { totalG } from '@/models/hud/gauge';
 import { polar } from '../geometry';
 import { setCentred } from '../lettering';
 import { poseNumerals } from '../numerals';
 import { degreesAt, FULL_SCALE_G, RADII } from './dial';
+import { poseTrail } from './trail';
 
-// The trail is drawn in stretches, each thinner and darker than the one before.
-export const TRAIL_STRETCHES = 12;
 const BAND = { facets: 14, inner: 0.8, outer: 1.1 };
 
 // A force beyond the scope stays on its rim.
@@ -14,12 +12,6 @@ function plot(force, radius) {
   'worklet';
   const pxPerG = (radius * RADII.scope) / Math.max(FULL_SCALE_G, totalG(force));
   return { x: force.lateralG * pxPerG, y: -force.forwardG * pxPerG };
-}
-
-// Off this grid, rounding makes a dot very slightly oval, and Skia then draws it the slow way.
-function onGrid({ x, y }) {
-  'worklet';
-  return { x: Math.round(x * 8) / 8, y: Math.round(y * 8) / 8 };
 }
 
 function moveTo({ x, y }) {
@@ -59,7 +51,7 @@ export default function poseScope(frame, rig) {
     Math.abs(heldForce.lateralG),
     totalG(peakForce),
   ];
-  const pose = {
+  return {
     ...poseNumerals(gauge, rig.metrics, rig.centre, '#FFFFFF'),
     figures: forces.flatMap((g, index) =>
       setForce(g, rig.figureMetrics, rig.figureCentres[index]),
@@ -69,11 +61,6 @@ export default function poseScope(frame, rig) {
     needleLight: gauge.speed === null ? 0 : 1,
     dotPlace: moveTo(plot(frame, rig.radius)),
     peakPlace: moveTo(plot(peakForce, rig.radius)),
+    ...poseTrail([frame, ...frame.trail].map(force => plot(force, rig.radius))),
   };
-  const trail = frame.trail.map(force => onGrid(plot(force, rig.radius)));
-  const dots = TRAIL_LENGTH / TRAIL_STRETCHES;
-  for (let index = 0; index < TRAIL_STRETCHES; index++) {
-    pose[`trail${index}`] = trail.slice(index * dots, (index + 1) * dots);
-  }
-  return pose;
 }

@@ -1,0 +1,256 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setAppState } from '@test/appState';
+import { aReading, givenOwner, VIN } from '@test/fixtures';
+import {
+  emitFix,
+  emitLocationError,
+  gps,
+} from '@test/natives/@react-native-community/geolocation';
+import { display } from '@test/natives/@sayem314/react-native-keep-awake';
+import { permissions } from '@test/natives/react-native-permissions';
+import { emitMotion, sensors } from '@test/natives/react-native-sensors';
+import { openApp, untilGone } from '@test/openApp';
+import { sqliteDisk } from '@test/sqliteModule';
+import { clock } from '@/device/clock';
+import { ownerDatabase } from '@/repositories/database';
+import { tripRepository } from '@/repositories/tripRepository';
+import { saveReading } from '@/services/readingService';
+import { loadSettings, saveSettings } from '@/services/settingsService';
+
+const METRES_PER_DEGREE = 111_195;
+let nowMs;
+let lat;
+
+beforeEach(async () => {
+  nowMs = Date.UTC(2026, 5, 1, 12);
+  lat = 52;
+  jest.spyOn(clock, 'now').mockImplementation(() => nowMs);
+  await givenOwner();
+});
+
+/** Drives north with a fix a second, and a phone that lies still, tilted by 20°. */
+const drive = (kmh, seconds, fix = {}) =>
+  act(async () => {
+    for (let tick = 1; tick <= seconds * 10; tick++) {
+      nowMs += 100;
+      lat += kmh / 36 / METRES_PER_DEGREE;
+      emitMotion({ y: -0.342, z: -0.94, timestamp: nowMs });
+      if (fix && tick % 10 === 0) {
+        emitFix({
+          lat,
+          speed: kmh / 3.6,
+          heading: 0,
+          timestamp: nowMs,
+          ...fix,
+        });
+      }
+    }
+  });
+
+const shows = label => screen.findByLabelText(label);
+const press = label =>
+  act(async () => fireEvent.press(screen.getByLabelText(label)));
+const switchTo = state => act(async () => setAppState(state));
+const trips = () =>
+  ownerDatabase.exclusive(() => tripRepository.forVehicle(ownerDatabase, VIN));
+const untilClosed = () => untilGone(() => screen.queryByTestId('hud-face'));
+
+async function openHud() {
+  await openApp('hud');
+  await screen.findByText('Searching for GPS');
+}
+
+describe('permission', () => {
+  test('acceptance check 11: HUD permission', async () => {
+    permissions.status.location = 'blocked';
+    await openApp('hud');
+    expect(
+      await screen.findByText(/needs your location to measure speed/),
+    ).toBeVisible();
+    await press('Open settings');
+    expect(permissions.settingsOpened).toBe(1);
+    expect(gps.watches.size).toBe(0);
+    expect(display.keptAwake).toBe(false);
+
+    await switchTo('background');
+    permissions.status.location = 'granted';
+    await switchTo('active');
+    expect(await screen.findByText('Searching for GPS')).toBeVisible();
+  });
+
+  test.each([
+    ['granted', 'Searching for GPS'],
+    ['blocked', 'Location is not allowed'],
+  ])(
+    'asks only on a tap, and follows the answer "%s"',
+    async (answer, outcome) => {
+      permissions.status.location = 'denied';
+      permissions.answer = answer;
+      await openApp('hud');
+      await shows('Allow location');
+      expect(permissions.status.location).toBe('denied');
+      await press('Allow location');
+      expect(await screen.findByText(outcome)).toBeVisible();
+    },
+  );
+
+  test('explains that an approximate position will not do', async () => {
+    permissions.locationAccuracy = 'reduced';
+    await openApp('hud');
+    expect(await screen.findByText('Precise location is off')).toBeVisible();
+    expect(screen.getByLabelText('Open settings')).toBeVisible();
+  });
+});
+
+describe('speed', () => {
+  test('gives way to "No GPS" about 3 s after the last fix, and comes back', async () => {
+    await openHud();
+    await drive(100, 5);
+    await shows('Speed 100 km/h');
+    await drive(100, 3.5, null);
+    expect(screen.getByLabelText('Speed unknown, No GPS')).toBeVisible();
+    await drive(100, 6.5, null);
+    expect(screen.getByLabelText('Speed unknown, No GPS')).toBeVisible();
+    await drive(100, 2);
+    await shows('Speed 100 km/h');
+  });
+
+  test.each([-1, 0])(
+    'is worked out from positions when the phone reports %d',
+    async speed => {
+      await openHud();
+      await drive(72, 10, { speed });
+      expect(await shows('Speed 72 km/h')).toBeVisible();
+    },
+  );
+
+  test('a tilted phone at rest reads 0 and 0.00 g', async () => {
+    await saveSettings({ hud: { themeId: 'scope' } });
+    await openHud();
+    await drive(0, 5);
+    expect(await shows('Speed 0 km/h, 0.00 g, peak 0.00 g')).toBeVisible();
+  });
+
+  test('says when the signal is weak or location is off', async () => {
+    await openHud();
+    await drive(50, 3, { accuracy: 40 });
+    expect(await screen.findByText('km/h · Weak GPS')).toBeVisible();
+    await act(async () => emitLocationError('PERMISSION_DENIED'));
+    expect(await shows('Speed unknown, Location is off')).toBeVisible();
+  });
+
+  test('warns in words above the chosen limit', async () => {
+    await openHud();
+    await press('Speed warning');
+    await drive(118, 3);
+    await shows('Speed 118 km/h');
+    await press('Lower the warning');
+    await drive(118, 1);
+    expect(screen.getByText('Over 115 km/h')).toBeVisible();
+  });
+});
+
+test('remembers its choices, and shows the stored charge with its age', async () => {
+  await saveReading(aReading(nowMs - 120_000));
+  await openHud();
+  await shows('72% · 341 km, battery, 2 min ago');
+  for (const control of [
+    'Mecha',
+    'Unit: km/h',
+    'Mirror for the windscreen',
+    'Brightness: 100%',
+  ]) {
+    await press(control);
+  }
+  await waitFor(async () =>
+    expect((await loadSettings()).hud.brightness).toBe(0.65),
+  );
+
+  screen.unmount();
+  await openHud();
+  expect(screen.getByLabelText('Mecha')).toBeChecked();
+  expect(screen.getByLabelText('Brightness: 65%')).toBeOnTheScreen();
+  expect(screen.getByTestId('hud-face')).toHaveStyle({
+    transform: expect.arrayContaining([{ scaleX: -1 }]),
+  });
+  await shows('72% · 212 mi, battery, 2 min ago');
+});
+
+describe('a drive', () => {
+  test('is stored when the app is backgrounded, with the sensors and the display let go', async () => {
+    await openHud();
+    await drive(90, 40);
+    expect([
+      gps.watches.size,
+      sensors.observers.size,
+      display.keptAwake,
+    ]).toEqual([1, 1, true]);
+    await switchTo('background');
+    expect([
+      gps.watches.size,
+      sensors.observers.size,
+      display.keptAwake,
+    ]).toEqual([0, 0, false]);
+    expect(await act(trips)).toMatchObject([
+      { distanceKm: expect.closeTo(0.975) },
+    ]);
+
+    await switchTo('active');
+    expect(
+      screen.getByLabelText('Speed unknown, Searching for GPS'),
+    ).toBeVisible();
+  });
+
+  test.each([
+    ['Keep trip', 1],
+    ['Discard', 0],
+  ])(
+    'is put to the owner on leaving: "%s" leaves %d',
+    async (answer, count) => {
+      await openHud();
+      await drive(90, 81);
+      await press('Close the HUD');
+      expect(await screen.findByText(/^2.0 km .* Juniper/)).toBeOnTheScreen();
+      await press(answer);
+      await untilClosed();
+      expect(await act(trips)).toHaveLength(count);
+      expect([gps.watches.size, display.keptAwake]).toEqual([0, false]);
+    },
+  );
+
+  test('that cannot be stored is reported, and can be stored on another try', async () => {
+    await openHud();
+    sqliteDisk.beforeStatement = sql => {
+      if (/INTO trip\b/.test(sql)) {
+        throw new Error('disk is full');
+      }
+    };
+    await drive(90, 40);
+    await press('Close the HUD');
+    await press('Keep trip');
+    expect(await shows('Leave anyway')).toBeOnTheScreen();
+
+    sqliteDisk.beforeStatement = null;
+    await press('Keep trip');
+    await untilClosed();
+    expect(await act(trips)).toHaveLength(1);
+  });
+
+  test('the demo is labelled, needs no permission and leaves no trip', async () => {
+    permissions.status.location = 'blocked';
+    await openApp('hud');
+    await shows('Play demo drive');
+    await press('Play demo drive');
+    await waitFor(() => {
+      nowMs += 1500;
+      expect(screen.queryAllByLabelText(/^[1-9]\.\d, km driven/)).toHaveLength(
+        1,
+      );
+    });
+    expect(screen.getByText('km/h · Demo drive')).toBeVisible();
+    expect(gps.watches.size).toBe(0);
+    await press('Close the HUD');
+    await untilClosed();
+    expect(await act(trips)).toEqual([]);
+  });
+});
