@@ -3,12 +3,14 @@ import { locateLamp } from '@/models/lamps/locateLamp';
 import { inputAt } from '@/models/lamps/modelInput';
 import { longSideOf } from '@/models/lamps/raster';
 import { ARTWORK } from './artwork';
+import { box, centred, cut, dot, line } from './artwork/marks';
+import { inDisc } from './artwork/parts';
 import { STRANGERS } from './artwork/strangers';
 import { INKS } from './paint';
 import { clutter, pictureOf, redrawn } from './scene';
 
 const NONE = LAMPS.length;
-const NONE_SHARE = 0.25;
+const NONE_SHARE = 0.17;
 
 // A lamp with more drawings has more to learn, and Tesla's own are the ones that owners will meet.
 const LAMP_DRAW = LAMPS.flatMap((lamp, label) =>
@@ -27,12 +29,28 @@ function subjectFor(random, label) {
   return { draw: random.pick(drawings), ink: random.pick(inks) };
 }
 
+// Icon sets put symbols on badges, and a missing detail should not hide the whole.
+function dressed(random, marks) {
+  const anywhere = () => random.between(-45, 45);
+  if (random.chance(0.15)) {
+    return [marks, cut(dot(anywhere(), anywhere(), random.between(4, 10)))];
+  }
+  if (random.chance(0.92)) {
+    return marks;
+  }
+  const symbol = centred(marks, random.between(62, 76));
+  return random.pick([
+    inDisc(symbol, 1),
+    [symbol, line(box(-50, -50, 50, 50, random.between(0, 40)), 0.6)],
+  ]);
+}
+
 function pictureFor(random, label) {
   if (label === NONE && random.chance(0.12)) {
     return clutter(random);
   }
   const { draw, ink } = subjectFor(random, label);
-  const marks = draw(random, ink);
+  const marks = dressed(random, draw(random, ink));
   return pictureOf(
     random,
     random.chance(0.8) ? redrawn(random, marks) : marks,
@@ -41,14 +59,14 @@ function pictureFor(random, label) {
 }
 
 // On real pictures glow and clutter put the box a little out.
-function misplaced(random, box) {
-  const reach = longSideOf(box) * random.pick([0, 0.06, 0.06, 0.18]);
+function misplaced(random, found) {
+  const reach = longSideOf(found) * random.pick([0, 0.06, 0.06, 0.18]);
   const slack = () => reach * random.between(-0.25, 1);
   return {
-    left: box.left - slack(),
-    top: box.top - slack(),
-    right: box.right + slack(),
-    bottom: box.bottom + slack(),
+    left: found.left - slack(),
+    top: found.top - slack(),
+    right: found.right + slack(),
+    bottom: found.bottom + slack(),
   };
 }
 

@@ -11,13 +11,13 @@ export function redrawn(random, marks) {
   const wave = size => {
     const [reach, rate, phase] = [
       random.normal(0, size),
-      random.between(0.02, 0.06),
+      random.between(0.025, 0.07),
       random.between(0, 7),
     ];
     return value => reach * Math.sin(value * rate + phase);
   };
-  const [alongX, alongY, acrossX, acrossY] = [2.6, 2.6, 1.1, 1.1].map(wave);
-  const stretch = Math.exp(random.normal(0, 0.1));
+  const [alongX, alongY, acrossX, acrossY] = [4.5, 4.5, 1.1, 1.1].map(wave);
+  const stretch = Math.exp(random.normal(0, 0.13));
   return listed(marks).flatMap(mark => {
     const [left, top] = [random.normal(0, 0.7), random.normal(0, 0.7)];
     return bent(mark, ([x, y]) => [
@@ -127,8 +127,8 @@ export function pictureOf(random, drawing, { ink, size, isPhoto }) {
   const ground = groundShade(random, isDark);
   const style = {
     unit,
-    pen: random.between(2.4, 10),
-    swell: random.chance(0.3) ? random.between(-2, 2.5) : 0,
+    pen: random.between(2.4, 11.5),
+    swell: random.chance(0.3) ? random.between(-2, 3) : 0,
     ink: inkShade(random, ink, isDark),
     ground,
     face:

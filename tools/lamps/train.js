@@ -96,7 +96,7 @@ async function train(seed, steps) {
 const { values: options } = parseArgs({
   options: {
     seed: { type: 'string', default: '54' },
-    steps: { type: 'string', default: '2000' },
+    steps: { type: 'string', default: '5500' },
     out: { type: 'string', default: ASSETS },
   },
 });

@@ -58,9 +58,11 @@ function lanes(random, top, foot) {
 }
 
 function trailer(random) {
-  const top = -random.between(18, 38);
+  const top = -random.between(14, 46);
+  const hitch = random.between(38, 58);
+  const axle = random.between(-28, 2);
   const body = random.pick([
-    box(-46, top, 26, 18, random.between(1, 9)),
+    box(-46, top, 26, 18, random.between(1, 15)),
     `M-46 18V${top + 12}Q-46 ${top} -32 ${top}H4Q26 ${top} 26 0V18Z`,
     box(-46, -6, 26, 18, 2),
   ]);
@@ -68,12 +70,17 @@ function trailer(random) {
     solidOrOutlined(
       random,
       body,
-      random.chance(0.25) && fill(box(-34, top + 9, 6, top + 19)),
+      random.chance(0.35) && [
+        fill(box(-35, top + 10, random.between(-18, 4), top + 23)),
+        fill(box(0, top + 10, 15, random.pick([top + 23, 10]))),
+      ],
       0.45,
     ),
-    line(`M24 16H50${random.pick(['V26', '', 'V8'])}`),
-    random.chance(0.25) && dot(50, 16, 6),
-    random.pick([[-12], [-12], [-24, 2]]).map(x => wheel(random, x, 21, 11)),
+    line(`M24 16H${hitch}${random.pick(['V26', '', 'V8'])}`),
+    random.chance(0.25) && dot(hitch, 16, 6),
+    random.chance(0.2)
+      ? [-24, 2].map(x => wheel(random, x, 21, 11))
+      : wheel(random, axle, 19, random.between(9, 15)),
   ]);
 }
 
@@ -104,11 +111,13 @@ const upAndDown = (random, x, y, reach) => [
   arrow(random, x, y, x, y + reach),
 ];
 
-const truck = random => [
-  fill('M-50 14H18V-14H36L50 4V26H-50Z'),
-  cut(fill('M24 -8H34L42 3H24Z')),
-  [-28, 32].map(x => wheel(random, x, 28, 9)),
-];
+function truck(random, cab = 18, roof = -14) {
+  return [
+    fill(`M-50 ${roof + 28}H${cab}V${roof}H36L50 ${roof + 18}V26H-50Z`),
+    cut(fill(`M${cab + 6} ${roof + 6}H34L42 ${roof + 17}H${cab + 6}Z`)),
+    [-28, 31].map(x => wheel(random, x, 27, random.between(8, 13))),
+  ];
+}
 
 export default {
   autosteer: [
@@ -235,8 +244,8 @@ export default {
       eitherWay(random, [truck(random), placed(carSide(random), -17, -5, 0.6)]),
     random =>
       eitherWay(random, [
-        truck(random),
-        line('M0 14L-40 -22V-4', 1.2),
+        truck(random, random.between(4, 20), -random.between(12, 28)),
+        line(`M0 14L-40 ${-random.between(16, 32)}V-4`, 1.2),
         line(arc(-44, -2, 5, 0, 200), 0.7),
       ]),
     random =>
@@ -250,7 +259,7 @@ export default {
   ],
   trailer: [
     trailer,
-    trailer,
+    random => placed(trailer(random), 0, 0, 1, 1.2),
     random => (random.chance(0.5) ? towBall(random) : trailer(random)),
   ],
 };

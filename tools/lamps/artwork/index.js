@@ -3,6 +3,8 @@ import cabin from './cabin';
 import driving from './driving';
 import lights from './lights';
 import power from './power';
+import restraints from './restraints';
+import traction from './traction';
 
 /**
  * Each lamp's drawings; the app shows the first. Lamps that share a symbol differ only in colour,
@@ -42,10 +44,10 @@ export const ARTWORK = {
   brake_fluid: { drawings: brakes.brakeFluid },
   brake_temp: { drawings: brakes.brakeTemperature },
   brake_wear: { drawings: brakes.brakeWear },
-  regen_limited: { drawings: brakes.regeneration, inks: ['green'] },
-  stability: { drawings: brakes.stability },
-  stability_off: { drawings: brakes.stabilityOff },
-  tire_pressure: { drawings: brakes.tirePressure },
+  regen_limited: { drawings: traction.regeneration, inks: ['green'] },
+  stability: { drawings: traction.stability },
+  stability_off: { drawings: traction.stabilityOff },
+  tire_pressure: { drawings: traction.tirePressure },
   vehicle_hold: { drawings: brakes.hold },
 
   adaptive_headlight_fault: { drawings: lights.adaptiveHeadlight },
@@ -62,14 +64,14 @@ export const ARTWORK = {
   turn_left: { drawings: lights.leftArrow },
   turn_right: { drawings: lights.rightArrow },
 
-  airbag: { drawings: cabin.airbag },
+  airbag: { drawings: restraints.airbag },
   defrost_front: { drawings: cabin.frontDefrost },
   defrost_rear: { drawings: cabin.rearDefrost },
   door_open: { drawings: cabin.openDoor },
   key_missing: { drawings: cabin.missingKey },
-  passenger_airbag_off: { drawings: cabin.passengerAirbagOff },
-  passenger_airbag_on: { drawings: cabin.passengerAirbagOn },
-  seat_belt: { drawings: cabin.seatBelt },
+  passenger_airbag_off: { drawings: restraints.passengerAirbagOff },
+  passenger_airbag_on: { drawings: restraints.passengerAirbagOn },
+  seat_belt: { drawings: restraints.seatBelt },
   washer_fluid: { drawings: cabin.washerFluid },
 
   cruise: { drawings: driving.cruise },

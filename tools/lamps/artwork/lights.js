@@ -132,7 +132,7 @@ function bulb(random) {
   const lamp = [
     solidOrOutlined(random, glass, [], isAlertInside ? 1 : 0.6),
     fill(box(-10, random.between(27, 35), 10, 42, 3)),
-    !random.chance(0.2) &&
+    !random.chance(isAlertInside ? 0.15 : 0.45) &&
       rays.map(angle => placed(turned(line('M34 0H47'), angle), 0, -6)),
   ];
   const flip = random.chance(0.45) ? -1 : 1;
@@ -140,7 +140,12 @@ function bulb(random) {
     placed(lamp, 0, 0, 1, flip),
     isAlertInside
       ? exclamation(random, 0, -4 * flip, 30)
-      : exclamation(random, random.between(46, 62), 0, 58),
+      : exclamation(
+          random,
+          random.between(36, 60),
+          random.between(-8, 4),
+          random.between(36, 62),
+        ),
   ];
 }
 

@@ -1,6 +1,6 @@
 // A drawing is a function from a source of chance and an ink to marks, in lists nested to any depth.
 // It spans about -50 to 50 both ways, with y pointing down.
-// A mark is `{steps, isFilled, weight, isCut}`; a step is an SVG command with its points.
+// A mark is `{steps, isFilled, weight, width, isCut}`; a step is an SVG command with its points.
 
 const POINTS_TAKEN = { M: 1, L: 1, Q: 2, C: 3 };
 
@@ -139,6 +139,18 @@ export function boundsOf(marks) {
     }
   }
   return bounds;
+}
+
+/** Marks moved to the middle and scaled to `size` along their longer side. */
+export function centred(marks, size) {
+  const { left, top, right, bottom } = boundsOf(marks);
+  const scale = size / Math.max(right - left, bottom - top);
+  return placed(
+    marks,
+    (-scale * (left + right)) / 2,
+    (-scale * (top + bottom)) / 2,
+    scale,
+  );
 }
 
 /** Stretches marks to fill a box of the given centre and size. */

@@ -79,7 +79,7 @@ export const thermometer = random => [
 
 export function wheel(random, x, y, radius) {
   return [
-    cut(dot(x, y, radius + random.between(0, 5))),
+    cut(dot(x, y, radius + Math.max(0, random.between(-2, 5)))),
     dot(x, y, radius),
     random.chance(0.5) && cut(dot(x, y, radius * 0.45)),
   ];
@@ -88,7 +88,7 @@ export function wheel(random, x, y, radius) {
 /** A car from the front or behind, about 80 wide and 64 tall. */
 export function carEnd(random) {
   const roof = random.between(19, 27);
-  const waist = random.between(-10, -2);
+  const waist = random.between(-12, 2);
   const sill = random.between(18, 24);
   const lights = random.pick([
     dot(26, 7, 5.5),

@@ -23,10 +23,10 @@ import {
 } from './parts';
 
 function snowflake(random) {
-  const [fork, twig] = [random.between(22, 34), random.between(10, 16)];
-  const hasHollow = random.chance(0.25);
+  const [fork, twig] = [random.between(20, 38), random.between(9, 16)];
+  const hasHollow = random.chance(0.35);
   const arm = [
-    line(`M0 ${hasHollow ? -15 : 0}V${random.chance(0.15) ? -fork : -48}`),
+    line(`M0 ${hasHollow ? -15 : 0}V${random.chance(0.3) ? -fork : -48}`),
     line(
       `M${-twig} ${-fork - twig * random.between(0.7, 1.1)}L0 ${-fork} ${twig} ${-fork - twig * 0.9}`,
       0.9,
@@ -43,19 +43,23 @@ function snowflake(random) {
 }
 
 function turtle(random) {
-  const dome = random.between(30, 50);
-  const neck = random.between(-16, 4);
+  const dome = random.between(28, 62);
+  const neck = random.between(-30, 6);
+  const head = random.between(6, 12);
   const plates =
     random.chance(0.4) &&
     line('M-32 -4H22M-16 -4L-22 10M6 -4L12 10M-5 -4V-26', 0.5);
-  const splay = random.between(0, 8);
+  const splay = random.between(0, 12);
+  const foot = random.between(22, 36);
   return eitherWay(random, [
     band(
-      `M-24 12L${-24 - splay} 27M12 12L${12 + splay} 27`,
+      `M-24 12L${-24 - splay} ${foot}M12 12L${12 + splay} ${foot}`,
       random.between(9, 14),
     ),
     band(`M24 8L38 ${neck}`, 10),
-    fill(box(31, neck - 9, random.between(49, 55), neck + 7, 8)),
+    fill(
+      box(30, neck - head, 30 + head * random.between(2, 3), neck + head, head),
+    ),
     !random.chance(0.3) && fill('M-36 4L-52 14 -34 13Z'),
     solidOrOutlined(
       random,

@@ -12,6 +12,7 @@ import {
   dot,
   eitherWay,
   fill,
+  fitted,
   line,
   placed,
   spread,
@@ -187,6 +188,17 @@ const nearMiss = random =>
   random.pick([
     () => random.pick([inRing, inDisc])(otherIcon(random), 0.6),
     () => random.pick([inRing, inDisc])(otherLetter(random), 1.2),
+    () =>
+      drum(
+        random,
+        fitted(
+          random.pick([otherIcon, otherWord])(random),
+          0,
+          0,
+          52,
+          random.between(20, 44),
+        ),
+      ),
     () => withMirror(fill('M50 0L26 -22V-9H6V9H26V22Z')),
     () =>
       drum(
@@ -203,7 +215,6 @@ const nearMiss = random =>
   ])();
 
 export const STRANGERS = [
-  otherIcon,
   otherIcon,
   otherIcon,
   combustionLamp,

@@ -5,7 +5,7 @@ const WIDEST_GAP = 0.33;
 const SPECK_SHARE = 0.012;
 
 /** The connected patches of a mask, each as a box with its `area` in pixels. */
-function blobsIn(mask, width, height) {
+function blobsIn(mask, { width, height }) {
   const unvisited = mask.slice();
   const blobs = [];
   const pending = [];
@@ -40,7 +40,7 @@ function blobsIn(mask, width, height) {
   return blobs;
 }
 
-const gapBetween = (a, b) =>
+export const gapBetween = (a, b) =>
   Math.max(
     a.left - b.right,
     b.left - a.right,
@@ -68,16 +68,18 @@ function grown(group, blobs) {
     : group;
 }
 
+/** 0 for a box in the middle of a raster, 1 for one centred on a side. */
+export const offCentre = (box, { width, height }) =>
+  Math.hypot(
+    (box.left + box.right) / width - 1,
+    (box.top + box.bottom) / height - 1,
+  );
+
 /** The large patch nearest the middle of a mask, joined with the patches around it. Null for an empty mask. */
-export function centralGroup(mask, { width, height }) {
-  const prominence = ({ left, top, right, bottom, area }) => {
-    const offCentre = Math.hypot(
-      (left + right) / width - 1,
-      (top + bottom) / height - 1,
-    );
-    return Math.sqrt(area) * Math.exp(-3 * offCentre ** 2);
-  };
-  const [main, ...others] = blobsIn(mask, width, height)
+export function centralGroup(mask, raster) {
+  const prominence = blob =>
+    Math.sqrt(blob.area) * Math.exp(-3 * offCentre(blob, raster) ** 2);
+  const [main, ...others] = blobsIn(mask, raster)
     .map(blob => ({ ...blob, prominence: prominence(blob) }))
     .sort((a, b) => b.prominence - a.prominence);
   return main

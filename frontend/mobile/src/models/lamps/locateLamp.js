@@ -1,5 +1,5 @@
-import { centralGroup } from './blobs';
-import { inkMask, LEAST_TINT } from './inkMask';
+import { centralGroup, gapBetween, offCentre } from './blobs';
+import { inkMasks, LEAST_TINT } from './inkMasks';
 import {
   heightOf,
   longSideOf,
@@ -61,6 +61,21 @@ function isPanel(group, raster, mask) {
   );
 }
 
+// Most lamps are coloured and little around them is, so colour wins unless a grey symbol is clearly what was aimed at.
+function symbolIn(raster, ground) {
+  const masks = inkMasks(raster, ground);
+  const any = centralGroup(masks.any, raster);
+  const colored = masks.colored && centralGroup(masks.colored, raster);
+  const isAside =
+    any &&
+    colored &&
+    gapBetween(any, colored) > 0 &&
+    offCentre(colored, raster) > offCentre(any, raster) + 0.4;
+  return colored && !isAside
+    ? { mask: masks.colored, group: colored, isColored: true }
+    : { mask: masks.any, group: any, isColored: false };
+}
+
 function survey(picture, region) {
   const scale = Math.min(1, SURVEY_SIDE / longSideOf(region));
   const [width, height] = [widthOf(region), heightOf(region)].map(side =>
@@ -68,8 +83,7 @@ function survey(picture, region) {
   );
   const raster = resample(picture, region, width, height);
   const rim = rimColor(raster);
-  const { mask, isColored } = inkMask(raster, rim);
-  const group = centralGroup(mask, raster);
+  const { mask, group, isColored } = symbolIn(raster, rim);
   const toX = x => region.left + (x * widthOf(region)) / width;
   const toY = y => region.top + (y * heightOf(region)) / height;
   return (

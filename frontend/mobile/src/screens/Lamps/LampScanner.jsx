@@ -34,7 +34,7 @@ function Scan() {
       <EmptyState
         icon="camera-off-outline"
         title="The scanner stopped"
-        message="Close any other app that is using the camera, then try again."
+        message="It could not read the camera’s picture. If another app is using the camera, close it and try again."
       >
         <ActionButton onPress={() => setFailed(false)}>Try again</ActionButton>
         <BrowseButton />

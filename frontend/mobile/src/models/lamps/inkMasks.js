@@ -49,15 +49,18 @@ function centralTints({ tints, hues }, { width, height }) {
 
 const peakOf = values => percentile(values, 0.998);
 
-/** Marks the pixels that may be a symbol's. Most lamps are coloured and little around them is, so colour decides where there is any. */
-export function inkMask(raster, ground) {
-  const pixels = differences(raster, ground);
-  const isColored =
-    peakOf(pixels.tints) > Math.max(LEAST_TINT, 0.3 * peakOf(pixels.contrasts));
-  const strengths = isColored ? centralTints(pixels, raster) : pixels.contrasts;
+function maskOf(strengths) {
   const least = Math.max(LEAST_CONTRAST, INK_SHARE * peakOf(strengths));
+  return strengths.map(strength => (strength > least ? 1 : 0));
+}
+
+/** The pixels that stand out from the ground: `any` of them, and the `colored` ones, or null in a colourless picture. */
+export function inkMasks(raster, ground) {
+  const pixels = differences(raster, ground);
+  const hasColor =
+    peakOf(pixels.tints) > Math.max(LEAST_TINT, 0.3 * peakOf(pixels.contrasts));
   return {
-    mask: strengths.map(strength => (strength > least ? 1 : 0)),
-    isColored,
+    any: maskOf(pixels.contrasts),
+    colored: hasColor ? maskOf(centralTints(pixels, raster)) : null,
   };
 }
