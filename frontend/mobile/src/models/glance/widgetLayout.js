@@ -41,27 +41,36 @@ const headline = ({ title, snapshot }, colors) =>
     ),
     plain(snapshot.state, 11, colors.onHeroVariant),
     spring,
-    strong(snapshot.range, 30, colors.onHero),
+    strong(snapshot.range, 28, colors.onHero),
     chargeBar(snapshot.barPct, colors),
     plain(snapshot.charging, 11, colors.onHero),
     plain(snapshot.asOf, 11, colors.onHeroVariant),
   );
 
-const factValue = ({ value, warns }, fontSize, colors) =>
-  strong(value, fontSize, warns ? colors.accent : colors.onHero);
-const factNote = ({ note }, colors) => note && plain(note, 10, colors.accent);
+// A warning is set dark on cream, since no red or amber is legible on the green.
+const inksFor = ({ warns }, colors) =>
+  warns
+    ? { ground: colors.accent, main: colors.hero, soft: colors.hero }
+    : { ground: WASH, main: colors.onHero, soft: colors.onHeroVariant };
 
-const cabinLine = (fact, colors) =>
-  column(
+function cabinLine(fact, colors) {
+  const { ground, main } = inksFor(fact, colors);
+  const badge = {
+    paddingHorizontal: 5,
+    borderRadius: 5,
+    backgroundColor: ground,
+  };
+  return column(
     {},
     row(
       {},
       plain(fact.label, 12, colors.onHeroVariant),
       spring,
-      factValue(fact, 12, colors),
+      row(fact.warns ? badge : {}, strong(fact.value, 12, main)),
     ),
-    fact.note && row({}, spring, factNote(fact, colors)),
+    fact.note && row({}, spring, plain(fact.note, 10, colors.onHeroVariant)),
   );
+}
 
 const cabinLines = ({ snapshot }, colors) =>
   column(
@@ -69,26 +78,20 @@ const cabinLines = ({ snapshot }, colors) =>
     ...snapshot.cabin.flatMap(fact => [cabinLine(fact, colors), spring]),
   );
 
-const TILE = {
-  flex: 1,
-  justifyContent: 'center',
-  paddingHorizontal: 10,
-  borderRadius: 12,
-  backgroundColor: WASH,
-};
+const TILE = { flex: 1, justifyContent: 'center', paddingHorizontal: 10 };
+
+function tireTile(fact, colors) {
+  const { ground, main, soft } = inksFor(fact, colors);
+  return column(
+    { ...TILE, borderRadius: 12, backgroundColor: ground },
+    plain(fact.label, 11, soft),
+    strong(fact.value, 16, main),
+    fact.note && strong(fact.note, 10, soft),
+  );
+}
 
 const axle = (tires, colors) =>
-  row(
-    { flex: 1, gap: 6 },
-    ...tires.map(fact =>
-      column(
-        TILE,
-        plain(fact.label, 11, colors.onHeroVariant),
-        factValue(fact, 16, colors),
-        factNote(fact, colors),
-      ),
-    ),
-  );
+  row({ flex: 1, gap: 6 }, ...tires.map(fact => tireTile(fact, colors)));
 
 const shortcuts = (glance, colors) =>
   row(
@@ -97,8 +100,13 @@ const shortcuts = (glance, colors) =>
       link,
       spoken: `Open ${label}`,
       ...column(
-        { ...TILE, borderRadius: 22, backgroundColor: colors.accent },
-        row({ justifyContent: 'center' }, strong(label, 13, colors.hero)),
+        {
+          ...TILE,
+          borderRadius: 22,
+          borderWidth: 1,
+          borderColor: colors.onHeroVariant,
+        },
+        row({ justifyContent: 'center' }, strong(label, 13, colors.onHero)),
       ),
     })),
   );

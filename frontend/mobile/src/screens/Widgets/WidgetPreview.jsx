@@ -53,7 +53,7 @@ export default function WidgetPreview({ glance, size, nowMs }) {
 const styles = StyleSheet.create({
   small: { width: 164, height: 164 },
   medium: { maxWidth: 358, height: 164 },
-  large: { maxWidth: 358, height: 340 },
+  large: { maxWidth: 358, height: 348 },
   box: { pointerEvents: 'box-none' },
   words: { pointerEvents: 'none' },
   tapArea: { position: 'absolute', inset: 0 },

@@ -2,7 +2,7 @@
     android:description="@string/widget_large_description"
     android:initialLayout="@layout/rn_widget"
     android:minWidth="270dp"
-    android:minHeight="320dp"
+    android:minHeight="325dp"
     android:resizeMode="horizontal|vertical"
     android:targetCellWidth="4"
     android:targetCellHeight="4"
