@@ -67,13 +67,14 @@ const styles = StyleSheet.create({
   hinged: { gap: HINGE_CLEARANCE },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
+  column: { alignSelf: 'center', width: '100%', maxWidth: 440 },
   centred: { justifyContent: 'center' },
 });
 
 const ARRANGEMENTS = {
   portrait: {},
   landscape: { figures: styles.strip, drive: styles.stripEnd },
-  tabletop: { face: styles.hinged, figures: styles.half },
+  tabletop: { face: styles.hinged, figures: [styles.half, styles.column] },
   book: {
     face: [styles.hinged, styles.sideBySide],
     figures: [styles.half, styles.centred],

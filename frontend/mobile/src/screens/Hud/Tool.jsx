@@ -28,7 +28,7 @@ export default function Tool({
       ]}
     >
       <View style={styles.content}>
-        <Icon source={icon} size={24} color={ink} />
+        <Icon source={icon} size={22} color={ink} />
         {caption && (
           <Text
             variant="labelMedium"
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.card,
   },
-  content: { alignItems: 'center', gap: 2, paddingVertical: 6 },
+  content: { alignItems: 'center', paddingVertical: 4 },
 });

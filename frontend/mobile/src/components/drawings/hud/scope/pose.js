@@ -35,6 +35,9 @@ function litBand(sweep, radius) {
 
 function setForce(g, metrics, [x, y]) {
   'worklet';
+  if (g === null) {
+    return setCentred(metrics, '–', [x, y]);
+  }
   const text = `${Math.abs(g).toFixed(2)} g`;
   // A minus sign hangs outside the column, so that the digits stay put.
   return g <= -0.005
@@ -46,9 +49,11 @@ export default function poseScope(frame, rig) {
   'worklet';
   const { gauge, sweep } = frame;
   const { heldForce, peakForce } = gauge;
+  // Which way is forward is learnt from GPS.
+  const known = gauge.speed !== null;
   const forces = [
-    heldForce.forwardG,
-    Math.abs(heldForce.lateralG),
+    known ? heldForce.forwardG : null,
+    known ? Math.abs(heldForce.lateralG) : null,
     totalG(peakForce),
   ];
   return {

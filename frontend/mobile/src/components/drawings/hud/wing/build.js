@@ -70,7 +70,7 @@ function featherLayers({ share, lifted: { length } }, width) {
 
 export default function buildWing(layout, { typefaces, bake }) {
   const { size, centre } = layout.numerals;
-  const { font, metrics } = createLettering(typefaces, 'light', size, -0.05);
+  const { font, metrics } = createLettering(typefaces, 'light', size, -0.025);
   const feathers = times(FEATHER_COUNT, index => placeFeather(layout, index));
   return {
     art: {
@@ -79,6 +79,6 @@ export default function buildWing(layout, { typefaces, bake }) {
         bake(featherLayers(feather, layout.featherWidth)),
       ),
     },
-    rig: { metrics, centre, feathers, stepPerDigit: layout.stepPerDigit },
+    rig: { metrics, centre, feathers, twoDigitInset: layout.twoDigitInset },
   };
 }

@@ -15,7 +15,7 @@ export default function poseWing(frame, rig) {
   const pose = poseNumerals(gauge, rig.metrics, rig.centre, '#FFFFFF');
   const spread = saturate(frame.sweep / FULL_SWEEP) ** EAGERNESS;
   const lift = mix(STILL_LIFT, spread, flourish);
-  const inset = flourish * (3 - frame.digitSpan) * rig.stepPerDigit;
+  const inset = flourish * saturate(3 - frame.digitSpan) * rig.twoDigitInset;
   const phase = (2 * Math.PI * frame.timeMs) / RIPPLE.periodMs;
   const unlit = gauge.speed === null ? UNKNOWN_LIGHT : UNLIT;
 
