@@ -2,6 +2,7 @@ import { clock } from '@/device/clock';
 import { watchFixes } from '@/device/location';
 import { watchMotion } from '@/device/motion';
 import { createDemoDrive } from '@/models/speed/demoDrive';
+import { isFresh } from '@/models/speed/reception';
 import { createSpeedEstimator } from '@/models/speed/speedEstimator';
 
 const DEMO_TICK_MS = 20;
@@ -19,13 +20,14 @@ function playDemo(estimator, listener) {
 }
 
 function followSensors(estimator, listener) {
-  let locationOff = false;
+  // The watch complains every two seconds for as long as location stays off.
+  let complaint = null;
   let sampledSinceTick = false;
 
   function report() {
     const reading = estimator.read(clock.now());
     listener(
-      locationOff
+      isFresh(complaint, reading.atMs)
         ? { ...reading, status: 'locationOff', speedMps: null }
         : reading,
     );
@@ -33,12 +35,12 @@ function followSensors(estimator, listener) {
 
   const stopFixes = watchFixes(
     fix => {
-      locationOff = false;
+      complaint = null;
       estimator.addFix(fix);
       report();
     },
     () => {
-      locationOff = true;
+      complaint = { atMs: clock.now() };
       report();
     },
   );

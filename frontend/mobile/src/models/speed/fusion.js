@@ -21,6 +21,9 @@ const GPS_TEMPERS = [
 // Hard acceleration ends without warning, so GPS alone is never carried forward faster than this.
 const BLIND_LIMIT_MPS2 = 2.5;
 
+// With nothing else to go by, GPS alone may smooth a plausible fix but not argue with it.
+const LEFT_BEHIND_MPS = 2;
+
 // The log of the odds against the learnt mounting at which it is learnt afresh.
 const RELEARN_AT = 7;
 const MOST_DOUBT_A_FIX = 2;
@@ -57,6 +60,13 @@ export function createFusion() {
 
   function compete(measured) {
     const blindFit = gpsAlone.correct(measured);
+    const [blindMps] = gpsAlone.state();
+    if (
+      trust < 0.5 &&
+      Math.abs(blindMps - measured.speedMps) > LEFT_BEHIND_MPS
+    ) {
+      gpsAlone.restart(measured);
+    }
     if (bank) {
       // Foretelling a standstill proves nothing, but failing to does.
       const limit = measured.speedMps === 0 ? 1 : Infinity;
@@ -93,6 +103,7 @@ export function createFusion() {
     mount(nextTrail) {
       trail = nextTrail;
       bank = null;
+      trust = 0;
       if (last) {
         updateForecast();
       }
