@@ -70,6 +70,12 @@ const BY_NAME = [
   [/\.date$/, time.map(ms => new Date(ms).toISOString().slice(0, 10))],
   [/\.category$/, anyOf('charging', 'tires', 'other')],
   [/^ledger_mark\.(odometer|counter)$/, json(sighting)],
+  [
+    /\.samples$/,
+    json(
+      fc.array(fc.record({ atS: between(0, 30), speedKmh: between(0, 100) })),
+    ),
+  ],
   [/\.itemNo$/, fc.integer({ min: 1, max: 136 })],
   [/\.status$/, anyOf('pass', 'fail', 'na')],
   [/\.photoName$/, anyOf('a.jpg', 'b.png')],

@@ -3,6 +3,7 @@ import { carRequestRepository } from '@/repositories/carRequestRepository';
 import { carStateRepository } from '@/repositories/carStateRepository';
 import { ownerDatabase as db } from '@/repositories/database';
 import { geofenceRepository } from '@/repositories/geofenceRepository';
+import { launchRunRepository } from '@/repositories/launchRunRepository';
 import { readPaceRepository } from '@/repositories/readPaceRepository';
 import { saveExpense } from '@/services/expenseService';
 import { markItem, startInspection } from '@/services/inspectionService';
@@ -78,6 +79,17 @@ export async function givenHistory() {
       type: 'home',
       pricePerKwh: 0.15,
       currency: 'USD',
+    }),
+    launchRunRepository.save({
+      id: 'run',
+      atMs,
+      targetKmh: 100,
+      seconds: 5,
+      peakG: 0.62,
+      samples: [
+        { atS: 0, speedKmh: 0 },
+        { atS: 5, speedKmh: 100 },
+      ],
     }),
     carStateRepository.save({
       vehicleId,

@@ -18,6 +18,7 @@ const HOLDINGS = {
   places: 'geofence',
   expenses: 'expense',
   tireAlerts: 'tire_alert',
+  launchRuns: 'launch_run',
   inspections: 'inspection_report',
   photos: 'inspection_item WHERE photoName IS NOT NULL',
 };

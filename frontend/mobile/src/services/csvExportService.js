@@ -17,6 +17,7 @@ const TABLE_OF_FILE = {
   charge_sessions: 'charge_session',
   geofences: 'geofence',
   expenses: 'expense',
+  launch_runs: 'launch_run',
 };
 
 // The files that are not simply a table. Each hands `take` its records a page at a time.

@@ -57,6 +57,7 @@ test('shares one file for each entity', async () => {
     charge_sessions: 1,
     geofences: 1,
     expenses: 1,
+    launch_runs: 1,
     inspections: 136,
     statement_settings: 1,
   });

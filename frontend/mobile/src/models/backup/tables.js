@@ -51,6 +51,13 @@ const sighting = object({
   ...fieldsOf(['odometerKm', 'rangeKm', 'lat', 'lng'], () => figure),
 });
 
+const speedTrace = array(
+  object({
+    atS: number().required(),
+    speedKmh: number().required(),
+  }).required(),
+).required();
+
 /**
  * The tables that a backup holds. `checks` says what a column's value must be, beyond what its type, its name and
  * the schema's constraints demand. A column in `neededWith` must be set wherever the other one is.
@@ -93,6 +100,7 @@ export const BACKUP_TABLES = {
       counter: holdsJson(sighting.shape({ countedKwh: number().required() })),
     },
   },
+  launch_run: { checks: { samples: holdsJson(speedTrace) } },
   inspection_report: {},
   inspection_item: {
     checks: {

@@ -122,6 +122,15 @@ const FILES = {
     id: plain('id'),
   }),
 
+  launch_runs: () => ({
+    run_utc: time('atMs'),
+    target_kmh: plain('targetKmh'),
+    time_s: decimal('seconds'),
+    peak_g: decimal('peakG'),
+    trace_json: plain('samples'),
+    id: plain('id'),
+  }),
+
   inspections: () => ({
     car: plain('carName'),
     vin_end: plain('vinEnd'),

@@ -30,9 +30,10 @@ export const PAID_FEATURES = [
     name: `${paid.tireTrendDays}-day tire curves`,
     onFree: countOf(free.tireTrendDays, 'day'),
   },
-  { name: 'Every month’s statement, and payback', onFree: 'this month' },
+  { name: 'Every statement', onFree: 'this month' },
   { name: 'Several cars', onFree: countOf(free.vehicleCount, 'car') },
   { name: 'Medium and large widgets', onFree: free.widgetSizes.join(', ') },
+  { name: 'Payback against a gasoline car' },
   { name: 'Station ranking' },
   { name: 'Custom wraps' },
 ];

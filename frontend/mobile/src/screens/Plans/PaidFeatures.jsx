@@ -16,7 +16,7 @@ export default function PaidFeatures({ unlocked }) {
       <Text variant="bodyMedium" style={styles.words}>
         {name}
         {onFree && !unlocked ? (
-          <Caption variant="bodyMedium">{` (free: ${onFree})`}</Caption>
+          <Caption variant="bodyMedium">{` (free:\u00A0${onFree})`}</Caption>
         ) : null}
       </Text>
     </View>

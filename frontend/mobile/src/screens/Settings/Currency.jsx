@@ -49,6 +49,8 @@ export default function Currency({ navigation }) {
           <Searchbar
             aria-label="Search currencies"
             placeholder="Code, name or country"
+            icon="magnify"
+            clearIcon="close"
             autoCorrect={false}
             value={typed}
             onChangeText={setTyped}

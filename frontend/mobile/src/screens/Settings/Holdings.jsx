@@ -9,6 +9,7 @@ const LABELS = {
   places: 'Charging places',
   expenses: 'Expenses',
   tireAlerts: 'Tire alerts',
+  launchRuns: 'Launch runs',
   inspections: 'Inspections',
   photos: 'Photos',
 };
