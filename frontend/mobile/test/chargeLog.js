@@ -1,0 +1,34 @@
+import { ownerScope as scope, VIN } from '@test/fixtures';
+import {
+  ELSEWHERE,
+  sessionSchema,
+  sessionValues,
+} from '@/models/charging/chargingForms';
+import { chargeSessionRepository } from '@/repositories/chargeSessionRepository';
+import { ownerDatabase as db } from '@/repositories/database';
+import { HOUR_MS } from '@/utils/time';
+import { addSession, editSession } from '@/services/chargeLogService';
+
+export const at = hour => Date.UTC(2026, 2, 10) + hour * HOUR_MS;
+
+export const sessions = () => chargeSessionRepository.forVehicle(db, VIN);
+
+export const typeSession = values =>
+  addSession(scope, {
+    kwh: 20,
+    startAtMs: at(1),
+    endAtMs: at(2),
+    geofenceId: ELSEWHERE,
+    cost: null,
+    currency: 'USD',
+    ...values,
+  });
+
+export async function editFirst(changes) {
+  const [session] = await sessions();
+  const shown = sessionSchema.cast(sessionValues(session, 'USD'));
+  await editSession(scope, session.id, {
+    values: { ...shown, ...changes },
+    changes,
+  });
+}
