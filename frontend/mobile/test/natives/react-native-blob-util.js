@@ -4,6 +4,7 @@ import { existsSync, mkdirSync, promises as files, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { phoneState } from '../phoneState';
+import { pathOfDocument } from './react-native-saf-x';
 
 const ROOT = path.join(os.tmpdir(), `ev-telemetry-phone-${process.pid}`);
 
@@ -48,6 +49,28 @@ const fs = {
       .digest('hex'),
   mkdir: folder => files.mkdir(folder, { recursive: true }),
   unlink: file => files.rm(file, { recursive: true }),
+
+  lstat: async folder =>
+    Promise.all(
+      (await files.readdir(folder)).map(async filename => {
+        const facts = await files.stat(path.join(folder, filename));
+        return {
+          filename,
+          path: path.join(folder, filename),
+          type: facts.isDirectory() ? 'directory' : 'file',
+          size: String(facts.size),
+        };
+      }),
+    ),
+
+  async slice(from, to, start, end) {
+    // With a start of 0 the library looks for the file by path, so it finds no Android document.
+    const isDocument = from.startsWith('content://') && start !== 0;
+    const bytes = await files.readFile(
+      isDocument ? pathOfDocument(from) : from,
+    );
+    await files.writeFile(to, bytes.subarray(Math.trunc(start), end));
+  },
 
   async writeFile(file, data, encoding) {
     checkSpace();

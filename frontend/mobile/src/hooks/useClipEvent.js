@@ -1,0 +1,1 @@
+export { useClipEventQuery as default } from '@/store/queries/sentryQueries';

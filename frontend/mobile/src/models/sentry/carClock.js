@@ -1,0 +1,18 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+// The car writes its local time with no zone. It is held and shown as if it were UTC,
+// so that the phone's own zone and summer time never shift it.
+dayjs.extend(utc);
+
+const STAMP = /(\d{4}-\d\d-\d\d)[_T](\d\d)[-:](\d\d)(?:[-:](\d\d))?/;
+
+/** The time in a name or in `event.json`, or null. The oldest names have no seconds. */
+export function readStamp(text) {
+  const [, date, hour, minute, second = '00'] = STAMP.exec(text) ?? [];
+  return (date && Date.parse(`${date}T${hour}:${minute}:${second}Z`)) || null;
+}
+
+export const formatCarDay = ms => dayjs.utc(ms).format('ddd D MMM YYYY');
+export const formatCarMinute = ms => dayjs.utc(ms).format('HH:mm');
+export const formatCarSecond = ms => dayjs.utc(ms).format('HH:mm:ss');

@@ -1,0 +1,34 @@
+// Players that decode nothing, and move only when a test lets time pass.
+import { useEffect, useImperativeHandle, useState } from 'react';
+import { phoneState } from '../phoneState';
+
+/** `open` holds a `{props, atS}` for each video on screen. */
+export const videos = phoneState('videos', () => ({ open: new Set() }));
+
+export function playVideosFor(seconds) {
+  videos.open.forEach(video => {
+    video.atS += video.props.paused ? 0 : seconds * video.props.rate;
+  });
+}
+
+export default function Video({ ref, ...props }) {
+  const [video] = useState({ atS: 0 });
+  video.props = props;
+
+  useImperativeHandle(ref, () => ({
+    seek(seconds) {
+      video.atS = seconds;
+    },
+    getCurrentPosition: async () => video.atS,
+  }));
+
+  useEffect(() => {
+    videos.open.add(video);
+    video.props.onLoad();
+    return () => {
+      videos.open.delete(video);
+    };
+  }, [video]);
+
+  return null;
+}
