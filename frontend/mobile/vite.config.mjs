@@ -46,7 +46,7 @@ const offlineCopy = VitePWA({
   injectRegister: false,
   manifest: false,
   workbox: {
-    globPatterns: ['index.html', 'assets/*'],
+    globPatterns: ['index.html', 'favicon.svg', 'assets/*'],
     maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
     clientsClaim: true,
     skipWaiting: true,

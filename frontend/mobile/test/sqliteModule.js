@@ -5,6 +5,9 @@ import Database from 'better-sqlite3';
 import { phoneState } from './phoneState';
 
 const MAX_BOUND_VALUES_ON_ANDROID = 999;
+// Syntax that Android 8's SQLite 3.18 lacks and this far newer one would accept.
+const TOO_NEW_FOR_ANDROID =
+  /\b(DO (UPDATE|NOTHING)|(OVER|FILTER|IIF) ?\(|RETURNING|NULLS (FIRST|LAST)|TRUE|FALSE|(DROP|RENAME) COLUMN|json_\w+)/;
 
 const files = (globalThis.sqliteFiles ??= new Map());
 
@@ -18,6 +21,9 @@ function execute(name, sql, params) {
   sqliteDisk.beforeStatement?.(sql, name, files.get(name));
   if (params.length > MAX_BOUND_VALUES_ON_ANDROID) {
     throw new Error('too many SQL variables');
+  }
+  if (TOO_NEW_FOR_ANDROID.test(sql)) {
+    throw new Error(`syntax error on Android 8: ${sql}`);
   }
   const statement = files.get(name).prepare(sql);
   if (statement.reader) {

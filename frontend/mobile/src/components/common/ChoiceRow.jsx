@@ -32,5 +32,5 @@ export default function ChoiceRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
-  option: { flexGrow: 1 },
+  option: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -21,7 +21,8 @@ export default function CarTitle({ vehicle, state, nowMs }) {
       <View style={styles.row}>
         <TouchableRipple
           role="button"
-          aria-label={`${vehicle.displayName}, switch car`}
+          aria-haspopup="dialog"
+          accessibilityHint="Switches car"
           borderless
           onPress={openSwitcher}
           style={styles.car}

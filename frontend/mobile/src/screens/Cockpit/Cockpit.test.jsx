@@ -151,7 +151,7 @@ describe('a first start', () => {
   test('shows the demo without a request, and offers to clear it once a car is connected', async () => {
     const owner = await openApp();
     await owner.press(await button('Try demo'));
-    await owner.press(await button('Juniper, switch car'));
+    await owner.press(await button(/^Juniper/));
     expect(screen.getAllByRole('radio')).toHaveLength(4);
     await owner.press(screen.getByRole('radio', { name: /Atlas/ }));
     await see('Probably awake because Sentry is on.');
@@ -241,7 +241,7 @@ describe('with two cars', () => {
     await addVehicles([COMET]);
     const owner = await openApp();
     await see('62%');
-    await owner.press(await button('Juniper, switch car'));
+    await owner.press(await button(/^Juniper/));
     await owner.press(screen.getByRole('radio', { name: /Comet/ }));
     await see('Asleep');
     expect(
@@ -264,7 +264,7 @@ describe('with two cars', () => {
     await owner.press(await button('Pick a car'));
     await owner.press(screen.getByRole('radio', { name: /Comet/ }));
     await untilGone(() => screen.queryByText('Pick your active car'));
-    await owner.press(await button('Comet, switch car'));
+    await owner.press(await button(/^Comet/));
     await seeLabel(/Juniper.*Upgrade to open/);
   });
 });
