@@ -1,6 +1,5 @@
 const DOUBTS = {
   searching: 'Searching for GPS',
-  locationOff: 'Location is off',
   lost: 'No GPS',
   weak: 'Weak GPS',
   good: 'Speed unknown',

@@ -26,7 +26,7 @@ function FadingBar({ controls: { visible, reveal }, style, children }) {
   );
 }
 
-/** Two bars that fade, over the face. Its children stay: they are the ways on from the present state. */
+/** Two bars that fade, over the face. Its children do not fade. */
 export default function Controls({ shape, controls, choices, children }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, styles[shape]]}>

@@ -136,7 +136,9 @@ describe('speed', () => {
     await drive(50, 3, { accuracy: 40 });
     expect(await screen.findByText('km/h · Weak GPS')).toBeVisible();
     await act(async () => emitLocationError('PERMISSION_DENIED'));
-    expect(await shows('Speed unknown, Location is off')).toBeVisible();
+    expect(screen.getByText('Location is off')).toBeVisible();
+    await drive(50, 3);
+    await shows('Speed 50 km/h');
   });
 
   test('warns in words above the chosen limit', async () => {

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import EmptyState from '@/components/common/EmptyState';
 import useFadingControls from '@/hooks/useFadingControls';
 import useHudFeed from '@/hooks/useHudFeed';
 import usePosture from '@/hooks/usePosture';
@@ -18,6 +19,16 @@ function useShape() {
   return width > height ? 'landscape' : 'portrait';
 }
 
+const LocationOff = () => (
+  <View style={[styles.hud, styles.untouchable]}>
+    <EmptyState
+      icon="crosshairs-off"
+      title="Location is off"
+      message="Turn on location in the phone’s settings, and the speed will appear."
+    />
+  </View>
+);
+
 export default function LiveHud({ theme, choices, demo }) {
   const shape = useShape();
   const feed = useHudFeed(demo.playing, choices);
@@ -27,14 +38,18 @@ export default function LiveHud({ theme, choices, demo }) {
   return (
     <View style={styles.hud}>
       <TouchSurface controls={controls} choices={choices} />
-      <Face
-        shape={shape}
-        theme={theme}
-        choices={choices}
-        feed={feed}
-        isDemo={demo.playing}
-        controlsVisible={controls.visible}
-      />
+      {feed.readout.status === 'locationOff' ? (
+        <LocationOff />
+      ) : (
+        <Face
+          shape={shape}
+          theme={theme}
+          choices={choices}
+          feed={feed}
+          isDemo={demo.playing}
+          controlsVisible={controls.visible}
+        />
+      )}
       <Controls shape={shape} controls={controls} choices={choices}>
         <Offers
           status={feed.readout.status}
@@ -50,4 +65,5 @@ export default function LiveHud({ theme, choices, demo }) {
 
 const styles = StyleSheet.create({
   hud: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
 });

@@ -17,13 +17,7 @@ export function DemoSwitch({ demo: { playing, toggle } }) {
   );
 }
 
-const Advice = props => (
-  <View style={styles.advice}>
-    <Notice {...props} />
-  </View>
-);
-
-/** What the owner can do about having no speed, and the way into and out of the demo drive. */
+/** The way into and out of the demo drive, and word of a choice that could not be stored. */
 export default function Offers({ status, demo, saveError, controlsVisible }) {
   const { scope } = useGarage();
   const waiting = status === 'searching' || status === 'locationOff';
@@ -31,11 +25,10 @@ export default function Offers({ status, demo, saveError, controlsVisible }) {
   return (
     <>
       {(waiting || (browsing && controlsVisible)) && <DemoSwitch demo={demo} />}
-      {status === 'locationOff' && (
-        <Advice message="Turn on location in the phone’s settings." />
-      )}
       {saveError && controlsVisible && (
-        <Advice tone="error" title="Choice not saved" message={saveError} />
+        <View style={styles.failure}>
+          <Notice tone="error" title="Choice not saved" message={saveError} />
+        </View>
       )}
     </>
   );
@@ -43,5 +36,5 @@ export default function Offers({ status, demo, saveError, controlsVisible }) {
 
 const styles = StyleSheet.create({
   button: { backgroundColor: HUD_INKS.ground },
-  advice: { width: 230 },
+  failure: { width: 230 },
 });
