@@ -20,16 +20,19 @@ const HERMESC = path.join(
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'ev-native-'));
 
-async function run(program, args) {
-  const options = { cwd: APP, maxBuffer: Infinity };
+async function run(program, args, env) {
+  const options = { cwd: APP, env, maxBuffer: Infinity };
   return (await promisify(execFile)(program, args, options)).stdout;
 }
 
-const reactNative = (command, options = {}) =>
+const flags = options =>
+  Object.entries(options).map(([name, value]) => `--${name}=${value}`);
+
+const reactNative = (command, options) =>
   run(process.execPath, [
     path.join(MODULES, 'react-native/cli.js'),
     command,
-    ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
+    ...flags(options),
   ]);
 
 const megabytes = file => `${(fs.statSync(file).size / 1e6).toFixed(1)} MB`;
@@ -69,7 +72,20 @@ async function autolink(platform) {
 
 async function codegen(platform) {
   const outputPath = path.join(scratch, `${platform}-codegen`);
-  await reactNative('codegen', { platform, outputPath });
+  // The `react-native codegen` command would also write into node_modules.
+  await run(
+    process.execPath,
+    [
+      path.join(MODULES, 'react-native/scripts/generate-codegen-artifacts.js'),
+      ...flags({
+        path: APP,
+        targetPlatform: platform,
+        outputPath,
+        forceOutputPath: true,
+      }),
+    ],
+    { ...process.env, TMPDIR: scratch },
+  );
   const files = fs
     .readdirSync(outputPath, { recursive: true, withFileTypes: true })
     .filter(entry => entry.isFile());
@@ -79,8 +95,10 @@ async function codegen(platform) {
 async function report(step, platform) {
   try {
     console.log(`${platform} ${step.name}: ${await step(platform)}`);
-  } catch ({ stdout = '', message }) {
-    console.error(`${platform} ${step.name} failed:\n${stdout}${message}`);
+  } catch ({ stderr, stdout, message }) {
+    console.error(
+      `${platform} ${step.name} failed:\n${stderr || stdout || message}`,
+    );
     process.exitCode = 1;
   }
 }
