@@ -1,4 +1,6 @@
 import 'react-native-get-random-values';
+// Metro loads a module at its first use, and this one's handler is needed with no screen open.
+import '@/device/notifications';
 import { AppRegistry } from 'react-native';
 import { schedulePeriodicRefresh } from '@/background/periodicRefresh';
 import { keepGlancePublished } from '@/background/publishing';
