@@ -2,6 +2,7 @@ import { bisector } from 'd3-array';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 const RECORDED_MS = 7 * DAY_MS;
+const BACKGROUND_EVERY_MS = 15 * MINUTE_MS;
 // A phone left alone runs no background work in the small hours.
 const QUIET_HOURS = [2, 3, 4];
 
@@ -18,7 +19,7 @@ export function stateAt(atMs, { car, awakeSpans }) {
 }
 
 /** A week of what the app would have asked: a state check before each reading, others in the background, no wake. */
-export function requestsOf(life, { nowMs, random }) {
+export function requestsOf(life, { nowMs }) {
   const vehicleId = life.car.vehicle.id;
   const sinceMs = nowMs - RECORDED_MS;
   const check = (atMs, cause) => ({
@@ -35,11 +36,7 @@ export function requestsOf(life, { nowMs, random }) {
       check(atMs - SECOND_MS, 'open'),
       { vehicleId, atMs, kind: 'data', cause: 'open', result: 'read' },
     ]);
-  for (
-    let atMs = sinceMs;
-    atMs < nowMs;
-    atMs += Math.round(random.between(15, 20) * MINUTE_MS)
-  ) {
+  for (let atMs = sinceMs; atMs < nowMs; atMs += BACKGROUND_EVERY_MS) {
     if (!QUIET_HOURS.includes(new Date(atMs).getHours())) {
       requests.push(check(atMs, 'background'));
     }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  PointerType,
   useHoverGesture,
   usePanGesture,
   useSimultaneousGestures,
@@ -13,6 +14,12 @@ import {
 export default function useScrubbing() {
   const [left, setLeft] = useState(null);
   const follow = ({ x }) => setLeft(x);
+  // Browsers report a finger as hovering too, and lifting it must keep the readout.
+  const hoverAt = ({ pointerType }, x) => {
+    if (pointerType !== PointerType.TOUCH) {
+      setLeft(x);
+    }
+  };
 
   const drag = usePanGesture({
     disableReanimated: true,
@@ -28,8 +35,8 @@ export default function useScrubbing() {
   });
   const hover = useHoverGesture({
     disableReanimated: true,
-    onUpdate: follow,
-    onFinalize: () => setLeft(null),
+    onUpdate: event => hoverAt(event, event.x),
+    onFinalize: event => hoverAt(event, null),
   });
 
   return { left, gesture: useSimultaneousGestures(drag, tap, hover) };

@@ -5,7 +5,7 @@ import { UNKNOWN } from '@/utils/text';
 
 function spreadOf({ y, low = y, high = y }, formatY) {
   const [from, to] = [formatY(low), formatY(high)];
-  return from === to ? '' : ` · average of ${from} to ${to}`;
+  return from === to ? null : `${from} to ${to}`;
 }
 
 /** The values at the selected x. It sits above the chart, where no finger covers it. */
@@ -14,10 +14,14 @@ export default function ChartReadout({ chart, selection }) {
   const { x, points } = selection;
 
   if (series.length === 1) {
+    const spread = spreadOf(points[0], formatY);
     return (
       <View testID="chart-readout">
-        <Text variant="headlineSmall">{formatY(points[0].y)}</Text>
-        <Caption>{xAxis.describe(x) + spreadOf(points[0], formatY)}</Caption>
+        <View style={styles.figure}>
+          <Text variant="headlineSmall">{formatY(points[0].y)}</Text>
+          {spread && <Caption>{spread}</Caption>}
+        </View>
+        <Caption>{xAxis.describe(x) + (spread ? ' · average' : '')}</Caption>
       </View>
     );
   }
@@ -41,6 +45,12 @@ export default function ChartReadout({ chart, selection }) {
 }
 
 const styles = StyleSheet.create({
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
   values: { flexDirection: 'row', paddingBottom: 2 },
   value: { flex: 1, maxWidth: 120 },
 });

@@ -21,6 +21,6 @@ export function describeRetention(retention) {
   const { pct, uncertaintyPct, firstKwh, sinceMs } = retention;
   const month = dayjs(sinceMs).format('MMMM YYYY');
   return 100 - pct > uncertaintyPct
-    ? `Down ${formatPercent(100 - pct, 1)} from ${formatCapacity(firstKwh)} in ${month}`
+    ? `Down from ${formatCapacity(firstKwh)} in ${month}`
     : `No loss beyond the margin since ${month}`;
 }
