@@ -28,6 +28,7 @@ function moveBetween(from, to) {
     speedMps,
     headingDeg: bearingDeg(from.position, to.position),
     extraNoiseMps: 0.3 + 0.03 * speedMps,
+    fromPositions: true,
     beyondError: metres > Math.max(from.accuracyM, to.accuracyM),
   };
 }

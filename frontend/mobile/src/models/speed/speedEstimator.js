@@ -58,7 +58,8 @@ export function createSpeedEstimator() {
     if (!accepted || Math.abs(atMs - accepted.atMs) > OUTAGE_MS) {
       accept(measured, true);
     } else if (isPlausible(measured, accepted, fusion.expectedMps(atMs))) {
-      accept(measured, false);
+      // Positions show a start only once the car is well under way, so that step is no acceleration.
+      accept(measured, accepted.speedMps === 0 && measured.fromPositions);
     } else if (doubted && isPlausible(measured, doubted)) {
       accept(measured, true);
     } else {
@@ -67,8 +68,13 @@ export function createSpeedEstimator() {
   }
 
   function addFix(fix) {
-    const motion = reception.admit(fix) && readFix(fix);
+    if (!reception.admit(fix)) {
+      return;
+    }
+    const motion = readFix(fix);
     if (!motion) {
+      // A speed can be carried through a fix that has none, but a standstill is now in doubt.
+      accepted = accepted?.speedMps ? accepted : null;
       return;
     }
     mount.releaseIfSilent(fix.atMs);
@@ -77,10 +83,10 @@ export function createSpeedEstimator() {
       motion.speedMps < PHANTOM_MPS &&
       mount.isStill();
     judge({
+      ...motion,
       atMs: fix.atMs,
       speedMps: phantom ? 0 : motion.speedMps,
       headingDeg: motion.headingDeg ?? accepted?.headingDeg ?? null,
-      extraNoiseMps: motion.extraNoiseMps,
     });
   }
 

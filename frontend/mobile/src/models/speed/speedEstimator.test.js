@@ -121,7 +121,18 @@ describe('with no speed in the fixes', () => {
 
   test('one jump of a parked car’s position is no speed', () => {
     const speeds = along([0, 0, 30, 31, 31], 0).map(({ speedMps }) => speedMps);
-    expect(speeds).toEqual([0, 0, 0, 0, 0]);
+    expect(speeds).toEqual([0, 0, null, 0, 0]);
+  });
+
+  test('opened on the move, a false 0 gives way without overshoot', () => {
+    const speeds = [0, 20, 40, 60, 80, 100].map(
+      metres =>
+        second({ speedMps: 0, position: eastBy(metres) }, FLAT).speedMps,
+    );
+    expect(speeds.slice(1)).toEqual([
+      null,
+      ...Array(4).fill(expect.closeTo(20, 1)),
+    ]);
   });
 });
 
