@@ -5,6 +5,8 @@ const MAX_MEGABYTES = 200;
 const HEADER_WITHIN_LINES = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
 
+const REMARK = /^#+\s/;
+const UNIT_OF_TIME = /^\W?s(ec|econds)?\W?$/i;
 const NO_VALUE = /^(|-|nan|n\/?a|#n\/a|null|none)$/i;
 const SPELLINGS = {
   point: {
@@ -56,7 +58,7 @@ const spellingOf = rows =>
 
 /**
  * The rows of a CSV file of numbers, each holding the `required` and then the `optional`
- * columns, with null for an empty cell.
+ * columns. The first is a time, and the others are null where they have no value.
  */
 export function readColumns(file, required, optional = []) {
   const text = readText(file);
@@ -79,7 +81,8 @@ export function readColumns(file, required, optional = []) {
       const cells = places.map(place => tidy(row[place]));
       const skipped =
         index <= header.index ||
-        row[0].startsWith('#') ||
+        REMARK.test(row[0]) ||
+        UNIT_OF_TIME.test(cells[0]) ||
         asName(cells[0]) === asName(names[0]) ||
         cells.every(cell => cell === '');
       if (!skipped && row.slice(header.names.length).some(tidy)) {

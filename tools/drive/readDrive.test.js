@@ -27,8 +27,8 @@ test.each([
     'Drive home, Tuesday\n\n"Accuracy (m)", T_S ,Speed_mps\n4, 0.25 ,1.25e1\n\nNaN,"1,001.25",-1',
   ],
   [
-    'with tabs, out of order',
-    't_s\tspeed_mps\taccuracy_m\tnote\n1001.25\t\t\tend\n0.25\t12.5\t4\n',
+    'with tabs and units, out of order',
+    't_s\tspeed_mps\taccuracy_m\tnote\n(s)\tm/s\tm\n# resumed\n1001.25\t\t\tend\n0.25\t12.5\t4\n',
   ],
 ])('reads fixes saved %s', (_, text) => {
   write('gps.csv', text);
@@ -52,6 +52,7 @@ test('reads motion, without the rows that lack an axis', () => {
 test.each([
   ['', 'has no column “t_s”'],
   ['t_s,speed_kmh\n0,1', 'has no column “speed_mps”'],
+  [`${HEADER}#REF!,1,4`, 'line 2: t_s is “#REF!”'],
   [HEADER, 'has no rows'],
   [`${HEADER}0,1,4\n1,fast,4`, 'line 3: speed_mps is “fast”'],
   [`${HEADER},1,4`, 'line 2: t_s is “”'],
