@@ -12,7 +12,7 @@ const SAMPLE_MS = 20;
  * Reports each `{atMs, x, y, z}` until the returned function is called: m/s² along the
  * phone's axes with gravity included, so that a phone lying face up reads z = +9.81.
  */
-export function watchMotion(onSample, onMissing = () => {}) {
+export function watchMotion(onSample) {
   // iOS measures in g, and with the opposite sign.
   const scale = Platform.select({ ios: -GRAVITY_MPS2, android: 1 });
   let running = false;
@@ -28,7 +28,8 @@ export function watchMotion(onSample, onMissing = () => {}) {
         subscription.unsubscribe();
       }
     },
-    error: () => wanted && onMissing(),
+    // A phone with no accelerometer gives no samples, which every caller allows for.
+    error() {},
   });
 
   return () => {

@@ -17,6 +17,7 @@ export function createLaunchTimer(targetKmh) {
   const readFix = createFixReader();
   let startWatch = createStartWatch();
   let speedMps = null;
+  let hasMotion = false;
   let run = null;
 
   function reasonToWait(atMs) {
@@ -26,6 +27,9 @@ export function createLaunchTimer(targetKmh) {
     }
     if (!fix || speedMps === null) {
       return 'noGps';
+    }
+    if (!hasMotion) {
+      return 'noMotion';
     }
     return speedMps === 0 && startWatch.isSettled() ? null : 'moving';
   }
@@ -45,6 +49,7 @@ export function createLaunchTimer(targetKmh) {
   }
 
   function addMotion(sample) {
+    hasMotion = true;
     if (run) {
       run.samples.push(sample);
       return;
