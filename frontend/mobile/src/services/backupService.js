@@ -21,6 +21,7 @@ import {
 import { pageText } from '@/models/backup/pages';
 import { portableSettings } from '@/models/backup/settings';
 import { TABLE_NAMES } from '@/models/backup/tables';
+import { isPhotoName } from '@/models/backup/valueChecks';
 import { ownerDatabase as db } from '@/repositories/database';
 import {
   columnsOf,
@@ -76,7 +77,7 @@ async function addTables(onProgress) {
 }
 
 async function addPhotos(onProgress) {
-  const names = await photoStore.list();
+  const names = (await photoStore.list()).filter(isPhotoName);
   const advance = startStep(onProgress, 'Copying photos', names.length);
   const photos = [];
   for (const name of names) {

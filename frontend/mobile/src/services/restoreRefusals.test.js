@@ -138,6 +138,16 @@ test.each([
     () => alterBackup(zip, files => files['records/trip-1.json'][0].pop()),
     'not a list of rows',
   ],
+  [
+    'settings too long to store',
+    withSettings({ hud: { themeId: 'x'.repeat(1e5) } }),
+    'settings are not valid',
+  ],
+  [
+    'a name too long to store',
+    () => withCell('vehicle', 'displayName', 'x'.repeat(1e5)),
+    'no valid displayName',
+  ],
   ['no units', withSettings({ units: null }), 'settings are not valid'],
   [
     'a sign for a currency',

@@ -6,6 +6,7 @@ import { pageReader } from '@/models/backup/pages';
 import { damaged } from '@/models/backup/refusals';
 import { readSettings } from '@/models/backup/settings';
 import { TABLE_NAMES } from '@/models/backup/tables';
+import { isPhotoName } from '@/models/backup/valueChecks';
 import { ownerDatabase as db } from '@/repositories/database';
 import { restoreRepository } from '@/repositories/restoreRepository';
 import { columnsOf } from '@/repositories/wholeTables';
@@ -79,7 +80,7 @@ const replaceRecords = ({ manifest, settings, holdings }) =>
           withoutCar: settings.withoutCar || holdings.cars === 0,
         },
         stalePhotos: (await photoStore.list()).filter(
-          name => !restored.has(name),
+          name => isPhotoName(name) && !restored.has(name),
         ),
       }),
     );

@@ -1,8 +1,8 @@
 import { SCHEMA_VERSION } from '@database/migrations';
 import { array, number, object, string } from 'yup';
 import { damaged, newerVersion } from './refusals';
-import { fits } from './valueChecks';
 import { TABLE_NAMES } from './tables';
+import { fits, isPhotoName, isText } from './valueChecks';
 
 export const MANIFEST_FILE = 'ev-telemetry-backup.json';
 export const SETTINGS_FILE = 'settings.json';
@@ -10,9 +10,9 @@ export const pageFile = (table, pageNo) => `records/${table}-${pageNo}.json`;
 export const photoFile = name => `photos/${name}`;
 export const photoNameOf = file => file.slice(photoFile('').length);
 
-const part = pattern =>
+const part = isItsPlace =>
   object({
-    file: string().max(200).matches(pattern).required(),
+    file: string().test(file => isText(file) && isItsPlace(file)),
     sha256: string().required(),
   }).required();
 
@@ -20,16 +20,23 @@ const isManifest = fits(
   object({
     schemaVersion: number().integer().min(1).required(),
     createdAt: string().datetime().required(),
-    settings: part(/^settings\.json$/),
+    settings: part(file => file === SETTINGS_FILE),
     tables: array(
       object({
         name: string().oneOf(TABLE_NAMES).required(),
         columns: array(string().required()).min(1).required(),
         rowCount: number().integer().min(0).required(),
-        pages: array(part(/^records\/[\w-]+\.json$/)).required(),
+        pages: array(
+          part(file => /^records\/[\w-]+\.json$/.test(file)),
+        ).required(),
       }).required(),
     ).required(),
-    photos: array(part(/^photos\/[\w-]+\.(jpg|png)$/)).required(),
+    photos: array(
+      part(
+        file =>
+          file.startsWith(photoFile('')) && isPhotoName(photoNameOf(file)),
+      ),
+    ).required(),
   }),
 );
 

@@ -2,7 +2,7 @@ import { boolean, lazy, number, object, string } from 'yup';
 import { isCurrency } from '@/utils/money';
 import { UNIT_CHOICES } from '@/utils/units';
 import { damaged } from './refusals';
-import { fits } from './valueChecks';
+import { fits, isText } from './valueChecks';
 
 const currency = string().required().test(isCurrency);
 const unit = quantity => string().oneOf(UNIT_CHOICES[quantity]).required();
@@ -39,7 +39,7 @@ export const portableSettings = settings =>
   );
 
 export function readSettings(settings) {
-  if (!fits(settingsSchema)(settings)) {
+  if (!fits(settingsSchema)(settings) || !isText(JSON.stringify(settings))) {
     throw damaged('its settings are not valid');
   }
   return portableSettings(settings);

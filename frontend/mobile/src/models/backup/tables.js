@@ -8,6 +8,7 @@ import {
   holdsJson,
   isDay,
   isNumber,
+  isPhotoName,
   isText,
   oneOf,
 } from './valueChecks';
@@ -102,11 +103,7 @@ export const BACKUP_TABLES = {
   },
   launch_run: { checks: { samples: holdsJson(speedTrace) } },
   inspection_report: {},
-  inspection_item: {
-    checks: {
-      photoName: name => isText(name) && /^[\w-]+\.(jpg|png)$/.test(name),
-    },
-  },
+  inspection_item: { checks: { photoName: isPhotoName } },
 };
 
 export const TABLE_NAMES = Object.keys(BACKUP_TABLES);

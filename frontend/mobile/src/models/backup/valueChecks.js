@@ -3,8 +3,14 @@ import dayjs from 'dayjs';
 import { isCurrency } from '@/utils/money';
 
 const LATEST_MS = Date.UTC(2200, 0);
+// Far more than the app ever stores in one place. Android cannot read a row back that exceeds 2 MB.
+const LONGEST_TEXT = 50_000;
 
-export const isText = value => typeof value === 'string';
+export const isText = value =>
+  typeof value === 'string' && value.length <= LONGEST_TEXT;
+
+export const isPhotoName = name =>
+  isText(name) && /^[\w-]{1,100}\.(jpg|png)$/.test(name);
 
 export const between = (least, most) => value =>
   typeof value === 'number' && value >= least && value <= most;

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { arbitraryOwner, becomeOwner } from '@test/arbitraryOwner';
 import {
   lastSharedPaths,
   offerFile,
@@ -16,6 +17,7 @@ import {
 import { openApp, untilGone } from '@test/openApp';
 import { givenExpense, givenHistory } from '@test/ownerHistory';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import fc from 'fast-check';
 import { keychain } from 'react-native-keychain';
 import { shareSheet } from 'react-native-share';
 import { clock } from '@/device/clock';
@@ -255,6 +257,22 @@ describe('the owner’s data', () => {
 
     await openApp('settings');
     await shows('USD');
+  });
+
+  test('Cockpit opens on any rows that a restore accepts', async () => {
+    for (const owner of fc.sample(await arbitraryOwner(), {
+      seed: 1,
+      numRuns: 4,
+      unbiased: true,
+    })) {
+      await becomeOwner(owner);
+      await givenPaidPlan();
+      await givenOwner();
+      await restoreFrom(await takeBackup());
+      await openApp('cockpit');
+      expect(await button('Refresh')).toBeOnTheScreen();
+      screen.unmount();
+    }
   });
 
   test('an export shows its progress, then opens the share sheet', async () => {
