@@ -9,6 +9,17 @@ const SCOPES = 'openid offline_access vehicle_device_data vehicle_location';
 
 const unguessable = () => base64urlnopad.encode(randomBytes(32));
 
+function queryOf(url) {
+  const query = /\?([^#]*)/.exec(url)?.[1] ?? '';
+  // React Native's URLSearchParams would cut a value at an `=` of its own.
+  return new URLSearchParams(
+    query.replace(
+      /[=]([^&]*)/g,
+      (pair, value) => `=${value.replaceAll('=', '%3D')}`,
+    ),
+  );
+}
+
 /** Shows the maker's sign-in. Resolves to `{code, codeVerifier}`, or null if the owner closed it. */
 export async function askForCode() {
   const { signInUrl, clientId, redirectUrl } = serviceAddresses();
@@ -29,7 +40,7 @@ export async function askForCode() {
   if (returnUrl === null) {
     return null;
   }
-  const answer = new URLSearchParams(/\?([^#]*)/.exec(returnUrl)?.[1] ?? '');
+  const answer = queryOf(returnUrl);
   if (answer.get('state') !== state) {
     throw new Error(
       'That answer did not belong to this sign-in, so it was ignored. Try again.',
