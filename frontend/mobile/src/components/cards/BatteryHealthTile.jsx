@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import useBatteryHealth from '@/hooks/useBatteryHealth';
-import { formatCapacity, formatRetention } from '@/models/history/historyWords';
+import { formatRetention } from '@/models/history/historyWords';
+import { formatKwh } from '@/utils/energy';
 import { UNKNOWN } from '@/utils/text';
 import StatTile from './StatTile';
 
@@ -20,7 +21,7 @@ export default function BatteryHealthTile() {
     <StatTile
       icon="battery-heart-variant"
       label="Battery health"
-      value={estimate ? formatCapacity(estimate.capacityKwh) : UNKNOWN}
+      value={estimate ? formatKwh(estimate.capacityKwh) : UNKNOWN}
       note={noteOn(estimate)}
       minWidth={130}
       onPress={() => navigation.navigate('BatteryHealth')}

@@ -1,11 +1,10 @@
 import dayjs from 'dayjs';
 import { COMPARED_AFTER_DAYS } from '@/models/battery/health';
+import { formatKwh } from '@/utils/energy';
 import { formatNumber, UNKNOWN } from '@/utils/text';
 
 export const formatPercent = (pct, decimals = 0) =>
   pct === null ? UNKNOWN : `${formatNumber(pct, decimals)}%`;
-
-export const formatCapacity = kwh => `${formatNumber(kwh, 1)} kWh`;
 
 export const formatDrain = ({ pctPerDay }) =>
   `${formatPercent(pctPerDay, 1)} a day`;
@@ -21,6 +20,6 @@ export function describeRetention(retention) {
   const { pct, uncertaintyPct, firstKwh, sinceMs } = retention;
   const month = dayjs(sinceMs).format('MMMM YYYY');
   return 100 - pct > uncertaintyPct
-    ? `Down from ${formatCapacity(firstKwh)} in ${month}`
+    ? `Down from ${formatKwh(firstKwh)} in ${month}`
     : `No loss beyond the margin since ${month}`;
 }

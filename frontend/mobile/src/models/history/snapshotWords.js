@@ -1,12 +1,13 @@
 import { isCharging, isDriving, WHEELS } from '@/models/status/reading';
 import { WHEEL_NAMES } from '@/models/tires/tireWords';
+import { formatKwh } from '@/utils/energy';
 import { capitalize, formatNumber, UNKNOWN } from '@/utils/text';
 import {
   formatDistance,
   formatPressure,
   formatTemperature,
 } from '@/utils/units';
-import { formatCapacity, formatPercent } from './historyWords';
+import { formatPercent } from './historyWords';
 
 /** What the car was doing: `{icon, label}`. */
 export function activityOf(snapshot) {
@@ -47,6 +48,6 @@ export function factsOf(snapshot, units) {
       capitalize(WHEEL_NAMES[wheel]),
       formatPressure(tirePsi[wheel], units),
     ]),
-    ['Capacity estimate', capacityKwh ? formatCapacity(capacityKwh) : UNKNOWN],
+    ['Capacity estimate', capacityKwh ? formatKwh(capacityKwh) : UNKNOWN],
   ];
 }

@@ -11,7 +11,7 @@ import useCapacityTrend from '@/hooks/useCapacityTrend';
 import useGarage from '@/hooks/useGarage';
 import { MIN_CHARGE_KWH } from '@/models/battery/capacity';
 import { MIN_DAYS } from '@/models/battery/health';
-import { formatCapacity } from '@/models/history/historyWords';
+import { formatKwh } from '@/utils/energy';
 import { countOf } from '@/utils/text';
 import { formatDate } from '@/utils/time';
 import { formatDistance } from '@/utils/units';
@@ -32,7 +32,7 @@ function CapacityTrend() {
             window={trend}
             field="batteryCapKwhEst"
             minSpanY={LEAST_AXIS_KWH}
-            formatY={formatCapacity}
+            formatY={formatKwh}
           >
             <Caption>
               The line is the average, and the band the spread of single

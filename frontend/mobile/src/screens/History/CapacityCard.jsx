@@ -3,9 +3,9 @@ import { Text, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import {
   describeRetention,
-  formatCapacity,
   formatRetention,
 } from '@/models/history/historyWords';
+import { formatKwh } from '@/utils/energy';
 import { formatNumber } from '@/utils/text';
 import { formatDate } from '@/utils/time';
 import shared from './styles';
@@ -38,7 +38,7 @@ export default function CapacityCard({ estimate }) {
         {describeRetention(retention)}
       </Text>
       <Text variant="bodySmall" style={soft}>
-        {`Give or take ${formatCapacity(uncertaintyKwh)} · as of ${formatDate(toMs)}`}
+        {`Give or take ${formatKwh(uncertaintyKwh)} · as of ${formatDate(toMs)}`}
       </Text>
     </Panel>
   );
