@@ -6,6 +6,7 @@ import {
 import { emitMotion, sensors } from '@test/natives/react-native-sensors';
 import { extent, max } from 'd3-array';
 import { Platform } from 'react-native';
+import { DAY_MS } from '@/utils/time';
 import { startSpeedFeed } from './speedFeedService';
 
 let readings;
@@ -98,6 +99,13 @@ test('two feeds share one precise watch, which ends with the last of them', () =
   expect([gps.watches.size, sensors.observers.size, readings.length]).toEqual([
     0, 0, 0,
   ]);
+});
+
+test('the demo drive carries on after a month’s pause', () => {
+  start(true);
+  jest.setSystemTime(Date.now() + 30 * DAY_MS);
+  jest.advanceTimersByTime(1000);
+  expect(readings.at(-1).status).toBe('good');
 });
 
 test('the demo drive moves at once, corners, brakes and loops, with no sensor', () => {

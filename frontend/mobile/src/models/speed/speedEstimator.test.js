@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { seededRandom } from '@/utils/random';
 import { createSpeedEstimator } from './speedEstimator';
 
@@ -161,6 +162,35 @@ describe('on GPS alone', () => {
       0, 0,
     ]);
   });
+});
+
+test('whatever the sensors say, a reading holds real numbers and good fixes win it back', () => {
+  const force = fc.integer({ min: -80, max: 80 });
+  const anySecond = fc.tuple(
+    fc.option(
+      fc.record({
+        speedMps: fc.option(fc.nat(300)),
+        position: fc.nat(500).map(eastBy),
+      }),
+    ),
+    fc.option(fc.record({ x: force, y: force, z: force })),
+  );
+  fc.assert(
+    fc.property(fc.array(anySecond, { minLength: 20 }), seconds => {
+      estimator = createSpeedEstimator();
+      for (const [fix, felt] of seconds) {
+        const { speedMps, forwardG, lateralG } = second(fix, felt);
+        expect(Number.isFinite(speedMps + forwardG + lateralG)).toBe(true);
+        expect(speedMps ?? 0).toBeGreaterThanOrEqual(0);
+      }
+      const cruise = Array.from(
+        { length: 15 },
+        (_, index) => 20 + (index % 2) / 10,
+      );
+      expect(shownFor(cruise, FLAT).at(-1)).toBeCloseTo(20, 0);
+    }),
+    { seed: 5, numRuns: 25 },
+  );
 });
 
 describe('at rest', () => {
