@@ -2,7 +2,7 @@ import { errorCodes, pickDirectory } from '@react-native-documents/picker';
 import { base64 } from '@scure/base';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { listFiles, readFile as readDocument, stat } from 'react-native-saf-x';
+import { listFiles, readFile as readDocument } from 'react-native-saf-x';
 import { v4 as uuid } from 'uuid';
 import { cachePath, readFile, removeFile } from './files';
 
@@ -46,9 +46,14 @@ const iosEntry = ({ filename: name, type, size, path }) =>
         readBytes: (start, end) => readRange(path, start, end),
       };
 
-async function androidFolder(treeUri) {
+/** A tree's id reads like "1707-3F0B:TeslaCam/SentryClips". */
+function androidFolder(treeUri) {
   const treeId = treeUri.split('/').at(-1);
-  return androidEntry(await stat(`${treeUri}/document/${treeId}`));
+  return androidEntry({
+    name: decodeURIComponent(treeId).split(/[:/]/).filter(Boolean).at(-1),
+    type: 'directory',
+    documentUri: `${treeUri}/document/${treeId}`,
+  });
 }
 
 function iosFolder(url) {

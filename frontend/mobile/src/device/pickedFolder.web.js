@@ -1,4 +1,5 @@
 import { groups } from 'd3-array';
+import { chooseFiles } from './filePicker.web';
 
 const fileEntry = file => ({
   name: file.name,
@@ -24,15 +25,8 @@ const folderEntry = (name, files, depth) => ({
     ),
 });
 
-export const pickFolder = () =>
-  new Promise(resolve => {
-    Object.assign(document.createElement('input'), {
-      type: 'file',
-      webkitdirectory: true,
-      oncancel: () => resolve(null),
-      onchange({ target: { files } }) {
-        const name = files[0]?.webkitRelativePath.split('/')[0] ?? '';
-        resolve(folderEntry(name, files, 1));
-      },
-    }).click();
-  });
+export async function pickFolder() {
+  const files = await chooseFiles({ webkitdirectory: '' });
+  const name = files?.[0]?.webkitRelativePath.split('/')[0] ?? '';
+  return files && folderEntry(name, files, 1);
+}

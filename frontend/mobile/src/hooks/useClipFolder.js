@@ -1,17 +1,23 @@
 import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
 import { chooseClipFolder } from '@/services/sentryService';
-import { useClipFolderQuery } from '@/store/queries/sentryQueries';
+import {
+  clipFolderChanged,
+  useClipFolderQuery,
+} from '@/store/queries/sentryQueries';
 import useLongAction from './useLongAction';
 
 /** The open folder of clips as a query, whose data is null until `choose` has opened one. */
 export default function useClipFolder() {
-  const query = useClipFolderQuery();
-  const { refetch } = query;
+  const dispatch = useDispatch();
   const choose = useLongAction(
     useCallback(
-      onProgress => chooseClipFolder(onProgress).then(refetch),
-      [refetch],
+      async onProgress => {
+        await chooseClipFolder(onProgress);
+        dispatch(clipFolderChanged());
+      },
+      [dispatch],
     ),
   );
-  return { query, choose };
+  return { query: useClipFolderQuery(), choose };
 }

@@ -10,7 +10,7 @@ export const treeUriOf = folder =>
 /** Like Android, it opens only a document's full address within a tree. */
 export const pathOfDocument = uri => decodeURIComponent(DOCUMENT.exec(uri)[2]);
 
-export async function stat(documentUri) {
+async function stat(documentUri) {
   const file = pathOfDocument(documentUri);
   const facts = await files.stat(file);
   return {

@@ -10,6 +10,7 @@ export default function SeekBar({ label, text, positionS, totalS, onSeek }) {
       type="range"
       aria-label={label}
       aria-valuetext={text}
+      min={0}
       max={totalS}
       step={0.1}
       value={positionS}

@@ -1,5 +1,7 @@
 const SAME_FRAME_S = 0.02;
 const LANDED_WITHIN_S = 0.1;
+// Some 2019 clips begin after zero, and a player will go no further back than their first frame.
+const MOST_LATE_READS = 12;
 
 /**
  * One camera's video, as playback steers it. A `player` has `seek(seconds)`, `setRunning(boolean)` and
@@ -9,9 +11,13 @@ const LANDED_WITHIN_S = 0.1;
 export function createAngle({ player, durationS, onStall }) {
   let phase = 'astray';
   let running = false;
-  let atS = null;
+  let hasPicture = false;
+  let atS = 0;
+  let targetS = 0;
+  let lateReads = 0;
 
-  const isNear = (targetS, withinS) => Math.abs(atS - targetS) <= withinS;
+  const isOver = () => Math.max(atS, targetS) >= durationS - SAME_FRAME_S;
+  const isWithin = seconds => Math.abs(atS - targetS) <= seconds;
 
   function setRunning(next) {
     if (next !== running) {
@@ -20,16 +26,36 @@ export function createAngle({ player, durationS, onStall }) {
     }
   }
 
+  function setOutFor(offsetS) {
+    targetS = Math.min(offsetS, durationS);
+    lateReads = 0;
+    if (isWithin(SAME_FRAME_S)) {
+      phase = 'placed';
+    } else {
+      phase = 'seeking';
+      player.seek(targetS);
+    }
+  }
+
+  function checkArrival() {
+    lateReads += atS > targetS ? 1 : 0;
+    if (isOver() || isWithin(LANDED_WITHIN_S) || lateReads > MOST_LATE_READS) {
+      phase = 'placed';
+    }
+  }
+
   return {
     onStall,
     setRunning,
 
     async read() {
-      atS = await player.position();
+      const positionS = await player.position();
+      hasPicture = positionS !== null;
+      atS = positionS ?? atS;
     },
 
     /** How far it has played; Infinity once it has nothing more to show. */
-    reachedS: () => (atS >= durationS - SAME_FRAME_S ? Infinity : (atS ?? 0)),
+    reachedS: () => (isOver() ? Infinity : atS),
 
     isPlaced: () => phase === 'placed',
 
@@ -40,15 +66,10 @@ export function createAngle({ player, durationS, onStall }) {
 
     /** One step of the way to `offsetS`. */
     approach(offsetS) {
-      if (atS === null || phase === 'placed') {
-        return;
-      }
-      const targetS = Math.min(offsetS, durationS);
-      if (phase === 'astray' && !isNear(targetS, SAME_FRAME_S)) {
-        phase = 'seeking';
-        player.seek(targetS);
-      } else if (atS === Infinity || isNear(targetS, LANDED_WITHIN_S)) {
-        phase = 'placed';
+      if (hasPicture && phase === 'astray') {
+        setOutFor(offsetS);
+      } else if (hasPicture && phase === 'seeking') {
+        checkArrival();
       }
     },
   };

@@ -63,16 +63,16 @@ export function createPlayback(timeline) {
       finishSegment();
       return;
     }
-    if (slowestS > offsetS) {
+    if (slowestS === offsetS) {
+      waitFor(all.filter(angle => angle.reachedS() === slowestS));
+    } else {
       offsetS = slowestS;
       idleTicks = 0;
-    } else {
-      waitFor(all.filter(angle => angle.reachedS() === slowestS));
     }
     all.forEach(angle =>
       angle.setRunning(angle.reachedS() - offsetS <= LONGEST_LEAD_S),
     );
-    if (segment.fromS + offsetS - shown.positionS >= SHOWN_STEP_S) {
+    if (Math.abs(segment.fromS + offsetS - shown.positionS) >= SHOWN_STEP_S) {
       show();
     }
   }

@@ -7,20 +7,42 @@ const frame = (...shares) => {
   return { left, top, width, height };
 };
 
-/** Two by two, or the enlarged angle over a strip of the other three. Tiles only move, so no video reloads. */
-function frameOf(slot, enlarged) {
+const THIRDS = [0, 1 / 3, 2 / 3];
+
+// Every tile is 4:3, like the picture in it.
+const TWO_BY_TWO = {
+  aspectRatio: 4 / 3,
+  frames: [0, 1 / 2].flatMap(top =>
+    [0, 1 / 2].map(left => frame(left, top, 1 / 2, 1 / 2)),
+  ),
+};
+const STRIP_BELOW = {
+  aspectRatio: 1,
+  large: frame(0, 0, 1, 3 / 4),
+  small: THIRDS.map(left => frame(left, 3 / 4, 1 / 3, 1 / 4)),
+};
+const STRIP_BESIDE = {
+  aspectRatio: 16 / 9,
+  large: frame(0, 0, 3 / 4, 1),
+  small: THIRDS.map(top => frame(3 / 4, top, 1 / 4, 1 / 3)),
+};
+
+function layoutFor(enlarged, { width, height }) {
   if (enlarged === null) {
-    return frame((slot % 2) / 2, Math.floor(slot / 2) / 2, 1 / 2, 1 / 2);
+    return TWO_BY_TWO;
   }
-  const place = slot < enlarged ? slot : slot - 1;
-  return slot === enlarged
-    ? frame(0, 0, 1, 3 / 4)
-    : frame(place / 3, 3 / 4, 1 / 3, 1 / 4);
+  const { aspectRatio, large, small } =
+    width / height > 4 / 3 ? STRIP_BESIDE : STRIP_BELOW;
+  return {
+    aspectRatio,
+    frames: [...small.slice(0, enlarged), large, ...small.slice(enlarged)],
+  };
 }
 
+/** Four angles, any of which a tap enlarges. Tiles only move, so no video reloads. */
 export default function AngleGrid({ cameras, playback, rate, room }) {
   const [enlarged, setEnlarged] = useState(null);
-  const aspectRatio = enlarged === null ? 4 / 3 : 1;
+  const { aspectRatio, frames } = layoutFor(enlarged, room);
   const width = Math.min(room.width, room.height * aspectRatio);
 
   return (
@@ -33,7 +55,7 @@ export default function AngleGrid({ cameras, playback, rate, room }) {
           rate={rate}
           enlarged={slot === enlarged}
           onPress={() => setEnlarged(slot === enlarged ? null : slot)}
-          style={frameOf(slot, enlarged)}
+          style={frames[slot]}
         />
       ))}
     </View>

@@ -45,15 +45,14 @@ export default function AngleTile({
   const { colors } = useTheme();
   const clip = playback.segment.clips[camera] ?? { fault: 'missing' };
   const [fault, fail] = useReducer(() => 'unplayable', clip.fault);
-  const remark = hasEndedEarly(clip, playback)
-    ? FAULTS[fault ?? 'endedEarly']
-    : FAULTS[fault];
+  const remark =
+    FAULTS[fault] ?? (hasEndedEarly(clip, playback) && FAULTS.endedEarly);
   const name = CAMERA_NAMES[camera];
 
   return (
     <Pressable
       role="button"
-      aria-label={`${name} camera${remark ? `, ${remark.label}` : ''}`}
+      aria-label={remark ? `${name}, ${remark.label}` : `${name} camera`}
       aria-expanded={enlarged}
       onPress={onPress}
       style={({ pressed }) => [
@@ -71,12 +70,12 @@ export default function AngleTile({
             onFailure={fail}
           />
         )}
+        <TileText style={styles.name}>{name}</TileText>
         {remark && (
           <View style={styles.cover}>
             <TileText>{remark.label}</TileText>
           </View>
         )}
-        <TileText style={styles.name}>{name}</TileText>
       </View>
     </Pressable>
   );
@@ -84,16 +83,23 @@ export default function AngleTile({
 
 const styles = StyleSheet.create({
   tile: { position: 'absolute', borderWidth: 1 },
-  picture: { flex: 1, backgroundColor: 'black', pointerEvents: 'none' },
+  picture: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: 'black',
+    pointerEvents: 'none',
+  },
   cover: {
     flex: 1,
     justifyContent: 'center',
+    margin: -1,
     paddingTop: 12,
     backgroundColor: 'black',
   },
   words: { paddingHorizontal: 6, color: 'white', textAlign: 'center' },
   name: {
     position: 'absolute',
+    zIndex: 1,
     paddingVertical: 2,
     borderBottomRightRadius: 6,
     backgroundColor: 'rgba(0, 0, 0, 0.65)',

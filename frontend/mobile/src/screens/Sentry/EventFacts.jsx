@@ -1,13 +1,10 @@
 import { memo } from 'react';
 import Panel from '@/components/cards/Panel';
-import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import Notice from '@/components/common/Notice';
 import { formatCarDay, formatCarSecond } from '@/models/sentry/carClock';
 import { joined } from '@/utils/text';
-import { faultsIn, formatPosition, titleOf } from './words';
-
-const LEAD_IN_S = 5;
+import { faultsIn, titleOf } from './words';
 
 function SkippedNotice({ skipped }) {
   const times = skipped.map(({ startMs }) => formatCarSecond(startMs));
@@ -23,9 +20,9 @@ function SkippedNotice({ skipped }) {
 }
 
 /** What happened and where, then what is wrong with the clips on show and with any that are skipped. */
-function EventFacts({ event, segment, onSeek }) {
+function EventFacts({ event, segment }) {
   const { atMs, place, timeline } = event;
-  const { triggerS, skipped } = timeline;
+  const { skipped } = timeline;
 
   return (
     <>
@@ -35,15 +32,6 @@ function EventFacts({ event, segment, onSeek }) {
             .filter(Boolean)
             .join('\n')}
         </Caption>
-        {triggerS !== null && (
-          <ActionButton
-            mode="outlined"
-            icon="target"
-            onPress={() => onSeek(triggerS - LEAD_IN_S)}
-          >
-            {`Jump to the event at ${formatPosition(triggerS)}`}
-          </ActionButton>
-        )}
       </Panel>
       {faultsIn([segment]).map(({ label, reason }) => (
         <Notice key={label} title={label} message={reason} />

@@ -69,11 +69,7 @@ export default function Player({ event }) {
             onChange={setSides}
           />
         )}
-        <EventFacts
-          event={event}
-          segment={playback.segment}
-          onSeek={playback.seek}
-        />
+        <EventFacts event={event} segment={playback.segment} />
       </Page>
     </View>
   );

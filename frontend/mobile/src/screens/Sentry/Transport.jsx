@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton, useTheme } from 'react-native-paper';
+import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import SeekBar from '@/components/media/SeekBar';
 import { space, TOUCH_TARGET } from '@/config/theme';
@@ -8,6 +9,7 @@ import { SECOND_MS } from '@/utils/time';
 import { formatPosition } from './words';
 
 const SKIP_S = 10;
+const LEAD_IN_S = 5;
 
 const MAIN_BUTTON = {
   playing: { icon: 'pause', accessibilityLabel: 'Pause' },
@@ -15,7 +17,10 @@ const MAIN_BUTTON = {
   ended: { icon: 'replay', accessibilityLabel: 'Play again' },
 };
 
-export default function Transport({ timeline: { totalS }, playback }) {
+export default function Transport({
+  timeline: { totalS, triggerS },
+  playback,
+}) {
   const { colors } = useTheme();
   const { segment, positionS, status, play, pause, seek } = playback;
   const progress = `${formatPosition(positionS)} of ${formatPosition(totalS)}`;
@@ -57,6 +62,16 @@ export default function Transport({ timeline: { totalS }, playback }) {
           style={styles.button}
         />
       </View>
+      {triggerS !== null && (
+        <ActionButton
+          mode="outlined"
+          icon="target"
+          style={styles.jump}
+          onPress={() => seek(triggerS - LEAD_IN_S)}
+        >
+          {`Jump to the event at ${formatPosition(triggerS)}`}
+        </ActionButton>
+      )}
     </View>
   );
 }
@@ -69,6 +84,7 @@ const styles = StyleSheet.create({
     columnGap: space.gap,
   },
   figures: { fontVariant: ['tabular-nums'] },
+  jump: { marginTop: space.gap },
   buttons: {
     flexDirection: 'row',
     justifyContent: 'center',

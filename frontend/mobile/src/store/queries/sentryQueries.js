@@ -1,9 +1,13 @@
 import { loadClipEvent, loadClipFolder } from '@/services/sentryService';
-import { addEndpoints } from '../records';
+import { addEndpoints, storedChanged } from '../records';
+
+const READS = ['clipFolder'];
+
+export const clipFolderChanged = () => storedChanged(READS);
 
 export const { useClipFolderQuery, useClipEventQuery } = addEndpoints(
   ({ query }) => ({
-    clipFolder: query(loadClipFolder, []),
-    clipEvent: query(loadClipEvent, []),
+    clipFolder: query(loadClipFolder, READS),
+    clipEvent: query(loadClipEvent, READS),
   }),
 );
