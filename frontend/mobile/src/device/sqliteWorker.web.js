@@ -1,12 +1,35 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 
-const pool = loadSqlite().then(sqlite =>
+const engine = loadSqlite();
+const pool = engine.then(sqlite =>
   sqlite.installOpfsSAHPoolVfs({ initialCapacity: 8 }),
 );
 const connections = new Map();
 
-const bound = values => (values.length ? values : undefined);
+/** Bulk writes repeat one statement and hold mostly numbers, for which the library's `bind` is slow. */
+function runAll(connection, statements, { sqlite3_bind_double: bindNumber }) {
+  const prepared = new Map();
+  try {
+    for (const [sql, values] of statements) {
+      if (!prepared.has(sql)) {
+        prepared.set(sql, connection.prepare(sql));
+      }
+      const statement = prepared.get(sql).clearBindings();
+      const { pointer } = statement;
+      values.forEach((value, index) => {
+        if (typeof value === 'number') {
+          bindNumber(pointer, index + 1, value);
+        } else if (value !== null) {
+          statement.bind(index + 1, value);
+        }
+      });
+      statement.stepReset();
+    }
+  } finally {
+    prepared.forEach(statement => statement.finalize());
+  }
+}
 
 expose({
   async open(name) {
@@ -14,13 +37,14 @@ expose({
     connections.set(name, new OpfsSAHPoolDb(`/${name}`));
   },
   query: (name, sql, values) =>
-    connections.get(name).selectObjects(sql, bound(values)),
-  batch(name, statements) {
-    connections.get(name).transaction(connection => {
-      for (const [sql, values] of statements) {
-        connection.exec({ sql, bind: bound(values) });
-      }
-    });
+    connections
+      .get(name)
+      .selectObjects(sql, values.length ? values : undefined),
+  async batch(name, statements) {
+    const { wasm } = await engine;
+    connections
+      .get(name)
+      .transaction(connection => runAll(connection, statements, wasm.exports));
   },
   async erase(name) {
     connections.get(name).close();
