@@ -11,20 +11,20 @@ import { permissions } from '@test/natives/react-native-permissions';
 import { emitMotion, sensors } from '@test/natives/react-native-sensors';
 import { openApp, untilGone } from '@test/openApp';
 import { sqliteDisk } from '@test/sqliteModule';
-import { clock } from '@/device/clock';
 import { ownerDatabase } from '@/repositories/database';
 import { tripRepository } from '@/repositories/tripRepository';
 import { saveReading } from '@/services/readingService';
 import { loadSettings, saveSettings } from '@/services/settingsService';
 
 const METRES_PER_DEGREE = 111_195;
-let nowMs;
 let lat;
 
 beforeEach(async () => {
-  nowMs = Date.UTC(2026, 5, 1, 12);
+  jest.useFakeTimers({
+    now: Date.UTC(2026, 5, 1, 12),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   lat = 52;
-  jest.spyOn(clock, 'now').mockImplementation(() => nowMs);
   await givenOwner();
 });
 
@@ -32,15 +32,14 @@ beforeEach(async () => {
 const drive = (kmh, seconds, fix = {}) =>
   act(async () => {
     for (let tick = 1; tick <= seconds * 10; tick++) {
-      nowMs += 100;
+      jest.advanceTimersByTime(100);
       lat += kmh / 36 / METRES_PER_DEGREE;
-      emitMotion({ y: -0.342, z: -0.94, timestamp: nowMs });
+      emitMotion({ y: -0.342, z: -0.94 });
       if (fix && tick % 10 === 0) {
         emitFix({
           lat,
           speed: kmh / 3.6,
           heading: 0,
-          timestamp: nowMs,
           ...fix,
         });
       }
@@ -54,6 +53,12 @@ const switchTo = state => act(async () => setAppState(state));
 const trips = () =>
   ownerDatabase.exclusive(() => tripRepository.forVehicle(ownerDatabase, VIN));
 const untilClosed = () => untilGone(() => screen.queryByTestId('hud-face'));
+
+/** As with a screen reader, since the controls have faded by the end of a drive. */
+async function closeHud() {
+  fireEvent(screen.getByLabelText('Show the controls'), 'accessibilityAction');
+  await press('Close the HUD');
+}
 
 async function openHud() {
   await openApp('hud');
@@ -153,7 +158,7 @@ describe('speed', () => {
 });
 
 test('remembers its choices, and shows the stored charge with its age', async () => {
-  await saveReading(aReading(nowMs - 120_000));
+  await saveReading(aReading(Date.now() - 120_000));
   await openHud();
   await shows('72% · 341 km, battery, 2 min ago');
   for (const control of [
@@ -211,7 +216,7 @@ describe('a drive', () => {
     async (answer, count) => {
       await openHud();
       await drive(90, 81);
-      await press('Close the HUD');
+      await closeHud();
       expect(await screen.findByText(/^2.0 km .* Juniper/)).toBeOnTheScreen();
       await press(answer);
       await untilClosed();
@@ -228,7 +233,7 @@ describe('a drive', () => {
       }
     };
     await drive(90, 40);
-    await press('Close the HUD');
+    await closeHud();
     await press('Keep trip');
     expect(await shows('Leave anyway')).toBeOnTheScreen();
 
@@ -243,15 +248,11 @@ describe('a drive', () => {
     await openApp('hud');
     await shows('Play demo drive');
     await press('Play demo drive');
-    await waitFor(() => {
-      nowMs += 1500;
-      expect(screen.queryAllByLabelText(/^[1-9]\.\d, km driven/)).toHaveLength(
-        1,
-      );
-    });
+    await act(async () => jest.advanceTimersByTime(50_000));
+    expect(screen.getByLabelText(/^1\.\d, km driven/)).toBeVisible();
     expect(screen.getByText('km/h · Demo drive')).toBeVisible();
     expect(gps.watches.size).toBe(0);
-    await press('Close the HUD');
+    await closeHud();
     await untilClosed();
     expect(await act(trips)).toEqual([]);
   });
