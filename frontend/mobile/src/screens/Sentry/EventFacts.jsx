@@ -3,7 +3,7 @@ import Panel from '@/components/cards/Panel';
 import Caption from '@/components/common/Caption';
 import Notice from '@/components/common/Notice';
 import { formatCarDay, formatCarSecond } from '@/models/sentry/carClock';
-import { joined } from '@/utils/text';
+import { countOf, joined } from '@/utils/text';
 import { faultsIn, titleOf } from './words';
 
 function SkippedNotice({ skipped }) {
@@ -11,7 +11,7 @@ function SkippedNotice({ skipped }) {
   return (
     <Notice
       tone="warning"
-      title={`The footage from ${joined(times)} is skipped`}
+      title={`${countOf(skipped.length, 'minute')} skipped, at ${joined(times)}`}
       message={faultsIn(skipped)
         .map(fault => fault.reason)
         .join(' ')}
