@@ -1,4 +1,5 @@
 import {
+  act,
   configure,
   render,
   screen,
@@ -11,6 +12,11 @@ import App from '../App';
 
 // A screen's first import compiles it, which is slow on a cold cache.
 configure({ asyncUtilTimeout: 30_000 });
+
+// A list finishes laying out a frame after its rows appear.
+export const nextFrame = () => act(() => new Promise(requestAnimationFrame));
+
+export const button = name => screen.findByRole('button', { name });
 
 /** Waits until `find()` gives nothing. An `expect` on the element would spend seconds printing it at each try. */
 export const untilGone = find =>

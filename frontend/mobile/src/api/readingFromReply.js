@@ -1,17 +1,12 @@
 import { fault } from '@/models/status/faults';
-import { blankReading, perWheel } from '@/models/status/reading';
+import {
+  blankReading,
+  CHARGING_STATES,
+  perWheel,
+} from '@/models/status/reading';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
 import { KM_PER_MILE, PSI_PER_BAR } from '@/utils/units';
 
-const CHARGING_STATES = [
-  'Disconnected',
-  'NoPower',
-  'Starting',
-  'Charging',
-  'Complete',
-  'Stopped',
-  'Calibrating',
-];
 const EARLIEST_CAR_MS = Date.UTC(2012, 0);
 
 const OPENINGS = {

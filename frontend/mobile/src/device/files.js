@@ -1,7 +1,6 @@
-import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
-const { fs, ios } = BlobUtil;
+const { fs } = BlobUtil;
 
 // iOS moves the app's folders at each update, so store a name and never one of these paths.
 export const keptPath = name => `${fs.dirs.DocumentDir}/${name}`;
@@ -50,10 +49,3 @@ export const sha256Of = path => fs.hash(path, 'sha256');
 
 /** An address that `<Image>` can show. */
 export const imageUri = async path => `file://${path}`;
-
-/** Keeps a file or folder out of iCloud backups. On Android the manifest decides this. */
-export async function keepOffCloud(path) {
-  if (Platform.OS === 'ios') {
-    await ios.excludeFromBackupKey(path);
-  }
-}

@@ -67,6 +67,3 @@ export async function sha256Of(path) {
 // A browser tells an image's format from its bytes, whatever type is declared.
 export const imageUri = async path =>
   `data:image/jpeg;base64,${await readFile(path, 'base64')}`;
-
-/** A browser backs up nothing. */
-export const keepOffCloud = async () => {};

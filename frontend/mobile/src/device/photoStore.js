@@ -1,11 +1,4 @@
-import {
-  keepOffCloud,
-  keptPath,
-  listFiles,
-  readFile,
-  removeFile,
-  writeFile,
-} from './files';
+import { keptPath, listFiles, readFile, removeFile, writeFile } from './files';
 
 const PHOTO_NAME = /^[\w-]+\.(jpg|png)$/;
 
@@ -28,6 +21,5 @@ export const photoStore = {
 
   async write(name, base64) {
     await writeFile(pathOf(name), base64, 'base64');
-    await keepOffCloud(folder());
   },
 };

@@ -5,6 +5,7 @@ import {
   useRequestWeekQuery,
 } from '@/store/queries/statusQueries';
 import useGarage from './useGarage';
+import usePages from './usePages';
 
 /** The query for today's totals and the last 24 hours. It moves on with the clock. */
 export function useRecentRequests(nowMs) {
@@ -16,13 +17,8 @@ export function useRecentRequests(nowMs) {
 
 export function useRequestRecord(withChecks) {
   const { scope } = useGarage();
-  const { data, hasNextPage, fetchNextPage } = useRequestsInfiniteQuery({
-    scope,
-    withChecks,
-  });
   return {
     week: useRequestWeekQuery(scope),
-    requests: data?.pages.flatMap(page => page.items),
-    loadMore: () => hasNextPage && fetchNextPage(),
+    ...usePages(useRequestsInfiniteQuery({ scope, withChecks })),
   };
 }

@@ -3,7 +3,6 @@
 import { Mutex } from 'async-mutex';
 import {
   cachePath,
-  keepOffCloud,
   keptPath,
   listFiles,
   moveFile,
@@ -25,7 +24,6 @@ export const waitingPhotosFolder = () => keptPath('restored-photos');
 async function carryOut({ settings, stalePhotos }) {
   for (const name of await listFiles(waitingPhotosFolder())) {
     await moveFile(`${waitingPhotosFolder()}/${name}`, photoStore.pathOf(name));
-    await keepOffCloud(photoStore.pathOf(name));
   }
   for (const name of stalePhotos) {
     await photoStore.remove(name);

@@ -46,6 +46,11 @@ async function requestReading(vehicleId, state, cause) {
   }
 }
 
+// Marked, so that a later state check that goes well does not hide it.
+function failReading(error) {
+  throw Object.assign(error, { whileReading: true });
+}
+
 /** Reads a car whose `state` was just checked, if the policy agrees. Resolves to whether it did. */
 export async function readIfDue(vehicleId, state, cause) {
   const { pace, reading: previous } = await loadStoredStatus({
@@ -73,11 +78,11 @@ export async function readIfDue(vehicleId, state, cause) {
   const reading = await requestReading(vehicleId, state, cause).catch(
     async error => {
       await keepPace(paceAfterFailure({ pace, nowMs, kind: error.kind }));
-      throw Object.assign(error, { whileReading: true });
+      failReading(error);
     },
   );
+  await saveReading(reading).catch(failReading);
   await keepPace(paceAfterReading({ pace, state, previous, reading, nowMs }));
-  await saveReading(reading);
   return true;
 }
 

@@ -8,11 +8,10 @@ import { pathOfDocument } from './react-native-saf-x';
 
 const ROOT = path.join(os.tmpdir(), `ev-telemetry-phone-${process.pid}`);
 
-/** Set `full` to make writes fail. `offCloud` lists the paths kept out of iCloud. */
+/** Set `full` to make writes fail. */
 export const disk = phoneState('disk', () => ({
   wiped: false,
   full: false,
-  offCloud: [],
 }));
 
 function appFolder(name) {
@@ -96,10 +95,4 @@ const fs = {
   },
 };
 
-const ios = {
-  async excludeFromBackupKey(file) {
-    disk.offCloud.push(file);
-  },
-};
-
-export default { fs, ios };
+export default { fs };

@@ -1,16 +1,9 @@
+import { PLUGGED_IN } from '@/models/status/reading';
 import { HOUR_MS } from '@/utils/time';
 import { countChanged, isAnotherPlugIn, moved } from './plugIn';
 import { newSession } from './session';
 
 const SMALLEST_SESSION_KWH = 0.1;
-const PLUGGED_IN = [
-  'NoPower',
-  'Starting',
-  'Charging',
-  'Complete',
-  'Stopped',
-  'Calibrating',
-];
 // No current has flowed yet, so the counter may still be that of the plug-in before.
 const BEFORE_CURRENT = ['NoPower', 'Starting'];
 

@@ -1,5 +1,15 @@
 export const WHEELS = ['fl', 'fr', 'rl', 'rr'];
 
+export const PLUGGED_IN = [
+  'NoPower',
+  'Starting',
+  'Charging',
+  'Complete',
+  'Stopped',
+  'Calibrating',
+];
+export const CHARGING_STATES = ['Disconnected', ...PLUGGED_IN];
+
 export const perWheel = valueFor =>
   Object.fromEntries(WHEELS.map(wheel => [wheel, valueFor(wheel)]));
 
@@ -14,7 +24,6 @@ export const blankReading = (vehicleId, takenAtMs) => ({
   shownSocPct: null,
   usableSocPct: null,
   batteryCapKwhEst: null,
-  // Disconnected, NoPower, Starting, Charging, Complete, Stopped or Calibrating.
   chargingState: null,
   chargerKw: null,
   chargeLimitPct: null,

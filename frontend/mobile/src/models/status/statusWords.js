@@ -57,6 +57,15 @@ function whyAwake({ reading, state, pace }) {
     : null;
 }
 
+const WAITING_BECAUSE = {
+  idle: next =>
+    `Holding back so the car can sleep. Next reading ${next}, if it is still awake.`,
+  settling: next =>
+    `Holding back until ${next}: this car can show online in its sleep, and a reading would wake it. Refresh reads it now.`,
+  failed: next =>
+    `The last reading did not arrive. Next try ${next}, or tap Refresh.`,
+};
+
 function whyNoReading({ vehicle, state, pace, nowMs }) {
   const { read, readAtMs, reason } = readPolicy({
     vin: vehicle.id,
@@ -64,13 +73,7 @@ function whyNoReading({ vehicle, state, pace, nowMs }) {
     pace,
     nowMs,
   });
-  if (read || !['idle', 'settling'].includes(reason)) {
-    return null;
-  }
-  const next = formatMoment(readAtMs, nowMs);
-  return reason === 'idle'
-    ? `Holding back so the car can sleep. Next reading at ${next} if it is still awake.`
-    : `Holding back until ${next}: this car can show online in its sleep, and a reading would wake it.`;
+  return read ? null : WAITING_BECAUSE[reason]?.(formatMoment(readAtMs, nowMs));
 }
 
 const MIN_DRIVEN_KM = 0.5;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import ChoiceRow from '@/components/common/ChoiceRow';
-import needsCar from '@/components/ledger/needsCar';
+import needsCar from '@/components/common/needsCar';
 import Places from './Places';
 import Ranking from './Ranking';
 import Sessions from './Sessions';

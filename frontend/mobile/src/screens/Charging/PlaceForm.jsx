@@ -5,7 +5,7 @@ import FormPage from '@/components/forms/FormPage';
 import MoneyField from '@/components/forms/MoneyField';
 import NumberField from '@/components/forms/NumberField';
 import TextField from '@/components/forms/TextField';
-import needsCar from '@/components/ledger/needsCar';
+import needsCar from '@/components/common/needsCar';
 import PinMap from '@/components/media/PinMap';
 import { useSession } from '@/hooks/useChargeLog';
 import useGarage from '@/hooks/useGarage';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import EmptyState from '@/components/common/EmptyState';
 import ListActions from '@/components/ledger/ListActions';
-import RecordList from '@/components/ledger/RecordList';
-import RecordRow from '@/components/ledger/RecordRow';
+import RecordList from '@/components/common/RecordList';
+import RecordRow from '@/components/common/RecordRow';
 import { useGeofences } from '@/hooks/useGeofences';
 import { formatNumber } from '@/utils/text';
 import { formatTariff, SITES } from './chargingWords';

@@ -9,7 +9,7 @@ import {
 import { setHalfFold } from '@test/natives/@logicwind/react-native-fold-detection';
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { signInPage } from '@test/natives/react-native-inappbrowser-reborn';
-import { openApp, untilGone } from '@test/openApp';
+import { button, nextFrame, openApp, untilGone } from '@test/openApp';
 import { clock } from '@/device/clock';
 import { billing, sandboxStore } from '@/services/billingService';
 import { addVehicles } from '@/services/garageService';
@@ -27,7 +27,6 @@ const COMET = {
 const standIn = withStandIn();
 
 const setNow = ms => jest.spyOn(clock, 'now').mockReturnValue(ms);
-const button = name => screen.findByRole('button', { name });
 const see = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 const seeLabel = async label =>
@@ -106,6 +105,7 @@ describe('a sleeping car', () => {
 
     await owner.press(screen.getByText('1 wake today, confirmed by you'));
     await see('Wake: sent');
+    await nextFrame();
   });
 
   test('that reports offline and was never read says both, and can be woken', async () => {
@@ -127,7 +127,7 @@ describe('a first start', () => {
     expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(1);
     await owner.press(await button('Continue'));
     await see('62%');
-    await see(/Holding back so the car can sleep. Next reading at 17:27/);
+    await see(/Holding back so the car can sleep. Next reading 17:27/);
 
     screen.unmount();
     await standIn.clearLog();

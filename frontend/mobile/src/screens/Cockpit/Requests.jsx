@@ -6,9 +6,9 @@ import Panel from '@/components/cards/Panel';
 import Caption from '@/components/common/Caption';
 import ChoiceRow from '@/components/common/ChoiceRow';
 import EmptyState from '@/components/common/EmptyState';
-import LinkRow from '@/components/common/LinkRow';
 import Loaded from '@/components/common/Loaded';
-import PageList from '@/components/layout/PageList';
+import RecordList from '@/components/common/RecordList';
+import RecordRow from '@/components/common/RecordRow';
 import { space } from '@/config/theme';
 import useNow from '@/hooks/useNow';
 import { useRequestRecord } from '@/hooks/useRequestRecord';
@@ -47,30 +47,29 @@ const Day = ({ fromMs, runs, checks, readings, wakes }) => (
 function RequestRow({ request, nowMs }) {
   const { kind, cause, result } = describeRequest(request);
   return (
-    <LinkRow
-      accessible
+    <RecordRow
       icon={ICONS[request.kind]}
       title={`${kind}: ${result.toLowerCase()}`}
-      description={`${formatMoment(request.atMs, nowMs)} · ${cause}`}
-      trailing={false}
-      contentStyle={styles.request}
+      notes={[`${formatMoment(request.atMs, nowMs)} · ${cause}`]}
     />
   );
 }
 
 export default function Requests() {
   const [withChecks, setWithChecks] = useState(true);
-  const { week, requests, loadMore } = useRequestRecord(withChecks);
+  const { week, query, items } = useRequestRecord(withChecks);
   const nowMs = useNow();
 
   return (
     <Loaded query={week}>
       {days => (
-        <PageList
-          data={requests}
+        <RecordList
+          query={query}
+          items={items}
           keyExtractor={({ id }) => String(id)}
-          renderItem={({ item }) => <RequestRow request={item} nowMs={nowMs} />}
-          onEndReached={loadMore}
+          renderRecord={request => (
+            <RequestRow request={request} nowMs={nowMs} />
+          )}
           header={
             <>
               <Caption variant="bodyMedium">
@@ -94,13 +93,11 @@ export default function Requests() {
             </>
           }
           empty={
-            requests && (
-              <EmptyState
-                icon="moon-waning-crescent"
-                title="Nothing on record"
-                message={`Requests are listed here for ${RECORD_DAYS} days.`}
-              />
-            )
+            <EmptyState
+              icon="moon-waning-crescent"
+              title="Nothing on record"
+              message={`Requests are listed here for ${RECORD_DAYS} days.`}
+            />
           }
         />
       )}
@@ -117,5 +114,4 @@ const styles = StyleSheet.create({
     columnGap: space.gap,
     marginBottom: 2,
   },
-  request: { paddingVertical: space.gap },
 });

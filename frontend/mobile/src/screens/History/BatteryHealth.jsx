@@ -2,7 +2,7 @@ import StatTile from '@/components/cards/StatTile';
 import Caption from '@/components/common/Caption';
 import EmptyState from '@/components/common/EmptyState';
 import Loaded from '@/components/common/Loaded';
-import NoCarState from '@/components/common/NoCarState';
+import needsCar from '@/components/common/needsCar';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
 import Page from '@/components/layout/Page';
 import TileRow from '@/components/layout/TileRow';
@@ -73,15 +73,10 @@ function Estimate({ estimate, dayCount, units }) {
   );
 }
 
-export default function BatteryHealth() {
-  const { vehicle, settings } = useGarage();
+function BatteryHealth() {
+  const { settings } = useGarage();
   const query = useBatteryHealth();
 
-  if (!vehicle) {
-    return (
-      <NoCarState message="Connect your car to follow its battery over the years." />
-    );
-  }
   return (
     <Page>
       <Loaded query={query}>
@@ -103,3 +98,5 @@ export default function BatteryHealth() {
     </Page>
   );
 }
+
+export default needsCar(BatteryHealth, 'follow its battery over the years');

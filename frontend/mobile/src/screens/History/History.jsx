@@ -2,7 +2,7 @@ import { useState } from 'react';
 import EmptyState from '@/components/common/EmptyState';
 import LinkRow from '@/components/common/LinkRow';
 import Loaded from '@/components/common/Loaded';
-import NoCarState from '@/components/common/NoCarState';
+import needsCar from '@/components/common/needsCar';
 import Page from '@/components/layout/Page';
 import useGarage from '@/hooks/useGarage';
 import useHistory from '@/hooks/useHistory';
@@ -32,16 +32,11 @@ function Period({ history, units }) {
   );
 }
 
-export default function History({ navigation }) {
+function History({ navigation }) {
   const { vehicle, settings } = useGarage();
   const [period, setPeriod] = useState('week');
   const query = useHistory(period);
 
-  if (!vehicle) {
-    return (
-      <NoCarState message="Connect your car to chart its charge, range and cabin temperature." />
-    );
-  }
   return (
     <Page>
       <PeriodPicker period={period} onChange={setPeriod} />
@@ -69,3 +64,8 @@ export default function History({ navigation }) {
     </Page>
   );
 }
+
+export default needsCar(
+  History,
+  'chart its charge, range and cabin temperature',
+);

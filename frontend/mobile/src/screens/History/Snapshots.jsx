@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import GroupHeading from '@/components/common/GroupHeading';
 import Loaded from '@/components/common/Loaded';
-import NoCarState from '@/components/common/NoCarState';
+import needsCar from '@/components/common/needsCar';
 import Sheet from '@/components/common/Sheet';
 import PageList from '@/components/layout/PageList';
 import useGarage from '@/hooks/useGarage';
@@ -61,14 +61,11 @@ function SnapshotList({ pages, units, onOpen, onEndReached }) {
   );
 }
 
-export default function Snapshots() {
-  const { vehicle, settings } = useGarage();
+function Snapshots() {
+  const { settings } = useGarage();
   const query = useSnapshots();
   const [opened, setOpened] = useState(null);
 
-  if (!vehicle) {
-    return <NoCarState message="Connect your car to keep its snapshots." />;
-  }
   return (
     <>
       <Loaded query={query}>
@@ -91,3 +88,5 @@ export default function Snapshots() {
     </>
   );
 }
+
+export default needsCar(Snapshots, 'keep its snapshots');

@@ -1,8 +1,8 @@
 import Caption from '@/components/common/Caption';
 import GroupHeading from '@/components/common/GroupHeading';
 import LocationGate from '@/components/common/LocationGate';
-import RecordList from '@/components/ledger/RecordList';
-import RecordRow from '@/components/ledger/RecordRow';
+import RecordList from '@/components/common/RecordList';
+import RecordRow from '@/components/common/RecordRow';
 import { useLaunchRuns } from '@/hooks/useLaunchRuns';
 import { targetOf } from '@/models/launch/rules';
 import Timer from './Timer';

@@ -1,7 +1,7 @@
 import Caption from '@/components/common/Caption';
 import DeleteButton from '@/components/forms/DeleteButton';
 import Page from '@/components/layout/Page';
-import LoadedRecord from '@/components/ledger/LoadedRecord';
+import LoadedRecord from '@/components/common/LoadedRecord';
 import { useLaunchRun } from '@/hooks/useLaunchRuns';
 import RunResult from './RunResult';
 import { formatRunDate } from './words';

@@ -7,7 +7,7 @@ import EmptyState from '@/components/common/EmptyState';
 import GroupHeading from '@/components/common/GroupHeading';
 import Notice from '@/components/common/Notice';
 import PageList from '@/components/layout/PageList';
-import RecordRow from '@/components/ledger/RecordRow';
+import RecordRow from '@/components/common/RecordRow';
 import { formatCarDay, formatCarMinute } from '@/models/sentry/carClock';
 import { countOf, joined } from '@/utils/text';
 import { DAY_MS } from '@/utils/time';

@@ -11,7 +11,7 @@ import {
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { documentPicker } from '@test/natives/@react-native-documents/picker';
 import { playVideosFor, videos } from '@test/natives/react-native-video';
-import { openApp } from '@test/openApp';
+import { button, openApp } from '@test/openApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const EVENT = 'TeslaCam/SentryClips/2025-03-08_18-42-10';
@@ -28,7 +28,6 @@ const SIX_CAMERA_EVENT = {
   [`${EVENT}/notes.txt`]: 'Grey van',
 };
 
-const button = name => screen.findByRole('button', { name });
 const ofVideos = read => [...videos.open].map(read);
 const untilVideos = (read, expected) =>
   waitFor(() => expect(ofVideos(read)).toEqual(expected));

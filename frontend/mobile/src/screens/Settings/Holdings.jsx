@@ -1,4 +1,4 @@
-import FactLine from '@/components/ledger/FactLine';
+import FactLine from '@/components/common/FactLine';
 import { formatNumber } from '@/utils/text';
 
 const LABELS = {

@@ -14,7 +14,7 @@ import {
   ownerScope,
   VIN,
 } from '@test/fixtures';
-import { openApp, untilGone } from '@test/openApp';
+import { button, openApp, untilGone } from '@test/openApp';
 import { givenExpense, givenHistory } from '@test/ownerHistory';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
@@ -31,7 +31,6 @@ import { saveReading } from '@/services/readingService';
 import { saveSettings } from '@/services/settingsService';
 import { DAY_MS } from '@/utils/time';
 
-const button = name => screen.findByRole('button', { name });
 const radio = name => screen.findByRole('radio', { name });
 const shows = async text => expect(await screen.findByText(text)).toBeVisible();
 

@@ -2,7 +2,7 @@ import Caption from '@/components/common/Caption';
 import Loaded from '@/components/common/Loaded';
 import FormPage from '@/components/forms/FormPage';
 import NumberField from '@/components/forms/NumberField';
-import needsCar from '@/components/ledger/needsCar';
+import needsCar from '@/components/common/needsCar';
 import useGarage from '@/hooks/useGarage';
 import useRecordForm from '@/hooks/useRecordForm';
 import { useComparison } from '@/hooks/useStatement';

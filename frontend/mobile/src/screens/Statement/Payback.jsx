@@ -3,7 +3,7 @@ import Panel from '@/components/cards/Panel';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
-import FactLine from '@/components/ledger/FactLine';
+import FactLine from '@/components/common/FactLine';
 import { formatMoney } from '@/utils/money';
 import { countOf, formatNumber } from '@/utils/text';
 import { describeOmissions } from './statementWords';

@@ -3,7 +3,7 @@ import TireAlertNotice from '@/components/cards/TireAlertNotice';
 import EmptyState from '@/components/common/EmptyState';
 import LinkRow from '@/components/common/LinkRow';
 import Loaded from '@/components/common/Loaded';
-import NoCarState from '@/components/common/NoCarState';
+import needsCar from '@/components/common/needsCar';
 import PosturePanes from '@/components/layout/PosturePanes';
 import useGarage from '@/hooks/useGarage';
 import useNow from '@/hooks/useNow';
@@ -74,14 +74,8 @@ function CabinAndTires({ reading, onOpenWraps }) {
   );
 }
 
-export default function Tires({ navigation }) {
-  const { vehicle } = useGarage();
+function Tires({ navigation }) {
   const status = useStoredStatus();
-  if (!vehicle) {
-    return (
-      <NoCarState message="Connect your car to watch its cabin and tires." />
-    );
-  }
   return (
     <Loaded query={status}>
       {({ reading }) =>
@@ -100,3 +94,5 @@ export default function Tires({ navigation }) {
     </Loaded>
   );
 }
+
+export default needsCar(Tires, 'watch its cabin and tires');

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
-import NoCarState from '@/components/common/NoCarState';
+import needsCar from '@/components/common/needsCar';
 import Notice from '@/components/common/Notice';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
 import CarPicture from '@/components/drawings/car/CarPicture';
@@ -41,13 +41,10 @@ function SaveWrap({ wrap, onSaved }) {
   );
 }
 
-export default function Wrap({ navigation }) {
+function Wrap({ navigation }) {
   const { vehicle, allowance } = useGarage();
   const { height } = useWindowDimensions();
-  const [wrap, setWrap] = useState(vehicle && shownWrap(vehicle, allowance));
-  if (!vehicle) {
-    return <NoCarState message="Connect your car to give it a wrap." />;
-  }
+  const [wrap, setWrap] = useState(shownWrap(vehicle, allowance));
 
   return (
     <Page>
@@ -71,3 +68,5 @@ export default function Wrap({ navigation }) {
     </Page>
   );
 }
+
+export default needsCar(Wrap, 'give it a wrap');

@@ -1,6 +1,6 @@
 import { givenOwner } from '@test/fixtures';
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
-import { openApp } from '@test/openApp';
+import { button, openApp } from '@test/openApp';
 import { sqliteDisk } from '@test/sqliteModule';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { pdfPrinter } from 'react-native-html-to-pdf';
@@ -9,7 +9,6 @@ import { shareSheet } from 'react-native-share';
 import { enterDemo, leaveDemo } from '@/services/demoService';
 import { startInspection } from '@/services/inspectionService';
 
-const button = name => screen.findByRole('button', { name });
 const item = async itemNo =>
   within(await screen.findByLabelText(`Item ${itemNo}`));
 

@@ -1,8 +1,8 @@
 import FormPage from '@/components/forms/FormPage';
 import NumberField from '@/components/forms/NumberField';
 import TimeSpanFields from '@/components/forms/TimeSpanFields';
-import LoadedRecord from '@/components/ledger/LoadedRecord';
-import needsCar from '@/components/ledger/needsCar';
+import LoadedRecord from '@/components/common/LoadedRecord';
+import needsCar from '@/components/common/needsCar';
 import useGarage from '@/hooks/useGarage';
 import useRecordForm from '@/hooks/useRecordForm';
 import { useTrip } from '@/hooks/useTripLog';

@@ -1,9 +1,9 @@
 import EmptyState from '@/components/common/EmptyState';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
 import ListActions from '@/components/ledger/ListActions';
-import needsCar from '@/components/ledger/needsCar';
-import RecordList from '@/components/ledger/RecordList';
-import RecordRow from '@/components/ledger/RecordRow';
+import needsCar from '@/components/common/needsCar';
+import RecordList from '@/components/common/RecordList';
+import RecordRow from '@/components/common/RecordRow';
 import useGarage from '@/hooks/useGarage';
 import useNow from '@/hooks/useNow';
 import { useTrips } from '@/hooks/useTripLog';

@@ -1,4 +1,4 @@
-import NoCarState from '@/components/common/NoCarState';
+import NoCarState from './NoCarState';
 import useGarage from '@/hooks/useGarage';
 
 /** Shows a screen only while there is a car, and afresh for each car. `purpose` ends "Connect your car to …". */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
-import Caption from '@/components/common/Caption';
+import Caption from './Caption';
 import { space } from '@/config/theme';
 
 /** A list's row: a title with its figure opposite, over lines of notes. */

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import Caption from '@/components/common/Caption';
+import Caption from './Caption';
 import { space } from '@/config/theme';
 
 /** A label with its value opposite, as on a receipt. */

@@ -1,4 +1,4 @@
-import Loaded from '@/components/common/Loaded';
+import Loaded from './Loaded';
 import PageList from '@/components/layout/PageList';
 
 /** A query's records under a `header` that stays while they load. A paged query loads more as it scrolls. */

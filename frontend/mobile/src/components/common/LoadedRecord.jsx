@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ActionButton from '@/components/common/ActionButton';
-import EmptyState from '@/components/common/EmptyState';
-import Loaded from '@/components/common/Loaded';
+import ActionButton from './ActionButton';
+import EmptyState from './EmptyState';
+import Loaded from './Loaded';
 
 /** `Loaded` for the record with an `id`, which may be gone. Without an id, `children` gets null: a new record. */
 export default function LoadedRecord({ query, id, noun, children }) {
