@@ -1,5 +1,4 @@
 import {
-  act,
   configure,
   render,
   screen,
@@ -13,10 +12,17 @@ import App from '../App';
 // A screen's first import compiles it, which is slow on a cold cache.
 configure({ asyncUtilTimeout: 30_000 });
 
-// A list finishes laying out a frame after its rows appear.
-export const nextFrame = () => act(() => new Promise(requestAnimationFrame));
+// The whole app runs, so storage and the navigators finish work between a test's steps, where no `act` can reach.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 export const button = name => screen.findByRole('button', { name });
+
+export const seeText = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+export const seeLabel = async label =>
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 
 /** Waits until `find()` gives nothing. An `expect` on the element would spend seconds printing it at each try. */
 export const untilGone = find =>

@@ -9,7 +9,7 @@ import {
 import { setHalfFold } from '@test/natives/@logicwind/react-native-fold-detection';
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { signInPage } from '@test/natives/react-native-inappbrowser-reborn';
-import { button, nextFrame, openApp, untilGone } from '@test/openApp';
+import { button, openApp, seeLabel, seeText, untilGone } from '@test/openApp';
 import { clock } from '@/device/clock';
 import { billing, sandboxStore } from '@/services/billingService';
 import { addVehicles } from '@/services/garageService';
@@ -27,12 +27,6 @@ const COMET = {
 const standIn = withStandIn();
 
 const setNow = ms => jest.spyOn(clock, 'now').mockReturnValue(ms);
-const see = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-const seeLabel = async label =>
-  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-// The app goes on working while the test waits for the stand-in.
-const requests = () => act(standIn.kinds);
 
 beforeEach(async () => {
   setNow(NOW_MS);
@@ -44,7 +38,7 @@ async function openWithSleepingCar() {
   await standIn.car().sleep();
   await saveReading(aReading(NOW_MS - 3 * HOUR_MS));
   const owner = await openApp();
-  await see('Asleep');
+  await seeText('Asleep');
   return owner;
 }
 
@@ -57,26 +51,26 @@ describe('a sleeping car', () => {
   test('acceptance check 1: Sleeping car', async () => {
     await openWithSleepingCar();
     await seeLabel('Range 341 km');
-    await see('72%');
-    await see('as of 14:02 · 3 h ago');
-    await see('No wakes from this app today');
-    expect(await requests()).toEqual(['state']);
+    await seeText('72%');
+    await seeText('as of 14:02 · 3 h ago');
+    await seeText('No wakes from this app today');
+    expect(await standIn.kinds()).toEqual(['state']);
   });
 
   test('acceptance check 2: Wake confirmation', async () => {
     const owner = await openWithSleepingCar();
     await owner.press(await button('Wake car'));
-    await see('Wake Juniper?');
+    await seeText('Wake Juniper?');
     await owner.press(await button('Cancel'));
     expect(screen.queryByText('Wake Juniper?')).toBeNull();
-    expect(await requests()).toEqual(['state']);
+    expect(await standIn.kinds()).toEqual(['state']);
   });
 
   test('is left alone by Refresh', async () => {
     const owner = await openWithSleepingCar();
     await owner.press(await button('Refresh'));
-    await see('The car is not awake, so it was left alone.');
-    expect(await requests()).toEqual(['state', 'state']);
+    await seeText('The car is not awake, so it was left alone.');
+    expect(await standIn.kinds()).toEqual(['state', 'state']);
   });
 
   test('is woken once and then read, after a question that outlasts folding the phone', async () => {
@@ -89,13 +83,13 @@ describe('a sleeping car', () => {
     ).toBeTruthy();
     await owner.press(await button('Wake'));
 
-    await see('Waking the car…');
-    await see('62%');
-    await see('1 wake today, confirmed by you');
-    await see(
+    await seeText('Waking the car…');
+    await seeText('62%');
+    await seeText('1 wake today, confirmed by you');
+    await seeText(
       /Since your last look: driven 6,479 km, charge down from 72% to 62%/,
     );
-    expect(await requests()).toEqual([
+    expect(await standIn.kinds()).toEqual([
       'state',
       'state',
       'wake',
@@ -104,16 +98,15 @@ describe('a sleeping car', () => {
     ]);
 
     await owner.press(screen.getByText('1 wake today, confirmed by you'));
-    await see('Wake: sent');
-    await nextFrame();
+    await seeText('Wake: sent');
   });
 
   test('that reports offline and was never read says both, and can be woken', async () => {
     await givenLinkedOwner();
     await standIn.car().goOffline();
     await openApp();
-    await see('No data yet; open the app while the car is awake.');
-    await see(/A sleeping car often reports offline/);
+    await seeText('No data yet; open the app while the car is awake.');
+    await seeText(/A sleeping car often reports offline/);
     expect(await button('Wake car')).toBeEnabled();
   });
 });
@@ -126,43 +119,43 @@ describe('a first start', () => {
     await owner.press(screen.getByRole('radio', { name: /Juniper/ }));
     expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(1);
     await owner.press(await button('Continue'));
-    await see('62%');
-    await see(/Holding back so the car can sleep. Next reading 17:27/);
+    await seeText('62%');
+    await seeText(/Holding back so the car can sleep. Next reading 17:27/);
 
     screen.unmount();
     await standIn.clearLog();
     setConnected(false);
     setNow(NOW_MS + DAY_MS + HOUR_MS / 2);
     await openApp();
-    await see('62%');
-    await see(/as of yesterday 17:0\d · 24 h ago/);
-    await see(/This phone has no connection/);
+    await seeText('62%');
+    await seeText(/as of yesterday 17:0\d · 24 h ago/);
+    await seeText(/This phone has no connection/);
     expect(await button('Refresh')).toBeDisabled();
-    expect(await requests()).toEqual([]);
+    expect(await standIn.kinds()).toEqual([]);
   });
 
   test('says so when access is denied', async () => {
     signInPage.answer = url => answerSignIn(url, { allow: false });
     const owner = await openApp();
     await owner.press(await button('Connect car'));
-    await see('Access was not allowed, so nothing was connected.');
+    await seeText('Access was not allowed, so nothing was connected.');
   });
 
   test('shows the demo without a request, and offers to clear it once a car is connected', async () => {
     const owner = await openApp();
     await owner.press(await button('Try demo'));
-    await owner.press(await button(/^Juniper/));
+    await owner.press(await button('Juniper'));
     expect(screen.getAllByRole('radio')).toHaveLength(4);
     await owner.press(screen.getByRole('radio', { name: /Atlas/ }));
-    await see('Probably awake because Sentry is on.');
-    expect(await requests()).toEqual([]);
+    await seeText('Probably awake because Sentry is on.');
+    expect(await standIn.kinds()).toEqual([]);
 
     await owner.press(await button('Connect car'));
     await owner.press(await button('Sign in'));
     await owner.press(await button('Continue'));
     await owner.press(await button('Clear demo'));
-    await see('2024 Model Y · 482913');
-    await see('62%');
+    await seeText('2024 Model Y · 482913');
+    await seeText('62%');
   });
 });
 
@@ -180,7 +173,7 @@ describe('a value', () => {
     await openApp();
     await seeLabel('Doors, Locked, as of 14:02');
     await seeLabel('Sentry, Unknown');
-    await see('Driver door and trunk open');
+    await seeText('Driver door and trunk open');
   });
 });
 
@@ -190,10 +183,10 @@ describe('a failure', () => {
     await saveReading(aReading(NOW_MS - 3 * HOUR_MS));
     await standIn.fail({ kind: 'data', status: 408 });
     await openApp();
-    await see(/Holding back so the car can sleep/);
-    await see('72%');
+    await seeText(/Holding back so the car can sleep/);
+    await seeText('72%');
     expect(screen.queryByText('The car did not answer')).toBeNull();
-    expect(await requests()).toEqual(['state', 'data']);
+    expect(await standIn.kinds()).toEqual(['state', 'data']);
   });
 
   test('of a 429 asking for 10 hours still holds after a restart, and says until when', async () => {
@@ -205,13 +198,13 @@ describe('a failure', () => {
       once: true,
     });
     await openApp();
-    await see('Too many requests');
+    await seeText('Too many requests');
 
     setNow(NOW_MS + 61 * SECOND_MS);
     await restart();
-    await see(/wait until tomorrow 03:02/);
+    await seeText(/wait until tomorrow 03:02/);
     expect(await button('Refresh')).toBeDisabled();
-    expect(await requests()).toEqual(['state']);
+    expect(await standIn.kinds()).toEqual(['state']);
   });
 
   test('of the service shows the offline banner until it answers again', async () => {
@@ -219,7 +212,7 @@ describe('a failure', () => {
     await standIn.fail({ kind: 'state', status: 503, once: true });
     const owner = await openApp();
     await owner.press(await button('Try again'));
-    await see('62%');
+    await seeText('62%');
     expect(screen.queryByText('Offline')).toBeNull();
   });
 
@@ -227,9 +220,9 @@ describe('a failure', () => {
     await givenLinkedOwner();
     await standIn.revoke();
     const owner = await openApp();
-    await see('Reconnect your car account');
+    await seeText('Reconnect your car account');
     await owner.press(await button('Sign in'));
-    await see('62%');
+    await seeText('62%');
   });
 });
 
@@ -240,13 +233,11 @@ describe('with two cars', () => {
     setNow(NOW_MS + SECOND_MS);
     await addVehicles([COMET]);
     const owner = await openApp();
-    await see('62%');
-    await owner.press(await button(/^Juniper/));
+    await seeText('62%');
+    await owner.press(await button('Juniper'));
     await owner.press(screen.getByRole('radio', { name: /Comet/ }));
-    await see('Asleep');
-    expect(
-      (await act(standIn.log)).map(({ kind, vin }) => [kind, vin]),
-    ).toEqual([
+    await seeText('Asleep');
+    expect((await standIn.log()).map(({ kind, vin }) => [kind, vin])).toEqual([
       ['state', VINS.juniper],
       ['data', VINS.juniper],
       ['state', VINS.model3],
@@ -264,7 +255,7 @@ describe('with two cars', () => {
     await owner.press(await button('Pick a car'));
     await owner.press(screen.getByRole('radio', { name: /Comet/ }));
     await untilGone(() => screen.queryByText('Pick your active car'));
-    await owner.press(await button(/^Comet/));
+    await owner.press(await button('Comet'));
     await seeLabel(/Juniper.*Upgrade to open/);
   });
 });

@@ -8,7 +8,7 @@ import {
 import { haptics } from '@test/natives/react-native-haptic-feedback';
 import { permissions } from '@test/natives/react-native-permissions';
 import { emitMotion, sensors } from '@test/natives/react-native-sensors';
-import { nextFrame, openApp } from '@test/openApp';
+import { openApp } from '@test/openApp';
 import { sqliteDisk } from '@test/sqliteModule';
 import { clock } from '@/device/clock';
 import { listLaunchRuns, saveLaunchRun } from '@/services/launchRunService';
@@ -24,8 +24,6 @@ beforeEach(() => {
   speeds = [0];
   jest.spyOn(clock, 'now').mockImplementation(() => nowMs);
 });
-
-afterEach(nextFrame);
 
 /** An upright iPhone in a car that pulls `g`, with a fix a second that is half a second late. */
 const pull = (g, seconds, fix) =>

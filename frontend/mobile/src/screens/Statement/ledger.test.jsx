@@ -8,7 +8,7 @@ import {
 import { dateDialogs } from '@test/natives/@react-native-community/datetimepicker';
 import { gps } from '@test/natives/@react-native-community/geolocation';
 import { permissions } from '@test/natives/react-native-permissions';
-import { openApp } from '@test/openApp';
+import { openApp, seeLabel, seeText } from '@test/openApp';
 import { sqliteDisk } from '@test/sqliteModule';
 import { Platform } from 'react-native';
 import { clock } from '@/device/clock';
@@ -29,10 +29,6 @@ const fire = (...event) =>
   });
 
 const press = async label => fire(await screen.findByLabelText(label), 'press');
-const seeLabel = async label =>
-  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-const seeText = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function fill(fields) {
   for (const [label, value] of Object.entries(fields)) {
@@ -73,8 +69,6 @@ afterEach(() => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 });
 beforeAll(() => {
-  // The navigators finish a change on their own timers, between a test's steps, where no `act` can reach.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.spyOn(clock, 'now').mockReturnValue(NOON_MS);
 });
 

@@ -13,7 +13,7 @@ import {
 } from '@test/natives/@notifee/react-native';
 import { permissions } from '@test/natives/react-native-permissions';
 import { setAppState } from '@test/appState';
-import { openApp } from '@test/openApp';
+import { openApp, untilGone } from '@test/openApp';
 import { readingFromReply } from '@/api/readingFromReply';
 import { clock } from '@/device/clock';
 import {
@@ -65,7 +65,7 @@ test('a dismissed alert keeps its badge and stays dismissed after a restart', as
   await readFrontLeft(0, 36);
   const user = await openApp('tires');
   await user.press(await screen.findByText('Dismiss'));
-  await waitFor(() => expect(screen.queryByText('Dismiss')).toBeNull());
+  await untilGone(() => screen.queryByText('Dismiss'));
 
   screen.unmount();
   await openApp('tires');
