@@ -5,20 +5,28 @@ import {
   MipmapMode,
 } from '@shopify/react-native-skia';
 
-export const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
+// A sprite that stays where it was baked lies on whole pixels, and is simply copied.
+export const COPIED = { filter: FilterMode.Nearest, mipmap: MipmapMode.None };
+const SMOOTHED = { ...COPIED, filter: FilterMode.Linear };
 const REFLECTED = [{ scaleX: -1 }];
 
 export default function Sprite({ of: { image, rect }, ...rest }) {
   return (
-    <Image image={image} rect={rect} fit="fill" sampling={SMOOTH} {...rest} />
+    <Image
+      image={image}
+      rect={rect}
+      fit="fill"
+      antiAlias={false}
+      sampling={rest.transform ? SMOOTHED : COPIED}
+      {...rest}
+    />
   );
 }
 
 /** A sprite and its reflection across the middle. */
 export function SpritePair({ opacity, ...sprite }) {
-  // A sprite's own border is clear, so smoothing it would be wasted work.
   return (
-    <Group opacity={opacity} antiAlias={false}>
+    <Group opacity={opacity}>
       <Sprite {...sprite} />
       <Group transform={REFLECTED}>
         <Sprite {...sprite} />

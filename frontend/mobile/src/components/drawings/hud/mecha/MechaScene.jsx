@@ -6,7 +6,7 @@ export default function MechaScene({ art, live, noticeInk }) {
   const { tape, smallFont, numeralFont } = art;
   return (
     <>
-      <Sprite of={art.backdrop} />
+      <Sprite of={art.backdrop} blendMode="src" />
       {art.segments.map((segment, index) => (
         <SpritePair key={index} of={segment} opacity={live(`light${index}`)} />
       ))}

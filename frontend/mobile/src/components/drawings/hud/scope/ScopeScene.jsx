@@ -5,7 +5,7 @@ import {
   Points,
   Vertices,
 } from '@shopify/react-native-skia';
-import Sprite, { SMOOTH } from '../Sprite';
+import Sprite, { COPIED } from '../Sprite';
 import inks from './inks';
 import { TRAIL_STRETCHES } from './trail';
 
@@ -14,14 +14,14 @@ export default function ScopeScene({ art, live }) {
   return (
     <>
       <Group transform={[{ translateX }, { translateY }]}>
-        <Sprite of={art.backdrop} />
+        <Sprite of={art.backdrop} blendMode="src" />
         <Vertices mode="triangleStrip" vertices={live('litBand')}>
           <ImageShader
             {...art.litRing}
             fit="fill"
             tx="clamp"
             ty="clamp"
-            sampling={SMOOTH}
+            sampling={COPIED}
           />
         </Vertices>
         <Sprite
