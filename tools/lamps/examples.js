@@ -12,6 +12,11 @@ import { clutter, pictureOf, redrawn } from './scene';
 const NONE = LAMPS.length;
 const NONE_SHARE = 0.17;
 
+/** How much likelier "none" is than an average lamp among the examples, as a logit. */
+export const NONE_HEAD_START = Math.log(
+  (NONE_SHARE * LAMPS.length) / (1 - NONE_SHARE),
+);
+
 // A lamp with more drawings has more to learn, and Tesla's own are the ones that owners will meet.
 const LAMP_DRAW = LAMPS.flatMap((lamp, label) =>
   Array(

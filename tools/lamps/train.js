@@ -9,6 +9,7 @@ import '@tensorflow/tfjs-backend-wasm';
 import { INPUT_SHAPE } from '@/models/lamps/modelInput';
 import { seededRandom } from '@/utils/random';
 import { appArtwork } from './appArtwork';
+import { NONE_HEAD_START } from './examples';
 import { backward, CLASS_COUNT, createLayers, forward } from './network';
 import { createOptimizer } from './optimizer';
 import { tfliteFile } from './tflite';
@@ -18,7 +19,9 @@ const ASSETS = path.join(__dirname, '../../frontend/mobile/src/assets/lamps');
 // Drawing is slower than learning, so half of each batch is replayed from recent examples.
 const FRESH_COUNT = 48;
 const REPLAY_LIMIT = 12_000;
-const PEAK_RATE = 0.025;
+const PEAK_RATE = 0.02;
+const WARM_UP_STEPS = 30;
+const COOL_DOWN_STEPS = 1200;
 const LABEL_SMOOTHING = 0.04;
 const REPORT_EVERY = 100;
 
@@ -78,7 +81,9 @@ async function train(seed, steps) {
   let rightShare = 0;
   for await (const batch of batches(seed, steps)) {
     step += 1;
-    const rate = PEAK_RATE * Math.min(step / 30, 1 - step / steps);
+    const rate =
+      PEAK_RATE *
+      Math.min(step / WARM_UP_STEPS, 1, (steps - step) / COOL_DOWN_STEPS);
     rightShare +=
       tf.tidy(() =>
         learn(layers, batch, gradients => optimize(gradients, rate)),
@@ -90,13 +95,16 @@ async function train(seed, steps) {
       rightShare = 0;
     }
   }
+  // "None" needs many examples, but should not win every doubtful picture by numbers alone.
+  const { bias } = layers.at(-1);
+  bias.assign(bias.sub([...Array(CLASS_COUNT - 1).fill(0), NONE_HEAD_START]));
   return layers;
 }
 
 const { values: options } = parseArgs({
   options: {
     seed: { type: 'string', default: '54' },
-    steps: { type: 'string', default: '5500' },
+    steps: { type: 'string', default: '4400' },
     out: { type: 'string', default: ASSETS },
   },
 });
