@@ -50,6 +50,11 @@ module.exports = {
       path: `${SRC}/api/(carData|carWake|tokenBroker)\\.js$`,
       reachable: true,
     }),
+    forbid(
+      'one-way-to-wake',
+      { pathNot: `${SRC}/services/wakeService\\.js$` },
+      { path: `${SRC}/api/carWake\\.js$` },
+    ),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
