@@ -5,4 +5,3 @@ export const readValue = async key =>
   JSON.parse(await AsyncStorage.getItem(key));
 export const writeValue = (key, value) =>
   AsyncStorage.setItem(key, JSON.stringify(value));
-export const removeValue = key => AsyncStorage.removeItem(key);

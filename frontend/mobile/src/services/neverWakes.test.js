@@ -10,7 +10,7 @@ import { givenOwner, givenPaidPlan } from '@test/fixtures';
 import { sqliteDisk } from '@test/sqliteModule';
 import { clock } from '@/device/clock';
 import { isForeground } from '@/device/foreground';
-import { removeValue } from '@/device/keyValue';
+import { writeValue } from '@/device/keyValue';
 import { FAULTS } from '@/models/status/faults';
 import { ownerDatabase as db } from '@/repositories/database';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
@@ -216,8 +216,8 @@ test('no sequence of events makes the app disturb a car unasked', async () => {
         const world = createWorld();
         await Promise.all([
           db.write(TABLES.map(table => [`DELETE FROM ${table}`, []])),
-          removeValue('backOff'),
-          removeValue('settings'),
+          writeValue('backOff', null),
+          writeValue('settings', null),
           linkToCloud(),
         ]);
         for (const [action, answers] of steps) {
