@@ -1,6 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { Appbar } from 'react-native-paper';
+import Caption from '@/components/common/Caption';
 import { COLUMN_MAX_WIDTH, TOUCH_TARGET } from '@/config/theme';
+import useGarage from '@/hooks/useGarage';
+
+function ShownCar() {
+  const { vehicle } = useGarage();
+  return (
+    vehicle && (
+      <Caption variant="bodyMedium" numberOfLines={1} style={styles.car}>
+        {vehicle.isDemo && 'Demo · '}
+        {vehicle.displayName}
+      </Caption>
+    )
+  );
+}
 
 export default function TitleBar({ navigation, route, options }) {
   const isFirst = navigation.getState().routes[0].key === route.key;
@@ -16,6 +30,7 @@ export default function TitleBar({ navigation, route, options }) {
         />
       )}
       <Appbar.Content title={options.title} />
+      {options.namesCar && <ShownCar />}
       {options.headerRight?.({})}
     </Appbar.Header>
   );
@@ -23,5 +38,6 @@ export default function TitleBar({ navigation, route, options }) {
 
 const styles = StyleSheet.create({
   bar: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_MAX_WIDTH },
+  car: { maxWidth: '45%', marginRight: 12 },
   back: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0 },
 });

@@ -4,6 +4,7 @@ export default [
     path: 'charging',
     title: 'Charging',
     load: () => import('./Charging'),
+    options: { namesCar: true },
   },
   {
     name: 'Session',

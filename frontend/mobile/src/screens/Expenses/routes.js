@@ -4,6 +4,7 @@ export default [
     path: 'expenses',
     title: 'Expenses',
     load: () => import('./Expenses'),
+    options: { namesCar: true },
   },
   {
     name: 'ExpenseForm',

@@ -4,6 +4,7 @@ export default [
     path: 'trips',
     title: 'Trips',
     load: () => import('./Trips'),
+    options: { namesCar: true },
   },
   {
     name: 'Trip',
