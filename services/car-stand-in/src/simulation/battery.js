@@ -6,7 +6,8 @@ export const CHARGERS = {
 /** The pack, the charger that it is plugged into and the counter of energy added. */
 export class Battery {
   charger = null;
-  addedKwh = 0;
+  // From the last charge, by which the app works out the energy of a trip.
+  addedKwh = 23.4;
 
   constructor({ capacityKwh, fullRangeMiles, socPct, chargeLimitPct }) {
     Object.assign(this, { capacityKwh, socPct, chargeLimitPct });

@@ -66,14 +66,16 @@ const WAITING_BECAUSE = {
     `The last reading did not arrive. Next try ${next}, or tap Refresh.`,
 };
 
-function whyNoReading({ vehicle, state, pace, nowMs }) {
+function whyNoReading({ vehicle, state, pace, canAsk, nowMs }) {
   const { read, readAtMs, reason } = readPolicy({
     vin: vehicle.id,
     state,
     pace,
     nowMs,
   });
-  return read ? null : WAITING_BECAUSE[reason]?.(formatMoment(readAtMs, nowMs));
+  return read || !canAsk
+    ? null
+    : WAITING_BECAUSE[reason]?.(formatMoment(readAtMs, nowMs));
 }
 
 const MIN_DRIVEN_KM = 0.5;
@@ -112,7 +114,7 @@ const INSIGHTS = [
   { icon: 'snowflake', tell: heldBackCharge },
 ];
 
-/** What an owner would ask next, as `{icon, text}`, from `{vehicle, reading, state, pace, lastLook, units, nowMs}`. */
+/** What an owner would ask next, as `{icon, text}`, from `{vehicle, reading, state, pace, lastLook, canAsk, units, nowMs}`. */
 export const insightsFrom = facts =>
   INSIGHTS.map(({ icon, tell }) => ({ icon, text: tell(facts) })).filter(
     ({ text }) => text,

@@ -46,6 +46,7 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
   );
   const details = (
     <>
+      <TireAlertNotice alerts={alerts} units={units} />
       {standsOpen && (
         <Notice
           tone="warning"
@@ -61,6 +62,7 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
           state,
           pace,
           lastLook: live.lastLook,
+          canAsk: live.canAsk,
           units,
           nowMs,
         })}
@@ -73,7 +75,6 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
           vehicle={vehicle}
         />
       )}
-      <TireAlertNotice alerts={alerts} units={units} />
     </>
   );
 
