@@ -58,14 +58,10 @@ export function createFixReader() {
     return earlier ? STANDING : null;
   }
 
-  // A first 0 cannot be told from Android's unknown until a second position bears it out.
   function fromZero(fix) {
     const previous = stepBefore(fix);
-    if (!previous) {
-      return null;
-    }
-    const step = moveBetween(previous, fix);
-    if (step.speedMps < ADVANCING_MPS) {
+    const step = previous && moveBetween(previous, fix);
+    if (!step || step.speedMps < ADVANCING_MPS) {
       return STANDING;
     }
     const earlier = previous.speedMps ? null : stepBefore(previous);

@@ -107,7 +107,7 @@ test('says why a run ended early, and saves none of them', async () => {
 
   sensors.available = false;
   await press('Arm');
-  emitFix({ speed: 1 });
+  emitFix({ speed: 0 });
   expect(await screen.findByText('No motion sensor')).toBeVisible();
   expect(await listLaunchRuns()).toEqual([]);
 });
