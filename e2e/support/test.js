@@ -4,6 +4,21 @@ const { startLocalServer } = require('./localServer');
 // Chromium's own remarks about drawing without a graphics card.
 const SOFTWARE_RENDERING = /GL Driver Message|software WebGL/;
 
+/** Runs in the page. A browser shows text that is outside a `Text`, and a phone refuses it. */
+function reportStrayText() {
+  new MutationObserver(() => {
+    const stray = document.evaluate(
+      '//*[@id="root"]//div[not(@dir)][text()]',
+      document,
+      null,
+      XPathResult.FIRST_ORDERED_NODE_TYPE,
+    ).singleNodeValue;
+    if (stray) {
+      console.error(`Text outside a Text: ${stray.textContent}`);
+    }
+  }).observe(document, { childList: true, subtree: true });
+}
+
 /** Collects console errors and warnings, and requests to any other host. */
 function watchForFaults(context, origin) {
   const faults = [];
@@ -41,6 +56,7 @@ const test = base.extend({
   faults: [
     async ({ context, server }, provide) => {
       const faults = watchForFaults(context, server.origin);
+      await context.addInitScript(reportStrayText);
       await provide(faults);
       expect(faults).toEqual([]);
     },

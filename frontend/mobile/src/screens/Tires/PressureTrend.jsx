@@ -38,7 +38,7 @@ export default function PressureTrend({ alerts, units }) {
         <Loaded query={trend}>
           {({ wheels, sinceMs, untilMs, bucketMs }) => (
             <>
-              <Caption>{`Each point averages ${formatDuration(bucketMs)}`}</Caption>{' '}
+              <Caption>{`Each point averages ${formatDuration(bucketMs)}`}</Caption>
               <TimeChart
                 label={title}
                 series={wheels.map(seriesOf)}
