@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
+import { space } from '@/config/theme';
 import {
   describeRetention,
   formatRetention,
@@ -8,7 +9,6 @@ import {
 import { formatKwh } from '@/utils/energy';
 import { formatNumber } from '@/utils/text';
 import { formatDate } from '@/utils/time';
-import shared from './styles';
 
 export default function CapacityCard({ estimate }) {
   const { colors } = useTheme();
@@ -21,7 +21,7 @@ export default function CapacityCard({ estimate }) {
       <Text variant="labelLarge" style={soft}>
         Estimated capacity
       </Text>
-      <View style={shared.spread}>
+      <View style={styles.figures}>
         <Text variant="displayMedium" style={[styles.figure, strong]}>
           {formatNumber(capacityKwh, 1)}
           <Text variant="bodyLarge" style={soft}>
@@ -45,5 +45,12 @@ export default function CapacityCard({ estimate }) {
 }
 
 const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.page,
+  },
   figure: { flexShrink: 1 },
 });

@@ -75,7 +75,7 @@ test('a snapshot opens with its values, and a dash for each unknown one', async 
   expect(screen.getByText('The free plan shows 7 days')).toBeVisible();
 
   await user.press(
-    screen.getByLabelText('18:00, Charging at 11 kW, 72%, 341 km'),
+    screen.getByLabelText('18:00, 72% · 341 km, Charging at 11 kW'),
   );
   expect(await screen.findByLabelText('Odometer, 12,000 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Doors, –')).toBeOnTheScreen();

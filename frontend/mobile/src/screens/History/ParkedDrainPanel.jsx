@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import Caption from '@/components/common/Caption';
+import FactLine from '@/components/common/FactLine';
 import Loaded from '@/components/common/Loaded';
 import useParkedDrain from '@/hooks/useParkedDrain';
 import { formatDrain } from '@/models/history/historyWords';
@@ -9,7 +10,6 @@ import { MIN_PARKED_MS } from '@/models/history/parkedDrain';
 import { countOf } from '@/utils/text';
 import { HOUR_MS } from '@/utils/time';
 import { formatDistance } from '@/utils/units';
-import Fact from './Fact';
 
 const hoursIn = ms => countOf(Math.round(ms / HOUR_MS), 'hour');
 
@@ -21,9 +21,9 @@ function Drain({ drain, units }) {
         <Text variant="headlineSmall">{formatDrain(drain)}</Text>
         <Caption>{`${formatDistance(kmPerDay, units, 1)} of range a day`}</Caption>
       </View>
-      {sentryOn && <Fact label="Sentry on" value={formatDrain(sentryOn)} />}
+      {sentryOn && <FactLine label="Sentry on" value={formatDrain(sentryOn)} />}
       {sentryOn && sentryOff && (
-        <Fact label="Sentry off" value={formatDrain(sentryOff)} />
+        <FactLine label="Sentry off" value={formatDrain(sentryOff)} />
       )}
       <Caption>
         {`From ${hoursIn(parkedMs)} in ${countOf(spanCount, 'stay')}, unplugged, with no driving or charging.`}

@@ -1,21 +1,21 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
+import FactLine from '@/components/common/FactLine';
 import GroupHeading from '@/components/common/GroupHeading';
 import Loaded from '@/components/common/Loaded';
 import needsCar from '@/components/common/needsCar';
 import Sheet from '@/components/common/Sheet';
 import PageList from '@/components/layout/PageList';
+import { space } from '@/config/theme';
 import useGarage from '@/hooks/useGarage';
 import useSnapshots from '@/hooks/useSnapshots';
 import { factsOf } from '@/models/history/snapshotWords';
 import { formatClock, formatDate } from '@/utils/time';
-import Fact from './Fact';
 import NoSnapshots from './NoSnapshots';
 import OlderHistoryPrompt from './OlderHistoryPrompt';
 import SnapshotRow from './SnapshotRow';
-import styles from './styles';
 
 const dayOf = ({ takenAtMs }) => dayjs(takenAtMs).format('dddd D MMM YYYY');
 const keyOf = ({ takenAtMs }) => String(takenAtMs);
@@ -30,7 +30,7 @@ function SnapshotSheet({ snapshot, units, onDismiss }) {
       actions={<ActionButton onPress={onDismiss}>Close</ActionButton>}
     >
       {factsOf(snapshot, units).map(([label, value]) => (
-        <Fact key={label} label={label} value={value} />
+        <FactLine key={label} label={label} value={value} />
       ))}
     </Sheet>
   );
@@ -90,3 +90,7 @@ function Snapshots() {
 }
 
 export default needsCar(Snapshots, 'keep its snapshots');
+
+const styles = StyleSheet.create({
+  stack: { gap: space.gap },
+});
