@@ -1,10 +1,8 @@
-import { Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import ActionButton from '@/components/common/ActionButton';
 import EmptyState from '@/components/common/EmptyState';
-import Spinner from '@/components/common/Spinner';
 
-/** Waits for a screen's code, and offers a way back if the screen throws. */
+/** Offers a way back if a screen throws or its code fails to load. */
 export default function ScreenGuard({ navigation, children }) {
   const renderFailure = ({ resetErrorBoundary }) => (
     <EmptyState
@@ -22,8 +20,6 @@ export default function ScreenGuard({ navigation, children }) {
   );
 
   return (
-    <ErrorBoundary fallbackRender={renderFailure}>
-      <Suspense fallback={<Spinner />}>{children}</Suspense>
-    </ErrorBoundary>
+    <ErrorBoundary fallbackRender={renderFailure}>{children}</ErrorBoundary>
   );
 }

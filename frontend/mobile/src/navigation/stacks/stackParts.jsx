@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy } from 'react';
+import onDemand from '../onDemand';
 import ScreenGuard from '../ScreenGuard';
 import TitleBar from '../TitleBar';
 
@@ -15,7 +15,7 @@ export const screensFor = routes =>
     <Stack.Screen
       key={name}
       name={name}
-      component={lazy(load)}
+      component={onDemand(load)}
       options={{ title, ...options }}
     />
   ));
