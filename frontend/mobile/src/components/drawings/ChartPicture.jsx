@@ -1,7 +1,7 @@
-import { Canvas } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import StillCanvas from '@/components/media/StillCanvas';
 import { fonts } from '@/config/theme';
 import { LABEL } from './chartLayout';
 import ChartScene from './ChartScene';
@@ -45,9 +45,9 @@ function ChartPicture({ layout }) {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.picture]}>
-      <Canvas style={styles.canvas}>
+      <StillCanvas width={layout.width} height={layout.height}>
         <ChartScene layout={layout} colors={colors} />
-      </Canvas>
+      </StillCanvas>
       {labels.map(({ label, ...place }, index) => (
         <Text
           key={index}
@@ -65,6 +65,5 @@ export default memo(ChartPicture);
 
 const styles = StyleSheet.create({
   picture: { pointerEvents: 'none' },
-  canvas: { flex: 1 },
   label: { position: 'absolute', fontFamily: fonts.regular },
 });

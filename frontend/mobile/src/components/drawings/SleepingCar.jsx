@@ -1,6 +1,7 @@
-import { Canvas, Circle, Group, Path } from '@shopify/react-native-skia';
+import { Circle, Group, Path } from '@shopify/react-native-skia';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import StillCanvas from '@/components/media/StillCanvas';
 import { brand } from '@/config/palette';
 import { LIGHT_INKS } from './car/carInks';
 import CarScene from './car/CarScene';
@@ -25,9 +26,7 @@ const PARKED = [
   { translateY: -CAR_HEIGHT / 2 },
 ];
 
-/** A parked car under the moon, as large as the room that it is given. */
-export default function SleepingCar({ style }) {
-  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+function NightScene({ width, height }) {
   const fit = [
     { translateX: width / 2 },
     { translateY: height / 2 },
@@ -35,39 +34,52 @@ export default function SleepingCar({ style }) {
   ];
 
   return (
+    <Group transform={fit}>
+      {HALO_RADII.map(r => (
+        <Circle
+          key={r}
+          cx={0}
+          cy={0}
+          r={r}
+          color={brand.cream}
+          opacity={0.06}
+        />
+      ))}
+      {STARS.map(([cx, cy, r]) => (
+        <Circle
+          key={cx}
+          cx={cx}
+          cy={cy}
+          r={r}
+          color={brand.cream}
+          opacity={0.8}
+        />
+      ))}
+      <Path path={MOON} color={brand.cream} />
+      <Group transform={PARKED}>
+        <CarScene height={CAR_HEIGHT} inks={LIGHT_INKS} />
+      </Group>
+    </Group>
+  );
+}
+
+/** A parked car under the moon, as large as the room that it is given. */
+export default function SleepingCar({ style }) {
+  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+
+  return (
     <View
       aria-hidden
       style={style}
       onLayout={event => setRoom(event.nativeEvent.layout)}
     >
-      <Canvas style={StyleSheet.absoluteFill}>
-        <Group transform={fit}>
-          {HALO_RADII.map(r => (
-            <Circle
-              key={r}
-              cx={0}
-              cy={0}
-              r={r}
-              color={brand.cream}
-              opacity={0.06}
-            />
-          ))}
-          {STARS.map(([cx, cy, r]) => (
-            <Circle
-              key={cx}
-              cx={cx}
-              cy={cy}
-              r={r}
-              color={brand.cream}
-              opacity={0.8}
-            />
-          ))}
-          <Path path={MOON} color={brand.cream} />
-          <Group transform={PARKED}>
-            <CarScene height={CAR_HEIGHT} inks={LIGHT_INKS} />
-          </Group>
-        </Group>
-      </Canvas>
+      {width * height > 0 && (
+        <View style={StyleSheet.absoluteFill}>
+          <StillCanvas width={width} height={height}>
+            <NightScene width={width} height={height} />
+          </StillCanvas>
+        </View>
+      )}
     </View>
   );
 }

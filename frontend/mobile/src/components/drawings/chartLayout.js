@@ -95,6 +95,8 @@ export function layOutChart(chart, { width, height, textScale }) {
     }));
 
   return {
+    width,
+    height,
     plot: { left, right, top: lineHeight / 2, bottom },
     textScale,
     scaleX,

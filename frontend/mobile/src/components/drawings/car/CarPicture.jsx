@@ -1,6 +1,6 @@
-import { Canvas } from '@shopify/react-native-skia';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import StillCanvas from '@/components/media/StillCanvas';
 import { DARK_INKS, LIGHT_INKS } from './carInks';
 import CarScene from './CarScene';
 import { FRAME } from './carShapes';
@@ -18,13 +18,13 @@ export default function CarPicture({ name, height, style, ...scene }) {
       aria-label={`${name} from above${wrapped}`}
       style={style}
     >
-      <Canvas style={{ width, height }}>
+      <StillCanvas width={width} height={height}>
         <CarScene
           height={height}
           inks={dark ? DARK_INKS : LIGHT_INKS}
           {...scene}
         />
-      </Canvas>
+      </StillCanvas>
     </View>
   );
 }
