@@ -23,6 +23,10 @@ async function takeTheWheel(page) {
         new DeviceMotionEvent('devicemotion', { accelerationIncludingGravity }),
       );
     }, 20);
+    // The browser stamps fixes by the real clock, on which they would be milliseconds apart.
+    Object.defineProperty(GeolocationPosition.prototype, 'timestamp', {
+      get: () => Date.now(),
+    });
     navigator.geolocation.watchPosition(({ coords }) => {
       window.car.altitude = coords.altitude;
     });

@@ -2,7 +2,6 @@ const DOUBTS = {
   searching: 'Searching for GPS',
   lost: 'No GPS',
   weak: 'Weak GPS',
-  good: 'Speed unknown',
 };
 
 function remarkOn(

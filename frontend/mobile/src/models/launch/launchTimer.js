@@ -25,11 +25,11 @@ export function createLaunchTimer(targetKmh) {
     if (fix && !isAccurate(fix)) {
       return 'accuracy';
     }
+    if (fix && !hasMotion) {
+      return 'noMotion';
+    }
     if (!fix || speedMps === null) {
       return 'noGps';
-    }
-    if (!hasMotion) {
-      return 'noMotion';
     }
     return speedMps === 0 && startWatch.isSettled() ? null : 'moving';
   }

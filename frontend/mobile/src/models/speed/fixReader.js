@@ -59,21 +59,31 @@ export function createFixReader() {
   }
 
   function fromZero(fix) {
-    const previous = stepBefore(fix);
-    const step = previous && moveBetween(previous, fix);
-    if (!step || step.speedMps < ADVANCING_MPS) {
+    const previous = stepBefore(fix) ?? trail[0];
+    // One position alone cannot tell a standstill from Android's unknown.
+    if (previous.fixedAtMs === fix.fixedAtMs) {
+      return null;
+    }
+    const step = moveBetween(previous, fix);
+    if (step.speedMps < ADVANCING_MPS) {
       return STANDING;
     }
-    const earlier = previous.speedMps ? null : stepBefore(previous);
-    const move = earlier && moveBetween(earlier, fix);
-    // One jump of the position halves over two steps; real movement keeps its pace.
-    if (
-      move?.beyondError &&
-      Math.abs(move.speedMps / step.speedMps - 1) < 0.25
-    ) {
-      return move;
+    const unlessFar = step.beyondError ? null : STANDING;
+    // The last metres before a stop.
+    if (previous.speedMps) {
+      return unlessFar;
     }
-    return step.beyondError ? null : STANDING;
+    const earlier = stepBefore(previous);
+    if (!earlier) {
+      return null;
+    }
+    const move = moveBetween(earlier, fix);
+    // One jump of the position halves over two steps; real movement keeps its pace.
+    const keepsPace = Math.abs(move.speedMps / step.speedMps - 1) < 0.25;
+    if (!keepsPace) {
+      return unlessFar;
+    }
+    return moveBetween(trail[0], fix).beyondError ? move : null;
   }
 
   return fix => {

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import fc from 'fast-check';
 import { seededRandom } from '@/utils/random';
 import { createSpeedEstimator } from './speedEstimator';
@@ -122,18 +123,35 @@ describe('with no speed in the fixes', () => {
 
   test('one jump of a parked car’s position is no speed', () => {
     const speeds = along([0, 0, 30, 31, 31], 0).map(({ speedMps }) => speedMps);
-    expect(speeds).toEqual([0, 0, null, 0, 0]);
+    expect(speeds).toEqual([null, 0, null, 0, 0]);
   });
 
-  test('opened on the move, a false 0 gives way without overshoot', () => {
-    const speeds = [0, 20, 40, 60, 80, 100].map(
-      metres =>
-        second({ speedMps: 0, position: eastBy(metres) }, FLAT).speedMps,
-    );
-    expect(speeds.slice(1)).toEqual([
-      null,
-      ...Array(4).fill(expect.closeTo(20, 1)),
-    ]);
+  test.each([
+    [20, 5, 2],
+    [4, 10, 3],
+  ])(
+    'opened at %d m/s with %d m fixes, a false 0 never shows',
+    (mps, accuracyM, blanks) => {
+      const speeds = range(6).map(
+        atS =>
+          second({ speedMps: 0, position: eastBy(mps * atS), accuracyM }, FLAT)
+            .speedMps,
+      );
+      expect(speeds).toEqual(
+        range(6).map(atS => (atS < blanks ? null : expect.closeTo(mps, 1))),
+      );
+    },
+  );
+
+  test('nor does a false 0 at the end of a tunnel', () => {
+    along([0, 20, 40], 20);
+    range(8).forEach(() => second(null));
+    expect(along([220], 0)[0].speedMps).toBeNull();
+  });
+
+  test('a parked phone reads 0 from its second fix on', () => {
+    const speeds = along([0, 1, -1.5, 1, 0], 0).map(({ speedMps }) => speedMps);
+    expect(speeds).toEqual([null, 0, 0, 0, 0]);
   });
 });
 
