@@ -2,7 +2,7 @@ import { capitalize, formatNumber, joined } from '@/utils/text';
 import { formatMoment, MINUTE_MS } from '@/utils/time';
 import { formatDistance } from '@/utils/units';
 import { isCharging, isDriving } from './reading';
-import { activitiesOf, readPolicy } from './readPolicy';
+import { activitiesOf, CHECK_EVERY_MS, readPolicy } from './readPolicy';
 
 const CHARGE_WORDS = {
   Disconnected: 'Not plugged in',
@@ -31,9 +31,29 @@ export function describeCharge(reading, nowMs) {
   return `Charging${power}${goal}`;
 }
 
+// Well beyond what the read policy leaves between readings of each.
+const DRIVE_GOES_ON_MS = 5 * MINUTE_MS;
+const CHARGE_GOES_ON_MS = 30 * MINUTE_MS;
+
+/** `describeCharge`, which does not pass off as current a drive or charge that may be over. */
+export function describeChargeNow({ reading, state, nowMs }) {
+  const goesOnMs = isDriving(reading) ? DRIVE_GOES_ON_MS : CHARGE_GOES_ON_MS;
+  const mayBeOver =
+    (isDriving(reading) || isCharging(reading)) &&
+    (state?.restedAtMs > reading.takenAtMs ||
+      nowMs - reading.takenAtMs > goesOnMs);
+  return describeCharge(reading, nowMs) + (mayBeOver ? ' when last read' : '');
+}
+
 /** "Driver door and trunk open". */
 export const describeOpenings = ({ openings }) =>
   openings?.length ? `${capitalize(joined(openings))} open` : null;
+
+const STATE_HOLDS_MS = 3 * CHECK_EVERY_MS;
+
+/** Whether checks have been missed since the last state. A demo car's is never checked, and stays current. */
+export const isOutdated = ({ vehicle, state, nowMs }) =>
+  !vehicle.isDemo && nowMs - state?.checkedAtMs > STATE_HOLDS_MS;
 
 const AWAKE_BECAUSE = {
   driving: 'it is being driven',
@@ -45,10 +65,12 @@ const AWAKE_BECAUSE = {
   sentry: 'Sentry is on',
 };
 
-function whyAwake({ reading, state, pace }) {
+function whyAwake({ vehicle, reading, state, pace, nowMs }) {
   const sleptSince =
     state?.restedAtMs > (pace?.askedAtMs ?? reading?.takenAtMs);
-  if (!reading || state?.carState !== 'online' || sleptSince) {
+  const awake =
+    state?.carState === 'online' && !isOutdated({ vehicle, state, nowMs });
+  if (!reading || !awake || sleptSince) {
     return null;
   }
   const activities = isDriving(reading) ? ['driving'] : activitiesOf(reading);

@@ -85,7 +85,12 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
           <>
             <CarTitle vehicle={vehicle} state={state} nowMs={nowMs} />
             <ConnectionNotice notice={live.notice} onRetry={live.refresh} />
-            <RangeCard reading={reading} units={units} nowMs={nowMs} />
+            <RangeCard
+              reading={reading}
+              state={state}
+              units={units}
+              nowMs={nowMs}
+            />
             {reading && (
               <CabinTiles reading={reading} units={units} nowMs={nowMs} />
             )}

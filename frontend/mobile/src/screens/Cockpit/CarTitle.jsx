@@ -48,10 +48,7 @@ export default function CarTitle({ vehicle, state, nowMs }) {
             </Caption>
           </View>
         </TouchableRipple>
-        <StatePill
-          state={state}
-          nowMs={vehicle.isDemo ? state?.checkedAtMs : nowMs}
-        />
+        <StatePill vehicle={vehicle} state={state} nowMs={nowMs} />
       </View>
       {state?.carState === 'offline' && (
         <Caption>

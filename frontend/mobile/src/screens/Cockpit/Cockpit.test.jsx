@@ -14,7 +14,7 @@ import { clock } from '@/device/clock';
 import { billing, sandboxStore } from '@/services/billingService';
 import { addVehicles } from '@/services/garageService';
 import { saveReading } from '@/services/readingService';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@/utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 const NOW_MS = new Date(2026, 5, 3, 17, 2).getTime();
 const COMET = {
@@ -108,6 +108,32 @@ describe('a sleeping car', () => {
     await seeText('No data yet; open the app while the car is awake.');
     await seeText(/A sleeping car often reports offline/);
     expect(await button('Wake car')).toBeEnabled();
+  });
+});
+
+describe('a car that was last read while driven', () => {
+  beforeEach(async () => {
+    await givenLinkedOwner();
+    await standIn.car().drive();
+    await openApp();
+    await seeText('Driving');
+    await seeText('Probably awake because it is being driven.');
+  });
+
+  test('is not called driving once it sleeps', async () => {
+    await standIn.car().sleep();
+    setNow(NOW_MS + 4 * MINUTE_MS);
+    await restart();
+    await seeText('Driving when last read');
+  });
+
+  test('is not called awake an hour later with no network', async () => {
+    setConnected(false);
+    setNow(NOW_MS + HOUR_MS);
+    await restart();
+    await seeText('Driving when last read');
+    await seeLabel('Car state: Online, 1 h ago');
+    expect(screen.queryByText(/Probably awake/)).toBeNull();
   });
 });
 

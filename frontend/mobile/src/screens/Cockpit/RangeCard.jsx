@@ -4,7 +4,7 @@ import Panel from '@/components/cards/Panel';
 import { fonts, space } from '@/config/theme';
 import { knownAtMs } from '@/models/status/latestReading';
 import { isCharging, isDriving } from '@/models/status/reading';
-import { describeCharge } from '@/models/status/statusWords';
+import { describeChargeNow } from '@/models/status/statusWords';
 import { UNKNOWN } from '@/utils/text';
 import { formatAsOf } from '@/utils/time';
 import { distanceFigure, formatDistance } from '@/utils/units';
@@ -27,7 +27,7 @@ function iconFor(reading) {
     : 'power-plug-outline';
 }
 
-function Gauge({ reading, units, nowMs }) {
+function Gauge({ reading, state, units, nowMs }) {
   const { colors } = useTheme();
   const soft = { color: colors.onHeroVariant };
   const { rangeKm, socPct } = reading;
@@ -77,7 +77,7 @@ function Gauge({ reading, units, nowMs }) {
             variant="titleSmall"
             style={[styles.statusText, { color: colors.onHero }]}
           >
-            {describeCharge(reading, nowMs)}
+            {describeChargeNow({ reading, state, nowMs })}
           </Text>
         </View>
         <Text variant="bodySmall" style={soft}>
@@ -93,13 +93,13 @@ function Gauge({ reading, units, nowMs }) {
   );
 }
 
-export default function RangeCard({ reading, units, nowMs }) {
+export default function RangeCard({ reading, state, units, nowMs }) {
   const { colors } = useTheme();
 
   return (
     <Panel style={{ backgroundColor: colors.hero }}>
       {reading ? (
-        <Gauge reading={reading} units={units} nowMs={nowMs} />
+        <Gauge reading={reading} state={state} units={units} nowMs={nowMs} />
       ) : (
         <View style={styles.empty}>
           <Icon source="sleep" size={40} color={colors.accent} />

@@ -36,8 +36,9 @@ const Day = ({ fromMs, runs, checks, readings, wakes }) => (
     <View style={styles.dayWords}>
       <Text variant="labelLarge">{dayjs(fromMs).format('ddd D MMM')}</Text>
       <Caption>
-        {countOrNone(wakes, 'wake')} · {countOf(readings, 'reading')} ·{' '}
-        {countOf(checks, 'check')}
+        {wakes + readings + checks === 0
+          ? 'No requests'
+          : `${countOrNone(wakes, 'wake')} · ${countOf(readings, 'reading')} · ${countOf(checks, 'check')}`}
       </Caption>
     </View>
     <SleepStrip runs={runs} />

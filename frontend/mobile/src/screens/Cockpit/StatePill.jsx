@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
-import { formatAge, MINUTE_MS } from '@/utils/time';
-
-const CURRENT_FOR_MS = 3 * MINUTE_MS;
+import { isOutdated } from '@/models/status/statusWords';
+import { formatAge } from '@/utils/time';
 
 const LOOKS = {
   online: { label: 'Online', icon: 'access-point' },
@@ -12,13 +11,13 @@ const LOOKS = {
 };
 const UNCHECKED = { label: 'Not checked', icon: 'help-circle-outline' };
 
-export default function StatePill({ state, nowMs }) {
+export default function StatePill({ vehicle, state, nowMs }) {
   const { colors } = useTheme();
   const { label, icon } = LOOKS[state?.carState] ?? UNCHECKED;
-  const online = state?.carState === 'online';
   const age =
-    nowMs - state?.checkedAtMs > CURRENT_FOR_MS &&
+    isOutdated({ vehicle, state, nowMs }) &&
     formatAge(state.checkedAtMs, nowMs);
+  const online = state?.carState === 'online' && !age;
 
   return (
     <View
