@@ -9,6 +9,17 @@ import { ownerDatabase as db } from '@/repositories/database';
 import { HOUR_MS } from '@/utils/time';
 import { addSession, editSession } from '@/services/chargeLogService';
 
+export const HERE = { lat: 52.5, lng: 13.4 };
+export const HOME = {
+  id: 'home',
+  name: 'Home',
+  type: 'home',
+  ...HERE,
+  radiusM: 100,
+  pricePerKwh: 0.15,
+  currency: 'USD',
+};
+
 export const at = hour => Date.UTC(2026, 2, 10) + hour * HOUR_MS;
 
 export const sessions = () => chargeSessionRepository.forVehicle(db, VIN);

@@ -76,6 +76,46 @@ describe('from readings', () => {
     ]);
   });
 
+  test.each([
+    ['gear', { gear: null }],
+    ['range', { rangeKm: null, energyAddedKwh: null }],
+    ['odometer', { odometerKm: null }],
+  ])(
+    'a reply without the %s neither splits a drive nor costs its energy',
+    async (_, missing) => {
+      await readAlong(
+        [0, 0],
+        [2, 1, D],
+        [5, 4, { ...D, ...missing }],
+        [10, 10],
+      );
+      expect(await trips()).toMatchObject([
+        { source: 'readings', distanceKm: 10, energyKwh: 1.5 },
+      ]);
+    },
+  );
+
+  test('a drive through town that is read every 20 minutes is one trip', async () => {
+    await readAlong([0, 0], [20, 8, D], [40, 16, D], [60, 22]);
+    expect(await summary()).toEqual(['readings 22']);
+  });
+
+  test('a trip starts where the standing car last gave its position', async () => {
+    const unplaced = { lat: null, lng: null };
+    await readAlong([0, 0, { lat: 1, lng: 2 }], [5, 0, unplaced], [600, 40]);
+    expect(await trips()).toMatchObject([{ startLat: 1, startLng: 2 }]);
+  });
+
+  test('energy allows for a charge seen in a reply without the odometer', async () => {
+    const charged = { energyAddedKwh: 6, rangeAddedKm: 40 };
+    await readAlong(
+      [0, 0],
+      [60, 0, { ...charged, rangeKm: 440, odometerKm: null }],
+      [600, 100, { ...charged, rangeKm: 340 }],
+    );
+    expect(await trips()).toMatchObject([{ energyKwh: 15 }]);
+  });
+
   test('a gap becomes an estimate with its window', async () => {
     await missDrive();
     expect(await trips()).toMatchObject([

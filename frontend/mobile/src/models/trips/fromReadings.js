@@ -4,9 +4,8 @@ import { newTrip } from './trip';
 
 // Less is left on the odometer, for the next trip to count.
 const SHORTEST_TRIP_KM = 0.05;
-// Two readings belong to one drive if they are close, or if the car was evidently on the move all the while.
-const CLOSE_MS = 15 * MINUTE_MS;
-const STEADY = { kmh: 30, withinMs: HOUR_MS };
+// Two readings belong to one drive if the way between them, at a town's pace, leaves no time for a long stop.
+const ONE_DRIVE = { kmh: 30, longestStopMs: 15 * MINUTE_MS, withinMs: HOUR_MS };
 // A short way between a drive's reading and a distant one is just leaving or finding a parking space.
 const PARKING = { km: 1, kmh: 20 };
 const GREATEST_LEAP = { km: 1000, kmh: 250 };
@@ -22,16 +21,56 @@ function canFollow(earlier, later) {
   );
 }
 
+function fitsOneDrive(from, to) {
+  const gapMs = to.atMs - from.atMs;
+  const drivingMs =
+    ((to.odometerKm - from.odometerKm) / ONE_DRIVE.kmh) * HOUR_MS;
+  return (
+    gapMs <= ONE_DRIVE.withinMs && gapMs - drivingMs <= ONE_DRIVE.longestStopMs
+  );
+}
+
+const sightingOf = reading => ({
+  atMs: reading.takenAtMs,
+  odometerKm: reading.odometerKm,
+  rangeKm: reading.rangeKm,
+  lat: reading.lat,
+  lng: reading.lng,
+  driving: reading.gear === null ? null : isDriving(reading),
+});
+
+const kmSinceRangeOf = (from, km) => (from.kmSinceRange ?? 0) + km;
+
+/** A sighting with what its reply lacked worked out from the one before. */
+function completed(seen, from) {
+  const odometerKm = Math.max(seen.odometerKm, from.odometerKm);
+  const km = odometerKm - from.odometerKm;
+  const hasMoved = km >= SHORTEST_TRIP_KM;
+  return {
+    ...seen,
+    odometerKm,
+    driving: seen.driving ?? (hasMoved && fitsOneDrive(from, seen)),
+    ...(seen.lat === null && !hasMoved && { lat: from.lat, lng: from.lng }),
+    ...(seen.rangeKm === null && {
+      rangeKm: from.rangeKm,
+      kmSinceRange: kmSinceRangeOf(from, km),
+    }),
+  };
+}
+
+/** A mark with the range that charging has added since. */
+const recharged = (mark, { addedKwh, kwhPerRangeKm }) =>
+  mark.rangeKm === null || kwhPerRangeKm === null
+    ? mark
+    : { ...mark, rangeKm: mark.rangeKm + addedKwh / kwhPerRangeKm };
+
 /** When the car covered the way between two sightings, and whether that was seen or is only a window. */
 function timeLeg(from, to, km) {
-  const gapMs = to.atMs - from.atMs;
   const window = { startAtMs: from.atMs, endAtMs: to.atMs };
-  const steady =
-    gapMs <= STEADY.withinMs && km >= (STEADY.kmh * gapMs) / HOUR_MS;
   if (!from.driving && !to.driving) {
     return { ...window, source: 'gap' };
   }
-  if (gapMs <= CLOSE_MS || steady) {
+  if (fitsOneDrive(from, to)) {
     return { ...window, source: 'readings' };
   }
   if (km > PARKING.km) {
@@ -59,7 +98,7 @@ function energyOf({ distanceKm, source }, use, kwhPerRangeKm) {
     : null;
 }
 
-function extendTrip(from, to, { openTrip, addedKwh, kwhPerRangeKm, identity }) {
+function extendTrip(from, to, { openTrip, kwhPerRangeKm, identity }) {
   const km = to.odometerKm - from.odometerKm;
   const { mostlyParked, ...leg } = timeLeg(from, to, km);
   const begun =
@@ -71,10 +110,11 @@ function extendTrip(from, to, { openTrip, addedKwh, kwhPerRangeKm, identity }) {
   const use = begun ? { ...from.use } : { km: 0, rangeKm: 0 };
   if (
     !mostlyParked &&
-    ![from.rangeKm, to.rangeKm, kwhPerRangeKm].includes(null)
+    !to.kmSinceRange &&
+    ![from.rangeKm, kwhPerRangeKm].includes(null)
   ) {
-    use.km += km;
-    use.rangeKm += from.rangeKm + addedKwh / kwhPerRangeKm - to.rangeKm;
+    use.km += kmSinceRangeOf(from, km);
+    use.rangeKm += from.rangeKm - to.rangeKm;
   }
   const route = {
     ...(begun ?? {
@@ -101,27 +141,19 @@ function extendTrip(from, to, { openTrip, addedKwh, kwhPerRangeKm, identity }) {
  * names. Gives `{mark, trip}`: where the count now stands, and the trip to save or null.
  */
 export function followOdometer(mark, reading, context) {
-  const { takenAtMs: atMs, odometerKm, rangeKm, lat, lng } = reading;
-  const seen = {
-    atMs,
-    odometerKm,
-    rangeKm,
-    lat,
-    lng,
-    driving: isDriving(reading),
-  };
-  if (!odometerKm || !mark) {
-    return { mark: odometerKm ? seen : mark, trip: null };
+  const seen = sightingOf(reading);
+  if (!mark) {
+    return { mark: seen.odometerKm ? seen : null, trip: null };
+  }
+  const last = recharged(mark, context);
+  if (!seen.odometerKm) {
+    return { mark: last, trip: null };
   }
   // An odometer that leaps or runs back is doubted, until the next reading bears it out.
-  const from = [mark, mark.doubted].find(
+  const from = [last, last.doubted].find(
     earlier => earlier && canFollow(earlier, seen),
   );
   return from
-    ? extendTrip(
-        from,
-        { ...seen, odometerKm: Math.max(odometerKm, from.odometerKm) },
-        context,
-      )
-    : { mark: { ...mark, doubted: seen }, trip: null };
+    ? extendTrip(from, completed(seen, from), context)
+    : { mark: { ...last, doubted: seen }, trip: null };
 }
