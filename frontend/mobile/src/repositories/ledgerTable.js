@@ -2,7 +2,7 @@ import { defineTable } from './table';
 
 const PAGE_SIZE = 30;
 
-/** A table of a car's records that have an `id` and are listed newest first, by the column `datedBy`. */
+/** A table of a car's records, listed newest first: by the column `datedBy`, then by `id`, which for typed ones is a UUID v7. */
 export function defineLedgerTable(name, { datedBy, listedIf = '1', ...shape }) {
   const table = defineTable(name, shape);
 

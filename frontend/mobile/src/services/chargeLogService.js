@@ -1,4 +1,4 @@
-import { v4 as newId } from 'uuid';
+import { v7 as newId } from 'uuid';
 import { reviseSession } from '@/models/charging/reviseSession';
 import { isSameCharge, newSession } from '@/models/charging/session';
 import { chargingTotals, rankStations } from '@/models/charging/totals';

@@ -1,4 +1,4 @@
-import { v4 as newId } from 'uuid';
+import { v7 as newId } from 'uuid';
 import { databaseFor } from '@/repositories/database';
 import { expenseRepository } from '@/repositories/expenseRepository';
 import { ledgerTotalRepository } from '@/repositories/ledgerTotalRepository';

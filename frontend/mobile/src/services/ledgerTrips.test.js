@@ -203,6 +203,21 @@ describe('the owner’s word', () => {
     expect(await summary()).toEqual(['gap 18', 'manual 10', 'manual 12']);
   });
 
+  test('an estimate saved without a change stays an estimate', async () => {
+    await missDrive();
+    const before = await trips();
+    await editTrip(ownerScope, before[0].id, {});
+    expect(await trips()).toEqual(before);
+  });
+
+  test('of trips typed with the same start, the last typed leads', async () => {
+    for (const distanceKm of [1, 2, 3, 4, 5]) {
+      await addTrip(ownerScope, { ...during(0, 60), distanceKm });
+    }
+    const { items } = await loadTripPage(ownerScope, null);
+    expect(items.map(trip => trip.distanceKm)).toEqual([5, 4, 3]);
+  });
+
   test('a trip edited or deleted in mid-drive stays so', async () => {
     await readAlong([0, 0], [5, 4, D]);
     await editTrip(ownerScope, (await trips())[0].id, { distanceKm: 3 });

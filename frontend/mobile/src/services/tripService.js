@@ -1,4 +1,4 @@
-import { v4 as newId } from 'uuid';
+import { v7 as newId } from 'uuid';
 import { withdrawal } from '@/models/trips/overlaps';
 import { newTrip } from '@/models/trips/trip';
 import { databaseFor } from '@/repositories/database';
@@ -54,9 +54,12 @@ export const addTrip = (scope, fields) =>
 export const editTrip = (scope, id, changes) =>
   commitPlan(scope, async db => {
     const trip = await requireRecord(tripRepository, scope, id);
-    return planReplacement(db, trip, [
-      newTrip({ ...trip, ...changes, edited: true }),
-    ]);
+    // Saving an untouched form must not turn an estimate into the owner's word.
+    return Object.keys(changes).length === 0
+      ? []
+      : planReplacement(db, trip, [
+          newTrip({ ...trip, ...changes, edited: true }),
+        ]);
   });
 
 export const deleteTrip = (scope, id) =>

@@ -1,6 +1,7 @@
 // yup schemas for the kinds of field that forms share. Each takes the typed text and gives the clean value.
+import CURRENCY_OF_REGION from 'country-to-currency';
 import { mixed, number, string } from 'yup';
-import { decimalsOf, isCurrency, PRICE_DECIMALS, spellingsOf } from './money';
+import { decimalsOf, hasSmallUnit, PRICE_DECIMALS, spellingsOf } from './money';
 import { DAY_MS, MINUTE_MS } from './time';
 import { readTypedNumber } from './typedNumber';
 
@@ -8,6 +9,9 @@ const LARGEST_AMOUNT = 1e9;
 const EARLIEST_YEAR = 2008;
 // The car's clock, which dates its records, may run ahead of the phone's.
 const CLOCK_SLACK_MS = 10 * MINUTE_MS;
+
+const isInUse = currency =>
+  Object.values(CURRENCY_OF_REGION).includes(currency);
 
 function problemWith(text, { min = 0, ...rules }) {
   const { value, problem } = readTypedNumber(text, rules);
@@ -22,14 +26,17 @@ function problemWith(text, { min = 0, ...rules }) {
     : undefined;
 }
 
-/** A number within `{min, max, decimals, units}`. Empty is null, or else the error `ifEmpty`. */
-export const numberField = ({ ifEmpty, ...rules }) =>
+/**
+ * A number within `{min, max, decimals, units}`. Empty is null, or else the error `ifEmpty`.
+ * `rewrite` turns a notation of the field's own into a number's.
+ */
+export const numberField = ({ ifEmpty, rewrite = text => text, ...rules }) =>
   mixed()
     .nullable()
-    .transform(text => readTypedNumber(text, rules).value ?? null)
+    .transform(text => readTypedNumber(rewrite(text), rules).value ?? null)
     .test((value, { originalValue, createError }) => {
       const message =
-        problemWith(originalValue, rules) ??
+        problemWith(rewrite(originalValue), rules) ??
         (value === null ? ifEmpty : undefined);
       // As a function, the message is not searched for yup's placeholders.
       return message ? createError({ message: () => message }) : true;
@@ -37,7 +44,7 @@ export const numberField = ({ ifEmpty, ...rules }) =>
 
 const inFormCurrency = rulesFor =>
   mixed().when('currency', ([currency]) =>
-    isCurrency(currency) ? numberField(rulesFor(currency)) : mixed(),
+    isInUse(currency) ? numberField(rulesFor(currency)) : mixed(),
   );
 
 /** Money in the form's `currency`, as a decimal. */
@@ -49,16 +56,18 @@ export const amountField = rules =>
     ...rules,
   }));
 
-/** The price of one `unit` in the form's `currency`. */
-export const priceField = (unit, rules) =>
+/** A price in the form's `currency`, for a unit that people spell as `unitNames`. */
+export const priceField = (unitNames, rules) =>
   inFormCurrency(currency => ({
     // Under a thousand, a pump price such as 1,799 has only one reading.
-    max: decimalsOf(currency) === 0 ? 99_999 : 999,
+    max: hasSmallUnit(currency) ? 99_999 : 999,
     decimals: PRICE_DECIMALS,
     units: [...spellingsOf(currency), ''].flatMap(money => [
       money,
-      `${money}/${unit}`,
-      `${money} per ${unit}`,
+      ...unitNames.flatMap(unit => [
+        `${money}/${unit}`,
+        `${money} per ${unit}`,
+      ]),
     ]),
     ...rules,
   }));
@@ -67,7 +76,7 @@ export const currencyField = () =>
   string()
     .trim()
     .uppercase()
-    .test('currency', 'Use a code such as USD.', isCurrency);
+    .test('currency', 'Use a code such as USD.', isInUse);
 
 /** Trimmed text. Empty is null. */
 export const textField = longest =>

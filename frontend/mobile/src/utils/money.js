@@ -9,17 +9,25 @@ const WITHOUT_DECIMALS =
   /BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF/;
 const WITH_THREE_DECIMALS = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
 
-const LOCAL_SIGNS = {
-  CHF: 'Fr',
-  CZK: 'Kč',
-  DKK: 'kr',
-  EUR: 'euro',
-  HUF: 'Ft',
-  ISK: 'kr',
-  NOK: 'kr',
-  PLN: 'zł',
-  SEK: 'kr',
-  USD: 'US$',
+// These have decimals on paper, yet a litre of fuel costs hundreds or thousands.
+const OTHER_SMALL_UNITS =
+  /AMD|ARS|COP|CRC|IDR|IQD|IRR|KHR|LAK|LBP|MMK|MNT|NGN|TZS|UZS/;
+
+// What else people write for a currency, by its code or its sign.
+const NICKNAMES = {
+  $: ['dollar', 'dollars'],
+  CHF: ['Fr'],
+  CZK: ['Kč'],
+  DKK: ['kr'],
+  EUR: ['euro', 'euros'],
+  GBP: ['pound', 'pounds'],
+  HUF: ['Ft'],
+  ISK: ['kr'],
+  JPY: ['yen', '円'],
+  NOK: ['kr'],
+  PLN: ['zł'],
+  SEK: ['kr'],
+  USD: ['US$'],
 };
 
 export const isCurrency = code => /^[A-Z]{3}$/.test(code);
@@ -30,6 +38,10 @@ export function decimalsOf(currency) {
   }
   return WITH_THREE_DECIMALS.test(currency) ? 3 : 2;
 }
+
+/** Whether a kWh or a litre can cost a thousand of this currency. */
+export const hasSmallUnit = currency =>
+  decimalsOf(currency) === 0 || OTHER_SMALL_UNITS.test(currency);
 
 /** 4.2 dollars are 420. Halves round up, also those that binary fractions put a hair below, such as 1.005. */
 export const toMinor = (amount, currency) =>
@@ -95,10 +107,7 @@ export const toTypedPrice = (price, currency) =>
 /** What people type beside an amount: for CAD, "CAD", "CA$" and "$". */
 export function spellingsOf(currency) {
   const sign = formatMoney(0, currency).replace(/[\d.\s]/g, '');
-  return [
-    currency,
-    sign,
-    sign.replace(/[A-Z]/g, ''),
-    LOCAL_SIGNS[currency],
-  ].filter(Boolean);
+  return [currency, sign, sign.replace(/[A-Z]/g, '')]
+    .filter(Boolean)
+    .flatMap(name => [name, ...(NICKNAMES[name] ?? [])]);
 }

@@ -5,6 +5,18 @@ const GROUPED =
   /^(?<whole>[1-9]\d{0,2}([.,'\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](?<fraction>\d*))?$/;
 const LONGEST_TEXT = 40;
 
+/** Typed or pasted text with plain digits, dashes, quotes and spaces, and no invisible marks. */
+export const tidyTyping = text =>
+  text
+    .replace(/º/g, '°')
+    .normalize('NFKC')
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[−–]/g, '-')
+    .replace(/[’′]/g, "'")
+    .replace(/”/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim();
+
 const squeeze = text => text.toLowerCase().replace(/[\s.+-]/g, '');
 
 function readAs(pattern, figure, sign) {
@@ -22,11 +34,7 @@ function readAs(pattern, figure, sign) {
  * or `{problem}`, a message for the owner. `units` are the spellings allowed beside the figure, the usual one first.
  */
 export function readTypedNumber(text, { decimals, max, units = [] }) {
-  const tidy = text
-    .normalize('NFKC')
-    .replace(/[−–]/g, '-')
-    .replace(/’/g, "'")
-    .trim();
+  const tidy = tidyTyping(text);
   if (tidy === '') {
     return { value: null };
   }
@@ -58,7 +66,8 @@ export function readTypedNumber(text, { decimals, max, units = [] }) {
 
   // "1,234" and "1.234" read both ways. The field's limits may settle it, and the app itself groups with commas.
   const couldBeGrouped = grouped && (!plain || Math.abs(grouped.value) <= max);
-  if (plain && couldBeGrouped && (decimals >= 3 || figure.includes('.'))) {
+  const couldBePlain = plain && decimals >= (figure.includes('.') ? 1 : 3);
+  if (couldBePlain && couldBeGrouped) {
     return {
       problem: `“${figure}” can be read two ways. Type ${grouped.value} or ${toTypedNumber(plain.value, decimals)}.`,
     };

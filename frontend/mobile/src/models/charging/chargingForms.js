@@ -10,39 +10,33 @@ import {
 } from '@/utils/formFields';
 import { toTypedAmount, toTypedPrice } from '@/utils/money';
 import { toTypedNumber } from '@/utils/typedNumber';
+import { toTypedDegrees, withoutCompass } from './coordinates';
 
 /** The place of a session that was in none of the geofences. */
 export const ELSEWHERE = '';
 
 const RADIUS_M = { min: 50, max: 1000, usual: 100 };
-// A ten-centimetre step.
-const DEGREE_DECIMALS = 6;
+const MOST_DEGREES = { lat: 90, lng: 180 };
 
-const degreesField = (max, ifEmpty) =>
+const degreesField = (axis, ifEmpty) =>
   numberField({
-    min: -max,
-    max,
+    min: -MOST_DEGREES[axis],
+    max: MOST_DEGREES[axis],
     decimals: 20,
-    units: ['degrees', '°'],
+    units: ['decimal degrees', 'degrees', '°'],
+    rewrite: text => withoutCompass(text, axis),
     ifEmpty,
   });
 
 const position = {
-  lat: degreesField(90, 'Enter the latitude.'),
-  lng: degreesField(180, 'Enter the longitude.'),
+  lat: degreesField('lat', 'Enter the latitude.'),
+  lng: degreesField('lng', 'Enter the longitude.'),
 };
 
 export const positionValues = ({ lat = null, lng = null }) => ({
-  lat: toTypedNumber(lat, DEGREE_DECIMALS),
-  lng: toTypedNumber(lng, DEGREE_DECIMALS),
+  lat: toTypedDegrees(lat),
+  lng: toTypedDegrees(lng),
 });
-
-/** The `{lat, lng}` texts in "52.5163, 13.3777", as map apps copy a position, or null. */
-export function readCoordinatePair(text) {
-  const [, lat, lng] =
-    /^[\s(]*(-?\d+[.,]\d+)[\s,;]+(-?\d+[.,]\d+)[\s)]*$/.exec(text) ?? [];
-  return lat ? { lat, lng } : null;
-}
 
 /** What a new geofence starts as: the owner's home until there is one, and at a session's position if given one. */
 export function suggestGeofence(session, geofences, currency) {
@@ -72,7 +66,7 @@ export const geofenceSchema = object({
     units: ['metres', 'meters', 'm'],
     ifEmpty: 'Enter the radius.',
   }),
-  pricePerKwh: priceField('kWh', {
+  pricePerKwh: priceField(['kWh'], {
     ifEmpty: 'Enter the price, or 0 if charging is free.',
   }),
   currency: currencyField(),
@@ -107,11 +101,11 @@ const onlyElsewhere = field =>
     id === ELSEWHERE ? field : mixed().strip(),
   );
 
-const optionalDegrees = (max, otherName) =>
-  degreesField(max).test(
+const optionalDegrees = (axis, otherAxis) =>
+  degreesField(axis).test(
     'pair',
     'Enter both coordinates, or neither.',
-    (degrees, { parent }) => degrees !== null || parent[otherName] === null,
+    (degrees, { parent }) => degrees !== null || parent[otherAxis] === null,
   );
 
 export const sessionSchema = object({
@@ -126,8 +120,8 @@ export const sessionSchema = object({
   endAtMs: endField(0),
   geofenceId: string(),
   stationName: onlyElsewhere(textField(60)),
-  lat: onlyElsewhere(optionalDegrees(90, 'lng')),
-  lng: onlyElsewhere(optionalDegrees(180, 'lat')),
+  lat: onlyElsewhere(optionalDegrees('lat', 'lng')),
+  lng: onlyElsewhere(optionalDegrees('lng', 'lat')),
   cost: amountField(),
   currency: currencyField(),
 });

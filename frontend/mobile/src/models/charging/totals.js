@@ -37,8 +37,13 @@ function stationOf(lines, geofences) {
   const geofence = geofences.find(({ id }) => id === heading);
   // Unpriced energy is not free energy, and currencies are never mixed: the average is of the main one.
   const priced = greatest(
-    lines.filter(line => line.currency !== null),
-    line => line.quantity,
+    subtotals(lines).map(cost => ({
+      ...cost,
+      quantity: sum(lines, line =>
+        line.currency === cost.currency ? line.quantity : 0,
+      ),
+    })),
+    cost => cost.quantity,
   );
   return {
     id: heading,

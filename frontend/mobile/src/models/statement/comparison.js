@@ -13,21 +13,23 @@ import { KM_PER_MILE } from '@/utils/units';
 const LITRES_PER_US_GALLON = 3.785411784;
 const LITRES_PER_UK_GALLON = 4.54609;
 
-const BY_LITRE = { volume: 'L', volumeName: 'litre', litres: 1 };
+const BY_LITRE = { volume: 'L', volumeNames: ['litre', 'liter'], litres: 1 };
 const BY_GALLON = {
   volume: 'gal',
-  volumeName: 'gallon',
+  volumeNames: ['gallon'],
   litres: LITRES_PER_US_GALLON,
 };
 
 // `flipEconomy` turns L/100 km into the owner's unit, and that back again.
 const PER_100_KM = {
   economy: 'L/100 km',
+  shortEconomies: ['L/100', 'L'],
   mostEconomy: 50,
   flipEconomy: same => same,
 };
 const milesPer = (litres, economy) => ({
   economy,
+  shortEconomies: ['mpg'],
   mostEconomy: 250,
   flipEconomy: value => (100 * litres) / KM_PER_MILE / value,
 });
@@ -53,7 +55,7 @@ export const sampleComparison = ({ pricePerKwh, currency }) => ({
 export function comparisonSchema(settings) {
   const fuel = fuelUnitsFor(settings);
   return object({
-    gasPrice: priceField(fuel.volume, {
+    gasPrice: priceField([fuel.volume, ...fuel.volumeNames], {
       min: 0.0001,
       ifEmpty: 'Enter the gasoline price.',
     }),
@@ -61,7 +63,7 @@ export function comparisonSchema(settings) {
       min: 1,
       max: fuel.mostEconomy,
       decimals: 2,
-      units: [fuel.economy],
+      units: [fuel.economy, ...fuel.shortEconomies],
       ifEmpty: 'Enter the fuel economy.',
     }),
     premium: amountField(),
@@ -107,5 +109,5 @@ export function describeComparison(
   const fuel = fuelUnitsFor(settings);
   const economy = toTypedNumber(fuel.flipEconomy(compareLPer100km), 2);
   const pumpPrice = Number((gasPricePerL * fuel.litres).toFixed(3));
-  return `${economy} ${fuel.economy} at ${formatPrice(pumpPrice, currency)} a ${fuel.volumeName}`;
+  return `${economy} ${fuel.economy} at ${formatPrice(pumpPrice, currency)} a ${fuel.volumeNames[0]}`;
 }

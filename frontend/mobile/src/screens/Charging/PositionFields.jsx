@@ -7,10 +7,8 @@ import TileRow from '@/components/layout/TileRow';
 import { usePhonePosition } from '@/hooks/useGeofences';
 import useNow from '@/hooks/useNow';
 import useStoredStatus from '@/hooks/useStoredStatus';
-import {
-  positionValues,
-  readCoordinatePair,
-} from '@/models/charging/chargingForms';
+import { positionValues } from '@/models/charging/chargingForms';
+import { readCoordinatePair } from '@/models/charging/coordinates';
 import { knownAtMs } from '@/models/status/latestReading';
 import { formatAsOf } from '@/utils/time';
 
@@ -82,6 +80,14 @@ export default function PositionFields({ form }) {
     fill(form, (pasted && readCoordinatePair(text)) || { [name]: text });
   }
 
+  // A pair typed key by key is whole only once the field is left.
+  function leave(name) {
+    const pair = readCoordinatePair(form.getValues(name));
+    if (pair) {
+      fill(form, pair);
+    }
+  }
+
   const degrees = (name, label) => (
     <TextField
       control={form.control}
@@ -90,6 +96,7 @@ export default function PositionFields({ form }) {
       keyboardType={SIGNED_KEYPAD}
       autoCorrect={false}
       onChangeText={text => enter(name, text)}
+      onBlur={() => leave(name)}
       style={styles.degrees}
     />
   );
