@@ -4,11 +4,19 @@ import Caption from '@/components/common/Caption';
 import { COLUMN_MAX_WIDTH, TOUCH_TARGET } from '@/config/theme';
 import useGarage from '@/hooks/useGarage';
 
+// The bar has one line, so larger text would only be cut off.
+const MAX_TEXT_SCALE = 1.25;
+
 function ShownCar() {
   const { vehicle } = useGarage();
   return (
     vehicle && (
-      <Caption variant="bodyMedium" numberOfLines={1} style={styles.car}>
+      <Caption
+        variant="bodyMedium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={styles.car}
+      >
         {vehicle.isDemo && 'Demo · '}
         {vehicle.displayName}
       </Caption>
@@ -29,7 +37,10 @@ export default function TitleBar({ navigation, route, options }) {
           style={styles.back}
         />
       )}
-      <Appbar.Content title={options.title} />
+      <Appbar.Content
+        title={options.title}
+        titleMaxFontSizeMultiplier={MAX_TEXT_SCALE}
+      />
       {options.namesCar && <ShownCar />}
       {options.headerRight?.({})}
     </Appbar.Header>

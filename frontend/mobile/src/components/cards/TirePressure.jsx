@@ -5,8 +5,8 @@ import { ALERT_BADGES, WHEEL_NAMES } from '@/models/tires/tireWords';
 import { capitalize } from '@/utils/text';
 import { formatPressure, pressureFigure } from '@/utils/units';
 
-// The figure is large already, and must fit beside the car.
-const FIGURE_MAX_SCALE = 1.3;
+// The figure and its badge must fit beside the car.
+const MAX_TEXT_SCALE = 1.3;
 
 /** One wheel's pressure, with a badge for each of its `alerts` and the `age` of an old value. */
 export default function TirePressure({
@@ -35,7 +35,7 @@ export default function TirePressure({
     >
       <Text
         variant={large ? 'headlineMedium' : 'titleLarge'}
-        maxFontSizeMultiplier={FIGURE_MAX_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         style={badges.length > 0 && { color: colors.error }}
       >
         {pressureFigure(psi, units)}
@@ -46,6 +46,7 @@ export default function TirePressure({
         <Text
           key={badge}
           variant="labelMedium"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={[
             styles.badge,
             { color: colors.error, backgroundColor: colors.errorContainer },

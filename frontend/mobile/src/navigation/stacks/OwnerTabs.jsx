@@ -51,6 +51,8 @@ export default function OwnerTabs() {
         headerShown: false,
         sceneStyle: { paddingLeft: left, paddingRight: right },
         tabBarHideOnKeyboard: true,
+        // Five larger labels would not fit across a phone.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.onSurface,
         tabBarInactiveTintColor: colors.onSurfaceVariant,

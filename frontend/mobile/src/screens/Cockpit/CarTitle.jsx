@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
@@ -10,8 +10,11 @@ import { describeVehicle } from '@/models/garage/vin';
 import CarSwitcher from './CarSwitcher';
 import StatePill from './StatePill';
 
+const NAME_MIN_WIDTH = 130;
+
 export default function CarTitle({ vehicle, state, nowMs }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { vehicleChoice } = useGarage();
   const [switching, setSwitching] = useState(false);
   const openSwitcher = () => setSwitching(true);
@@ -25,7 +28,7 @@ export default function CarTitle({ vehicle, state, nowMs }) {
           accessibilityHint="Switches car"
           borderless
           onPress={openSwitcher}
-          style={styles.car}
+          style={[styles.car, { flexBasis: NAME_MIN_WIDTH * fontScale }]}
         >
           <View>
             <View style={styles.nameRow}>
@@ -74,11 +77,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: space.gap,
     paddingTop: space.gap,
   },
-  car: { flexShrink: 1, minHeight: TOUCH_TARGET, borderRadius: 4 },
+  car: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, borderRadius: 4 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { flexShrink: 1 },
 });
