@@ -19,6 +19,11 @@ const replyWith = (frontLeftBar, timestamp) =>
     },
   });
 
+const isPainted = picture =>
+  picture
+    .locator('canvas')
+    .evaluate(canvas => canvas.toDataURL() !== canvas.cloneNode().toDataURL());
+
 test('acceptance check 4: Slow leak', async ({ page, server }) => {
   const standIn = standInAt(server.origin);
   await standIn.reset();
@@ -33,6 +38,7 @@ test('acceptance check 4: Slow leak', async ({ page, server }) => {
     .filter({ hasText: 'Slow leak, front left' });
   await expect(alert).toContainText('Down 2.5 psi in 6 days');
 
+  const car = page.getByRole('img', { name: 'Juniper from above' });
   const wheel = page.getByRole('group', {
     name: 'Front left, 39.5 psi, slow leak',
   });
@@ -48,6 +54,9 @@ test('acceptance check 4: Slow leak', async ({ page, server }) => {
       .poll(async () => (await trend.boundingBox()).x)
       .toBeGreaterThan(420);
     await expect(wheel).toBeInViewport();
+    for (const picture of [car, trend]) {
+      await expect.poll(() => isPainted(picture)).toBe(true);
+    }
   });
 
   await test.step('dismissal outlasts a restart, and the badge stays', async () => {

@@ -2,10 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import Spinner from '@/components/common/Spinner';
 
-/**
- * A screen whose code loads when it is first shown.
- * React's `lazy` would keep the spinner up for at least 300 ms, and never try a failed load again.
- */
+/** A screen whose code loads when it is first shown. React's `lazy` would keep the spinner up for at least 300 ms. */
 export default function onDemand(load) {
   let Screen = null;
 
