@@ -4,8 +4,15 @@ import Panel from '@/components/cards/Panel';
 import Caption from './Caption';
 import { space } from '@/config/theme';
 
-/** A list's row: a title with its figure opposite, over lines of notes. */
-export default function RecordRow({ icon, title, figure, notes, onPress }) {
+/** A list's row: a title with its figure opposite, over lines of notes. A `picture` replaces the icon. */
+export default function RecordRow({
+  icon,
+  picture,
+  title,
+  figure,
+  notes,
+  onPress,
+}) {
   const { colors } = useTheme();
   const lines = notes.filter(Boolean);
 
@@ -17,7 +24,7 @@ export default function RecordRow({ icon, title, figure, notes, onPress }) {
       onPress={onPress}
       contentStyle={styles.row}
     >
-      <Icon source={icon} size={24} color={colors.primary} />
+      {picture ?? <Icon source={icon} size={24} color={colors.primary} />}
       <View style={styles.words}>
         <View style={styles.headline}>
           <Text variant="titleMedium" style={styles.title}>

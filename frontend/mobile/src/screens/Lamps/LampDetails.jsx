@@ -5,6 +5,7 @@ import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import GroupHeading from '@/components/common/GroupHeading';
 import Notice from '@/components/common/Notice';
+import RecordRow from '@/components/common/RecordRow';
 import LampPicture from '@/components/drawings/LampPicture';
 import { space } from '@/config/theme';
 import {
@@ -12,7 +13,6 @@ import {
   inOtherColors,
   SEVERITIES,
 } from '@/models/lamps/catalogue';
-import LampRow from './LampRow';
 
 const TONES = { stop: 'error', check: 'warning', info: 'info' };
 
@@ -47,9 +47,11 @@ export default function LampDetails({ lamp, confidence, children }) {
       {children}
       {twins.length > 0 && <GroupHeading>Is yours another color?</GroupHeading>}
       {twins.map(twin => (
-        <LampRow
+        <RecordRow
           key={twin.id}
-          lamp={twin}
+          picture={<LampPicture lamp={twin} size={56} />}
+          title={twin.name}
+          notes={[`${COLOR_NAMES[twin.color]} · ${SEVERITIES[twin.severity]}`]}
           onPress={() => navigation.navigate('Lamp', { lampId: twin.id })}
         />
       ))}

@@ -4,13 +4,12 @@ import { permissions } from 'react-native-permissions';
 import { camera } from 'react-native-vision-camera';
 import { setAppState } from '@test/appState';
 import { paintIcon } from '@test/lampPictures';
-import { openApp } from '@test/openApp';
+import { button, openApp } from '@test/openApp';
 import { guideById } from '@/models/handbook/guides';
 
 const aimAt = (icon, ink) => {
   camera.paint = context => paintIcon(context, icon, { ink, size: 140 });
 };
-const button = name => screen.findByRole('button', { name });
 
 test.each(['BGRA', 'RGBA'])(
   'names a red lamp from a camera with %s pixels and leads to its guide',

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, seeText } from '@test/openApp';
+import { enterDemo } from '@/services/demoService';
+import { saveSettings } from '@/services/settingsService';
+
+const LISTS = [
+  ['trips', /Wh\//],
+  ['charging', /^Total · /],
+  ['expenses', /^Insurance, /],
+  ['statement', /^Monthly average/],
+];
+
+test('the demo fills every screen and offers nothing to add', async () => {
+  await enterDemo();
+  for (const [path, figure] of LISTS) {
+    await openApp(path);
+    expect(await screen.findAllByLabelText(figure)).not.toEqual([]);
+    expect(screen.queryByLabelText(/^Add /)).toBeNull();
+    screen.unmount();
+  }
+});
+
+test.each(LISTS.map(([path]) => path))(
+  '%s asks for a car when there is none',
+  async path => {
+    await saveSettings({ withoutCar: true });
+    await openApp(path);
+    await seeText('No car yet');
+  },
+);

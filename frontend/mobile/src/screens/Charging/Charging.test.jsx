@@ -1,0 +1,117 @@
+import { act, screen } from '@testing-library/react-native';
+import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
+import { add, fill, fire, press } from '@test/formSteps';
+import { dateDialogs } from '@test/natives/@react-native-community/datetimepicker';
+import { gps } from '@test/natives/@react-native-community/geolocation';
+import { permissions } from '@test/natives/react-native-permissions';
+import { openApp, seeLabel, seeText } from '@test/openApp';
+import { Platform } from 'react-native';
+import { clock } from '@/device/clock';
+import { saveReading } from '@/services/readingService';
+
+const NOON_MS = new Date(2026, 9, 15, 12).getTime();
+const HERE = { lat: 52.5, lng: 13.4 };
+
+const givenCarCharged20Kwh = () =>
+  saveReading(
+    aReading(NOON_MS, {
+      ...HERE,
+      chargingState: 'Charging',
+      chargerKw: 10,
+      energyAddedKwh: 20,
+    }),
+  );
+
+beforeEach(async () => {
+  jest.spyOn(clock, 'now').mockReturnValue(NOON_MS);
+  await givenOwner();
+});
+afterEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
+
+test('acceptance check 5: Geofence classification', async () => {
+  gps.position = HERE;
+  await openApp('charging');
+  await press('Places');
+  await add(
+    'place',
+    { 'Price per kWh': '0,15', 'Radius (m)': '100' },
+    'Use my position',
+  );
+  await seeLabel('Home, $0.15/kWh, Home · geofence of 100 m');
+
+  await press('Sessions');
+  await add('session', {
+    'Energy (kWh)': '20',
+    Latitude: '52.5005',
+    Longitude: '13,4',
+  });
+  await seeLabel('Home · 20.0 kWh, $3.00');
+
+  await press(/^Home, \$3\.00, Today 11:00 to 12:00, Home · 20\.0 kWh/);
+  await press('Edit session');
+  await fill({ Cost: '$4.20' });
+  await press('Save session');
+  await seeLabel('Cost, $4.20, As you entered it');
+});
+
+test('moves a pin over an unpriced session, and is offered to price it', async () => {
+  permissions.status.location = 'blocked';
+  await givenCarCharged20Kwh();
+  await openApp('charging');
+  await seeText(/1 session is unpriced/);
+  await press('Places');
+  await add(
+    'place',
+    { 'Price per kWh': '0.2', 'Radius (m)': '49' },
+    'Use my position',
+  );
+  await seeText(/needs your precise location/);
+  await seeText('Enter 50 or more.');
+
+  await press('Use the car’s');
+  await fill({ 'Radius (m)': '250 m' });
+  const coordinate = { latitude: 52.502, longitude: 13.4 };
+  await fire(await screen.findByTestId('map-marker'), 'dragEnd', {
+    nativeEvent: { coordinate },
+  });
+  expect(screen.getAllByTestId('map-circle').at(-1).props).toMatchObject({
+    center: coordinate,
+    radius: 250,
+  });
+
+  await press('Save place');
+  await press('Apply tariff');
+  await press('Sessions');
+  await seeLabel('Home · 20.0 kWh, $4.00');
+  await press('Ranking');
+  await seeLabel('Upgrade');
+  await act(givenPaidPlan);
+  await seeLabel('1. Home, $0.20/kWh, 1 session · 20.0 kWh');
+});
+
+test('is asked before a typed session doubles one from the car', async () => {
+  await givenCarCharged20Kwh();
+  await openApp('charging');
+  await add('session', { 'Energy (kWh)': '22', Cost: '9' });
+  await press('Replace it');
+  await seeLabel('Total · 22.0 kWh, $9.00');
+});
+
+test('on Android gets the system’s date dialogs and, with no map key, the plain plane', async () => {
+  await givenCarCharged20Kwh();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await openApp('charging');
+  await press(/^Unknown place, Unpriced/);
+  await seeText('↑ N');
+  expect(screen.queryByTestId('map-marker')).toBeNull();
+
+  await press('Edit session');
+  await press('Start, 10:00');
+  const [dialog] = dateDialogs.opened;
+  expect(dialog.mode).toBe('time');
+  await act(async () => dialog.onValueChange({}, new Date(2026, 9, 15, 9, 30)));
+  await press('Save session');
+  await seeText('Today 09:30 to 12:00 · 2 h 30 min');
+});
