@@ -124,6 +124,22 @@ test('the names that JavaScript relies on are those of the project', () => {
   );
 });
 
+test('the app has one scene, whose delegate it compiles', () => {
+  const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } =
+    plistOf(phone).UIApplicationSceneManifest;
+  const delegates = captures(
+    builtBy(phone, 'Sources').map(read).join(),
+    /^class (\w+):.*UIWindowSceneDelegate/gm,
+  );
+
+  expect(UIApplicationSupportsMultipleScenes).toBe(false);
+  expect(
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+  ).toMatchObject([
+    { UISceneDelegateClassName: `$(PRODUCT_MODULE_NAME).${delegates}` },
+  ]);
+});
+
 test('every font that a style names is bundled and listed', () => {
   const code = [...filesIn('src', '.js'), ...filesIn('src', '.jsx')]
     .map(read)
