@@ -17,9 +17,16 @@ export default function Video({ ref, ...props }) {
 
   useImperativeHandle(ref, () => ({
     seek(seconds) {
+      if (!Number.isFinite(seconds)) {
+        throw new Error(`Specified time is not a number: '${seconds}'`);
+      }
       video.atS = seconds;
     },
-    getCurrentPosition: async () => video.atS,
+    // The question crosses to the main thread, and is dropped if the view has gone by then.
+    getCurrentPosition: () =>
+      new Promise(answer =>
+        queueMicrotask(() => videos.open.has(video) && answer(video.atS)),
+      ),
   }));
 
   useEffect(() => {
