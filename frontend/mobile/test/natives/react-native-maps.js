@@ -1,10 +1,7 @@
-import { createElement, useImperativeHandle, useState } from 'react';
+import { createElement } from 'react';
 
-/** Its `region` prop is where the map is looking. */
-export default function MapView({ ref, initialRegion, ...props }) {
-  const [region, animateToRegion] = useState(initialRegion);
-  useImperativeHandle(ref, () => ({ animateToRegion }), []);
-  return createElement('MapView', { ...props, region });
+export default function MapView(props) {
+  return createElement('MapView', props);
 }
 
 export const Marker = props =>

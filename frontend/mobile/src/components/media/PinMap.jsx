@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
@@ -13,25 +12,18 @@ const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 function StreetMap({ label, pins, dots = [], onPick }) {
   const { colors, dark } = useTheme();
-  const map = useRef(null);
   const frame = useMapFrame(pins.length > 0 ? pins : dots.slice(0, 1));
   const editable = Boolean(onPick);
   const pick = ({ nativeEvent: { coordinate } }) =>
     onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
 
-  useEffect(() => {
-    if (frame) {
-      map.current.animateToRegion(toRegion(frame));
-    }
-  }, [frame]);
-
   return (
     <View style={mapBox}>
       <MapView
-        ref={map}
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}
-        initialRegion={frame ? toRegion(frame) : undefined}
+        // On Android, `animateToRegion` throws if the map has no size yet. This waits for one.
+        region={frame ? toRegion(frame) : undefined}
         userInterfaceStyle={dark ? 'dark' : 'light'}
         toolbarEnabled={false}
         onPress={pick}
