@@ -6,18 +6,30 @@ import notifee, {
 import { createSignal } from '@/utils/signal';
 
 const tapped = createSignal();
+// A tap that starts the app can come before any screen listens.
+const unheardTaps = [];
+// Android tells of a tap as an event, and again whenever it is asked what started the app.
+const tappedIds = new Set();
 
 const grants = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-async function passOnTap({ type, detail }) {
-  if (type === EventType.PRESS) {
-    tapped.emit(detail.notification.data);
+function noteTap({ notification: { id, data } }) {
+  if (!tappedIds.has(id)) {
+    tappedIds.add(id);
+    unheardTaps.push(data);
+    tapped.emit();
   }
 }
 
-// Notifee wants this handler as soon as the bundle loads, before any screen exists.
-notifee.onBackgroundEvent(passOnTap);
+async function noteEvent({ type, detail }) {
+  if (type === EventType.PRESS) {
+    noteTap(detail);
+  }
+}
+
+notifee.onBackgroundEvent(noteEvent);
+notifee.onForegroundEvent(noteEvent);
 
 export const notificationsAllowed = async () =>
   grants(await notifee.getNotificationSettings());
@@ -28,7 +40,7 @@ export const askToNotify = async () =>
 
 /** `channel` is Android's `{id, name}`. `data` holds strings, and comes back with a tap. */
 export async function showNotification({ channel, ...notification }) {
-  const channelId = channel.id;
+  tappedIds.delete(notification.id);
   await notifee.createChannel({
     ...channel,
     importance: AndroidImportance.HIGH,
@@ -36,18 +48,17 @@ export async function showNotification({ channel, ...notification }) {
   await notifee.displayNotification({
     ...notification,
     android: {
-      channelId,
+      channelId: channel.id,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
     },
   });
 }
 
-/** Calls `listener(data)` for each tap, including the one that started the app. */
+/** Calls `listener(data)` once for each tap, including the one that started the app. */
 export function onNotificationTap(listener) {
-  const stops = [tapped.listen(listener), notifee.onForegroundEvent(passOnTap)];
-  notifee
-    .getInitialNotification()
-    .then(initial => initial && tapped.emit(initial.notification.data));
-  return () => stops.forEach(stop => stop());
+  const hear = () => unheardTaps.splice(0).forEach(data => listener(data));
+  hear();
+  notifee.getInitialNotification().then(initial => initial && noteTap(initial));
+  return tapped.listen(hear);
 }

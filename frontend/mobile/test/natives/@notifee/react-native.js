@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { phoneState } from '../../phoneState';
 
 export const AuthorizationStatus = {
@@ -15,16 +16,17 @@ export const notifications = phoneState('notifications', () => ({
   channelIds: new Set(),
   shown: [],
   failure: null,
-  startedApp: null,
-  observers: new Set(),
+  initial: null,
 }));
 
-/** Plays a tap. With the app closed, it becomes the notification that starts it. */
+const observers = new Set();
+
+/** Plays a tap. Android also keeps giving it as the initial notification; an iOS app with scenes never has one. */
 export function tapNotification(notification) {
-  if (notifications.observers.size === 0) {
-    notifications.startedApp = { notification };
+  if (Platform.OS === 'android') {
+    notifications.initial = { notification };
   }
-  notifications.observers.forEach(observer =>
+  observers.forEach(observer =>
     observer({ type: EventType.PRESS, detail: { notification } }),
   );
 }
@@ -57,15 +59,11 @@ export default {
     }
   },
 
-  async getInitialNotification() {
-    const { startedApp } = notifications;
-    notifications.startedApp = null;
-    return startedApp;
-  },
+  getInitialNotification: async () => notifications.initial,
 
   onForegroundEvent(observer) {
-    notifications.observers.add(observer);
-    return () => notifications.observers.delete(observer);
+    observers.add(observer);
+    return () => observers.delete(observer);
   },
 
   onBackgroundEvent() {},
