@@ -37,11 +37,23 @@ async function startEngine() {
   );
 }
 
+/** Rows leave the worker as lists, which are copied much faster than objects. */
+function toRecords({ columns, rows }) {
+  const blank = Object.fromEntries(columns.map(column => [column, null]));
+  return rows.map(values => {
+    const record = { ...blank };
+    columns.forEach((column, index) => {
+      record[column] = values[index];
+    });
+    return record;
+  });
+}
+
 export async function openSqlite(name) {
   const worker = await (engine ??= startEngine());
   await worker.open(name);
   return {
-    query: (sql, values) => worker.query(name, sql, values),
+    query: (sql, values) => worker.query(name, sql, values).then(toRecords),
     batch: statements => worker.batch(name, statements),
     erase: () => worker.erase(name),
   };

@@ -1,30 +1,74 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 
+// In a private window a call to a file costs far more than its bytes. Large pages need fewer,
+// and so does a connection that need not look for another's changes.
+const TUNING = `
+  PRAGMA page_size = 65536;
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA journal_mode = TRUNCATE`;
+
 const engine = loadSqlite();
 const pool = engine.then(sqlite =>
   sqlite.installOpfsSAHPoolVfs({ initialCapacity: 8 }),
 );
 const connections = new Map();
 
-/** Bulk writes repeat one statement and hold mostly numbers, for which the library's `bind` is slow. */
-function runAll(connection, statements, { sqlite3_bind_double: bindNumber }) {
+// The library's `get` and `bind` are too slow for millions of values, so these two use its low-level exports.
+
+function readRows(statement, { capi, wasm }) {
+  const { sqlite3_column_type: typeAt, sqlite3_column_double: numberAt } =
+    wasm.exports;
+  const { SQLITE_NULL, SQLITE_TEXT, sqlite3_column_text: textAt } = capi;
+  const { pointer } = statement;
+  const columns = statement.getColumnNames();
+
+  function valueAt(_, index) {
+    const type = typeAt(pointer, index);
+    if (type === SQLITE_TEXT) {
+      return textAt(pointer, index);
+    }
+    return type === SQLITE_NULL ? null : numberAt(pointer, index);
+  }
+
+  const rows = [];
+  while (statement.step()) {
+    rows.push(columns.map(valueAt));
+  }
+  return { columns, rows };
+}
+
+/** Each distinct text is copied into SQLite's memory once, and stays until the allocation scope ends. */
+function createBinder({ capi, wasm }) {
+  const { sqlite3_bind_double: bindNumber, sqlite3_bind_text: bindText } =
+    wasm.exports;
+  const texts = new Map();
+
+  return (statement, values) => {
+    const { pointer } = statement.clearBindings();
+    values.forEach((value, index) => {
+      if (typeof value === 'string') {
+        if (!texts.has(value)) {
+          texts.set(value, wasm.scopedAllocCString(value, true));
+        }
+        const [address, bytes] = texts.get(value);
+        bindText(pointer, index + 1, address, bytes, capi.SQLITE_STATIC);
+      } else if (value !== null) {
+        bindNumber(pointer, index + 1, value);
+      }
+    });
+    return statement;
+  };
+}
+
+function runAll(connection, statements, bind) {
   const prepared = new Map();
   try {
     for (const [sql, values] of statements) {
       if (!prepared.has(sql)) {
         prepared.set(sql, connection.prepare(sql));
       }
-      const statement = prepared.get(sql).clearBindings();
-      const { pointer } = statement;
-      values.forEach((value, index) => {
-        if (typeof value === 'number') {
-          bindNumber(pointer, index + 1, value);
-        } else if (value !== null) {
-          statement.bind(index + 1, value);
-        }
-      });
-      statement.stepReset();
+      bind(prepared.get(sql), values).stepReset();
     }
   } finally {
     prepared.forEach(statement => statement.finalize());
@@ -34,20 +78,34 @@ function runAll(connection, statements, { sqlite3_bind_double: bindNumber }) {
 expose({
   async open(name) {
     const { OpfsSAHPoolDb } = await pool;
-    connections.set(name, new OpfsSAHPoolDb(`/${name}`));
+    const connection = new OpfsSAHPoolDb(`/${name}`);
+    connections.set(name, connection.exec(TUNING));
   },
-  query: (name, sql, values) =>
-    connections
-      .get(name)
-      .selectObjects(sql, values.length ? values : undefined),
+  async query(name, sql, values) {
+    const sqlite = await engine;
+    const statement = connections.get(name).prepare(sql);
+    try {
+      return readRows(
+        values.length ? statement.bind(values) : statement,
+        sqlite,
+      );
+    } finally {
+      statement.finalize();
+    }
+  },
   async batch(name, statements) {
-    const { wasm } = await engine;
-    connections
-      .get(name)
-      .transaction(connection => runAll(connection, statements, wasm.exports));
+    const sqlite = await engine;
+    sqlite.wasm.scopedAllocCall(() =>
+      connections
+        .get(name)
+        .transaction(connection =>
+          runAll(connection, statements, createBinder(sqlite)),
+        ),
+    );
   },
   async erase(name) {
+    const files = await pool;
     connections.get(name).close();
-    (await pool).unlink(`/${name}`);
+    files.unlink(`/${name}`);
   },
 });
