@@ -41,7 +41,7 @@ export const columnsOf = async (db, table) =>
     ({ name, type, notnull }) => ({ name, type, required: notnull === 1 }),
   );
 
-/** Hands `take` a table's rows a page at a time, and waits for it before reading on. */
+/** Hands `take` a table's rows a page at a time. SQLite reads one page ahead meanwhile, and no further. */
 export async function eachPage(db, table, take) {
   const order = ORDERS[table] ?? ['rowid'];
   const select = `SELECT ${ORDERS[table] ? '*' : 'rowid AS rowid, *'} FROM ${table}`;
@@ -51,9 +51,11 @@ export async function eachPage(db, table, take) {
       last ? order.map(column => last[column]) : [],
     );
 
-  let rows = await pageAfter(null);
+  let page = pageAfter(null);
+  let rows = await page;
   while (rows.length > 0) {
-    await take(rows);
-    rows = await pageAfter(rows[rows.length - 1]);
+    const nextPage = pageAfter(rows.at(-1));
+    [rows] = await Promise.all([nextPage, page.then(take)]);
+    page = nextPage;
   }
 }

@@ -1,4 +1,5 @@
 import {
+  cell,
   decimal,
   degrees,
   flag,
@@ -8,6 +9,7 @@ import {
   price,
   time,
 } from './cells';
+import { escaped } from './csvText';
 
 const position = (prefix, lat, lng) => ({
   [`${prefix}latitude_deg`]: degrees(lat),
@@ -157,7 +159,7 @@ export function csvFiles(units, vehicles) {
     vehicles.map(({ id, displayName }) => [id, displayName]),
   );
   const car = {
-    car: ({ vehicleId }) => names.get(vehicleId),
+    car: cell(id => escaped(names.get(id)))('vehicleId'),
     vin: plain('vehicleId'),
   };
   return Object.entries(FILES).map(([name, columnsOf]) => ({

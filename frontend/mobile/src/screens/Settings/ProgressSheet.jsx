@@ -20,7 +20,7 @@ export default function ProgressSheet({ title, progress: { step, fraction } }) {
         <ProgressBar
           key={step}
           indeterminate={fraction === null}
-          animatedValue={fraction ?? undefined}
+          progress={fraction ?? 0}
           style={[styles.bar, { backgroundColor: colors.outlineVariant }]}
         />
       </View>
