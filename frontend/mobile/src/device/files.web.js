@@ -18,6 +18,9 @@ export async function readBlob(path) {
   return blob;
 }
 
+export const readBytes = async path =>
+  new Uint8Array(await (await readBlob(path)).arrayBuffer());
+
 export const writeFile = async (path, data, encoding) =>
   set(
     path,
@@ -32,12 +35,10 @@ export async function writeInPieces(path, produce) {
   await writeFile(path, new Blob(pieces));
 }
 
-export async function readFile(path, encoding) {
-  const blob = await readBlob(path);
-  return encoding === 'base64'
-    ? base64.encode(new Uint8Array(await blob.arrayBuffer()))
-    : blob.text();
-}
+export const readFile = async (path, encoding) =>
+  encoding === 'base64'
+    ? base64.encode(await readBytes(path))
+    : (await readBlob(path)).text();
 
 export async function listFiles(folder) {
   const names = (await pathsUnder(folder)).map(
@@ -58,10 +59,8 @@ export async function moveFile(from, to) {
 }
 
 export async function sha256Of(path) {
-  const bytes = await (await readBlob(path)).arrayBuffer();
-  return hex.encode(
-    new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)),
-  );
+  const digest = await crypto.subtle.digest('SHA-256', await readBytes(path));
+  return hex.encode(new Uint8Array(digest));
 }
 
 // A browser tells an image's format from its bytes, whatever type is declared.

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
-import { listContents, unzip, zip } from 'react-native-zip-archive';
+import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
 
 /** Packs what a folder holds, without the folder itself. */
-export const zipFolder = (folder, zipPath) => zip(folder, zipPath);
+export const zipFolder = (folder, zipPath) => zip(folder, zipPath, BEST_SPEED);
 
 /** A `{path, size, isEncrypted}` for each entry, with nothing unpacked. */
 export const listZip = zipPath => listContents(zipPath);

@@ -1,27 +1,36 @@
 import { unzipSync, Zip, ZipDeflate } from 'fflate';
-import { pathsUnder, readBlob, writeFile } from './files.web';
+import { chunk } from 'simple-statistics';
+import { pathsUnder, readBytes, writeFile, writeInPieces } from './files.web';
 
-// Each pass reads the zip's whole directory, and holds what it unpacks in memory.
+// A pass holds its entries in memory, and waits for the browser's storage once.
 const ENTRIES_PER_PASS = 25;
 
-const readBytes = async path =>
-  new Uint8Array(await (await readBlob(path)).arrayBuffer());
+// Half the time of the default, for a twentieth more bytes.
+const QUICKEST = { level: 1, mem: 4 };
 
 export async function zipFolder(folder, zipPath) {
-  const pieces = [];
+  const packed = [];
   const zip = new Zip((error, bytes) => {
     if (error) {
       throw error;
     }
-    pieces.push(new Blob([bytes]));
+    packed.push(bytes);
   });
-  for (const path of await pathsUnder(folder)) {
-    const entry = new ZipDeflate(path.slice(folder.length + 1));
-    zip.add(entry);
-    entry.push(await readBytes(path), true);
-  }
-  zip.end();
-  await writeFile(zipPath, new Blob(pieces));
+
+  await writeInPieces(zipPath, async append => {
+    const flush = () => append(new Blob(packed.splice(0)));
+    for (const paths of chunk(await pathsUnder(folder), ENTRIES_PER_PASS)) {
+      const contents = await Promise.all(paths.map(readBytes));
+      paths.forEach((path, index) => {
+        const entry = new ZipDeflate(path.slice(folder.length + 1), QUICKEST);
+        zip.add(entry);
+        entry.push(contents[index], true);
+      });
+      await flush();
+    }
+    zip.end();
+    await flush();
+  });
 }
 
 /** fflate does not tell whether an entry is encrypted; such a one fails when unpacked. */
@@ -40,11 +49,14 @@ export const unpackedPath = (folder, entry) => `${folder}/${entry}`;
 
 export async function unzipEntries(zipPath, entries, folder) {
   const zip = await readBytes(zipPath);
-  for (let start = 0; start < entries.length; start += ENTRIES_PER_PASS) {
-    const wanted = new Set(entries.slice(start, start + ENTRIES_PER_PASS));
-    const files = unzipSync(zip, { filter: ({ name }) => wanted.has(name) });
-    for (const [entry, bytes] of Object.entries(files)) {
-      await writeFile(unpackedPath(folder, entry), bytes);
-    }
+  for (const wanted of chunk(entries, ENTRIES_PER_PASS)) {
+    const files = unzipSync(zip, {
+      filter: ({ name }) => wanted.includes(name),
+    });
+    await Promise.all(
+      Object.entries(files).map(([entry, bytes]) =>
+        writeFile(unpackedPath(folder, entry), bytes),
+      ),
+    );
   }
 }
