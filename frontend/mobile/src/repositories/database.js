@@ -4,7 +4,7 @@ import { openSqlite } from '@/device/sqlite';
 import { createSignal } from '@/utils/signal';
 
 const WRITTEN_TABLE =
-  /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM)\s+(\w+)/;
+  /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM|ALTER TABLE \w+ RENAME TO)\s+(\w+)/;
 
 /** Emits the names of the tables that a committed write changed. */
 export const tablesChanged = createSignal();

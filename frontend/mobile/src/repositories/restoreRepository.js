@@ -1,36 +1,62 @@
 // A backup's rows wait in copies of the owner's tables, until one transaction puts them all in place.
-import { defineTable } from './table';
+import { saveRows } from './table';
 import { countHoldings, countRows } from './wholeTables';
 
 const PREFIX = 'restore_';
 // Exists only between that transaction and the end of the restore.
 const REMAINDER = `${PREFIX}remainder`;
 
+const withoutValues = sql => [sql, []];
+
+/** The statements that made each table, index and trigger. */
+const schemaOf = db =>
+  db.query(
+    'SELECT type, tbl_name AS tableName, sql FROM sqlite_master WHERE sql IS NOT NULL',
+  );
+
+function replaceTable(table, schema) {
+  const parts = type =>
+    schema.filter(part => part.tableName === table && part.type === type);
+  // Renaming writes no row a second time, but triggers have to see each one.
+  return parts('trigger').length > 0
+    ? [
+        `DELETE FROM ${table}`,
+        `INSERT INTO ${table} SELECT * FROM ${PREFIX}${table}`,
+      ]
+    : [
+        `DROP TABLE ${table}`,
+        `ALTER TABLE ${PREFIX}${table} RENAME TO ${table}`,
+        ...parts('index').map(({ sql }) => sql),
+      ];
+}
+
 export const restoreRepository = {
   /** The copies have their originals' constraints, so a row that they take cannot fail later. */
   async createCopies(db, tables) {
-    const definitions = await db.query(
-      "SELECT name, sql FROM sqlite_master WHERE type = 'table'",
-    );
-    return definitions
-      .filter(({ name }) => tables.includes(name))
-      .map(({ name, sql }) => [sql.replace(name, PREFIX + name), []]);
+    return (await schemaOf(db))
+      .filter(
+        ({ type, tableName }) => type === 'table' && tables.includes(tableName),
+      )
+      .map(({ tableName, sql }) =>
+        withoutValues(sql.replace(tableName, PREFIX + tableName)),
+      );
   },
 
-  saveAll: ({ name, columns }, rows) =>
-    defineTable(PREFIX + name, { columns }).saveAll(rows),
+  saveAll: ({ name, columns }, rows) => saveRows(PREFIX + name, columns, rows),
   countRows: (db, table) => countRows(db, [PREFIX + table]),
   countHoldings: db => countHoldings(db, PREFIX),
 
   /** `remainder` notes what is then left to do outside the database. */
-  replaceTables: (tables, remainder) => [
-    ...tables.flatMap(table => [
-      [`DELETE FROM ${table}`, []],
-      [`INSERT INTO ${table} SELECT * FROM ${PREFIX}${table}`, []],
-    ]),
-    [`CREATE TABLE ${REMAINDER} (remainder TEXT NOT NULL)`, []],
-    [`INSERT INTO ${REMAINDER} VALUES (?)`, [JSON.stringify(remainder)]],
-  ],
+  async replaceTables(db, tables, remainder) {
+    const schema = await schemaOf(db);
+    return [
+      ...tables
+        .flatMap(table => replaceTable(table, schema))
+        .map(withoutValues),
+      withoutValues(`CREATE TABLE ${REMAINDER} (remainder TEXT NOT NULL)`),
+      [`INSERT INTO ${REMAINDER} VALUES (?)`, [JSON.stringify(remainder)]],
+    ];
+  },
 
   /** Null with no restore under way. Else its `remainder`, null until the tables are replaced, and the statements that `clear` it away. */
   async underWay(db) {
@@ -45,7 +71,7 @@ export const restoreRepository = {
       remainder: replaced
         ? JSON.parse((await db.first(`SELECT * FROM ${REMAINDER}`)).remainder)
         : null,
-      clear: tables.map(({ name }) => [`DROP TABLE ${name}`, []]),
+      clear: tables.map(({ name }) => withoutValues(`DROP TABLE ${name}`)),
     };
   },
 };

@@ -1,15 +1,24 @@
+import { chunk } from 'simple-statistics';
+
 // The most values that Android's SQLite binds to one statement.
 const MAX_BOUND_VALUES = 999;
+
+/** The fewest statements that store `rows`, each a list of values in the order of `columns`. */
+export function saveRows(table, columns, rows) {
+  const insert = `INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) VALUES `;
+  const placeholders = `(${columns.map(() => '?')})`;
+  const rowsPerStatement = Math.floor(MAX_BOUND_VALUES / columns.length);
+  return chunk(rows, rowsPerStatement).map(some => [
+    insert + some.map(() => placeholders),
+    [].concat(...some),
+  ]);
+}
 
 /**
  * Maps records to the rows of a table whose columns are named like the record's fields.
  * Writes come back as `[sql, values]` statements, for a service to commit in one batch.
  */
 export function defineTable(name, { columns, booleans = [], json = [] }) {
-  const insert = `INSERT OR REPLACE INTO ${name} (${columns.join(', ')}) VALUES `;
-  const placeholders = `(${columns.map(() => '?').join(',')})`;
-  const rowsPerStatement = Math.floor(MAX_BOUND_VALUES / columns.length);
-
   const encoders = new Map([
     ...booleans.map(column => [column, Number]),
     ...json.map(column => [column, JSON.stringify]),
@@ -27,17 +36,7 @@ export function defineTable(name, { columns, booleans = [], json = [] }) {
         : value;
     });
 
-  function saveAll(records) {
-    const statements = [];
-    for (let start = 0; start < records.length; start += rowsPerStatement) {
-      const rows = records.slice(start, start + rowsPerStatement).map(valuesOf);
-      statements.push([
-        insert + rows.map(() => placeholders).join(','),
-        [].concat(...rows),
-      ]);
-    }
-    return statements;
-  }
+  const saveAll = records => saveRows(name, columns, records.map(valuesOf));
 
   function fromRow(row) {
     if (row === null) {

@@ -44,6 +44,20 @@ test('a backup holds every table and setting, except those left out on purpose',
   await expectRoundTrip();
 });
 
+test('restores leave the tables, indexes and triggers as the migrations made them', async () => {
+  // SQLite quotes the name of a table that it renames.
+  const schema = () =>
+    db.query(
+      `SELECT name, REPLACE(sql, '"', '') AS sql FROM sqlite_master ORDER BY name`,
+    );
+  await givenHistory();
+  const [migrated, zip] = [await schema(), await takeBackup()];
+  await restoreFrom(zip);
+  await restoreFrom(zip);
+
+  expect(await schema()).toEqual(migrated);
+});
+
 test('any owner’s backup, restored over any other’s data, gives back every row, photo and setting', async () => {
   const owner = await arbitraryOwner();
   await fc.assert(

@@ -45,7 +45,7 @@ async function restoreWithFault(zip, step, dies) {
     }
     run.replaced ||= run.replacing && sql === 'COMMIT';
     run.replacing =
-      sql === 'DELETE FROM vehicle' || (run.replacing && sql !== 'ROLLBACK');
+      sql === 'DROP TABLE vehicle' || (run.replacing && sql !== 'ROLLBACK');
   };
 
   const error = await restoreFrom(zip).then(

@@ -197,7 +197,7 @@ test.each([
 test('refuses a row that breaks a constraint of the schema', () =>
   expectRefusal(
     withCell('inspection_item', 'itemNo', 137),
-    'a row of records/inspection_item-1.json is not valid',
+    'a row of its inspection_item table is not valid',
   ));
 
 test('refuses a file past the size limit without copying it', async () => {

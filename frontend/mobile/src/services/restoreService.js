@@ -1,8 +1,9 @@
+import { chunk } from 'simple-statistics';
 import { pickFile } from '@/device/filePicker';
 import { moveFile } from '@/device/files';
 import { photoStore } from '@/device/photoStore';
 import { partsOf, photoNameOf } from '@/models/backup/manifest';
-import { pageReader } from '@/models/backup/pages';
+import { pageChecker } from '@/models/backup/pages';
 import { damaged } from '@/models/backup/refusals';
 import { readSettings } from '@/models/backup/settings';
 import { TABLE_NAMES } from '@/models/backup/tables';
@@ -19,17 +20,35 @@ import {
   withRestoreSettled,
 } from './restoreSettleService';
 
+// Each commit waits for the disk.
+const PAGES_PER_COMMIT = 5;
+
+const stageRows = (table, rows) =>
+  db.write(restoreRepository.saveAll(table, rows)).catch(error => {
+    throw /constraint/i.test(error.message)
+      ? damaged(`a row of its ${table.name} table is not valid`)
+      : error;
+  });
+
 async function stageTable(backup, table, advance) {
-  const readPage = pageReader(table, await columnsOf(db, table.name));
-  for (const page of table.pages) {
-    const rows = readPage(await backup.jsonOf(page), page.file);
-    await db.write(restoreRepository.saveAll(table, rows)).catch(error => {
-      throw /constraint/i.test(error.message)
-        ? damaged(`a row of ${page.file} is not valid`)
-        : error;
-    });
-    advance();
+  const checkPage = pageChecker(table, await columnsOf(db, table.name));
+  async function rowsOf(page) {
+    const rows = await backup.jsonOf(page);
+    checkPage(rows, page.file);
+    return rows;
   }
+
+  // SQLite stores some pages while the next are read and checked.
+  let storing;
+  for (const pages of chunk(table.pages, PAGES_PER_COMMIT)) {
+    const [checked] = await Promise.all([
+      Promise.all(pages.map(rowsOf)),
+      storing,
+    ]);
+    storing = stageRows(table, checked.flat());
+    advance(pages.length);
+  }
+  await storing;
   if ((await restoreRepository.countRows(db, table.name)) !== table.rowCount) {
     throw damaged(`rows of its ${table.name} table are missing or doubled`);
   }
@@ -73,7 +92,7 @@ const replaceRecords = ({ manifest, settings, holdings }) =>
       manifest.photos.map(({ file }) => photoNameOf(file)),
     );
     await db.write(
-      restoreRepository.replaceTables(TABLE_NAMES, {
+      await restoreRepository.replaceTables(db, TABLE_NAMES, {
         // With no car the app would go back to Welcome, and seem to have restored nothing.
         settings: {
           ...settings,

@@ -6,48 +6,51 @@ import { checkByName, isNumber, isText } from './valueChecks';
 export const pageText = (rows, columns) =>
   JSON.stringify(rows.map(row => columns.map(column => row[column])));
 
-function cellCheck(table, { name, type, required }) {
-  const check =
-    BACKUP_TABLES[table].checks?.[name] ??
-    checkByName(name) ??
-    (type === 'TEXT' ? isText : isNumber);
-  return value => (value === null ? !required : check(value));
+const checkOf = (table, { name, type }) =>
+  BACKUP_TABLES[table].checks?.[name] ??
+  checkByName(name) ??
+  (type === 'TEXT' ? isText : isNumber);
+
+/** Gives the function that finds the first row whose value in one column is invalid, or -1. */
+function faultFinder({ name: table, columns }, stored) {
+  const place = columns.indexOf(stored.name);
+  const isValid = checkOf(table, stored);
+  const partner = columns.indexOf(
+    BACKUP_TABLES[table].neededWith?.[stored.name],
+  );
+  const isNeededIn = row =>
+    stored.required || (partner !== -1 && row[partner] !== null);
+
+  return rows =>
+    rows.findIndex(row =>
+      row[place] === null ? isNeededIn(row) : !isValid(row[place]),
+    );
 }
 
 /**
- * Gives the function that checks one page of a manifest's table and turns it into rows.
+ * Gives the function that refuses a page of a manifest's table unless all its values are valid.
  * `storedColumns` are the `{name, type, required}` of that table on this phone.
  */
-export function pageReader({ name: table, columns }, storedColumns) {
-  const { neededWith = {} } = BACKUP_TABLES[table];
-  const checks = columns.map(column => {
+export function pageChecker(table, storedColumns) {
+  const { columns } = table;
+  const finders = columns.map(column => {
     const stored = storedColumns.find(({ name }) => name === column);
     if (!stored) {
-      throw damaged(`its ${table} table has an unknown column`);
+      throw damaged(`its ${table.name} table has an unknown column`);
     }
-    return cellCheck(table, stored);
+    return [column, faultFinder(table, stored)];
   });
-  const isRow = values =>
-    Array.isArray(values) && values.length === columns.length;
+  const isRow = row => Array.isArray(row) && row.length === columns.length;
 
-  return (page, file) => {
-    if (!Array.isArray(page) || !page.every(isRow)) {
+  return (rows, file) => {
+    if (!Array.isArray(rows) || !rows.every(isRow)) {
       throw damaged(`${file} is not a list of rows`);
     }
-    return page.map((values, index) => {
-      const row = {};
-      columns.forEach((column, place) => {
-        row[column] = values[place];
-      });
-      const invalid =
-        columns.find((_, place) => !checks[place](values[place])) ??
-        Object.keys(neededWith).find(
-          column => row[column] === null && row[neededWith[column]] !== null,
-        );
-      if (invalid) {
-        throw damaged(`row ${index + 1} of ${file} has no valid ${invalid}`);
+    for (const [column, findFault] of finders) {
+      const index = findFault(rows);
+      if (index !== -1) {
+        throw damaged(`row ${index + 1} of ${file} has no valid ${column}`);
       }
-      return row;
-    });
+    }
   };
 }
