@@ -62,15 +62,39 @@ function simulateWeek(seed, leakPsi) {
   return { readings, leakingWheel };
 }
 
+/** The plain rule alone: between any two readings, down 2 psi while the others stay within 0.5. */
+const plainRuleWheels = readings =>
+  WHEELS.filter(wheel =>
+    readings.some(({ tirePsi: to }, index) =>
+      readings
+        .slice(0, index)
+        .some(({ tirePsi: from }) =>
+          WHEELS.every(each =>
+            each === wheel
+              ? from[each] - to[each] >= 2
+              : Math.abs(from[each] - to[each]) <= 0.5,
+          ),
+        ),
+    ),
+  );
+
 /** Saves a week for a new owner, one reading at a time. One wheel loses `leakPsi` by its end. */
 export async function liveThroughWeek(seed, leakPsi) {
   const week = simulateWeek(seed, leakPsi);
   await ownerDatabase.erase();
   await givenOwner();
+  const raisedIds = new Set();
+  let leaks;
   for (const reading of week.readings) {
     await saveReading(reading);
+    const alerts = await tireAlertRepository.forVehicle(ownerDatabase, VIN);
+    leaks = alerts.filter(({ kind }) => kind === 'slowLeak');
+    leaks.forEach(({ id }) => raisedIds.add(id));
   }
-  const alerts = await tireAlertRepository.forVehicle(ownerDatabase, VIN);
-  const leaks = alerts.filter(({ kind }) => kind === 'slowLeak');
-  return { ...week, alertedWheels: leaks.map(({ wheel }) => wheel) };
+  return {
+    leakingWheel: week.leakingWheel,
+    plainWheels: plainRuleWheels(week.readings),
+    alertedWheels: leaks.map(({ wheel }) => wheel),
+    withdrawnCount: raisedIds.size - leaks.length,
+  };
 }

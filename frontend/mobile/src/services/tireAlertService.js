@@ -15,9 +15,15 @@ export async function planTireAlerts(db, vehicle, reading) {
     ),
     tireAlertRepository.newest(db, vehicle.id),
   ]);
-  const { raised, changed } = reviewTires([...earlier, reading], alerts);
+  const { raised, changed, withdrawn } = reviewTires(
+    [...earlier, reading],
+    alerts,
+  );
   return {
-    statements: tireAlertRepository.saveAll([...raised, ...changed]),
+    statements: [
+      ...tireAlertRepository.saveAll([...raised, ...changed]),
+      ...withdrawn.map(tireAlertRepository.remove),
+    ],
     // The alert is stored and on screen, so a notification that fails loses nothing.
     announce: () =>
       notifyOfTireAlerts(vehicle, reading, raised).catch(() => {}),

@@ -102,16 +102,25 @@ function relativeLosses(track) {
     : [];
 }
 
+const largest = losses =>
+  losses.reduce(
+    (worst, loss) => (worst?.lostPsi > loss.lostPsi ? worst : loss),
+    null,
+  );
+
 /** The largest `{lostPsi, lostOverMs}` that counts as a leak in a week's track, or null. */
 export function findLeak(track) {
   if (track.length < 2) {
     return null;
   }
-  return [...plainLosses(track), ...relativeLosses(sinceTopUp(track))].reduce(
-    (worst, loss) => (worst?.lostPsi > loss.lostPsi ? worst : loss),
-    null,
-  );
+  return largest([...plainLosses(track), ...relativeLosses(sinceTopUp(track))]);
 }
+
+/** The plain rule takes the newest sample at its word, since the next may be days away. */
+export const findUnconfirmedLeak = track =>
+  largest(
+    plainLosses([...withoutOddSamples(track.slice(0, -1)), ...track.slice(-1)]),
+  );
 
 /** Whether the wheel has kept up with the others for most of a week. */
 export const holdsPressure = track =>

@@ -3,6 +3,7 @@ import { WHEELS } from '@/models/status/reading';
 import { DAY_MS } from '@/utils/time';
 import {
   findLeak,
+  findUnconfirmedLeak,
   holdsPressure,
   LEAK_WINDOW_MS,
   withoutOddSamples,
@@ -32,7 +33,7 @@ const resolvedWithin = (alert, now, spanMs) =>
 const sinceResolved = (track, alert) =>
   alert ? track.filter(({ atMs }) => atMs >= alert.resolvedAtMs) : track;
 
-// A review gives `{raise}` with a new alert's details, `{change}` or `{resolve}` for the last alert, or null.
+// A review gives `{raise}` with a new alert's details, `{change}`, `{resolve}` or `{withdraw}` for the last alert, or null.
 
 function reviewLow(last, now, track) {
   if (isOpen(last)) {
@@ -54,19 +55,34 @@ function reviewLow(last, now, track) {
 const refilledSince = (alert, sample) =>
   toppedUp(sampleOf(alert.tirePsi, alert.wheel, alert.detectedAtMs), sample);
 
-function reviewOpenLeak(alert, now, believed) {
-  const leak = findLeak(believed);
-  if (refilledSince(alert, now) || (!leak && holdsPressure(believed))) {
+function restedOnOddSample(alert, track) {
+  const earlier = track.slice(0, -1);
+  const sample = earlier.at(-1);
+  return (
+    sample?.psi === alert.tirePsi[alert.wheel] &&
+    !withoutOddSamples(earlier).includes(sample)
+  );
+}
+
+function reviewOpenLeak(alert, now, track) {
+  if (refilledSince(alert, now)) {
+    return restedOnOddSample(alert, track)
+      ? { withdraw: true }
+      : { resolve: true };
+  }
+  const believed = withoutOddSamples(track);
+  const leak = findLeak(believed) ?? findUnconfirmedLeak(track);
+  if (!leak && holdsPressure(believed)) {
     return { resolve: true };
   }
   return leak?.lostPsi > alert.lostPsi ? { change: leak } : null;
 }
 
 function reviewLeak(last, now, track) {
-  const believed = withoutOddSamples(track);
   if (isOpen(last)) {
-    return reviewOpenLeak(last, now, believed);
+    return reviewOpenLeak(last, now, track);
   }
+  const believed = withoutOddSamples(track);
   const sinceRecovery = sinceResolved(believed, last);
   const leak = findLeak(sinceRecovery);
   if (leak) {
@@ -77,7 +93,9 @@ function reviewLeak(last, now, track) {
     resolvedWithin(last, now, LEAK_RESUMES_WITHIN_MS) &&
     ![...sinceRecovery, now].some(refilled) &&
     findLeak(believed) !== null;
-  return refillWasOneOddSample ? { change: OPEN } : null;
+  return refillWasOneOddSample
+    ? { change: OPEN }
+    : { raise: findUnconfirmedLeak(sinceResolved(track, last)) };
 }
 
 const REVIEWS = { slowLeak: reviewLeak, low: reviewLow };
@@ -97,7 +115,7 @@ const newAlert = ({ vehicleId, takenAtMs, tirePsi }, wheel, kind) => ({
 
 /**
  * What the newest of a car's `readings` does to its `alerts`, both oldest first:
- * the alerts that it `raised`, and the earlier ones that it `changed`.
+ * the alerts that it `raised`, the earlier ones that it `changed`, and those `withdrawn` as false alarms.
  */
 export function reviewTires(readings, alerts) {
   const reading = readings.at(-1);
@@ -106,6 +124,7 @@ export function reviewTires(readings, alerts) {
   );
   const raised = [];
   const changed = [];
+  const withdrawn = [];
   for (const wheel of WHEELS.filter(each => isKnown(reading.tirePsi[each]))) {
     const now = sampleOf(reading.tirePsi, wheel, reading.takenAtMs);
     const track = trackOf(week, wheel);
@@ -113,7 +132,8 @@ export function reviewTires(readings, alerts) {
       const last = alerts.findLast(
         alert => alert.wheel === wheel && alert.kind === kind,
       );
-      const { raise, change, resolve } = review(last, now, track) ?? {};
+      const { raise, change, resolve, withdraw } =
+        review(last, now, track) ?? {};
       if (raise) {
         raised.push({ ...newAlert(reading, wheel, kind), ...raise });
       } else if (change) {
@@ -124,8 +144,10 @@ export function reviewTires(readings, alerts) {
           resolvedAtMs: reading.takenAtMs,
           resolvedTirePsi: reading.tirePsi,
         });
+      } else if (withdraw) {
+        withdrawn.push(last);
       }
     }
   }
-  return { raised, changed };
+  return { raised, changed, withdrawn };
 }

@@ -1,4 +1,4 @@
-import { min } from 'd3-array';
+import { difference, min } from 'd3-array';
 import { WHEELS } from '@/models/status/reading';
 import { countOf, joined } from '@/utils/text';
 import { DAY_MS, formatAge } from '@/utils/time';
@@ -21,12 +21,12 @@ function nameWheels(alerts) {
   return joined(alerts.map(({ wheel }) => WHEEL_NAMES[wheel]));
 }
 
-function describeLeak(alert, units) {
+function describeLeak(alert, alsoLow, units) {
   const days = Math.round(alert.lostOverMs / DAY_MS);
   const span = days === 0 ? 'under a day' : countOf(days, 'day');
   return {
-    alerts: [alert],
-    title: `Slow leak, ${WHEEL_NAMES[alert.wheel]}`,
+    alerts: [alert, ...alsoLow],
+    title: `Slow leak${alsoLow.length > 0 ? ' and low pressure' : ''}, ${WHEEL_NAMES[alert.wheel]}`,
     message: `Down ${formatPressure(alert.lostPsi, units)} in ${span} against the other tires. Check it for a nail or a leaking valve.`,
   };
 }
@@ -37,13 +37,15 @@ const describeLow = (alerts, units) => ({
   message: `Fell below ${formatPressure(LOW_PSI, units)}. Add air while the tires are cold.`,
 });
 
-/** `{title, message, alerts}` for each leak, and one for all low tires: a cold night lowers them together. */
+/** `{title, message, alerts}` for each leaking tire, and one for all other low tires: a cold night lowers them together. */
 export function describeAlerts(alerts, units) {
   const low = alerts.filter(({ kind }) => kind === 'low');
   const leaks = alerts.filter(({ kind }) => kind === 'slowLeak');
+  const lowOn = ({ wheel }) => low.filter(alert => alert.wheel === wheel);
+  const onlyLow = [...difference(low, leaks.flatMap(lowOn))];
   return [
-    ...leaks.map(alert => describeLeak(alert, units)),
-    ...(low.length > 0 ? [describeLow(low, units)] : []),
+    ...leaks.map(alert => describeLeak(alert, lowOn(alert), units)),
+    ...(onlyLow.length > 0 ? [describeLow(onlyLow, units)] : []),
   ];
 }
 
