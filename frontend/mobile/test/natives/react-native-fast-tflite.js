@@ -33,17 +33,25 @@ async function startRuntime() {
 
 let starting = null;
 
-export async function loadTensorflowModel(file) {
+export async function loadTensorflowModel(file, delegates) {
+  if (!Array.isArray(delegates)) {
+    throw new Error(
+      'TfliteModule.createModel(...): expected an array of delegates',
+    );
+  }
   await (starting ??= startRuntime());
   const model = await loadAndCompile(new Uint8Array(fs.readFileSync(file)), {
     accelerator: 'wasm',
   });
   const [{ shape }] = model.getInputDetails();
+  // Every run writes into the same buffer.
+  let scores = null;
   return {
     async run([buffer]) {
       const input = new Tensor(new Float32Array(buffer), [...shape]);
       const [output] = await model.run(input);
-      const scores = output.toTypedArray().slice();
+      const fresh = output.toTypedArray();
+      (scores ??= new Float32Array(fresh.length)).set(fresh);
       [input, output].forEach(tensor => tensor.delete());
       return [scores.buffer];
     },

@@ -1,7 +1,9 @@
-// A camera that photographs whatever a test paints, and hands back its bytes in the phone's order.
+// A camera that films whatever a test paints, with the limits that the library has on Android.
 import { createCanvas } from '@napi-rs/canvas';
 import { useEffect, useEffectEvent } from 'react';
 import { phoneState } from '../phoneState';
+
+const FRAME_MS = 33;
 
 /** `paint(context)` draws the view; `failure` is why the camera will not start. */
 export const camera = phoneState('camera', () => ({
@@ -9,26 +11,30 @@ export const camera = phoneState('camera', () => ({
   failure: null,
   pixelFormat: 'BGRA',
   isRunning: false,
+  isBufferLent: false,
   undisposedPictures: 0,
 }));
 
 function nativePicture(width, height, paint) {
-  const canvas = createCanvas(width, height);
-  const context = canvas.getContext('2d');
+  let context = createCanvas(width, height).getContext('2d');
   paint(context);
   camera.undisposedPictures += 1;
-  const resizeAsync = async (...size) =>
-    nativePicture(...size, next => next.drawImage(canvas, 0, 0, ...size));
   return {
     width,
     height,
-    resizeAsync,
-    toImageAsync: () => resizeAsync(width, height),
-    cropAsync: async (left, top, right, bottom) =>
-      nativePicture(right - left, bottom - top, next =>
-        next.drawImage(canvas, -left, -top),
+    resize: (...size) =>
+      nativePicture(...size, next =>
+        next.drawImage(context.canvas, 0, 0, ...size),
       ),
-    async toRawPixelDataAsync() {
+    crop(left, top, right, bottom) {
+      if (Math.min(left, top, width - right, height - bottom) < 0) {
+        throw new Error('A crop must lie inside the bitmap');
+      }
+      return nativePicture(right - left, bottom - top, next =>
+        next.drawImage(context.canvas, -left, -top),
+      );
+    },
+    toRawPixelData() {
       const { pixelFormat } = camera;
       const { data } = context.getImageData(0, 0, width, height);
       const { buffer } = data.map(
@@ -37,6 +43,7 @@ function nativePicture(width, height, paint) {
       return { buffer, width, height, pixelFormat };
     },
     dispose() {
+      context = null;
       camera.undisposedPictures -= 1;
     },
   };
@@ -44,18 +51,40 @@ function nativePicture(width, height, paint) {
 
 export const CommonResolutions = { HD_4_3: { width: 768, height: 1024 } };
 
-export const usePhotoOutput = ({ targetResolution: { width, height } }) => ({
-  capturePhoto: async () => nativePicture(width, height, camera.paint),
-});
+export const HybridFrameConverter = {
+  convertFrameToImage({ output }) {
+    const { width, height } = output.targetResolution;
+    if (!['rgb', 'yuv'].includes(output.pixelFormat) || !camera.isBufferLent) {
+      throw new Error('This frame cannot be read');
+    }
+    return nativePicture(width, height, context => {
+      // The library turns a frame that lies on its side the wrong way.
+      if (!output.enablePhysicalBufferRotation) {
+        context.setTransform(-1, 0, 0, -1, width, height);
+      }
+      camera.paint(context);
+    });
+  },
+};
 
-export function Camera({ onStarted, onError }) {
+export const useFrameOutput = options => options;
+
+export function Camera({ outputs: [output], onStarted, onError }) {
   const start = useEffectEvent(() =>
     camera.failure ? onError(camera.failure) : onStarted(),
   );
+  const film = useEffectEvent(() => {
+    if (!camera.failure && !camera.isBufferLent) {
+      camera.isBufferLent = true;
+      output.onFrame({ output, dispose: () => (camera.isBufferLent = false) });
+    }
+  });
   useEffect(() => {
     camera.isRunning = true;
     start();
+    const timer = setInterval(() => film(), FRAME_MS);
     return () => {
+      clearInterval(timer);
       camera.isRunning = false;
     };
   }, []);
