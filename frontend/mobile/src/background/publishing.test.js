@@ -1,66 +1,35 @@
-import { restoreFrom, takeBackup } from '@test/backups';
 import { setAppState } from '@test/appState';
 import { aReading, givenPaidPlan, VIN } from '@test/fixtures';
-import { givenLinkedOwner, VINS, withStandIn } from '@test/linkedOwner';
 import {
-  readWidget,
-  tellWidget,
-} from '@test/natives/react-native-android-widget';
+  givenAndroidWidgets,
+  givenOwnerWithReading,
+  NOT_CONNECTED,
+  onIphoneWidget,
+  TAKEN_AT_MS,
+  tellWidgets,
+  WIDGETS,
+} from '@test/glances';
+import { withStandIn } from '@test/linkedOwner';
+import { readWidget } from '@test/natives/react-native-android-widget';
 import BackgroundFetch, {
   scheduler,
 } from '@test/natives/react-native-background-fetch';
 import { appleWatch } from '@test/natives/react-native-watch-connectivity';
 import { wearWatch } from '@test/natives/react-native-wear-connectivity';
-import { widgetKit } from '@test/natives/react-native-widgetkit';
-import { Platform } from 'react-native';
 import { clock } from '@/device/clock';
-import {
-  closeAccount,
-  loadAccess,
-  settleRenewal,
-} from '@/services/accountService';
+import { closeAccount, loadAccess } from '@/services/accountService';
 import { billing, sandboxStore } from '@/services/billingService';
-import { enterDemo, leaveDemo } from '@/services/demoService';
-import {
-  addVehicles,
-  chooseVehicle,
-  removeVehicle,
-} from '@/services/garageService';
 import { saveReading } from '@/services/readingService';
-import { chooseUnit } from '@/services/settingsService';
 import { DAY_MS } from '@/utils/time';
 import { PSI_PER_BAR } from '@/utils/units';
 import { schedulePeriodicRefresh } from './periodicRefresh';
-import { keepGlancePublished, publishGlance } from './publishing';
-import { answerWidgets } from './widgets';
+import { publishGlance } from './publishing';
 
 const standIn = withStandIn();
 
-const WIDGETS = ['SmallWidget', 'MediumWidget', 'LargeWidget'];
-const TAKEN_AT_MS = new Date(2025, 0, 7, 14, 2).getTime();
-const NOT_CONNECTED = {
-  title: 'EV Telemetry',
-  notice: 'Open the app to connect your car.',
-  snapshot: null,
-};
-
-const onIphoneWidget = () =>
-  JSON.parse(widgetKit.shown['group.app.evtelemetry']?.glance ?? null);
 const textsOn = widgetName => readWidget(widgetName).texts;
 
-const tellWidgets = action =>
-  Promise.all(WIDGETS.map(name => tellWidget(name, action)));
-
-async function givenAndroidWidgets() {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  answerWidgets();
-  await tellWidgets('WIDGET_ADDED');
-}
-
-beforeEach(async () => {
-  await givenLinkedOwner();
-  await saveReading(aReading(TAKEN_AT_MS, { lat: 47.37689, lng: 8.54169 }));
-});
+beforeEach(givenOwnerWithReading);
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -195,117 +164,4 @@ test('a Wear OS watch that was out of reach at sign-out is cleared by the next b
   await scheduler.onHeadlessEvent({ taskId: 'closed' });
   expect(JSON.parse(wearWatch.message.glance)).toMatchObject(NOT_CONNECTED);
   expect(await standIn.kinds()).toEqual([]);
-});
-
-describe('the shared store follows', () => {
-  let stop;
-
-  /** Waits for a glance like `expected`, which only the change itself can have sent. */
-  async function published(expected, triesLeft = 500) {
-    try {
-      expect(onIphoneWidget()).toMatchObject(expected);
-    } catch (mismatch) {
-      if (triesLeft === 0) {
-        throw mismatch;
-      }
-      await clock.sleep(10);
-      await published(expected, triesLeft - 1);
-    }
-  }
-
-  beforeEach(() => {
-    stop = keepGlancePublished();
-    return published({ title: 'Juniper', snapshot: { range: '341 km' } });
-  });
-
-  afterEach(() => {
-    stop();
-    return publishGlance();
-  });
-
-  test('a new reading', async () => {
-    await saveReading(aReading(TAKEN_AT_MS + DAY_MS, { socPct: 55 }));
-    await published({ snapshot: { charge: '55%', barPct: 55 } });
-  });
-
-  test('sign-out', async () => {
-    await closeAccount();
-    await published(NOT_CONNECTED);
-  });
-
-  test('a refused token refresh, keeping the snapshot', async () => {
-    await settleRenewal((await loadAccess()).refreshToken, null);
-    await published({
-      snapshot: { range: '341 km', state: 'Reconnect your car account' },
-    });
-  });
-
-  test('entering and leaving the demo', async () => {
-    await enterDemo();
-    await published({ title: 'Demo: Juniper' });
-    expect(onIphoneWidget().lockedFromMs).toEqual({});
-
-    await leaveDemo();
-    await published({
-      title: 'Juniper',
-      snapshot: { takenAtMs: TAKEN_AT_MS },
-      lockedFromMs: { medium: 0, large: 0 },
-    });
-  });
-
-  test('removing the car, and a restore', async () => {
-    const backup = await takeBackup();
-    await removeVehicle({ id: VIN, isDemo: false });
-    await published(NOT_CONNECTED);
-
-    await restoreFrom(backup);
-    await published({ title: 'Juniper', snapshot: { range: '341 km' } });
-  });
-
-  test('a change of unit', async () => {
-    await chooseUnit('distance', 'mi');
-    await published({ snapshot: { range: '212 mi' } });
-  });
-
-  test('a change of tier', async () => {
-    await givenPaidPlan();
-    await published({
-      lockedFromMs: expect.not.objectContaining({ large: 0 }),
-    });
-    expect(onIphoneWidget().lockedFromMs).toEqual({});
-  });
-
-  test('a change of car, whose unknown values stay unknown', async () => {
-    const comet = { id: VINS.model3, isDemo: false };
-    await givenPaidPlan();
-    await addVehicles([
-      { ...comet, displayName: 'Comet', model: 'Model 3', year: 2023 },
-    ]);
-    await chooseVehicle(comet);
-    await published({
-      title: 'Comet',
-      notice: 'No data yet; open the app while the car is awake.',
-      snapshot: null,
-    });
-
-    await saveReading(
-      aReading(TAKEN_AT_MS, {
-        vehicleId: comet.id,
-        socPct: null,
-        locked: null,
-      }),
-    );
-    await published({
-      snapshot: { charge: '–', cabin: [{}, { value: '–', warns: false }, {}] },
-    });
-  });
-
-  test('to a watch that is installed later, when the app is next opened', async () => {
-    await publishGlance();
-    Object.assign(widgetKit, { shown: {} });
-    Object.assign(appleWatch, { context: null });
-    setAppState('active');
-    await published({ title: 'Juniper' });
-    expect(appleWatch.context.glance).toContain('Juniper');
-  });
 });
