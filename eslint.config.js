@@ -59,6 +59,8 @@ module.exports = [
         'error',
         ...[
           { property: 'toSorted' },
+          { property: 'throwIfAborted' },
+          { object: 'AbortSignal' },
           { object: 'Object', property: 'groupBy' },
           { object: 'Map', property: 'groupBy' },
           { object: 'Array', property: 'fromAsync' },
