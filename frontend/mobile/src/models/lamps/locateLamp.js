@@ -3,12 +3,13 @@ import { inkMasks, LEAST_TINT } from './inkMasks';
 import {
   heightOf,
   longSideOf,
-  resample,
   resized,
+  shrunk,
   tintOf,
   typicalColor,
   wholeOf,
   widthOf,
+  within,
 } from './raster';
 
 const SURVEY_SIDE = 64;
@@ -77,11 +78,8 @@ function symbolIn(raster, ground) {
 }
 
 function survey(picture, region) {
-  const scale = Math.min(1, SURVEY_SIDE / longSideOf(region));
-  const [width, height] = [widthOf(region), heightOf(region)].map(side =>
-    Math.ceil(side * scale),
-  );
-  const raster = resample(picture, region, width, height);
+  const raster = shrunk(picture, region, SURVEY_SIDE);
+  const { width, height } = raster;
   const rim = rimColor(raster);
   const { mask, group, isColored } = symbolIn(raster, rim);
   const toX = x => region.left + (x * widthOf(region)) / width;
@@ -99,13 +97,6 @@ function survey(picture, region) {
     }
   );
 }
-
-const within = (box, bounds) => ({
-  left: Math.max(box.left, bounds.left),
-  top: Math.max(box.top, bounds.top),
-  right: Math.min(box.right, bounds.right),
-  bottom: Math.min(box.bottom, bounds.bottom),
-});
 
 /** Where to look again: around something too small to survey well, or inside a panel. */
 function closerRegion(found, region) {

@@ -1,3 +1,4 @@
+import { withoutCaptions } from './captions';
 import { locateLamp } from './locateLamp';
 import {
   flattened,
@@ -53,5 +54,7 @@ export function inputAt(picture, { box, ground }) {
 export function modelInputFor(original) {
   const picture = flattened(original);
   const found = locateLamp(picture);
-  return found && inputAt(picture, found);
+  const bare = found && withoutCaptions(picture, found);
+  const symbol = bare ? locateLamp(bare) : found;
+  return symbol && inputAt(bare ?? picture, symbol);
 }

@@ -20,6 +20,13 @@ export function resized(box, width, height) {
   return { left, top, right: left + width, bottom: top + height };
 }
 
+export const within = (box, bounds) => ({
+  left: Math.max(box.left, bounds.left),
+  top: Math.max(box.top, bounds.top),
+  right: Math.min(box.right, bounds.right),
+  bottom: Math.min(box.bottom, bounds.bottom),
+});
+
 /** The whole number that `share` of the values, all from 0 to 511, do not exceed. Counting is much faster than sorting. */
 export function percentile(values, share) {
   const counts = new Uint32Array(512);
@@ -108,4 +115,13 @@ export function resample(picture, box, width, height) {
     rgb[index * 3 + 2] = blue / total;
   }
   return { width, height, rgb };
+}
+
+/** The part of a picture under `box` as a raster of the same shape, at most `longestSide` long. */
+export function shrunk(picture, box, longestSide) {
+  const scale = Math.min(1, longestSide / longSideOf(box));
+  const [width, height] = [widthOf(box), heightOf(box)].map(side =>
+    Math.ceil(side * scale),
+  );
+  return resample(picture, box, width, height);
 }
