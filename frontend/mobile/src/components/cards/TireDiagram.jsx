@@ -75,7 +75,7 @@ export default function TireDiagram({
           height={height}
           wrap={wrap}
           reading={reading}
-          faultyWheels={alerts.map(({ wheel }) => wheel)}
+          alerts={alerts}
         />
         <View
           style={[

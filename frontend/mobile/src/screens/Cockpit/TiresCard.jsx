@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import Panel from '@/components/cards/Panel';
 import TireDiagram from '@/components/cards/TireDiagram';
 import CardHeading from './CardHeading';
 
-function TiresCard(props) {
+export default function TiresCard(props) {
   const navigation = useNavigation();
   return (
     <Panel onPress={() => navigation.navigate('Tires')}>
@@ -13,6 +12,3 @@ function TiresCard(props) {
     </Panel>
   );
 }
-
-// Cockpit renders with each tick of its clock, and the drawing need not.
-export default memo(TiresCard);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import StillCanvas from '@/components/media/StillCanvas';
@@ -6,7 +7,7 @@ import CarScene from './CarScene';
 import { FRAME } from './carShapes';
 
 /** The car scene on a canvas, in the theme's inks. */
-export default function CarPicture({ name, height, style, ...scene }) {
+function CarPicture({ name, height, alerts = [], style, ...scene }) {
   const { dark } = useTheme();
   const width = Math.round((height * FRAME.width) / FRAME.height);
   const wrapped = scene.wrap ? `, wrapped in ${scene.wrap.name}` : '';
@@ -22,9 +23,13 @@ export default function CarPicture({ name, height, style, ...scene }) {
         <CarScene
           height={height}
           inks={dark ? DARK_INKS : LIGHT_INKS}
+          faultyWheels={alerts.map(({ wheel }) => wheel)}
           {...scene}
         />
       </StillCanvas>
     </View>
   );
 }
+
+// Its screens render with each tick of their clock, and the drawing need not.
+export default memo(CarPicture);
