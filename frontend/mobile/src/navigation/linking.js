@@ -1,5 +1,9 @@
+import { Linking } from 'react-native';
 import { LINK_PREFIX } from '@/config/links';
 import { ABOVE_TABS, TABS } from './routes';
+
+// React Navigation waits only 150 ms for the link, which loses a widget's tap on a slow start.
+const LINK_WAIT_MS = 2000;
 
 const pathsOf = routes =>
   Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -13,6 +17,11 @@ const tabs = Object.fromEntries(
 
 export const linking = {
   prefixes: [LINK_PREFIX],
+  getInitialURL: () =>
+    Promise.race([
+      Linking.getInitialURL(),
+      new Promise(giveUp => setTimeout(giveUp, LINK_WAIT_MS)),
+    ]),
   config: {
     initialRouteName: 'Tabs',
     screens: {

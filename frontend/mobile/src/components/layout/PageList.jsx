@@ -9,6 +9,7 @@ export default function PageList({ header, footer, empty, ...rest }) {
   return (
     <View style={styles.column}>
       <FlashList
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         // Left on, a record added at the top would arrive out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
