@@ -67,6 +67,9 @@ describe('search', () => {
     ['loading the boot', 'rear-trunk'],
     ['dash cam', 'dashcam'],
     ['carwash', 'washing'],
+    ['A/C', 'hot-weather'],
+    ['charger stuck', 'stuck-charge-cable'],
+    ['recall', 'booking-service'],
     ['turtle zzzzqq', 'power-limited-lamp'],
   ])('answers "%s" with %s', (typed, id) => {
     expect(idsFor(typed)[0]).toBe(id);

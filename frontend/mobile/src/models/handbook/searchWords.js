@@ -16,6 +16,7 @@ export const wordsOf = text =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/['’\u0300-\u036f]/g, '')
+    .replace(/\ba\/c\b/g, 'aircon')
     .split(/[^\p{L}\d]+/u)
     .filter(word => word !== '' && !IGNORED.has(word));
 
