@@ -8,12 +8,11 @@ function readReplies(file) {
   if (fs.statSync(file).size > MAX_MEGABYTES * 2 ** 20) {
     throw new Error(`${file} is larger than ${MAX_MEGABYTES} MB.`);
   }
-  const bytes = fs.readFileSync(file);
-  const encoding = { 0xff: 'utf-16le', 0xfe: 'utf-16be' }[bytes[0]] ?? 'utf-8';
+  const text = new TextDecoder().decode(fs.readFileSync(file));
   try {
-    return [JSON.parse(new TextDecoder(encoding).decode(bytes))].flat();
+    return [JSON.parse(text)].flat();
   } catch ({ message }) {
-    throw new Error(`${file} is not JSON: ${message}`);
+    throw new Error(`${file} is not JSON in UTF-8: ${message}`);
   }
 }
 
@@ -24,8 +23,8 @@ async function main(files) {
   const replies = readReplies(
     path.resolve(process.env.INIT_CWD ?? '', files[0]),
   );
-  const result = await replayReplies(replies, index =>
-    console.error(`Reply ${index + 1} holds no reading and was skipped.`),
+  const result = await replayReplies(replies, (index, reason) =>
+    console.error(`Reply ${index + 1} ${reason} and was skipped.`),
   );
   console.log(JSON.stringify(result, null, 2));
 }

@@ -24,7 +24,7 @@ function onlyVin(replies) {
   return String(vins[0] ?? 'unknown');
 }
 
-/** Feeds replies through the app's parsing, rules and database. `onSkip(index)` hears of each with no reading. */
+/** Feeds replies through the app's parsing, rules and database. `onSkip(index, reason)` hears of each that they pass over. */
 export async function replayReplies(entries, onSkip) {
   const replies = entries.map(entry =>
     entry?.response === undefined ? { response: entry } : entry,
@@ -45,12 +45,16 @@ export async function replayReplies(entries, onSkip) {
   for (const [index, reply] of replies.entries()) {
     nowMs = Math.max(nowMs, replyTimeMs(reply));
     try {
-      await saveReading(readingFromReply(reply, vin, nowMs));
+      const reading = readingFromReply(reply, vin, nowMs);
+      await saveReading(reading);
+      if (reading.takenAtMs < nowMs) {
+        onSkip(index, 'is older than one before it');
+      }
     } catch (error) {
       if (error.kind !== 'unreadable') {
         throw error;
       }
-      onSkip(index);
+      onSkip(index, 'holds no reading');
     }
   }
 

@@ -34,11 +34,15 @@ test('a report is replayed into snapshots, alerts, trips and charges', async () 
       first,
       { response: null, error: 'vehicle unavailable' },
       reply(6, { miles: 1010, flBar: 2.725, addedKwh: 20 }).response,
+      reply(3, { miles: 1005, flBar: 2.8, addedKwh: 0 }),
     ],
     onSkip,
   );
 
-  expect(onSkip.mock.calls).toEqual([[1]]);
+  expect(onSkip.mock.calls).toEqual([
+    [1, 'holds no reading'],
+    [3, 'is older than one before it'],
+  ]);
   expect(result).toMatchObject({
     latest: {
       vehicleId: vin,
