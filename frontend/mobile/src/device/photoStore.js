@@ -1,12 +1,11 @@
+import { isPhotoName } from '@/models/backup/valueChecks';
 import { keptPath, listFiles, readFile, removeFile, writeFile } from './files';
-
-const PHOTO_NAME = /^[\w-]+\.(jpg|png)$/;
 
 const folder = () => keptPath('photos');
 
 // Names also arrive in backups, and none may lead out of the folder.
 function pathOf(name) {
-  if (!PHOTO_NAME.test(name)) {
+  if (!isPhotoName(name)) {
     throw new Error(`“${name}” is not the name of a photo.`);
   }
   return `${folder()}/${name}`;
@@ -15,7 +14,7 @@ function pathOf(name) {
 /** The app's own copies of photos, by file name. Their bytes travel as base64. */
 export const photoStore = {
   pathOf,
-  list: () => listFiles(folder()),
+  list: async () => (await listFiles(folder())).filter(isPhotoName),
   read: async name => readFile(pathOf(name), 'base64'),
   remove: async name => removeFile(pathOf(name)),
 

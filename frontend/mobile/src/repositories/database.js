@@ -1,6 +1,7 @@
 import { MIGRATIONS, SCHEMA_VERSION } from '@database/migrations';
 import { Mutex } from 'async-mutex';
 import { openSqlite } from '@/device/sqlite';
+import { failure } from '@/utils/failure';
 import { createSignal } from '@/utils/signal';
 
 const WRITTEN_TABLE =
@@ -22,19 +23,14 @@ async function openMigrated(name) {
   }
   if (version < SCHEMA_VERSION) {
     const steps = [
+      // Only Android does this unasked. Elsewhere the file would keep the room that a restore's copies took.
+      'PRAGMA auto_vacuum = FULL',
       ...MIGRATIONS.slice(version).flat(),
       `PRAGMA user_version = ${SCHEMA_VERSION}`,
     ];
     await connection.batch(steps.map(sql => [sql, []]));
   }
   return connection;
-}
-
-function writeFailure(cause) {
-  const message = /disk is full|SQLITE_FULL/i.test(cause.message)
-    ? 'This phone’s storage is full, so nothing was saved. Free some space and try again.'
-    : `Nothing was saved: ${cause.message}`;
-  return Object.assign(new Error(message, { cause }), { kind: 'storage' });
 }
 
 function createDatabase(name) {
@@ -53,6 +49,7 @@ function createDatabase(name) {
     (await connect()).query(sql, values);
 
   return {
+    connect,
     query,
     first: async (sql, values) => (await query(sql, values))[0] ?? null,
 
@@ -62,7 +59,9 @@ function createDatabase(name) {
         return;
       }
       await (await connect()).batch(statements).catch(cause => {
-        throw writeFailure(cause);
+        throw Object.assign(failure('Nothing was saved.', cause), {
+          kind: 'storage',
+        });
       });
       const tables = statements.map(([sql]) => WRITTEN_TABLE.exec(sql)?.[1]);
       tablesChanged.emit([...new Set(tables)].filter(Boolean));

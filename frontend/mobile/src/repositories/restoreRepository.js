@@ -4,7 +4,7 @@ import { countHoldings, countRows } from './wholeTables';
 
 const PREFIX = 'restore_';
 // Exists only between that transaction and the end of the restore.
-const REMAINDER = `${PREFIX}remainder`;
+const STALE_PHOTOS = `${PREFIX}stale_photo`;
 
 const withoutValues = sql => [sql, []];
 
@@ -46,32 +46,37 @@ export const restoreRepository = {
   countRows: (db, table) => countRows(db, [PREFIX + table]),
   countHoldings: db => countHoldings(db, PREFIX),
 
-  /** `remainder` notes what is then left to do outside the database. */
-  async replaceTables(db, tables, remainder) {
+  /** `stalePhotos` names the files that belong only to the rows that go. */
+  async replaceTables(db, tables, stalePhotos) {
     const schema = await schemaOf(db);
     return [
       ...tables
         .flatMap(table => replaceTable(table, schema))
         .map(withoutValues),
-      withoutValues(`CREATE TABLE ${REMAINDER} (remainder TEXT NOT NULL)`),
-      [`INSERT INTO ${REMAINDER} VALUES (?)`, [JSON.stringify(remainder)]],
+      withoutValues(`CREATE TABLE ${STALE_PHOTOS} (name TEXT NOT NULL)`),
+      ...saveRows(
+        STALE_PHOTOS,
+        ['name'],
+        stalePhotos.map(name => [name]),
+      ),
     ];
   },
 
-  /** Null with no restore under way. Else its `remainder`, null until the tables are replaced, and the statements that `clear` it away. */
+  stalePhotos: async db =>
+    (await db.query(`SELECT name FROM ${STALE_PHOTOS}`)).map(
+      ({ name }) => name,
+    ),
+
+  /** Null with no restore under way. Else whether it has `replaced` the tables, and the statements that `clear` it away. */
   async underWay(db) {
     const tables = await db.query(
       `SELECT name FROM sqlite_master WHERE type = 'table' AND name GLOB '${PREFIX}*'`,
     );
-    if (tables.length === 0) {
-      return null;
-    }
-    const replaced = tables.some(({ name }) => name === REMAINDER);
-    return {
-      remainder: replaced
-        ? JSON.parse((await db.first(`SELECT * FROM ${REMAINDER}`)).remainder)
-        : null,
-      clear: tables.map(({ name }) => withoutValues(`DROP TABLE ${name}`)),
-    };
+    return tables.length === 0
+      ? null
+      : {
+          replaced: tables.some(({ name }) => name === STALE_PHOTOS),
+          clear: tables.map(({ name }) => withoutValues(`DROP TABLE ${name}`)),
+        };
   },
 };

@@ -8,16 +8,11 @@ import {
   readManifest,
 } from '@/models/backup/manifest';
 import { damaged, unreadableZip } from '@/models/backup/refusals';
-
-const NO_SPACE = /ENOSPC|no space|quota|failed to write/i;
+import { isOutOfSpace } from '@/utils/failure';
 
 const orUnreadable = work =>
   work.catch(error => {
-    throw NO_SPACE.test(`${error.name} ${error.message}`)
-      ? new Error(
-          'This phone’s storage is too full to unpack the backup. Free some space and try again.',
-        )
-      : unreadableZip();
+    throw isOutOfSpace(error) ? error : unreadableZip();
   });
 
 /**

@@ -21,7 +21,6 @@ import {
 import { pageText } from '@/models/backup/pages';
 import { portableSettings } from '@/models/backup/settings';
 import { TABLE_NAMES } from '@/models/backup/tables';
-import { isPhotoName } from '@/models/backup/valueChecks';
 import { ownerDatabase as db } from '@/repositories/database';
 import {
   columnsOf,
@@ -29,6 +28,7 @@ import {
   countRows,
   eachPage,
 } from '@/repositories/wholeTables';
+import { failure } from '@/utils/failure';
 import { startStep } from '@/utils/progress';
 import { withRestoreSettled } from './restoreSettleService';
 import { loadSettings } from './settingsService';
@@ -77,7 +77,7 @@ async function addTables(onProgress) {
 }
 
 async function addPhotos(onProgress) {
-  const names = (await photoStore.list()).filter(isPhotoName);
+  const names = await photoStore.list();
   const advance = startStep(onProgress, 'Copying photos', names.length);
   const photos = [];
   for (const name of names) {
@@ -115,7 +115,7 @@ async function writeZip(onProgress) {
     return path;
   } catch (cause) {
     await removeFile(folder());
-    throw new Error(`No backup was made. ${cause.message}`, { cause });
+    throw failure('No backup was made.', cause);
   }
 }
 

@@ -160,6 +160,13 @@ test('a restore says what the backup holds, and changes nothing unless the owner
   expect(await ownerData()).toEqual(before);
 });
 
+test('a declined restore gives back the room that it took', async () => {
+  await givenHistory();
+  const size = await db.first('PRAGMA page_count');
+  await restoreFrom(await takeBackup(), () => false);
+  expect(await db.first('PRAGMA page_count')).toEqual(size);
+});
+
 test('backing out of the file picker is no error', async () => {
   expect(await restoreBackup(jest.fn(), jest.fn())).toBe(false);
 });
@@ -183,10 +190,10 @@ test('a full disk gives no backup and no restore, and says why', async () => {
   disk.full = true;
 
   await expect(takeBackup()).rejects.toThrow(
-    'No backup was made. No space left',
+    'No backup was made. This phone’s storage is full',
   );
   expect(shareSheet.opened).toHaveLength(1);
   await expect(restoreFrom(zip)).rejects.toThrow(
-    'Nothing was changed. This phone’s storage is too full',
+    'Nothing was changed. This phone’s storage is full',
   );
 });

@@ -6,6 +6,7 @@ import { itemsOf } from '@/models/inspection/checklist';
 import { ownerDatabase as db } from '@/repositories/database';
 import { vehicleRepository } from '@/repositories/vehicleRepository';
 import { countRows, eachPage } from '@/repositories/wholeTables';
+import { failure } from '@/utils/failure';
 import { startStep } from '@/utils/progress';
 import { requireInspection } from './inspectionService';
 import { loadSettings } from './settingsService';
@@ -84,7 +85,7 @@ export async function exportCsv(onProgress) {
     })
     .catch(async cause => {
       await removeFile(folder);
-      throw new Error(`Nothing was exported. ${cause.message}`, { cause });
+      throw failure('Nothing was exported.', cause);
     });
   await shareFiles({
     paths,

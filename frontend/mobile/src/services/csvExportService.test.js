@@ -195,7 +195,7 @@ test('a full disk shares no part of an export', async () => {
   await givenHistory();
   disk.full = true;
   await expect(exportedTexts()).rejects.toThrow(
-    'Nothing was exported. No space left',
+    'Nothing was exported. This phone’s storage is full',
   );
   expect(shareSheet.opened).toEqual([]);
 });

@@ -5,11 +5,14 @@ import { sqliteDisk } from '@test/sqliteModule';
 import fc from 'fast-check';
 import BlobUtil from 'react-native-blob-util';
 import { listFiles } from '@/device/files';
+import { photoStore } from '@/device/photoStore';
+import { ownerDatabase as db } from '@/repositories/database';
 import {
   resumeRestore,
   unpackingFolder,
   waitingPhotosFolder,
 } from './restoreSettleService';
+import { saveSettings } from './settingsService';
 
 const STORAGE_CALLS = [
   [AsyncStorage, 'setItem'],
@@ -82,14 +85,21 @@ async function expectAllOrNothing({ zip, restored, old }, step, dies) {
   return run;
 }
 
-test('an app that dies at each step of a restore in turn never leaves a mixture', async () => {
+/** Two owners who each have a photo of their own, and a different one under the same name. */
+async function ownersWithPhotos() {
   const [current, backedUp] = fc.sample(await arbitraryOwner(), {
     seed: 3,
     numRuns: 2,
     unbiased: true,
   });
-  current.photos = { 'a.jpg': [1], 'b.png': [2] };
-  backedUp.photos = { 'b.png': [3], 'c.jpg': [4] };
+  return [
+    { ...current, photos: { 'a.jpg': [1], 'b.png': [2] } },
+    { ...backedUp, photos: { 'b.png': [3], 'c.jpg': [4] } },
+  ];
+}
+
+test('an app that dies at each step of a restore in turn never leaves a mixture', async () => {
+  const [current, backedUp] = await ownersWithPhotos();
   const setting = await givenBackupOver(current, backedUp);
   const cuts = { before: 0, after: 0 };
 
@@ -103,6 +113,45 @@ test('an app that dies at each step of a restore in turn never leaves a mixture'
   }
   expect(cuts.before).toBeGreaterThan(100);
   expect(cuts.after).toBeGreaterThan(10);
+});
+
+test('a database that runs out of room at any size keeps the old data whole', async () => {
+  const { zip, restored, old } = await givenBackupOver(
+    ...(await ownersWithPhotos()),
+  );
+  const { page_count: pagesInUse } = await db.first('PRAGMA page_count');
+
+  let room = 0;
+  for (let done = false; !done; room++) {
+    await db.query(`PRAGMA max_page_count = ${pagesInUse + room}`);
+    done = await restoreFrom(zip).catch(({ message }) =>
+      expect(message).toMatch(/^Nothing was changed.* storage is full/),
+    );
+    expect(await ownerData()).toEqual(done ? restored : old);
+  }
+  expect(room).toBeGreaterThan(15);
+});
+
+test('a restore that could not be cleared away undoes nothing that the owner did afterwards', async () => {
+  const { zip, restored } = await givenBackupOver(
+    ...(await ownersWithPhotos()),
+  );
+  sqliteDisk.beforeStatement = sql => {
+    if (sql.startsWith('DROP TABLE restore_')) {
+      throw new Error('database or disk is full');
+    }
+  };
+  await expect(restoreFrom(zip)).rejects.toThrow('Your records are restored');
+  await saveSettings({ currency: 'SEK' });
+  await photoStore.write('d.jpg', 'BQ==');
+
+  sqliteDisk.beforeStatement = null;
+  await resumeRestore();
+  expect(await ownerData()).toEqual({
+    tables: restored.tables,
+    photos: { ...restored.photos, 'd.jpg': 'BQ==' },
+    settings: { ...restored.settings, currency: 'SEK' },
+  });
 });
 
 test('whatever the data, a fault or a crash at any step leaves all of the old or all of the new', async () => {

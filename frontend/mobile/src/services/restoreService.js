@@ -1,118 +1,37 @@
-import { chunk } from 'simple-statistics';
+import { difference } from 'd3-array';
 import { pickFile } from '@/device/filePicker';
-import { moveFile } from '@/device/files';
 import { photoStore } from '@/device/photoStore';
-import { partsOf, photoNameOf } from '@/models/backup/manifest';
-import { pageChecker } from '@/models/backup/pages';
-import { damaged } from '@/models/backup/refusals';
-import { readSettings } from '@/models/backup/settings';
 import { TABLE_NAMES } from '@/models/backup/tables';
-import { isPhotoName } from '@/models/backup/valueChecks';
 import { ownerDatabase as db } from '@/repositories/database';
 import { restoreRepository } from '@/repositories/restoreRepository';
-import { columnsOf } from '@/repositories/wholeTables';
+import { failure } from '@/utils/failure';
 import { startStep } from '@/utils/progress';
-import { openBackup } from './backupReadService';
 import {
+  keepSettingsWaiting,
   settleRestore,
-  unpackingFolder,
-  waitingPhotosFolder,
+  settleRestoreIfPossible,
   withRestoreSettled,
 } from './restoreSettleService';
+import { stageBackup } from './restoreStageService';
 
-// Each commit waits for the disk.
-const PAGES_PER_COMMIT = 5;
-
-const stageRows = (table, rows) =>
-  db.write(restoreRepository.saveAll(table, rows)).catch(error => {
-    throw /constraint/i.test(error.message)
-      ? damaged(`a row of its ${table.name} table is not valid`)
-      : error;
-  });
-
-async function stageTable(backup, table, advance) {
-  const checkPage = pageChecker(table, await columnsOf(db, table.name));
-  async function rowsOf(page) {
-    const rows = await backup.jsonOf(page);
-    checkPage(rows, page.file);
-    return rows;
-  }
-
-  // SQLite stores some pages while the next are read and checked.
-  let storing;
-  for (const pages of chunk(table.pages, PAGES_PER_COMMIT)) {
-    const [checked] = await Promise.all([
-      Promise.all(pages.map(rowsOf)),
-      storing,
-    ]);
-    storing = stageRows(table, checked.flat());
-    advance(pages.length);
-  }
-  await storing;
-  if ((await restoreRepository.countRows(db, table.name)) !== table.rowCount) {
-    throw damaged(`rows of its ${table.name} table are missing or doubled`);
-  }
-}
-
-/** Checks all of a backup while laying it ready beside the owner's data. */
-async function stage(picked, onProgress) {
-  startStep(onProgress, 'Unpacking');
-  // First, because the copies also tell the next start that there are files to clear away.
-  await db.write(await restoreRepository.createCopies(db, TABLE_NAMES));
-  const backup = await openBackup(picked, unpackingFolder());
-  const { manifest } = backup;
-
-  const advance = startStep(
-    onProgress,
-    'Checking the backup',
-    partsOf(manifest).length,
-  );
-  const settings = readSettings(await backup.jsonOf(manifest.settings));
-  advance();
-  for (const table of manifest.tables) {
-    await stageTable(backup, table, advance);
-  }
-  for (const photo of manifest.photos) {
-    await moveFile(
-      await backup.pathOf(photo),
-      `${waitingPhotosFolder()}/${photoNameOf(photo.file)}`,
-    );
-    advance();
-  }
-  return {
-    manifest,
-    settings,
-    holdings: await restoreRepository.countHoldings(db),
-  };
-}
-
-const replaceRecords = ({ manifest, settings, holdings }) =>
+const replaceRecords = ({ photoNames, settings, holdings }) =>
   db.exclusive(async () => {
-    const restored = new Set(
-      manifest.photos.map(({ file }) => photoNameOf(file)),
-    );
+    await keepSettingsWaiting({
+      ...settings,
+      demoVehicleId: null,
+      // With no car the app would go back to Welcome, and seem to have restored nothing.
+      withoutCar: settings.withoutCar || holdings.cars === 0,
+    });
+    const stalePhotos = [...difference(await photoStore.list(), photoNames)];
     await db.write(
-      await restoreRepository.replaceTables(db, TABLE_NAMES, {
-        // With no car the app would go back to Welcome, and seem to have restored nothing.
-        settings: {
-          ...settings,
-          withoutCar: settings.withoutCar || holdings.cars === 0,
-        },
-        stalePhotos: (await photoStore.list()).filter(
-          name => isPhotoName(name) && !restored.has(name),
-        ),
-      }),
+      await restoreRepository.replaceTables(db, TABLE_NAMES, stalePhotos),
     );
   });
 
 async function replaceIfConfirmed(picked, onProgress, confirm) {
-  const staged = await stage(picked, onProgress);
-  if (
-    !(await confirm({
-      createdAtMs: Date.parse(staged.manifest.createdAt),
-      holdings: staged.holdings,
-    }))
-  ) {
+  const staged = await stageBackup(picked, onProgress);
+  const { createdAtMs, holdings } = staged;
+  if (!(await confirm({ createdAtMs, holdings }))) {
     return false;
   }
   startStep(onProgress, 'Replacing your data');
@@ -121,19 +40,21 @@ async function replaceIfConfirmed(picked, onProgress, confirm) {
 }
 
 async function restoreFrom(picked, onProgress, confirm) {
-  let replaced = false;
-  try {
-    replaced = await replaceIfConfirmed(picked, onProgress, confirm);
-    await settleRestore();
-    return replaced;
-  } catch (cause) {
-    // Should this fail too, the next start tries again.
-    await settleRestore().catch(() => {});
-    const outcome = replaced
-      ? 'Your records are restored. Restart the app to finish with the photos and settings.'
-      : 'Nothing was changed.';
-    throw new Error(`${outcome} ${cause.message}`, { cause });
-  }
+  const replaced = await replaceIfConfirmed(picked, onProgress, confirm).catch(
+    async cause => {
+      await settleRestoreIfPossible();
+      throw failure('Nothing was changed.', cause);
+    },
+  );
+  await settleRestore().catch(cause => {
+    if (replaced) {
+      throw failure(
+        'Your records are restored. Restart the app to finish with the photos and settings.',
+        cause,
+      );
+    }
+  });
+  return replaced;
 }
 
 /**

@@ -12,7 +12,7 @@ import { photoStore } from '@/device/photoStore';
 import { ownerDatabase as db } from '@/repositories/database';
 import { restoreRepository } from '@/repositories/restoreRepository';
 import { leaveDemo } from './demoService';
-import { saveSettings } from './settingsService';
+import { loadSettings, saveSettings } from './settingsService';
 
 const turn = new Mutex();
 
@@ -20,31 +20,47 @@ export const unpackingFolder = () => cachePath('restore');
 // Not in the cache, which the system may empty before the next start.
 export const waitingPhotosFolder = () => keptPath('restored-photos');
 
-// Every step can be repeated.
-async function carryOut({ settings, stalePhotos }) {
-  for (const name of await listFiles(waitingPhotosFolder())) {
-    await moveFile(`${waitingPhotosFolder()}/${name}`, photoStore.pathOf(name));
-  }
+async function placePhotos(stalePhotos) {
+  // These go first, which makes room on a full disk.
   for (const name of stalePhotos) {
     await photoStore.remove(name);
   }
-  await saveSettings(settings);
-  await leaveDemo();
+  for (const name of await listFiles(waitingPhotosFolder())) {
+    await moveFile(`${waitingPhotosFolder()}/${name}`, photoStore.pathOf(name));
+  }
 }
 
-/** Finishes a restore that has replaced the tables, and clears away one that has not. */
+/** A backup's settings wait inside the owner's. The write that takes them also ends their wait, so no retry undoes a later choice. */
+export const keepSettingsWaiting = waiting => saveSettings({ waiting });
+
+async function settleSettings(replaced) {
+  const { waiting, demoVehicleId } = await loadSettings();
+  if (!waiting) {
+    return;
+  }
+  await saveSettings({ ...(replaced && waiting), waiting: undefined });
+  if (replaced && demoVehicleId !== null) {
+    await leaveDemo();
+  }
+}
+
+/** Finishes a restore that has replaced the tables, and clears away one that has not. Every step can be repeated. */
 export async function settleRestore() {
   const restore = await restoreRepository.underWay(db);
   if (restore === null) {
     return;
   }
-  if (restore.remainder) {
-    await carryOut(restore.remainder);
-  }
   await removeFile(unpackingFolder());
+  await settleSettings(restore.replaced);
+  if (restore.replaced) {
+    await placePhotos(await restoreRepository.stalePhotos(db));
+  }
   await removeFile(waitingPhotosFolder());
   await db.write(restore.clear);
 }
+
+/** For where a failure must hold nothing up: the next start, backup or restore tries again. */
+export const settleRestoreIfPossible = () => settleRestore().catch(() => {});
 
 /** Runs one backup or restore at a time, each after settling a restore that was cut off. */
 export const withRestoreSettled = work =>
@@ -53,6 +69,4 @@ export const withRestoreSettled = work =>
     return work();
   });
 
-/** For the app's start, which a failure must not hold up: the next start, backup or restore tries again. */
-export const resumeRestore = () =>
-  turn.runExclusive(settleRestore).catch(() => {});
+export const resumeRestore = () => turn.runExclusive(settleRestoreIfPossible);

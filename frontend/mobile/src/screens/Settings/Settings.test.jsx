@@ -14,14 +14,14 @@ import {
   ownerScope,
   VIN,
 } from '@test/fixtures';
-import { button, openApp, untilGone } from '@test/openApp';
+import { button, openApp, seeText, untilGone } from '@test/openApp';
 import { givenExpense, givenHistory } from '@test/ownerHistory';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { keychain } from 'react-native-keychain';
 import { shareSheet } from 'react-native-share';
 import { clock } from '@/device/clock';
-import { ownerDatabase } from '@/repositories/database';
+import { demoDatabase, ownerDatabase } from '@/repositories/database';
 import { openAccount } from '@/services/accountService';
 import { loadHoldings } from '@/services/backupService';
 import { sandboxStore } from '@/services/billingService';
@@ -32,7 +32,6 @@ import { saveSettings } from '@/services/settingsService';
 import { DAY_MS } from '@/utils/time';
 
 const radio = name => screen.findByRole('radio', { name });
-const shows = async text => expect(await screen.findByText(text)).toBeVisible();
 
 function restartAt(path) {
   screen.unmount();
@@ -52,31 +51,31 @@ describe('plans', () => {
     await givenOwner();
     await saveReading(aReading(clock.now()));
     const user = await openApp('tires');
-    await shows('Pressure, 7 days');
+    await seeText('Pressure, 7 days');
 
     await user.press(await button('Upgrade'));
-    await shows(/is a sandbox/);
+    await seeText(/is a sandbox/);
     await user.press(await button('Buy lifetime'));
-    await shows('Your plan: Pro, lifetime');
+    await seeText('Your plan: Pro, lifetime');
     await user.press(screen.getByLabelText('Back'));
-    await shows('Pressure, 30 days');
+    await seeText('Pressure, 30 days');
 
     await restartAt('tires');
-    await shows('Pressure, 30 days');
+    await seeText('Pressure, 30 days');
   });
 
   test('a cancelled or refused purchase says so, and leaves the plan free', async () => {
     const user = await openApp('plans');
     await user.press(await radio('Cancel'));
     await user.press(await button('Buy monthly'));
-    await shows('Cancelled. Your plan is unchanged.');
+    await seeText('Cancelled. Your plan is unchanged.');
     await user.press(await radio('Fail'));
     await user.press(await button('Buy lifetime'));
-    await shows('The store refused. Your plan is unchanged.');
+    await seeText('The store refused. Your plan is unchanged.');
     await user.press(await radio('Succeed'));
     await user.press(await button('Restore purchases'));
-    await shows('There is no running purchase to restore.');
-    await shows('Your plan: Free');
+    await seeText('There is no running purchase to restore.');
+    await seeText('Your plan: Free');
   });
 
   test('a trial that has run out deletes nothing, and is not offered again', async () => {
@@ -84,11 +83,11 @@ describe('plans', () => {
     const before = await loadHoldings();
     const user = await openApp('plans');
     await user.press(await button('Start 7-day trial'));
-    await shows(/^Your plan: Plus trial, until/);
+    await seeText(/^Your plan: Plus trial, until/);
 
     clock.now = () => Date.now() + 8 * DAY_MS;
     await restartAt('plans');
-    await shows('Your plan: Free');
+    await seeText('Your plan: Free');
     expect(await button('Buy yearly')).toBeVisible();
     expect(await loadHoldings()).toEqual(before);
   });
@@ -99,10 +98,10 @@ describe('plans', () => {
     const user = await openApp('settings');
     await user.press(await screen.findByText('Plan and purchase'));
     await user.press(await button(/^Forget my plan/));
-    await shows('Your plan: Free');
+    await seeText('Your plan: Free');
     await user.press(screen.getByLabelText('Back'));
     await user.press(await button('Restore purchases'));
-    await shows('Unlocked: Pro, lifetime.');
+    await seeText('Unlocked: Pro, lifetime.');
   });
 });
 
@@ -120,11 +119,11 @@ describe('settings', () => {
       'norway',
     );
     await user.press(await radio('NOK, Norwegian Krone'));
-    await shows('Plan and purchase');
+    await seeText('Plan and purchase');
 
     await restartAt('settings');
-    await shows('mi · °F · kPa');
-    await shows('NOK');
+    await seeText('mi · °F · kPa');
+    await seeText('NOK');
   });
 
   test('a car is renamed, and another removed with its records', async () => {
@@ -139,15 +138,15 @@ describe('settings', () => {
     await user.press(await screen.findByText('Comet'));
     await user.paste(await screen.findByLabelText('Name'), '  ');
     await user.press(await button('Save car'));
-    await shows('Give the car a name.');
+    await seeText('Give the car a name.');
     await user.paste(screen.getByLabelText('Name'), ' Halley ');
     await user.press(await button('Save car'));
-    await shows('Halley');
+    await seeText('Halley');
 
     await user.press(screen.getByText('Juniper'));
     await user.press(await button('Delete car'));
     await user.press(await button('Delete'));
-    await shows('Halley');
+    await seeText('Halley');
     await untilGone(() => screen.queryByText('Juniper'));
     expect(await loadHoldings()).toMatchObject({
       cars: 1,
@@ -160,7 +159,7 @@ describe('settings', () => {
     await givenOwner();
     const user = await openApp('settings');
     await user.press(await screen.findByText('Add a car'));
-    await shows('Your plan: Free');
+    await seeText('Your plan: Free');
   });
 
   test('signing out asks, then deletes the tokens', async () => {
@@ -184,12 +183,23 @@ describe('settings', () => {
     await givenOwner({ displayName: 'Mine' });
     await enterDemo();
     const user = await openApp('settings');
-    await shows('Free');
+    await seeText('Free');
     await user.press(await button('Leave demo'));
-    await shows('Mine');
+    await seeText('Mine');
 
     await user.press(screen.getByText('About'));
-    await shows(/not affiliated with or endorsed by Tesla/);
+    await seeText(/not affiliated with or endorsed by Tesla/);
+  });
+
+  test('the demo is priced again in a newly chosen currency', async () => {
+    await enterDemo();
+    const user = await openApp('currency');
+    await user.press(await radio(/^AED/));
+    await waitFor(async () =>
+      expect(
+        await demoDatabase.query('SELECT DISTINCT currency FROM expense'),
+      ).toEqual([{ currency: 'AED' }]),
+    );
   });
 });
 
@@ -212,11 +222,11 @@ describe('the owner’s data', () => {
       await screen.findByLabelText('Expenses, 3 (now 0)'),
     ).toBeOnTheScreen();
     await user.press(await button('Replace'));
-    await shows('Backup restored');
+    await seeText('Backup restored');
 
     await restartAt('expenses');
     for (const note of notes) {
-      await shows(new RegExp(note));
+      await seeText(new RegExp(note));
     }
   });
 
@@ -226,7 +236,7 @@ describe('the owner’s data', () => {
     const user = await openApp('backup');
     offerFile('not a zip');
     await user.press(await button('Restore a backup'));
-    await shows(/^Nothing was changed\. This file is not a zip/);
+    await seeText(/^Nothing was changed\. This file is not a zip/);
 
     offerFile(empty);
     await user.press(await button('Restore a backup'));
@@ -248,14 +258,16 @@ describe('the owner’s data', () => {
     await givenOwner();
     const zip = await takeBackup();
     await saveSettings({ currency: 'SEK' });
+    const { setItem } = AsyncStorage;
     const writing = jest
       .spyOn(AsyncStorage, 'setItem')
+      .mockImplementationOnce(setItem)
       .mockRejectedValue(new Error('Cut off.'));
     await expect(restoreFrom(zip)).rejects.toThrow('Restart the app to finish');
     writing.mockRestore();
 
     await openApp('settings');
-    await shows('USD');
+    await seeText('USD');
   });
 
   test('Cockpit opens on any rows that a restore accepts', async () => {
