@@ -1,4 +1,4 @@
-// Reads that take any table whole, for export, backup and restore. Rows come as they are stored.
+// Work on any table as a whole, for export, backup, restore and the demo. Rows come as they are stored.
 
 const PAGE_ROWS = 1000;
 
@@ -35,6 +35,12 @@ export async function countRows(db, tables) {
   const counts = tables.map(table => `(SELECT COUNT(*) FROM ${table})`);
   return (await db.first(`SELECT ${counts.join(' + ')} AS total`)).total;
 }
+
+/** The statements that empty every table. */
+export const emptyAll = async db =>
+  (await db.query("SELECT name FROM sqlite_master WHERE type = 'table'")).map(
+    ({ name }) => [`DELETE FROM ${name}`, []],
+  );
 
 export const columnsOf = async (db, table) =>
   (await db.query(`PRAGMA table_info(${table})`)).map(

@@ -18,6 +18,14 @@ const snapshotsIn = async db =>
 const checkedAtMs = async () =>
   (await loadStoredStatus((await loadGarage()).scope)).state.checkedAtMs;
 
+function fillDisk() {
+  sqliteDisk.beforeStatement = sql => {
+    if (sql.includes('INTO trip')) {
+      throw new Error('database or disk is full');
+    }
+  };
+}
+
 beforeEach(async () => {
   setNow(NOW_MS);
   await givenOwner();
@@ -71,7 +79,9 @@ test('a demo follows a change of currency', async () => {
   await saveSettings({ currency: 'NOK' });
   await freshenDemo();
   expect(
-    await demoDatabase.query('SELECT DISTINCT currency FROM charge_session'),
+    await demoDatabase.query(
+      "SELECT currency FROM charge_session UNION SELECT currency FROM ledger_total WHERE ledger != 'trip'",
+    ),
   ).toEqual([{ currency: 'NOK' }]);
 });
 
@@ -86,12 +96,16 @@ test('a demo whose file was lost is filled again, but none is made unasked', asy
 });
 
 test('a full disk is reported and leaves the owner outside the demo', async () => {
-  sqliteDisk.beforeStatement = sql => {
-    if (sql.includes('INTO trip')) {
-      throw new Error('database or disk is full');
-    }
-  };
+  fillDisk();
   await expect(enterDemo()).rejects.toThrow('storage is full');
   expect((await loadGarage()).scope.isDemo).toBe(false);
   expect(await snapshotsIn(demoDatabase)).toBe(0);
+});
+
+test('an old demo stays if a new one cannot be stored', async () => {
+  await enterDemo();
+  fillDisk();
+  setNow(NOW_MS + DAY_MS);
+  await freshenDemo();
+  expect(await checkedAtMs()).toBe(NOW_MS);
 });

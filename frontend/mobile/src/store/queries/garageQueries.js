@@ -1,18 +1,20 @@
-import { freshenDemo } from '@/services/demoService';
 import { loadGarage, loadOwnVehicles } from '@/services/garageService';
+import { prepareStorage } from '@/services/startupService';
 import { loadStoredStatus } from '@/services/storedStatusService';
 import { addEndpoints } from '../records';
 
-export const { useGarageQuery, useOwnVehiclesQuery, useStoredStatusQuery } =
-  addEndpoints(({ query }) => ({
-    garage: query(
-      () => freshenDemo().then(loadGarage),
-      ['vehicle', 'settings', 'entitlement'],
-    ),
-    ownVehicles: query(loadOwnVehicles, ['vehicle']),
-    storedStatus: query(loadStoredStatus, [
-      'latest_reading',
-      'car_state',
-      'read_pace',
-    ]),
-  }));
+export const {
+  useGarageQuery,
+  useOwnVehiclesQuery,
+  useStorageQuery,
+  useStoredStatusQuery,
+} = addEndpoints(({ query }) => ({
+  storage: query(prepareStorage, []),
+  garage: query(loadGarage, ['vehicle', 'settings', 'entitlement']),
+  ownVehicles: query(loadOwnVehicles, ['vehicle']),
+  storedStatus: query(loadStoredStatus, [
+    'latest_reading',
+    'car_state',
+    'read_pace',
+  ]),
+}));
