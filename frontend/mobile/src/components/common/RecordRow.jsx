@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: space.gap,
   },
-  title: { flexBasis: 100, flexGrow: 1 },
+  title: { flexBasis: 100, flexGrow: 1, maxWidth: '100%' },
 });

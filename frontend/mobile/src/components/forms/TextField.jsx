@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { HelperText, TextInput } from 'react-native-paper';
+import NoteInput from './NoteInput';
 
 /** An outlined react-hook-form field with its error, or else its hint, beneath. */
 export default function TextField({
@@ -8,15 +9,17 @@ export default function TextField({
   name,
   label,
   hint,
+  multiline,
   style,
   ...rest
 }) {
   const { field, fieldState } = useController({ control, name });
   const error = fieldState.error?.message;
+  const Input = multiline ? NoteInput : TextInput;
 
   return (
     <View style={style}>
-      <TextInput
+      <Input
         ref={field.ref}
         mode="outlined"
         label={label}

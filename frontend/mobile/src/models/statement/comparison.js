@@ -13,7 +13,7 @@ import { KM_PER_MILE } from '@/utils/units';
 const LITRES_PER_US_GALLON = 3.785411784;
 const LITRES_PER_UK_GALLON = 4.54609;
 
-const BY_LITRE = { volume: 'L', volumeNames: ['litre', 'liter'], litres: 1 };
+const BY_LITRE = { volume: 'L', volumeNames: ['liter', 'litre'], litres: 1 };
 const BY_GALLON = {
   volume: 'gal',
   volumeNames: ['gallon'],
@@ -101,7 +101,7 @@ export function comparisonFrom(
   };
 }
 
-/** "7 L/100 km at $1.80 a litre". */
+/** "7 L/100 km at $1.80 a liter". */
 export function describeComparison(
   { gasPricePerL, compareLPer100km, currency },
   settings,

@@ -115,3 +115,14 @@ test('on Android gets the system’s date dialogs and, with no map key, the plai
   await press('Save session');
   await seeText('Today 09:30 to 12:00 · 2 h 30 min');
 });
+
+test('parts a pair of coordinates typed key by key once the field is left', async () => {
+  const pair = '52.51, 13.37';
+  await openApp('place-form');
+  for (let length = 1; length <= pair.length; length++) {
+    await fill({ Latitude: pair.slice(0, length) });
+  }
+  await fire(screen.getByLabelText('Latitude'), 'blur');
+  expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('52.51');
+  expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('13.37');
+});

@@ -87,6 +87,7 @@ function SessionFields({ session, geofences, actions }) {
   return (
     <FormPage form={form} noun="session" onSave={session ? actions.edit : add}>
       <NumberField control={control} name="kwh" label="Energy (kWh)" />
+      <MoneyField control={control} name="cost" label="Cost" />
       <TimeSpanFields form={form} isNew={!session} />
       {geofences.length > 0 && (
         <ChoiceField
@@ -106,7 +107,6 @@ function SessionFields({ session, geofences, actions }) {
           <PositionFields form={form} />
         </>
       )}
-      <MoneyField control={control} name="cost" label="Cost" />
       <PricePreview
         form={form}
         session={session ?? BLANK}

@@ -16,6 +16,7 @@ import useNow from '@/hooks/useNow';
 import { describeTimes, originLabel } from '@/models/trips/origin';
 import { formatKwh } from '@/utils/energy';
 import { formatSubtotals } from '@/utils/money';
+import { formatMonth } from '@/utils/month';
 import { countOf } from '@/utils/text';
 import { formatCost, placeName, SITES } from './chargingWords';
 
@@ -78,7 +79,7 @@ export default function Sessions({ switcher }) {
         ) : (
           <EmptyState
             icon="ev-station"
-            title="No charging this month"
+            title={`No charging in ${formatMonth(stepper.month)}`}
             message="Open the app during or after a charge and it appears here. Add your home under Places to have it priced."
           />
         )

@@ -46,7 +46,12 @@ function ExpenseFields({ expense, save, remove }) {
         </Caption>
       )}
       <DateField control={control} name="dateMs" label="Date" />
-      <TextField control={control} name="note" label="Note (optional)" />
+      <TextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        multiline
+      />
     </FormPage>
   );
 }

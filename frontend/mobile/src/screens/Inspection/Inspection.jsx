@@ -2,7 +2,7 @@ import Panel from '@/components/cards/Panel';
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import GroupHeading from '@/components/common/GroupHeading';
-import LinkRow from '@/components/common/LinkRow';
+import RecordRow from '@/components/common/RecordRow';
 import DeleteButton from '@/components/forms/DeleteButton';
 import Page from '@/components/layout/Page';
 import useInspection from '@/hooks/useInspection';
@@ -59,10 +59,11 @@ export default function Inspection({ navigation, route }) {
             </GroupHeading>
           )}
           {report.failures.map(({ itemNo, text, note, sectionId }) => (
-            <LinkRow
+            <RecordRow
               key={itemNo}
+              icon="alert-circle-outline"
               title={`${itemNo}. ${text}`}
-              description={note}
+              notes={[note]}
               onPress={() => openSection(sectionId)}
             />
           ))}

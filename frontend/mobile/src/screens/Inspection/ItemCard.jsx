@@ -1,10 +1,11 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { Text, TextInput, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
+import NoteInput from '@/components/forms/NoteInput';
 import useInspectionItem from '@/hooks/useInspectionItem';
 import ItemPhoto from './ItemPhoto';
 import PhotoButton from './PhotoButton';
@@ -37,12 +38,8 @@ function ItemCard({ reportId, item }) {
       />
       <FailureNotice error={mark.error} />
       {note !== null && (
-        <TextInput
-          mode="outlined"
+        <NoteInput
           label="Note"
-          aria-label="Note"
-          multiline
-          numberOfLines={4}
           autoFocus={typedNote === ''}
           value={note}
           onChangeText={typed => {

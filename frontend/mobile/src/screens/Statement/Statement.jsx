@@ -16,6 +16,7 @@ import useGarage from '@/hooks/useGarage';
 import useMonth from '@/hooks/useMonth';
 import { useStatement } from '@/hooks/useStatement';
 import { describeComparison } from '@/models/statement/comparison';
+import { formatKwh } from '@/utils/energy';
 import { formatSubtotals } from '@/utils/money';
 import { formatDistance } from '@/utils/units';
 import Payback from './Payback';
@@ -67,6 +68,9 @@ function MonthFigures({ statement }) {
         )}
         <FactLine strong label="Energy cost" value={formatSubtotals(evCosts)} />
         <Caption>{describeEstimates(statement, units)}</Caption>
+        {charging.unpricedCount > 0 && (
+          <Caption>{`Unpriced: ${formatKwh(charging.unpricedKwh)}.`}</Caption>
+        )}
       </Panel>
       {comparison && (
         <>

@@ -53,3 +53,10 @@ test('sees "No payback" without savings, with inputs in gallons and mpg', async 
   await seeText('No payback');
   await seeText('30 mpg at $3.499 a gallon');
 });
+
+test('says how much is unpriced, also before a comparison is set up', async () => {
+  await openApp('charging');
+  await add('session', { 'Energy (kWh)': '5' });
+  await press('Statement');
+  await seeText('Unpriced: 5.0 kWh.');
+});

@@ -18,8 +18,7 @@ import { formatEfficiency, TRIP_SOURCES } from './tripWords';
 
 const TILE_WIDTH = 112;
 
-const formatPoint = ({ lat, lng }) =>
-  lat === null ? 'Unknown' : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+const formatPoint = ({ lat, lng }) => `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
 
 function TripFacts({ trip }) {
   const { units } = useGarage().settings;
@@ -58,8 +57,13 @@ function TripFacts({ trip }) {
             {TRIP_SOURCES[trip.source].story}
           </Caption>
         )}
-        <FactLine label="Start point" value={formatPoint(start)} />
-        <FactLine label="End point" value={formatPoint(end)} />
+        {pins.map(pin => (
+          <FactLine
+            key={pin.title}
+            label={`${pin.title} point`}
+            value={formatPoint(pin)}
+          />
+        ))}
       </Panel>
     </>
   );
