@@ -1,5 +1,8 @@
 import { defineLedgerTable } from './ledgerTable';
 
+/** The `vehicleId` of an expense entered before there was a car. */
+export const NO_VEHICLE = '';
+
 const table = defineLedgerTable('expense', {
   columns: [
     'id',
@@ -15,6 +18,11 @@ const table = defineLedgerTable('expense', {
 
 export const expenseRepository = {
   ...table,
+
+  assignUnowned: vehicleId => [
+    'UPDATE expense SET vehicleId = ? WHERE vehicleId = ?',
+    [vehicleId, NO_VEHICLE],
+  ],
 
   /** A null category is all of them. */
   pageIn: (db, vehicleId, category, cursor) =>

@@ -1,9 +1,14 @@
 import { v7 as newId } from 'uuid';
 import { databaseFor } from '@/repositories/database';
-import { expenseRepository } from '@/repositories/expenseRepository';
+import {
+  expenseRepository,
+  NO_VEHICLE,
+} from '@/repositories/expenseRepository';
 import { ledgerTotalRepository } from '@/repositories/ledgerTotalRepository';
 import { subtotals } from '@/utils/money';
 import { commitPlan, findRecord } from './ledgerAccess';
+
+const vehicleIdIn = scope => scope.vehicleId ?? NO_VEHICLE;
 
 async function loadTotals(db, vehicleId, { category, month }) {
   const [allTime, inMonth] = await Promise.all([
@@ -23,20 +28,24 @@ export async function loadExpensePage({ scope, ...filter }, cursor) {
   return {
     ...(await expenseRepository.pageIn(
       db,
-      scope.vehicleId,
+      vehicleIdIn(scope),
       filter.category,
       cursor,
     )),
-    totals: cursor ? null : await loadTotals(db, scope.vehicleId, filter),
+    totals: cursor ? null : await loadTotals(db, vehicleIdIn(scope), filter),
   };
 }
 
 export const loadExpense = ({ scope, id }) =>
-  findRecord(expenseRepository, scope, id);
+  findRecord(
+    expenseRepository,
+    { ...scope, vehicleId: vehicleIdIn(scope) },
+    id,
+  );
 
 export const saveExpense = (scope, { id = newId(), ...fields }) =>
   commitPlan(scope, () => [
-    expenseRepository.save({ ...fields, id, vehicleId: scope.vehicleId }),
+    expenseRepository.save({ ...fields, id, vehicleId: vehicleIdIn(scope) }),
   ]);
 
 export const deleteExpense = (scope, id) =>

@@ -5,6 +5,7 @@ import {
   vehicleChoice,
 } from '@/models/plan/allowance';
 import { databaseFor, ownerDatabase } from '@/repositories/database';
+import { expenseRepository } from '@/repositories/expenseRepository';
 import { vehicleRepository } from '@/repositories/vehicleRepository';
 import { billing } from './billingService';
 import { loadSettings, saveSettings } from './settingsService';
@@ -54,7 +55,7 @@ export async function chooseVehicle({ id, isDemo }) {
   });
 }
 
-/** Adds the cars that are not yet in the garage. */
+/** Adds the cars that are not yet in the garage. The first takes any expenses entered without a car. */
 export const addVehicles = cars =>
   ownerDatabase.exclusive(async () => {
     const known = await loadOwnVehicles();
@@ -65,14 +66,17 @@ export const addVehicles = cars =>
         isDemo: false,
         addedAtMs: clock.now() + index,
       }));
+    if (added.length === 0) {
+      return;
+    }
     const allowance = await allowanceIn({ isDemo: false });
-    if (
-      added.length > 0 &&
-      !allowsVehicles(allowance, known.length + added.length)
-    ) {
+    if (!allowsVehicles(allowance, known.length + added.length)) {
       throw new Error('The free plan follows one car. Upgrade to add more.');
     }
-    await ownerDatabase.write(vehicleRepository.saveAll(added));
+    await ownerDatabase.write([
+      ...vehicleRepository.saveAll(added),
+      expenseRepository.assignUnowned(added[0].id),
+    ]);
   });
 
 /** Changes a car's `displayName` or `wrapId`. */

@@ -20,7 +20,7 @@ test('the demo fills every screen and offers nothing to add', async () => {
   }
 });
 
-test.each(LISTS.map(([path]) => path))(
+test.each(['trips', 'charging', 'statement'])(
   '%s asks for a car when there is none',
   async path => {
     await saveSettings({ withoutCar: true });

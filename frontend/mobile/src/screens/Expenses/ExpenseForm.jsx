@@ -6,7 +6,6 @@ import FormPage from '@/components/forms/FormPage';
 import MoneyField from '@/components/forms/MoneyField';
 import TextField from '@/components/forms/TextField';
 import LoadedRecord from '@/components/common/LoadedRecord';
-import needsCar from '@/components/common/needsCar';
 import { useExpense } from '@/hooks/useExpenseLog';
 import useGarage from '@/hooks/useGarage';
 import useRecordForm from '@/hooks/useRecordForm';
@@ -56,7 +55,7 @@ function ExpenseFields({ expense, save, remove }) {
   );
 }
 
-function ExpenseForm({ route }) {
+export default function ExpenseForm({ route }) {
   const id = route.params?.id;
   const { query, ...actions } = useExpense(id);
   return (
@@ -65,5 +64,3 @@ function ExpenseForm({ route }) {
     </LoadedRecord>
   );
 }
-
-export default needsCar(ExpenseForm, 'keep a ledger of its expenses');

@@ -4,7 +4,6 @@ import ChoiceRow from '@/components/common/ChoiceRow';
 import EmptyState from '@/components/common/EmptyState';
 import TileRow from '@/components/layout/TileRow';
 import ListActions from '@/components/ledger/ListActions';
-import needsCar from '@/components/common/needsCar';
 import RecordList from '@/components/common/RecordList';
 import RecordRow from '@/components/common/RecordRow';
 import { useExpenses } from '@/hooks/useExpenseLog';
@@ -28,7 +27,7 @@ function Totals({ inMonth, allTime }) {
   );
 }
 
-function Expenses({ navigation }) {
+export default function Expenses({ navigation }) {
   const [category, setCategory] = useState(null);
   const { query, items, totals } = useExpenses(category);
 
@@ -71,5 +70,3 @@ function Expenses({ navigation }) {
     />
   );
 }
-
-export default needsCar(Expenses, 'keep a ledger of its expenses');

@@ -1,16 +1,19 @@
+import { act } from '@testing-library/react-native';
+import { restoreFrom, takeBackup } from '@test/backups';
 import { givenOwner } from '@test/fixtures';
 import { add, fill, press } from '@test/formSteps';
 import { openApp, seeLabel, seeText } from '@test/openApp';
 import { clock } from '@/device/clock';
+import { saveSettings } from '@/services/settingsService';
 
 const NOON_MS = new Date(2026, 9, 15, 12).getTime();
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.spyOn(clock, 'now').mockReturnValue(NOON_MS);
-  await givenOwner();
 });
 
 test('adds, filters, edits and deletes expenses, with a subtotal for each currency', async () => {
+  await givenOwner();
   await openApp('expenses');
   await add(
     'expense',
@@ -34,4 +37,22 @@ test('adds, filters, edits and deletes expenses, with a subtotal for each curren
   await press('Delete expense');
   await press('Delete');
   await seeText('Nothing under Service');
+});
+
+test('keeps expenses with no car, also in a backup, and gives them to the first car', async () => {
+  await saveSettings({ withoutCar: true, currency: 'USD' });
+  await openApp('expenses');
+  await add('expense', { Amount: '200' }, 'Insurance');
+  await press(/^Insurance, \$200\.00/);
+  await fill({ Amount: '250' });
+  await press('Save expense');
+  await seeLabel('All time, $250.00');
+
+  await act(async () => {
+    await restoreFrom(await takeBackup());
+    await givenOwner();
+  });
+  await seeText('Juniper');
+  await seeLabel('All time, $250.00');
+  await seeLabel(/^Insurance, \$250\.00/);
 });
