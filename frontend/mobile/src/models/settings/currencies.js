@@ -1,6 +1,17 @@
 import CURRENCY_OF_REGION from 'country-to-currency';
 import ISO_4217 from 'currency-codes/data';
 
+// What people type that the standard's names lack.
+const EVERYDAY_WORDS = {
+  EUR: '€ Holland',
+  GBP: '£ UK British England Scotland Wales',
+  JPY: '¥ Japanese',
+  KRW: '₩ South Korean',
+  PLN: 'złoty Polish',
+  TRY: '₺ Turkey Turkish Turkiye Türkiye',
+  USD: '$ USA American',
+};
+
 // The standard also lists metals and funds, which no country pays with.
 const CURRENCIES = [...new Set(Object.values(CURRENCY_OF_REGION))]
   .sort()
@@ -10,14 +21,18 @@ const CURRENCIES = [...new Set(Object.values(CURRENCY_OF_REGION))]
     return {
       code,
       name,
-      words: ` ${[code, name, ...countries].join(' ')}`.toUpperCase(),
+      words:
+        ` ${[code, name, ...countries, EVERYDAY_WORDS[code]].join(' ')}`.toUpperCase(),
     };
   });
 
-/** The currencies with a code, name or country that starts as `typed`. A matching code leads, or else the `chosen` one. */
+/** The currencies whose code, name or countries have a word that starts like each one `typed`. A matching code leads, or else the `chosen` one. */
 export function findCurrencies(typed, chosen) {
   const wanted = typed.trim().toUpperCase();
-  const found = CURRENCIES.filter(({ words }) => words.includes(` ${wanted}`));
+  const starts = wanted.split(/\s+/);
+  const found = CURRENCIES.filter(({ words }) =>
+    starts.every(start => words.includes(` ${start}`)),
+  );
   const leads = ({ code }) => code.startsWith(wanted || chosen);
   return [
     ...found.filter(leads),

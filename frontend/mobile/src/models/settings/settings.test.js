@@ -36,6 +36,10 @@ test.each([
   ['switz', 'CHF'],
   ['Euro', 'EUR'],
   ['pound st', 'GBP'],
+  ['canada  dollar', 'CAD'],
+  ['uk', 'GBP'],
+  ['€', 'EUR'],
+  ['türkiye', 'TRY'],
   ['zzz', undefined],
 ])('a search for %j leads with the currency %s', (typed, code) => {
   expect(findCurrencies(typed, 'JPY')[0]?.code).toBe(code);
