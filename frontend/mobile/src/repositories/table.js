@@ -50,10 +50,7 @@ export function defineTable(name, { columns, booleans = [], json = [] }) {
   }
 
   return {
-    name,
-    columns,
     booleans,
-    json,
     fromRow,
     saveAll,
     save: record => saveAll([record])[0],

@@ -1,15 +1,12 @@
-import ActionButton from '@/components/common/ActionButton';
-import EmptyState from '@/components/common/EmptyState';
-import Loaded from '@/components/common/Loaded';
+import LoadedRecord from '@/components/common/LoadedRecord';
 import FormPage from '@/components/forms/FormPage';
 import TextField from '@/components/forms/TextField';
-import useOwnVehicles from '@/hooks/useOwnVehicles';
+import useOwnVehicle from '@/hooks/useOwnVehicle';
 import useRecordForm from '@/hooks/useRecordForm';
 import { describeVehicle } from '@/models/garage/vin';
 import { vehicleSchema } from '@/models/settings/vehicleForm';
 
-function VehicleForm({ car }) {
-  const { rename, remove } = useOwnVehicles();
+function VehicleForm({ car, rename, remove }) {
   const form = useRecordForm(vehicleSchema, () => ({
     displayName: car.displayName,
   }));
@@ -18,10 +15,10 @@ function VehicleForm({ car }) {
     <FormPage
       form={form}
       noun="car"
-      onSave={({ values }) => rename(car, values.displayName)}
+      onSave={({ values }) => rename(values.displayName)}
       deletion={{
         message: `${car.displayName} leaves this phone, with all its snapshots, trips, charging sessions and expenses. Only a backup can bring them back.`,
-        onDelete: () => remove(car),
+        onDelete: remove,
       }}
     >
       <TextField
@@ -34,19 +31,13 @@ function VehicleForm({ car }) {
   );
 }
 
-export default function Vehicle({ navigation, route }) {
-  const { query } = useOwnVehicles();
+export default function Vehicle({ route }) {
+  const { id } = route.params;
+  const { query, ...actions } = useOwnVehicle(id);
 
-  function show(cars) {
-    const car = cars.find(({ id }) => id === route.params.id);
-    return car ? (
-      <VehicleForm car={car} />
-    ) : (
-      <EmptyState icon="car-off" title="This car is not on this phone">
-        <ActionButton onPress={navigation.goBack}>Go back</ActionButton>
-      </EmptyState>
-    );
-  }
-
-  return <Loaded query={query}>{show}</Loaded>;
+  return (
+    <LoadedRecord query={query} id={id} noun="car">
+      {car => <VehicleForm car={car} {...actions} />}
+    </LoadedRecord>
+  );
 }
