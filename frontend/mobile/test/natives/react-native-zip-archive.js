@@ -5,13 +5,15 @@ import { unzipSync, Zip, ZipDeflate } from 'fflate';
 import { Platform } from 'react-native';
 import { checkSpace } from './react-native-blob-util';
 
-export async function zip(folder, target) {
+export const BEST_SPEED = 1;
+
+export async function zip(folder, target, level) {
   checkSpace();
   const archive = new Zip((_, bytes) => fs.appendFileSync(target, bytes));
   for (const name of fs.readdirSync(folder, { recursive: true }).sort()) {
     const file = path.join(folder, name);
     if (fs.statSync(file).isFile()) {
-      const entry = new ZipDeflate(name);
+      const entry = new ZipDeflate(name, { level });
       archive.add(entry);
       entry.push(fs.readFileSync(file), true);
     }
