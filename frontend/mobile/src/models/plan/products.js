@@ -5,19 +5,19 @@ import { entitlementAt, FREE_ENTITLEMENT } from './allowance';
 
 const PRODUCTS = [
   {
-    id: 'monthly',
-    title: 'Monthly',
-    period: 'month',
-    trialDays: 0,
-    priceMinor: 299,
-    currency: 'USD',
-  },
-  {
     id: 'yearly',
     title: 'Yearly',
     period: 'year',
     trialDays: 7,
     priceMinor: 1999,
+    currency: 'USD',
+  },
+  {
+    id: 'monthly',
+    title: 'Monthly',
+    period: 'month',
+    trialDays: 0,
+    priceMinor: 299,
     currency: 'USD',
   },
   {

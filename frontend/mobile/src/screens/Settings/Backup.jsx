@@ -21,7 +21,7 @@ function RestoreQuestion({ createdAtMs, holdings, replacing, answer }) {
       visible
       destructive
       title="Replace your data?"
-      message={`This backup of ${made} holds your settings and${holdsAnything(holdings) ? ':' : ' no records.'}`}
+      message={`This backup of ${made} holds your settings and${holdsAnything(holdings) ? ' these records:' : ' no records.'}`}
       confirmLabel="Replace"
       onConfirm={() => answer(true)}
       onCancel={() => answer(false)}

@@ -14,7 +14,7 @@ export default function ProgressSheet({ title, progress: { step, fraction } }) {
       <Text variant="bodyMedium">
         {fraction === null
           ? `${step}…`
-          : `${step}, ${Math.floor(fraction * 100)} %`}
+          : `${step}, ${Math.floor(fraction * 100)}%`}
       </Text>
       <View aria-hidden style={styles.bar}>
         <ProgressBar

@@ -58,6 +58,7 @@ export default function Settings({ navigation }) {
       <LinkRow
         icon="backup-restore"
         title="Backup and restore"
+        description="Your records are only on this phone"
         onPress={open('Backup')}
       />
       <LinkRow

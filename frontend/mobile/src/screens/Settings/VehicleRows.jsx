@@ -9,6 +9,13 @@ import { describeVehicle } from '@/models/garage/vin';
 import { shownWrap } from '@/models/garage/wraps';
 import { allowsVehicles } from '@/models/plan/allowance';
 
+const PAID_ONLY = 'Comes with a paid plan';
+
+const describeWrap = (car, allowance) =>
+  allowance.wraps
+    ? `${shownWrap(car, allowance)?.name ?? 'None'} on ${car.displayName}`
+    : PAID_ONLY;
+
 function LeaveDemo() {
   const { leave } = useDemo();
   return (
@@ -48,14 +55,14 @@ export default function VehicleRows() {
       <LinkRow
         icon="plus"
         title={cars.length > 0 ? 'Add a car' : 'Connect car'}
-        description={hasRoom ? null : 'Comes with a paid plan'}
+        description={hasRoom ? null : PAID_ONLY}
         onPress={() => navigate(hasRoom ? 'Connect' : 'Plans')}
       />
       {vehicle && (
         <LinkRow
           icon="palette-outline"
           title="Custom wrap"
-          description={shownWrap(vehicle, allowance)?.name ?? 'None'}
+          description={describeWrap(vehicle, allowance)}
           onPress={() => navigate('SettingsWrap')}
         />
       )}
