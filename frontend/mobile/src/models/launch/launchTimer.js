@@ -38,7 +38,12 @@ export function createLaunchTimer(targetKmh) {
     if (!reception.admit(fix)) {
       return;
     }
-    speedMps = readFix(fix)?.speedMps ?? null;
+    const measured = readFix(fix);
+    // A prompt receiver can see a start before the push has lasted long enough to count.
+    if (speedMps === 0 && startWatch.isPushed()) {
+      return;
+    }
+    speedMps = measured?.speedMps ?? null;
     if (run && (speedMps !== null || !isAccurate(fix))) {
       const atS = (fix.atMs - run.startMs) / SECOND_MS;
       run.fixes.push({ atS, speedMps, accuracyM: fix.accuracyM });

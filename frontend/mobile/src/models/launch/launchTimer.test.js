@@ -66,6 +66,22 @@ test('goes from standstill to a trace that ends at the target', () => {
   expect(samples.at(-1)).toEqual({ atS: seconds, speedKmh: 100 });
 });
 
+test('a fix that sees the start at once does not spoil the run', () => {
+  const hardLaunch = {
+    durationS: 14,
+    carAt: atS => ({
+      speedMps: 8 * Math.min(4, Math.max(0, atS - 5)),
+      forwardMps2: atS > 5 && atS <= 9 ? 8 : 0,
+      lateralMps2: 0,
+    }),
+  };
+  const drive = simulateDrive(hardLaunch, seededRandom(1), {
+    everyMs: 100,
+    lagMs: 0,
+  });
+  expect(endOf(drive).result.seconds).toBeCloseTo(100 / 3.6 / 8, 1);
+});
+
 test('a pothole is not the peak g', () => {
   const drive = record(LAUNCH);
   const jolted = altered(drive, 'samples', [8, 8.02], sample => ({

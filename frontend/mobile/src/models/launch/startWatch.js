@@ -51,6 +51,7 @@ export function createStartWatch() {
 
   return {
     isSettled: () => gravity !== null,
+    isPushed: () => pushedSinceMs !== null,
 
     /** Returns `{startMs, gravity, samples}` once the car has set off, and null until then. */
     add(sample) {
