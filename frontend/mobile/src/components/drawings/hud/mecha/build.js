@@ -78,7 +78,7 @@ export default function buildMecha(layout, { typefaces, unit, bake }) {
       thrust: bake([{ path: shapesPath(bothSides(cells)), ink: inks.figure }]),
       tape: buildTape(layout.tape, bake),
       unitPlate: platePath(layout.caption, 4.4),
-      noticePlate: platePath(layout.caption, 11),
+      noticePlate: platePath(layout.caption, 12),
       legend: setLegend(layout, small.metrics, unit),
     },
     rig: {

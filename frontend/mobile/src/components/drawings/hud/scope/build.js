@@ -14,6 +14,8 @@ import {
 import inks from './inks';
 
 const SPEED_PER_LABEL = 20;
+// Room for the dot and the peak mark, which hard braking puts on the scope's rim.
+const RIM_CLEARANCE = 19;
 const FIGURE_NAMES = ['FORWARD', 'LATERAL', 'PEAK'];
 
 const setScale = (metrics, radius, steps) =>
@@ -25,7 +27,10 @@ const setScale = (metrics, radius, steps) =>
         polar(radius * RADII.labels, degreesAt(index / steps)),
       ),
     ),
-    setCentred(metrics, `${FULL_SCALE_G} g`, [0, radius * RADII.scope + 12]),
+    setCentred(metrics, `${FULL_SCALE_G} g`, [
+      0,
+      radius * RADII.scope + RIM_CLEARANCE,
+    ]),
   ].flat();
 
 const figureCentres = ({ centre: [x, y], pitch, stacked }) =>

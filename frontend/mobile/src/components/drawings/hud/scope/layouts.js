@@ -13,7 +13,7 @@ export default [
     height: 380,
     numerals: { centre: [0, -124], size: 142 },
     caption: { centre: [0, -50], size: 20 },
-    dial: { centre: [-68, 94], radius: 116 },
+    dial: { centre: [-68, 89], radius: 115 },
     figures: { centre: [128, 72], pitch: 62, size: 22, stacked: true },
   },
   {

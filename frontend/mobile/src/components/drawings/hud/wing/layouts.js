@@ -33,6 +33,6 @@ export default [
     twoDigitInset: 0,
     roots: '16,170 20,108 62,58',
     restingTips: '24,274 150,262 174,36',
-    liftedTips: '34,270 208,204 178,-80',
+    liftedTips: '34,270 208,204 178,-64',
   },
 ];
