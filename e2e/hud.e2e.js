@@ -40,6 +40,9 @@ test('reads the speed from the browser’s positions, and says when they stop', 
   await expect(page.getByText('Searching for GPS')).toBeVisible();
   const stop = driveNorth(context, 57);
   await expect(speedometer(page)).toHaveAccessibleName(/^Speed 5[678] mph$/);
+  await expect(page.getByLabel(/, top$/).locator('input')).toHaveValue(
+    /^\d\d+$/,
+  );
   stop();
   await expect(speedometer(page)).toHaveAccessibleName('Speed unknown, No GPS');
 });

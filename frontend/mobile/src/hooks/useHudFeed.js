@@ -44,14 +44,16 @@ export default function useHudFeed(isDemo, choices) {
     const timer = setInterval(() => setReadout(latest.readout), SECOND_MS);
     const stopFeed = startSpeedFeed({ demo: isDemo }, sample => {
       log.add(sample);
-      show(nextGauge(latest.gauge, sample, latest.choices));
+      const { topMps } = log.read().drive;
+      show(nextGauge(latest.gauge, sample, latest.choices, topMps));
     });
     return () => {
       clearInterval(timer);
       stopFeed();
       log.checkpoint();
       // The owner must not come back to an old speed.
-      show({ ...BLANK_GAUGE, peakForce: latest.gauge.peakForce });
+      const { top, peakForce } = latest.gauge;
+      show({ ...BLANK_GAUGE, top, peakForce });
     };
   }, [gauge, isDemo, latest, log, onShow]);
 

@@ -17,7 +17,12 @@ function setOff(vehicleId = VIN) {
       if (fixes && tick % 10 === 1) {
         car.position = { lat: car.metres / METRES_PER_DEGREE, lng: 0 };
       }
-      log.add({ atMs: car.atMs, speedMps, position: car.position });
+      log.add({
+        atMs: car.atMs,
+        speedMps,
+        sureMps: speedMps && mps,
+        position: car.position,
+      });
     }
   }
   return { log, go };
@@ -29,6 +34,13 @@ const distances = async () =>
   (await trips()).map(({ distanceKm }) => distanceKm.toFixed(2));
 
 beforeEach(() => givenOwner());
+
+test('an overshoot does not set the top speed', () => {
+  const { log, go } = setOff(null);
+  go(20, 1, { speedMps: 22 });
+  go(21, 5);
+  expect(log.read().drive.topMps).toBe(21);
+});
 
 test('a drive is one trip, from first movement to last', async () => {
   const { log, go } = setOff();

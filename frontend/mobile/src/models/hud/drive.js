@@ -20,14 +20,14 @@ export const NO_DRIVE = {
   topMps: 0,
 };
 
-const driveFrom = ({ atMs, position, speedMps }) => ({
+const driveFrom = ({ atMs, position, sureMps }) => ({
   ...NO_DRIVE,
   startAtMs: atMs,
   endAtMs: atMs,
   sampledAtMs: atMs,
   start: position,
   end: position,
-  topMps: speedMps,
+  topMps: sureMps,
 });
 
 // Through a tunnel, or a spell in another app, the car went at least the straight line.
@@ -40,7 +40,7 @@ function distanceAfterGap(drive, position, gapMs) {
 
 /** The drive after one more sample of the speed feed. */
 export function extendDrive(drive, sample) {
-  const { atMs, speedMps, position } = sample;
+  const { atMs, speedMps, sureMps, position } = sample;
   if (speedMps === null) {
     return drive;
   }
@@ -62,7 +62,7 @@ export function extendDrive(drive, sample) {
     end: position,
     distanceM,
     distanceAtEndM: isNewFix ? distanceM : drive.distanceAtEndM,
-    topMps: Math.max(drive.topMps, speedMps),
+    topMps: Math.max(drive.topMps, sureMps),
   };
 }
 

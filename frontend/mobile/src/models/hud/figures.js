@@ -15,18 +15,25 @@ function formatStopwatch(ms) {
     .join(':');
 }
 
-/** Distance, time, average and top speed, each as `{value, label}`. */
+/** Distance, time and average speed, each as `{value, label}`. */
 export function driveFigures(drive, { unit, nowMs }) {
-  const speed = mps => (mps ? formatNumber(speedIn(unit, mps)) : UNKNOWN);
+  const meanMps = averageMps(drive);
   return [
     {
       value: distanceFigure(drive.distanceM / 1000, unit, 1),
       label: `${unit.distance} driven`,
     },
     { value: formatStopwatch(drivenMs(drive, nowMs)), label: 'time' },
-    { value: speed(averageMps(drive)), label: 'average' },
-    { value: speed(drive.topMps), label: 'top' },
+    {
+      value: meanMps ? formatNumber(speedIn(unit, meanMps)) : UNKNOWN,
+      label: 'average',
+    },
   ];
+}
+
+export function topFigure({ top }) {
+  'worklet';
+  return top > 0 ? String(top) : UNKNOWN;
 }
 
 /** Charge and range under the age of the older of the two, or null when neither is known. */

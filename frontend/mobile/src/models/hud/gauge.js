@@ -12,10 +12,11 @@ export const totalG = ({ forwardG, lateralG }) => {
   return Math.hypot(forwardG, lateralG);
 };
 
-/** What the instrument should show. `speed` is a whole number in the owner's unit, or null. */
+/** What the instrument should show. `speed` and `top` are whole numbers in the owner's unit. */
 export const BLANK_GAUGE = {
   status: 'searching',
   speed: null,
+  top: 0,
   unitLabel: null,
   tooFast: false,
   // How many characters wide the speed is, and its share of the dial.
@@ -37,14 +38,19 @@ function steadySpeed(shown, exact, mayChange) {
   return stands ? shown : Math.round(exact);
 }
 
-/** The gauge after one more sample of the speed feed. `warnAbove` is in `unit`, or null. */
-export function nextGauge(gauge, sample, { unit, warnAbove }) {
+/**
+ * The gauge after one more sample of the speed feed. `warnAbove` is in `unit`, or null;
+ * `topMps` is the drive's top speed so far.
+ */
+export function nextGauge(gauge, sample, { unit, warnAbove }, topMps = 0) {
   const { atMs, status, speedMps, headingDeg, forwardG, lateralG } = sample;
   const exact = speedMps === null ? null : speedIn(unit, speedMps);
   // Absolute, because the wall clock can be set back.
   const heldMs = Math.abs(atMs - gauge.heldAtMs);
   const mayChange = heldMs >= FIGURE_HOLD_MS || unit.label !== gauge.unitLabel;
   const speed = steadySpeed(gauge.speed, exact, mayChange);
+  const whole = mps => Math.round(speedIn(unit, mps));
+  const isOver = figure => warnAbove !== null && figure > warnAbove;
   const force = { forwardG, lateralG };
   // At a standstill, a force is the owner's hand on the phone.
   const isPeak = speed > 0 && totalG(force) > totalG(gauge.peakForce);
@@ -52,8 +58,10 @@ export function nextGauge(gauge, sample, { unit, warnAbove }) {
   return {
     status,
     speed,
+    top: Math.max(whole(topMps), speed ?? 0),
     unitLabel: unit.label,
-    tooFast: warnAbove !== null && speed > warnAbove,
+    // Only a sure speed starts a warning, which then lasts as long as the number shown is over.
+    tooFast: isOver(speed) && (gauge.tooFast || isOver(whole(sample.sureMps))),
     digitSpan: speed === null ? BLANK_GAUGE.digitSpan : String(speed).length,
     sweep: Math.min(1, (exact ?? 0) / unit.fullScale),
     headingDeg: speed === null ? null : headingDeg,

@@ -113,6 +113,7 @@ export function createSpeedEstimator() {
       atMs,
       status: reception.statusAt(atMs, speedMps !== null),
       speedMps,
+      sureMps: speedMps,
       headingDeg: speedMps === null ? null : accepted.headingDeg,
       forwardG: calmed(forwardG),
       lateralG: calmed(lateralG),

@@ -1,43 +1,52 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
 import { HUD_INKS } from '@/components/drawings/hud/inks';
 import { space } from '@/config/theme';
+import { DRIFT_PX } from '@/models/hud/drift';
 import CloseTool from './CloseTool';
+import Fading from './Fading';
 import ThemeTabs from './ThemeTabs';
 import ToolBar from './ToolBar';
 
 function FadingBar({ controls: { visible, reveal }, style, children }) {
-  const fade = useAnimatedStyle(() => ({
-    opacity: withTiming(visible ? 1 : 0),
-  }));
   return (
-    <Animated.View
+    <Fading
+      visible={visible}
       pointerEvents={visible ? 'auto' : 'none'}
       onTouchStart={reveal}
       onPointerDown={reveal}
       onFocus={reveal}
-      style={[styles.bar, style, fade]}
+      style={[styles.bar, style]}
     >
       {children}
-    </Animated.View>
+    </Fading>
   );
 }
 
-/** Two bars that fade, over the face. Its children do not fade. */
-export default function Controls({ shape, controls, choices, children }) {
+/** Two bars that fade, and children that do not. `onClearing` gets the band that they leave free. */
+export default function Controls({
+  shape,
+  controls,
+  choices,
+  onClearing,
+  children,
+}) {
+  const wide = shape === 'landscape';
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, styles[shape]]}>
       <FadingBar
         controls={controls}
-        style={[styles.themes, shape === 'landscape' && styles.leading]}
+        style={[styles.themes, wide && styles.leading]}
       >
         <CloseTool />
         <ThemeTabs choices={choices} />
       </FadingBar>
-      <View style={[styles.offers, OFFER_PLACES[shape]]}>{children}</View>
+      {shape !== 'tabletop' && (
+        <View
+          style={styles.clearing}
+          onLayout={({ nativeEvent }) => onClearing(nativeEvent.layout)}
+        />
+      )}
+      <View style={[styles.offers, wide && styles.corner]}>{children}</View>
       <FadingBar controls={controls}>
         <ToolBar choices={choices} />
       </FadingBar>
@@ -46,14 +55,13 @@ export default function Controls({ shape, controls, choices, children }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { justifyContent: 'space-between', pointerEvents: 'box-none' },
-  tabletop: { justifyContent: 'flex-end' },
+  layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   book: { left: '50%' },
   bar: { padding: space.gap, backgroundColor: HUD_INKS.ground },
   themes: { flexDirection: 'row', justifyContent: 'center', gap: space.gap },
   leading: { justifyContent: 'flex-start' },
+  clearing: { flex: 1, marginVertical: DRIFT_PX, pointerEvents: 'none' },
   offers: { alignItems: 'center', gap: space.gap, pointerEvents: 'box-none' },
-  low: { marginTop: 'auto' },
   corner: {
     position: 'absolute',
     top: space.gap,
@@ -61,9 +69,3 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
   },
 });
-
-const OFFER_PLACES = {
-  portrait: styles.low,
-  book: styles.low,
-  landscape: styles.corner,
-};

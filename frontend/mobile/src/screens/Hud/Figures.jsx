@@ -1,14 +1,25 @@
 import { StyleSheet, Text, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 import { space } from '@/config/theme';
 import useStoredStatus from '@/hooks/useStoredStatus';
-import { carFigure, driveFigures } from '@/models/hud/figures';
+import { carFigure, driveFigures, topFigure } from '@/models/hud/figures';
 import { formatClock, formatDate } from '@/utils/time';
+import LiveText from './LiveText';
 
 // Larger text would take its room from the speed.
 const LARGEST_TEXT = 1.25;
 
-function Figure({ value, label, theme, style }) {
+/** With `liveValue`, a shared string, that is shown and `value` is only spoken. */
+function Figure({ value, liveValue, label, theme, large, style }) {
   const { fontFamily, inks } = theme;
+  const lettering = {
+    maxFontSizeMultiplier: LARGEST_TEXT,
+    style: [
+      styles.value,
+      large && styles.largeValue,
+      { fontFamily, color: inks.figure },
+    ],
+  };
   return (
     <View
       accessible
@@ -16,15 +27,20 @@ function Figure({ value, label, theme, style }) {
       aria-label={`${value}, ${label}`}
       style={style}
     >
+      {liveValue ? (
+        <LiveText text={liveValue} {...lettering} />
+      ) : (
+        <Text adjustsFontSizeToFit numberOfLines={1} {...lettering}>
+          {value}
+        </Text>
+      )}
       <Text
         maxFontSizeMultiplier={LARGEST_TEXT}
-        style={[styles.value, { fontFamily, color: inks.figure }]}
-      >
-        {value}
-      </Text>
-      <Text
-        maxFontSizeMultiplier={LARGEST_TEXT}
-        style={[styles.label, { fontFamily, color: inks.quiet }]}
+        style={[
+          styles.label,
+          large && styles.largeLabel,
+          { fontFamily, color: inks.quiet },
+        ]}
       >
         {label}
       </Text>
@@ -33,33 +49,40 @@ function Figure({ value, label, theme, style }) {
 }
 
 /** The car's stored charge and range, and the time of day in place of the hidden status bar. */
-export function CarFigures({ theme, unit, nowMs, isDemoCar }) {
+export function CarFigures({ unit, nowMs, isDemoCar, inPairs, ...look }) {
   const reading = useStoredStatus().currentData?.reading;
   const car = reading && carFigure(reading, { unit, nowMs, isDemoCar });
+  const cell = inPairs && styles.half;
   return (
-    <View style={styles.row}>
-      {car && <Figure theme={theme} {...car} />}
+    <View style={[styles.row, inPairs && styles.columns]}>
+      {car && <Figure {...look} {...car} style={cell} />}
       <Figure
-        theme={theme}
+        {...look}
         value={formatClock(nowMs)}
         label={formatDate(nowMs)}
-        style={car && styles.clock}
+        style={[car && styles.clock, cell]}
       />
     </View>
   );
 }
 
-export function DriveFigures({ theme, unit, nowMs, drive, style }) {
+export function DriveFigures({ unit, nowMs, feed, inPairs, style, ...look }) {
+  const { gauge, readout } = feed;
+  const cell = inPairs ? styles.half : styles.column;
+  // It climbs in step with the numerals, which React does not draw.
+  const liveTop = useDerivedValue(() => topFigure(gauge.get()));
   return (
     <View style={[styles.row, styles.columns, style]}>
-      {driveFigures(drive, { unit, nowMs }).map(figure => (
-        <Figure
-          key={figure.label}
-          theme={theme}
-          style={styles.column}
-          {...figure}
-        />
+      {driveFigures(readout.drive, { unit, nowMs }).map(figure => (
+        <Figure key={figure.label} {...look} style={cell} {...figure} />
       ))}
+      <Figure
+        {...look}
+        style={cell}
+        label="top"
+        value={topFigure(readout)}
+        liveValue={liveTop}
+      />
     </View>
   );
 }
@@ -72,9 +95,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.section,
     paddingVertical: space.gap,
   },
-  columns: { gap: 0, paddingHorizontal: space.gap },
+  columns: { flexWrap: 'wrap', columnGap: 0, paddingHorizontal: space.gap },
   column: { flex: 1, alignItems: 'center' },
+  half: { width: '50%', alignItems: 'center' },
   clock: { alignItems: 'flex-end' },
   value: { fontSize: 20, lineHeight: 26, fontVariant: ['tabular-nums'] },
   label: { fontSize: 13, lineHeight: 18 },
+  largeValue: { fontSize: 28, lineHeight: 34 },
+  largeLabel: { fontSize: 16, lineHeight: 22 },
 });

@@ -249,7 +249,7 @@ describe('a drive', () => {
     await shows('Play demo drive');
     await press('Play demo drive');
     await act(async () => jest.advanceTimersByTime(50_000));
-    expect(screen.getByLabelText(/^1\.\d, km driven/)).toBeVisible();
+    expect(screen.getByLabelText(/^1\.\d, km driven/)).toBeOnTheScreen();
     expect(screen.getByText('km/h · Demo drive')).toBeVisible();
     expect(gps.watches.size).toBe(0);
     await closeHud();

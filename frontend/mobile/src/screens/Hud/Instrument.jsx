@@ -8,7 +8,8 @@ import HudCanvas from '@/components/drawings/hud/HudCanvas';
 import { HUD_INKS } from '@/components/drawings/hud/inks';
 import { fitLayout } from '@/components/drawings/hud/themes';
 import { captionFor } from '@/models/hud/caption';
-import { BAR_HEIGHT } from './styles';
+import { DRIFT_PX } from '@/models/hud/drift';
+import { duckInto } from '@/models/hud/duck';
 
 function spokenReading(readout, caption, theme) {
   const { speed, unitLabel } = readout;
@@ -19,8 +20,8 @@ function spokenReading(readout, caption, theme) {
 }
 
 /** The drawn theme, with its caption as text in the place that the theme leaves for it. */
-export default function Instrument({ theme, choices, feed, isDemo, ducked }) {
-  const [size, setSize] = useState(useWindowDimensions());
+export default function Instrument({ theme, choices, feed, isDemo, clearing }) {
+  const [size, setSize] = useState({ y: 0, ...useWindowDimensions() });
   const { layout, scale } = fitLayout(theme, size);
   const caption = captionFor(feed.readout, choices, isDemo);
   const noticeInk = HUD_INKS[caption.tone];
@@ -32,10 +33,14 @@ export default function Instrument({ theme, choices, feed, isDemo, ducked }) {
     transform: [{ translateX: x * scale }, { translateY: y * scale }],
   };
 
-  // The controls must never cover the speed.
-  const shrink = ducked ? 1 - BAR_HEIGHT / size.height : 1;
+  // The controls must never cover the instrument. The face has a margin to drift in; they have none.
+  const box = { y: size.y + DRIFT_PX, height: size.height };
+  const ducked = duckInto(clearing, box, layout.height * scale);
   const duck = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(shrink) }],
+    transform: [
+      { translateY: withTiming(ducked.shift) },
+      { scale: withTiming(ducked.scale) },
+    ],
   }));
 
   function measure({ nativeEvent }) {
@@ -73,7 +78,7 @@ export default function Instrument({ theme, choices, feed, isDemo, ducked }) {
 }
 
 const styles = StyleSheet.create({
-  instrument: { flex: 1, transformOrigin: 'bottom' },
+  instrument: { flex: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   caption: { includeFontPadding: false },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import EmptyState from '@/components/common/EmptyState';
 import useFadingControls from '@/hooks/useFadingControls';
@@ -7,7 +8,7 @@ import useScreenAwake from '@/hooks/useScreenAwake';
 import Controls from './Controls';
 import Face from './Face';
 import KeepDriveSheet from './KeepDriveSheet';
-import Offers from './Offers';
+import Offers, { isWaiting } from './Offers';
 import TouchSurface from './TouchSurface';
 
 function useShape() {
@@ -33,12 +34,14 @@ export default function LiveHud({ theme, choices, demo }) {
   const shape = useShape();
   const feed = useHudFeed(demo.playing, choices);
   const controls = useFadingControls();
+  const [clearing, setClearing] = useState(null);
+  const { status } = feed.readout;
   useScreenAwake();
 
   return (
     <View style={styles.hud}>
       <TouchSurface controls={controls} choices={choices} />
-      {feed.readout.status === 'locationOff' ? (
+      {status === 'locationOff' ? (
         <LocationOff />
       ) : (
         <Face
@@ -48,11 +51,17 @@ export default function LiveHud({ theme, choices, demo }) {
           feed={feed}
           isDemo={demo.playing}
           controlsVisible={controls.visible}
+          clearing={controls.visible || isWaiting(status) ? clearing : null}
         />
       )}
-      <Controls shape={shape} controls={controls} choices={choices}>
+      <Controls
+        shape={shape}
+        controls={controls}
+        choices={choices}
+        onClearing={setClearing}
+      >
         <Offers
-          status={feed.readout.status}
+          status={status}
           demo={demo}
           saveError={choices.saveError}
           controlsVisible={controls.visible}

@@ -17,14 +17,19 @@ export function DemoSwitch({ demo: { playing, toggle } }) {
   );
 }
 
+/** While there is nothing to show yet, the demo drive stays on offer after the controls fade. */
+export const isWaiting = status =>
+  status === 'searching' || status === 'locationOff';
+
 /** The way into and out of the demo drive, and word of a choice that could not be stored. */
 export default function Offers({ status, demo, saveError, controlsVisible }) {
   const { scope } = useGarage();
-  const waiting = status === 'searching' || status === 'locationOff';
   const browsing = demo.playing || scope.isDemo || status === 'lost';
   return (
     <>
-      {(waiting || (browsing && controlsVisible)) && <DemoSwitch demo={demo} />}
+      {(isWaiting(status) || (browsing && controlsVisible)) && (
+        <DemoSwitch demo={demo} />
+      )}
       {saveError && controlsVisible && (
         <View style={styles.failure}>
           <Notice tone="error" title="Choice not saved" message={saveError} />

@@ -1,6 +1,5 @@
-import { darkTheme, radius, space, TOUCH_TARGET } from '@/config/theme';
+import { darkTheme, radius } from '@/config/theme';
 
-export const BAR_HEIGHT = TOUCH_TARGET + 2 * space.gap;
 const TRAY = '#171717';
 
 /** Paper's theme inside the HUD: dark whatever the system says, and tinted like the instrument. */
