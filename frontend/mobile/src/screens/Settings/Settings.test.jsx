@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setAppState } from '@test/appState';
 import { arbitraryOwner, becomeOwner } from '@test/arbitraryOwner';
 import {
   lastSharedPaths,
@@ -189,6 +190,21 @@ describe('settings', () => {
 
     await user.press(screen.getByText('About'));
     await seeText(/not affiliated with or endorsed by Tesla/);
+  });
+
+  test('a demo that grew old in the background is made again on return', async () => {
+    const tomorrowMs = Date.now() + DAY_MS;
+    await enterDemo();
+    await openApp('settings');
+    await button('Leave demo');
+    setAppState('background');
+    clock.now = () => tomorrowMs;
+    setAppState('active');
+    await waitFor(async () =>
+      expect(
+        await demoDatabase.query('SELECT DISTINCT checkedAtMs FROM car_state'),
+      ).toEqual([{ checkedAtMs: tomorrowMs }]),
+    );
   });
 
   test('the demo is priced again in a newly chosen currency', async () => {

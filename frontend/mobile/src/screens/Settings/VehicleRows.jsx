@@ -13,7 +13,7 @@ const PAID_ONLY = 'Comes with a paid plan';
 
 const describeWrap = (car, allowance) =>
   allowance.wraps
-    ? `${shownWrap(car, allowance)?.name ?? 'None'} on ${car.displayName}`
+    ? `${car.displayName} · ${shownWrap(car, allowance)?.name ?? 'No wrap'}`
     : PAID_ONLY;
 
 function LeaveDemo() {
