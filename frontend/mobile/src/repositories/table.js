@@ -50,6 +50,7 @@ export function defineTable(name, { columns, booleans = [], json = [] }) {
   }
 
   return {
+    name,
     booleans,
     fromRow,
     saveAll,
