@@ -52,7 +52,7 @@ test('shares one file for each entity', async () => {
   ).toEqual({
     vehicles: 1,
     snapshots: 3,
-    tire_alerts: 1,
+    tire_alerts: 2,
     trips: 1,
     charge_sessions: 1,
     geofences: 1,
