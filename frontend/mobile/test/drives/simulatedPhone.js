@@ -1,6 +1,7 @@
 // A drive is `{fixes, samples, truth}`: what a phone measured, and the car's true speed curve.
 import { range } from 'd3-array';
 import { speedOn } from '@/models/launch/speedCurve';
+import { toRadians } from '@/models/speed/angles';
 import { cross, dot, plus, scaled, unit } from '@/models/speed/vector';
 import { GRAVITY_MPS2 } from '@/utils/units';
 
@@ -10,7 +11,7 @@ const BODY_LEAN = 1.04;
 /** The sample of a phone turned by `degrees` about `axis`. */
 export function turned(sample, axis, degrees) {
   const about = unit(axis);
-  const radians = (degrees * Math.PI) / 180;
+  const radians = toRadians(degrees);
   const swung = plus(
     scaled(sample, Math.cos(radians)),
     cross(about, sample),

@@ -1,3 +1,5 @@
+import { onCompass, shortTurnDeg } from '@/models/speed/angles';
+
 const NEEDLE_LAG_MS = 140;
 const HEADING_LAG_MS = 450;
 const DOT_LAG_MS = 60;
@@ -27,9 +29,9 @@ function approach(from, to, elapsedMs, lagMs) {
 
 function turnTowards(fromDeg, toDeg, elapsedMs) {
   'worklet';
-  const shortWayDeg = ((toDeg - fromDeg + 540) % 360) - 180;
+  const shortWayDeg = shortTurnDeg(fromDeg, toDeg);
   const turnedDeg = approach(0, shortWayDeg, elapsedMs, HEADING_LAG_MS);
-  return (fromDeg + turnedDeg + 360) % 360;
+  return onCompass(fromDeg + turnedDeg);
 }
 
 function extendTrail({ trail, timeMs, forwardG, lateralG }, elapsedMs) {

@@ -1,16 +1,10 @@
+import { NO_FORCE, totalG } from '@/models/speed/forces';
 import { speedIn } from './speedUnits';
 
 // A speed that hovers between two numbers must not flip between them.
 const DIGIT_DEADBAND = 0.7;
 // Figures that change faster than this cannot be read.
 const FIGURE_HOLD_MS = 200;
-
-const NO_FORCE = { forwardG: 0, lateralG: 0 };
-
-export const totalG = ({ forwardG, lateralG }) => {
-  'worklet';
-  return Math.hypot(forwardG, lateralG);
-};
 
 /** What the instrument should show. `speed` and `top` are whole numbers in the owner's unit. */
 export const BLANK_GAUGE = {

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 import { createSpeedFilter } from './speedFilter';
 
 // The chance, at each fix, that conditions have changed in another filter's favour.
-export const SWITCH_CHANCE = 0.002;
+const SWITCH_CHANCE = 0.02;
 
 export function asShares(weights) {
   const total = sum(weights);
@@ -28,6 +28,9 @@ export function createFilterGroup(tempers, up) {
 
   return {
     state: () => blend(states, shares),
+    axisVariance: () =>
+      sum(filters, (filter, index) => filter.axisVariance() * shares[index]),
+    aim: forward => filters.forEach(filter => filter.aim(forward)),
     advance: span => filters.forEach(filter => filter.advance(span)),
     nudge: measured => filters.forEach(filter => filter.nudge(measured)),
     restart: measured => filters.forEach(filter => filter.restart(measured)),

@@ -1,5 +1,6 @@
 import { metresBetween } from '@/utils/geo';
 import { SECOND_MS } from '@/utils/time';
+import { onCompass, shortTurnDeg, toRadians } from './angles';
 
 // A resting receiver reports up to about this much.
 const NOISE_FLOOR_MPS = 0.5;
@@ -16,9 +17,8 @@ const ADVANCING_MPS = 2;
 const STANDING = { speedMps: 0, headingDeg: null, extraNoiseMps: 0 };
 
 function bearingDeg(from, to) {
-  const eastDeg = ((to.lng - from.lng + 540) % 360) - 180;
-  const east = eastDeg * Math.cos((from.lat * Math.PI) / 180);
-  return ((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
+  const east = shortTurnDeg(from.lng, to.lng) * Math.cos(toRadians(from.lat));
+  return onCompass((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI);
 }
 
 function moveBetween(from, to) {

@@ -1,77 +1,45 @@
-// A fix tells the speed of some moment ago, and its timestamp does not say how long ago. So one
-// group of filters runs for each candidate lag, that far behind the accelerometer. The group
-// with the right lag foretells the fixes best, and gains the most weight.
-import { cross, sum } from 'd3-array';
+// One group of filters runs for each candidate receiver, as far behind the accelerometer as that
+// receiver would be. The right one foretells the fixes best, and gains the most weight.
+import { cross } from 'd3-array';
 import { SECOND_MS } from '@/utils/time';
 import { weigh } from './belief';
-import { asShares, blend, createFilterGroup } from './filterGroup';
+import { blend, createFilterGroup } from './filterGroup';
+import { RECEIVERS } from './receivers';
 import { speedAfter, stateAfter } from './speedFilter';
 import { meanOf, minus, unit } from './vector';
-
-const LAGS_MS = [
-  100, 250, 400, 550, 700, 900, 1150, 1400, 1700, 2000, 2300, 2650, 3000,
-];
-const USUAL_LAG_MS = 600;
-
-// Old evidence fades over some five minutes, in case the receiver changes its ways.
-const EVIDENCE_KEPT = 0.997;
-
-// A receiver is late partly because it averages: over about this share of its lag, either way.
-const AVERAGED_SHARE = 0.3;
 
 const TEMPERS = cross([0.07, 0.2, 0.5], [0.1, 0.3], (noiseMps, wanderMps2) => ({
   noiseMps,
   wanderMps2,
 }));
 
-/** How likely each candidate lag is. It is the receiver's trait, so it outlasts a mounting. */
-export function createLagOdds() {
-  const prior = LAGS_MS.map(lagMs => -(Math.log(lagMs / USUAL_LAG_MS) ** 2));
-  let evidence = LAGS_MS.map(() => 0);
+// What is left of the axis's variance while one level direction is still unexplored.
+const UNLEARNT_AXIS_VARIANCE = 0.4;
 
-  function shares() {
-    const scores = evidence.map((score, index) => score + prior[index]);
-    const best = Math.max(...scores);
-    return asShares(scores.map(score => Math.exp(score - best)));
-  }
-
-  return {
-    shares,
-    likelyMs: () => weigh(shares(), LAGS_MS),
-    learn(likelihoods) {
-      evidence = evidence.map(
-        (score, index) => score * EVIDENCE_KEPT + Math.log(likelihoods[index]),
-      );
-    },
-  };
-}
+const spanBetween = (from, to) => ({
+  seconds: Math.max(0, to.atMs - from.atMs) / SECOND_MS,
+  gained: minus(to.gained, from.gained),
+});
 
 /** The filters for one mounting of the phone, from its `first` measured speed on. */
 export function createLagBank(trail, odds, first) {
-  const markFor = (fixMs, lagMs) => ({
+  const markFor = (fixMs, { lagMs, agesMs }) => ({
     atMs: fixMs - lagMs,
-    gained: meanOf(
-      [1 - AVERAGED_SHARE, 1, 1 + AVERAGED_SHARE].map(share =>
-        trail.gainedBy(fixMs - lagMs * share),
-      ),
-    ),
+    gained: meanOf(agesMs.map(ageMs => trail.gainedBy(fixMs - ageMs))),
   });
 
-  const spanBetween = (from, to) => ({
-    seconds: Math.max(0, to.atMs - from.atMs) / SECOND_MS,
-    gained: minus(to.gained, from.gained),
-  });
-
-  const candidates = LAGS_MS.map(lagMs => ({
-    lagMs,
+  const candidates = RECEIVERS.map(receiver => ({
+    receiver,
     group: createFilterGroup(TEMPERS, unit(trail.resting)),
-    mark: markFor(first.atMs, lagMs),
+    mark: markFor(first.atMs, receiver),
   }));
+
+  const meanByOdds = valueOf => weigh(odds.shares(), candidates.map(valueOf));
 
   /** Brings each group to the moment that it takes the fix to be from, and applies `step`. */
   const atFix = step => measured =>
     candidates.map(candidate => {
-      const mark = markFor(measured.atMs, candidate.lagMs);
+      const mark = markFor(measured.atMs, candidate.receiver);
       candidate.group.advance(spanBetween(candidate.mark, mark));
       candidate.mark = mark;
       return candidate.group[step](measured);
@@ -83,6 +51,7 @@ export function createLagBank(trail, odds, first) {
   return {
     restart,
     nudge: atFix('nudge'),
+    aim: forward => candidates.forEach(({ group }) => group.aim(forward)),
 
     /** Returns how likely the bank found the measurement. */
     correct(measured) {
@@ -95,14 +64,20 @@ export function createLagBank(trail, odds, first) {
       return likelihood;
     },
 
+    /** How well the forward axis is known, from 0 to 1. */
+    certainty: () =>
+      Math.max(
+        0,
+        1 -
+          meanByOdds(({ group }) => group.axisVariance()) /
+            UNLEARNT_AXIS_VARIANCE,
+      ),
+
     /** What a fix that arrives at this moment should say. */
-    expectedMps(fixMs) {
-      const shares = odds.shares();
-      return sum(candidates, ({ group, mark, lagMs }, index) => {
-        const span = spanBetween(mark, markFor(fixMs, lagMs));
-        return shares[index] * speedAfter(group.state(), span);
-      });
-    },
+    expectedMps: fixMs =>
+      meanByOdds(({ group, mark, receiver }) =>
+        speedAfter(group.state(), spanBetween(mark, markFor(fixMs, receiver))),
+      ),
 
     /** The blended state, carried across each lag by the accelerometer. */
     stateAt(atMs) {

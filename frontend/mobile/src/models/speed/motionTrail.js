@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@/utils/time';
 import { minus, plus, toward, ZERO } from './vector';
 
-const KEPT_MS = 6 * SECOND_MS;
+const KEPT_MS = 8 * SECOND_MS;
 const MARK_EVERY_MS = 100;
 
 /**

@@ -26,7 +26,6 @@ const TIPPED_WITHIN_MPS2 = 0.3;
 const AVERAGED_MS = 30 * SECOND_MS;
 
 const LEARNT_AXIS_LENGTH = 0.4;
-const NO_FORCE = { forwardG: 0, lateralG: 0 };
 
 // Until the axis is learnt: a standing phone faces the driver, and a flat one points ahead.
 const likelyForward = up =>
@@ -113,10 +112,10 @@ export function createMount(onChange) {
       }
     },
 
-    /** The car's acceleration, positive ahead and to the right. */
+    /** The force on the car, or null while the phone cannot feel it. */
     forcesAlong(forwardAxis) {
       if (!trail) {
-        return NO_FORCE;
+        return null;
       }
       const up = unit(gravity);
       const learnt = lengthOf(forwardAxis) > LEARNT_AXIS_LENGTH;

@@ -1,5 +1,5 @@
 // How many repeats in a row are taken for stale before they are believed.
-const PATIENCE = { withMotion: 6, otherwise: 1 };
+const PATIENCE = { trusted: 10, withMotion: 6, otherwise: 1 };
 
 const HABIT_RATE = 0.03;
 const HABIT_FROM = 0.05;
@@ -10,11 +10,25 @@ export function createRepeatWatch() {
   let run = 0;
   let repeatedShare = 0;
 
+  function patienceFor(speedMps, expectedMps, trusted) {
+    if (expectedMps === null) {
+      return PATIENCE.otherwise;
+    }
+    if (speedMps > 0) {
+      return trusted ? PATIENCE.trusted : PATIENCE.withMotion;
+    }
+    // A nudged phone feels like pulling away too, so 0 is doubted for long only if repeats are a habit.
+    return repeatedShare > HABIT_FROM
+      ? PATIENCE.withMotion
+      : PATIENCE.otherwise;
+  }
+
   /**
    * 'new', 'stale', or 'insistent' once a repeat has gone on too long to be stale.
-   * `expectedMps` is what the accelerometer makes of this fix, or null without one.
+   * `expectedMps` is what the accelerometer makes of this fix, or null without one;
+   * it is `trusted` once it has been foretelling the fixes.
    */
-  return (speedMps, expectedMps) => {
+  return (speedMps, expectedMps, trusted) => {
     const same = speedMps === lastMps;
     lastMps = speedMps;
     if (speedMps > 0) {
@@ -25,10 +39,7 @@ export function createRepeatWatch() {
     if (run === 0) {
       return 'new';
     }
-    // A nudged phone feels like pulling away too, so 0 is doubted for long only if repeats are a habit.
-    const patient =
-      expectedMps !== null && (speedMps > 0 || repeatedShare > HABIT_FROM);
-    return run <= (patient ? PATIENCE.withMotion : PATIENCE.otherwise)
+    return run <= patienceFor(speedMps, expectedMps, trusted)
       ? 'stale'
       : 'insistent';
   };

@@ -1,4 +1,5 @@
 import { KMH_PER_MPS } from '@/utils/units';
+import { onCompass, toRadians } from './angles';
 
 // The share of a leg over which the driver eases the pedal or the wheel in, and again out.
 const EASED_SHARE = 0.3;
@@ -39,12 +40,12 @@ export function scriptedDrive(script) {
     );
     const { done, rate } = ease((lapS - start.atS) / seconds);
     const speedMps = start.speedMps + gainMps * done;
-    const turnRadPerS = (turnDeg * (Math.PI / 180) * rate) / seconds;
+    const turnRadPerS = (toRadians(turnDeg) * rate) / seconds;
     return {
       speedMps,
       forwardMps2: (gainMps * rate) / seconds,
       lateralMps2: speedMps * turnRadPerS,
-      headingDeg: (((start.headingDeg + turnDeg * done) % 360) + 360) % 360,
+      headingDeg: onCompass(start.headingDeg + turnDeg * done),
     };
   }
 

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/utils/time';
 import { createFixReader } from './fixReader';
+import { forceBetween, NO_FORCE, totalG } from './forces';
 import { createFusion } from './fusion';
 import { createMount } from './mount';
 import { isPlausible } from './plausibility';
@@ -13,21 +14,13 @@ const STARTS_ABOVE_MPS = 0.7;
 const PHANTOM_MPS = 1.5;
 
 const OUTAGE_MS = 5 * SECOND_MS;
-const STEADY_MPS2 = 0.5;
+const STEADY_G = 0.05;
 const RESTING_NOISE_G = 0.02;
-
-function isSteady(from, to) {
-  const turnDeg = ((to.headingDeg - from.headingDeg + 540) % 360) - 180;
-  const changeMps = Math.hypot(
-    to.speedMps - from.speedMps,
-    (to.speedMps * turnDeg * Math.PI) / 180,
-  );
-  return changeMps < (STEADY_MPS2 * (to.atMs - from.atMs)) / SECOND_MS;
-}
 
 /**
  * The car's speed now, from late GPS fixes and an accelerometer in any mounting. It has no clock:
- * give it fixes and samples as they arrive, and read it at any moment from then on.
+ * give it fixes and samples as they arrive, and read it at any moment from then on. A reading's
+ * `sureMps` is the part of its speed that is no guess, for records and warnings.
  */
 export function createSpeedEstimator() {
   const reception = createReception();
@@ -36,12 +29,14 @@ export function createSpeedEstimator() {
   const mount = createMount(fusion.mount);
   let accepted = null;
   let doubted = null;
+  let gpsForce = NO_FORCE;
   let steadySinceMs = 0;
   let resting = true;
 
   function accept(measured, afresh) {
     const { atMs } = measured;
-    if (afresh || !isSteady(accepted, measured)) {
+    gpsForce = afresh ? NO_FORCE : forceBetween(accepted, measured);
+    if (afresh || totalG(gpsForce) > STEADY_G) {
       steadySinceMs = atMs;
     } else if (atMs - steadySinceMs >= 3 * SECOND_MS) {
       // Whatever the lag, this second lies within the steady stretch.
@@ -107,13 +102,15 @@ export function createSpeedEstimator() {
 
   function read(atMs) {
     const speedMps = isFresh(accepted, atMs) ? speedAt(atMs) : null;
-    const { forwardG, lateralG } = mount.forcesAlong(fusion.forwardAxis());
+    const { forwardG, lateralG } =
+      mount.forcesAlong(fusion.forwardAxis()) ??
+      (speedMps ? gpsForce : NO_FORCE);
     const fix = reception.fixAt(atMs);
     return {
       atMs,
       status: reception.statusAt(atMs, speedMps !== null),
       speedMps,
-      sureMps: speedMps,
+      sureMps: speedMps && fusion.sureOf(speedMps),
       headingDeg: speedMps === null ? null : accepted.headingDeg,
       forwardG: calmed(forwardG),
       lateralG: calmed(lateralG),

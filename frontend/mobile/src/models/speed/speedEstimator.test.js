@@ -175,6 +175,18 @@ describe('on GPS alone', () => {
     expect(misses.at(-1)).toBeLessThan(0.3);
   });
 
+  test('takes g-forces from the change of speed and heading, until the signal goes', () => {
+    second({ speedMps: 22, headingDeg: 355 });
+    expect(second({ speedMps: 20, headingDeg: 5 })).toMatchObject({
+      forwardG: expect.closeTo(-0.204),
+      lateralG: expect.closeTo(0.356),
+    });
+    expect(estimator.read(nowMs + 4000)).toMatchObject({
+      forwardG: 0,
+      lateralG: 0,
+    });
+  });
+
   test('shows 0 with the first fix that says so', () => {
     expect(shownFor([15, 15.1, 15, 15.1, 10, 5, 0, 0]).slice(-2)).toEqual([
       0, 0,

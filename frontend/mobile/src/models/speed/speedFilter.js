@@ -6,19 +6,27 @@
 // share and the road's slope. The drift is whatever is left, and fades. The model is linear in
 // all six unknowns, so the filter learns the mounting as it goes. With no accelerometer only
 // the speed and the drift remain.
+import { sum } from 'd3-array';
 import { createBelief, evolve, loosen, observe, weigh } from './belief';
 import { lengthOf, unit } from './vector';
 
 const [SPEED, DRIFT, OFFSET, ...AXIS] = [0, 1, 2, 3, 4, 5];
 
-const DRIFT_FADES_IN_S = 4;
+const DRIFT_FADES_IN_S = 3;
 const UNKNOWN_SPEED_MPS = 100;
 
-// Standard deviations: of the wander in one second, and of two facts about the axis.
-const OFFSET_WANDER_MPS2 = 0.05;
-const AXIS_WANDER = 0.003;
-const AXIS_IS_LEVEL_WITHIN = 0.2;
+// Standard deviations: of the wander in one second, and of three facts about the axis.
+const OFFSET_WANDER_MPS2 = 0.04;
+const AXIS_WANDER = 0.002;
+const AXIS_IS_LEVEL_WITHIN = 0.1;
 const AXIS_IS_UNIT_WITHIN = 0.7;
+const AXIS_IS_FIRST_PUSH_WITHIN = 0.2;
+
+// The lag is known only so well, which blurs a fix the more the faster the speed changes.
+const TIMING_WITHIN_S = 0.1;
+
+// Misses follow Student's t, so that one wild fix does not rule a filter out.
+const DEGREES_OF_FREEDOM = 6;
 
 // A miss of more than three standard deviations counts for less the larger it is.
 const ORDINARY_SURPRISE = 3 ** 2;
@@ -69,15 +77,19 @@ function firstBelief(up) {
  */
 export function createSpeedFilter({ noiseMps, wanderMps2 }, up) {
   const belief = firstBelief(up);
+  let blurMps = 0;
 
   function advance(span) {
     const { seconds } = span;
+    const gainMps = speedAfter(belief.mean, span) - belief.mean[SPEED];
     const halfWander = (wanderMps2 ** 2 * seconds) / 2;
     loosen(belief, DRIFT, halfWander);
     evolve(belief, SPEED, speedMix(span));
     evolve(belief, DRIFT, [0, driftLeft(seconds)]);
     loosen(belief, DRIFT, halfWander);
     if (up) {
+      blurMps =
+        (gainMps / Math.max(seconds, TIMING_WITHIN_S)) * TIMING_WITHIN_S;
       loosen(belief, OFFSET, OFFSET_WANDER_MPS2 ** 2 * seconds);
       AXIS.forEach(index => loosen(belief, index, AXIS_WANDER ** 2 * seconds));
     }
@@ -93,7 +105,7 @@ export function createSpeedFilter({ noiseMps, wanderMps2 }, up) {
 
   /** Returns how likely this filter found the measurement. */
   function correct({ speedMps, extraNoiseMps }) {
-    const variance = noiseMps ** 2 + extraNoiseMps ** 2;
+    const variance = noiseMps ** 2 + extraNoiseMps ** 2 + blurMps ** 2;
     const spread = belief.covariance[SPEED][SPEED] + variance;
     const surprise = (speedMps - belief.mean[SPEED]) ** 2 / spread;
     const excess = spread * Math.max(0, surprise / ORDINARY_SURPRISE - 1);
@@ -103,8 +115,10 @@ export function createSpeedFilter({ noiseMps, wanderMps2 }, up) {
     // The fault may be the filter's own, so the next fix gets more say.
     loosen(belief, SPEED, excess);
     stretchAxis();
-    // Student's t with three degrees of freedom: one wild fix must not rule a filter out.
-    return 1 / (Math.sqrt(spread) * (1 + surprise / 3) ** 2);
+    return (
+      (1 + surprise / DEGREES_OF_FREEDOM) ** (-(DEGREES_OF_FREEDOM + 1) / 2) /
+      Math.sqrt(spread)
+    );
   }
 
   /** For a speed that may be stale: it counts only so far as it agrees. */
@@ -121,5 +135,25 @@ export function createSpeedFilter({ noiseMps, wanderMps2 }, up) {
     belief.mean[DRIFT] = 0;
   }
 
-  return { state: belief.mean, advance, correct, nudge, restart };
+  function aim({ x, y, z }) {
+    [x, y, z].forEach((part, index) => {
+      const only = belief.mean.map((_, unknown) =>
+        Number(unknown === AXIS[index]),
+      );
+      observe(belief, only, part, AXIS_IS_FIRST_PUSH_WITHIN ** 2);
+    });
+  }
+
+  const axisVariance = () =>
+    sum(AXIS, index => belief.covariance[index][index]);
+
+  return {
+    state: belief.mean,
+    axisVariance,
+    aim,
+    advance,
+    correct,
+    nudge,
+    restart,
+  };
 }

@@ -1,4 +1,5 @@
 // A point is `[x, y]`, measured from the middle of the instrument with y pointing down.
+import { toRadians } from '@/models/speed/angles';
 
 export function mix(from, to, share) {
   'worklet';
@@ -13,7 +14,7 @@ export function saturate(value) {
 /** The point at `degrees` clockwise from straight up. */
 export function polar(radius, degrees) {
   'worklet';
-  const radians = (degrees * Math.PI) / 180;
+  const radians = toRadians(degrees);
   return [radius * Math.sin(radians), -radius * Math.cos(radians)];
 }
 

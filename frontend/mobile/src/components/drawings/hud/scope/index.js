@@ -1,4 +1,4 @@
-import { totalG } from '@/models/hud/gauge';
+import { totalG } from '@/models/speed/forces';
 import build from './build';
 import inks from './inks';
 import layouts from './layouts';

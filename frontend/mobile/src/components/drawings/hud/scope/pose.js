@@ -1,4 +1,5 @@
-import { totalG } from '@/models/hud/gauge';
+import { toRadians } from '@/models/speed/angles';
+import { totalG } from '@/models/speed/forces';
 import { polar } from '../geometry';
 import { setCentred } from '../lettering';
 import { poseNumerals } from '../numerals';
@@ -62,8 +63,8 @@ export default function poseScope(frame, rig) {
       setForce(g, rig.figureMetrics, rig.figureCentres[index]),
     ),
     litBand: litBand(sweep, rig.radius),
-    needleTurn: [{ rotate: (degreesAt(sweep) * Math.PI) / 180 }],
-    needleLight: gauge.speed === null ? 0 : 1,
+    needleTurn: [{ rotate: toRadians(degreesAt(sweep)) }],
+    needleLight: known ? 1 : 0,
     dotPlace: moveTo(plot(frame, rig.radius)),
     peakPlace: moveTo(plot(peakForce, rig.radius)),
     ...poseTrail([frame, ...frame.trail].map(force => plot(force, rig.radius))),

@@ -1,0 +1,67 @@
+// A fix tells the speed of some time ago, and its timestamp does not say how long ago. A receiver
+// is late partly by a plain delay, and partly because it averages over a fading past.
+import { cross } from 'd3-array';
+import { weigh } from './belief';
+import { asShares } from './filterGroup';
+
+const LAGS_MS = [
+  100, 250, 400, 550, 700, 900, 1150, 1400, 1700, 2000, 2300, 2650, 3000, 3500,
+];
+const AVERAGING_SHARES = [0.2, 0.75];
+
+// A longer average would be favoured merely for smoothing a shaky mount.
+const LONGEST_AVERAGE_MS = 1400;
+
+// The mean age of each quarter of a fading average, in time constants.
+const QUARTER_AGES = [0.137, 0.477, 1, 2.386];
+
+// Lags are taken to be log-normal.
+const USUAL_LAG_MS = 750;
+const LAG_SPREAD = 0.9;
+
+const KNOWN_WITHIN_MS = 100;
+
+// Old evidence fades over some five minutes, in case the receiver changes its ways.
+const EVIDENCE_KEPT = 0.997;
+
+/** The candidates. Each reports the mean of the speeds `agesMs` ago, which is `lagMs` on average. */
+export const RECEIVERS = cross(LAGS_MS, AVERAGING_SHARES, (lagMs, share) => {
+  const averageMs = Math.min(lagMs * share, LONGEST_AVERAGE_MS);
+  const delayMs = lagMs - averageMs;
+  return { lagMs, agesMs: QUARTER_AGES.map(age => delayMs + age * averageMs) };
+});
+
+const LAG_OF_EACH_MS = RECEIVERS.map(({ lagMs }) => lagMs);
+const PRIOR = LAG_OF_EACH_MS.map(
+  lagMs => -((Math.log(lagMs / USUAL_LAG_MS) / LAG_SPREAD) ** 2) / 2,
+);
+
+function sharesGiven(evidence) {
+  const scores = evidence.map((score, index) => score + PRIOR[index]);
+  const best = Math.max(...scores);
+  return asShares(scores.map(score => Math.exp(score - best)));
+}
+
+/** How likely each candidate is to be this phone's receiver, which outlasts a mounting. */
+export function createReceiverOdds() {
+  let evidence = RECEIVERS.map(() => 0);
+  let shares = sharesGiven(evidence);
+
+  const likelyLagMs = () => weigh(shares, LAG_OF_EACH_MS);
+
+  return {
+    shares: () => shares,
+    likelyLagMs,
+    knowsLag() {
+      const meanMs = likelyLagMs();
+      const misses = LAG_OF_EACH_MS.map(lagMs => Math.abs(lagMs - meanMs));
+      return weigh(shares, misses) < KNOWN_WITHIN_MS;
+    },
+    learn(likelihoods) {
+      evidence = evidence.map(
+        (score, index) => score * EVIDENCE_KEPT + Math.log(likelihoods[index]),
+      );
+      shares = sharesGiven(evidence);
+    },
+  };
+}
