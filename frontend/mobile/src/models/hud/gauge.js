@@ -52,7 +52,7 @@ export function nextGauge(gauge, sample, { unit, warnAbove }, topMps = 0) {
   return {
     status,
     speed,
-    top: Math.max(whole(topMps), speed ?? 0),
+    top: Math.max(mayChange ? whole(topMps) : gauge.top, speed ?? 0),
     unitLabel: unit.label,
     // Only a sure speed starts a warning, which then lasts as long as the number shown is over.
     tooFast: isOver(speed) && (gauge.tooFast || isOver(whole(sample.sureMps))),
