@@ -1,5 +1,6 @@
 import { createLaunchTimer, isOver } from '@/models/launch/launchTimer';
 import { GRAVITY_MPS2, KMH_PER_MPS } from '@/utils/units';
+import { sensorEvents } from '../../../../tools/drive/sensorEvents';
 
 const STEP_S = 0.002;
 const STANDING_S = 5;
@@ -50,15 +51,11 @@ export function launchDrive({ between }, aboutS, targetKmh) {
 }
 
 /** What an armed timer shows every 0.1 s of a recorded drive, until its attempt is over. */
-export function timeLaunch({ fixes, samples }, targetKmh) {
+export function timeLaunch(recording, targetKmh) {
   const timer = createLaunchTimer(targetKmh);
   const states = [];
-  for (const event of [...samples, ...fixes].sort((a, b) => a.atMs - b.atMs)) {
-    if ('speedMps' in event) {
-      timer.addFix({ fixedAtMs: event.atMs, ...event });
-    } else {
-      timer.addMotion(event);
-    }
+  for (const event of sensorEvents(recording)) {
+    event.handTo(timer);
     if (event.atMs >= states.length * 100) {
       states.push(timer.read(event.atMs));
       if (isOver(states.at(-1))) {

@@ -1,29 +1,24 @@
 // Two views of the speed compete: the lag bank's, which needs the phone to sit firmly, and
 // that of GPS alone. Trust goes to whichever has lately foretold the fixes better.
 import { SECOND_MS } from '@/utils/time';
-import { asShares, blend } from './filterGroup';
+import { blend } from './filterGroup';
 import { createFirstMove } from './firstMove';
 import { createGpsAlone } from './gpsAlone';
 import { createLagBank } from './lagBank';
 import { createReceiverOdds } from './receivers';
 import { createRepeatWatch } from './repeats';
 import { axisOf, speedAfter } from './speedFilter';
+import { BEYOND_DOUBT, isFirm, isLost, trustAfter, trustOf } from './trust';
 import { minus, ZERO } from './vector';
 
-// The chance, at each fix, that the phone has come loose or settled.
-const SWITCH_CHANCE = 0.002;
+// Foretelling a standstill proves nothing, but doing this much worse than GPS alone does.
 const PLAIN_FAILURE = 0.25;
-const BEYOND_DOUBT = 0.9;
 
 // With nothing else to go by, GPS alone may smooth a plausible fix but not argue with it.
 const LEFT_BEHIND_MPS = 2;
 
 // Until the axis is known the phone cannot feel acceleration end, so it leads a fix by no more than this.
 const UNFELT_LEAD_MPS = 1.2;
-
-// The log of the odds against the learnt mounting at which it is learnt afresh.
-const RELEARN_AT = 7;
-const MOST_DOUBT_A_FIX = 2;
 
 export function createFusion() {
   const odds = createReceiverOdds();
@@ -32,8 +27,7 @@ export function createFusion() {
   let trail = null;
   let bank = null;
   let firstMove = null;
-  let trust = 0;
-  let doubt = 0;
+  let trust = trustOf(0);
   let last = null;
   let forecast = { axis: ZERO };
 
@@ -43,34 +37,22 @@ export function createFusion() {
     const mounted = bank?.stateAt(last.atMs) ?? blind;
     const certainty = bank?.certainty() ?? 0;
     forecast = {
-      state: blend([mounted, blind], [trust, 1 - trust]),
+      state: blend([mounted, blind], [trust.share, 1 - trust.share]),
       axis: axisOf(mounted),
       certainty,
-      isLearnt: Math.min(trust, certainty) > BEYOND_DOUBT && odds.knowsLag(),
+      isLearnt: isFirm(trust) && certainty > BEYOND_DOUBT && odds.knowsLag(),
       gained: trail?.gainedBy(last.atMs),
     };
   }
 
-  function shiftTrust(advantage) {
-    [trust] = asShares([
-      (trust + SWITCH_CHANCE) * advantage,
-      1 - trust + SWITCH_CHANCE,
-    ]);
-    doubt = Math.max(
-      0,
-      doubt + Math.min(-Math.log(advantage), MOST_DOUBT_A_FIX),
-    );
-  }
-
   function compete(measured) {
     const blindFit = gpsAlone.correct(measured);
-    if (trust < 0.5 && gpsAlone.missMps(measured) > LEFT_BEHIND_MPS) {
+    if (trust.share < 0.5 && gpsAlone.missMps(measured) > LEFT_BEHIND_MPS) {
       gpsAlone.restart(measured);
     }
     const advantage = bank ? bank.correct(measured) / blindFit : null;
-    // Foretelling a standstill proves nothing, but plainly failing to does.
     if (bank && (measured.speedMps > 0 || advantage < PLAIN_FAILURE)) {
-      shiftTrust(advantage);
+      trust = trustAfter(trust, advantage);
     }
   }
 
@@ -94,20 +76,18 @@ export function createFusion() {
     const forward = bank && firstMove.add(measured);
     if (forward) {
       bank.aim(forward);
-      trust = BEYOND_DOUBT;
-      doubt = 0;
+      trust = trustOf(BEYOND_DOUBT);
     }
   }
 
   function relearnIfInDoubt(measured) {
     if (
       trail &&
-      (!bank || doubt > RELEARN_AT || firstMove.mayHaveReversed(measured))
+      (!bank || isLost(trust) || firstMove.mayHaveReversed(measured))
     ) {
       bank = createLagBank(trail, odds, measured);
       firstMove = createFirstMove(trail, measured);
-      trust = 0.5;
-      doubt = 0;
+      trust = trustOf(0.5);
     }
   }
 
@@ -116,7 +96,7 @@ export function createFusion() {
     mount(nextTrail) {
       trail = nextTrail;
       bank = null;
-      trust = 0;
+      trust = trustOf(0);
       if (last) {
         updateForecast();
       }
@@ -125,11 +105,7 @@ export function createFusion() {
     /** Takes `{atMs, speedMps, extraNoiseMps}`; `afresh` if it owes nothing to the one before. */
     add(measured, afresh) {
       const expectedMps = bank?.expectedMps(measured.atMs) ?? null;
-      const novelty = noveltyOf(
-        measured.speedMps,
-        expectedMps,
-        trust > BEYOND_DOUBT,
-      );
+      const novelty = noveltyOf(measured.speedMps, expectedMps, isFirm(trust));
       aimIfSettingOff(measured);
       STEPS[afresh ? 'afresh' : novelty](measured);
       relearnIfInDoubt(measured);
@@ -138,8 +114,7 @@ export function createFusion() {
     },
 
     /** What the accelerometer says the next fix should read, or null if it cannot tell. */
-    expectedMps: fixMs =>
-      trust > BEYOND_DOUBT ? bank.expectedMps(fixMs) : null,
+    expectedMps: fixMs => (isFirm(trust) ? bank.expectedMps(fixMs) : null),
 
     forwardAxis: () => forecast.axis,
 

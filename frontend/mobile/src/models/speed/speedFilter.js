@@ -8,7 +8,7 @@
 // the speed and the drift remain.
 import { sum } from 'd3-array';
 import { createBelief, evolve, loosen, observe, weigh } from './belief';
-import { lengthOf, unit } from './vector';
+import { dot, lengthOf, PHONE_AXES, unit } from './vector';
 
 const [SPEED, DRIFT, OFFSET, ...AXIS] = [0, 1, 2, 3, 4, 5];
 
@@ -135,14 +135,15 @@ export function createSpeedFilter({ noiseMps, wanderMps2 }, up) {
     belief.mean[DRIFT] = 0;
   }
 
-  function aim({ x, y, z }) {
-    [x, y, z].forEach((part, index) => {
-      const only = belief.mean.map((_, unknown) =>
-        Number(unknown === AXIS[index]),
-      );
-      observe(belief, only, part, AXIS_IS_FIRST_PUSH_WITHIN ** 2);
-    });
-  }
+  const aim = forward =>
+    PHONE_AXES.forEach(along =>
+      observe(
+        belief,
+        axisMix(along),
+        dot(forward, along),
+        AXIS_IS_FIRST_PUSH_WITHIN ** 2,
+      ),
+    );
 
   const axisVariance = () =>
     sum(AXIS, index => belief.covariance[index][index]);

@@ -1,6 +1,7 @@
 // Vectors along the phone's three axes, as `{x, y, z}`.
 
 export const ZERO = { x: 0, y: 0, z: 0 };
+export const PHONE_AXES = ['x', 'y', 'z'].map(name => ({ ...ZERO, [name]: 1 }));
 
 export const dot = (a, b) => a.x * b.x + a.y * b.y + a.z * b.z;
 export const lengthOf = a => Math.sqrt(dot(a, a));

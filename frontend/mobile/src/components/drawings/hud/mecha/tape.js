@@ -1,3 +1,4 @@
+import { onCompass } from '@/models/speed/angles';
 import { linesPath, shapesPath, times } from '../geometry';
 import { setCentred } from '../lettering';
 import inks from './inks';
@@ -53,7 +54,7 @@ function labelsAround(middleDeg, { y, labelMetrics }) {
   'worklet';
   const labels = [];
   for (let step = -LABELS_EACH_SIDE; step <= LABELS_EACH_SIDE; step++) {
-    const bearing = (middleDeg + step * LABEL_DEG + 360) % 360;
+    const bearing = onCompass(middleDeg + step * LABEL_DEG);
     const text = COMPASS_POINTS[bearing / 45] ?? String(bearing);
     const x = step * LABEL_DEG * PX_PER_DEGREE;
     labels.push(setCentred(labelMetrics, text, [x, y - 21]));
