@@ -21,13 +21,15 @@ export function createFirstMove(trail, first) {
     }
     const up = unit(trail.meanBetween(restMs, pushMs));
     const push = levelled(trail.meanBetween(pushMs, atMs), up);
-    return lengthOf(push) > WEAKEST_PUSH_MPS2 ? unit(push) : null;
+    return lengthOf(push) > WEAKEST_PUSH_MPS2
+      ? { forward: unit(push), stoodAtMs: [restMs, pushMs] }
+      : null;
   }
 
   return {
     /**
-     * A car cannot corner before it has speed, so its first push points ahead. Returns that
-     * direction for the first measurement that moves, and otherwise null.
+     * A car cannot corner before it has speed, so its first push points ahead. For the first
+     * measurement that moves, returns that direction and two moments of the standstill before.
      */
     add({ atMs, speedMps }) {
       const setsOff = fastestMps === 0 && speedMps > 0;

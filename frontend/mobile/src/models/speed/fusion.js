@@ -73,9 +73,13 @@ export function createFusion() {
   };
 
   function aimIfSettingOff(measured) {
-    const forward = bank && firstMove.add(measured);
-    if (forward) {
-      bank.aim(forward);
+    const push = bank && firstMove.add(measured);
+    if (push) {
+      // Starting over from before the push, the filters know all the speed that it has given.
+      const [first, second] = push.stoodAtMs.map(atMs => ({ ...last, atMs }));
+      bank = createLagBank(trail, odds, first);
+      bank.aim(push.forward);
+      bank.correct(second);
       trust = trustOf(BEYOND_DOUBT);
     }
   }
