@@ -29,14 +29,21 @@ export const asSnapshot = reading =>
 
 export const asTireAlert = withDates;
 
-export const asTrip = ({ startLat, startLng, endLat, endLng, ...trip }) => ({
+// Stored trips and sessions have random ids. Numbered instead, the same file always gives the same report.
+
+export const asTrip = (
+  { startLat, startLng, endLat, endLng, ...trip },
+  index,
+) => ({
   ...withDates(trip),
+  id: `trip-${index + 1}`,
   startLatLng: point(startLat, startLng),
   endLatLng: point(endLat, endLng),
   manual: trip.source === 'manual',
 });
 
-export const asChargeSession = ({ costMinor, ...session }) => ({
+export const asChargeSession = ({ costMinor, ...session }, index) => ({
   ...withDates(session),
+  id: `session-${index + 1}`,
   cost: costMinor === null ? null : fromMinor(costMinor, session.currency),
 });
