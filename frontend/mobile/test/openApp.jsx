@@ -18,6 +18,7 @@ beforeAll(() => {
 });
 
 export const button = name => screen.findByRole('button', { name });
+export const radio = name => screen.findByRole('radio', { name });
 
 export const seeText = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -28,10 +29,15 @@ export const seeLabel = async label =>
 export const untilGone = find =>
   waitFor(() => expect(Boolean(find())).toBe(false));
 
-/** Starts the whole app, as a tap on a link to `path` would. Unmount and call again for a restart. */
+/** Starts the whole app, as a tap on a link to `path` would. */
 export async function openApp(path = '') {
   Linking.getInitialURL.mockReturnValue(Promise.resolve(LINK_PREFIX + path));
   render(<App />);
   await untilGone(() => screen.queryAllByLabelText('Loading')[0]);
   return userEvent.setup();
+}
+
+export function restartApp(path) {
+  screen.unmount();
+  return openApp(path);
 }

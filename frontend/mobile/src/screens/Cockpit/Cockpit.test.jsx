@@ -9,7 +9,14 @@ import {
 import { setHalfFold } from '@test/natives/@logicwind/react-native-fold-detection';
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { signInPage } from '@test/natives/react-native-inappbrowser-reborn';
-import { button, openApp, seeLabel, seeText, untilGone } from '@test/openApp';
+import {
+  button,
+  openApp,
+  restartApp,
+  seeLabel,
+  seeText,
+  untilGone,
+} from '@test/openApp';
 import { clock } from '@/device/clock';
 import { billing, sandboxStore } from '@/services/billingService';
 import { addVehicles } from '@/services/garageService';
@@ -40,11 +47,6 @@ async function openWithSleepingCar() {
   const owner = await openApp();
   await seeText('Asleep');
   return owner;
-}
-
-function restart() {
-  screen.unmount();
-  return openApp();
 }
 
 describe('a sleeping car', () => {
@@ -123,14 +125,14 @@ describe('a car that was last read while driven', () => {
   test('is not called driving once it sleeps', async () => {
     await standIn.car().sleep();
     setNow(NOW_MS + 4 * MINUTE_MS);
-    await restart();
+    await restartApp();
     await seeText('Driving when last read');
   });
 
   test('is not called awake an hour later with no network', async () => {
     setConnected(false);
     setNow(NOW_MS + HOUR_MS);
-    await restart();
+    await restartApp();
     await seeText('Driving when last read');
     await seeLabel('Car state: Online, 1 h ago');
     expect(screen.queryByText(/Probably awake/)).toBeNull();
@@ -227,7 +229,7 @@ describe('a failure', () => {
     await seeText('Too many requests');
 
     setNow(NOW_MS + 61 * SECOND_MS);
-    await restart();
+    await restartApp();
     await seeText(/wait until tomorrow 03:02/);
     expect(await button('Refresh')).toBeDisabled();
     expect(await standIn.kinds()).toEqual(['state']);
