@@ -16,6 +16,4 @@ export const geofenceRepository = {
 
   all: db =>
     db.query('SELECT * FROM geofence ORDER BY type, name COLLATE NOCASE, id'),
-
-  remove: id => ['DELETE FROM geofence WHERE id = ?', [id]],
 };

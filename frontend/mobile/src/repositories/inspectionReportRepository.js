@@ -7,9 +7,4 @@ export const inspectionReportRepository = {
 
   all: db =>
     db.query('SELECT * FROM inspection_report ORDER BY createdAtMs DESC, id'),
-
-  byId: (db, id) =>
-    db.first('SELECT * FROM inspection_report WHERE id = ?', [id]),
-
-  remove: id => ['DELETE FROM inspection_report WHERE id = ?', [id]],
 };

@@ -13,11 +13,4 @@ export const launchRunRepository = {
     db.query(
       'SELECT id, atMs, targetKmh, seconds, peakG FROM launch_run ORDER BY atMs DESC, id DESC',
     ),
-
-  byId: async (db, id) =>
-    table.fromRow(
-      await db.first('SELECT * FROM launch_run WHERE id = ?', [id]),
-    ),
-
-  remove: id => ['DELETE FROM launch_run WHERE id = ?', [id]],
 };

@@ -14,9 +14,6 @@ export function defineLedgerTable(name, { datedBy, listedIf = '1', ...shape }) {
   return {
     ...table,
     where,
-    remove: id => [`DELETE FROM ${name} WHERE id = ?`, [id]],
-
-    byId: async (db, id) => (await where(db, 'id = ?', [id]))[0] ?? null,
 
     /** All of a car's listed records, oldest first. */
     forVehicle: (db, vehicleId) =>

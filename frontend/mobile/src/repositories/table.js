@@ -55,5 +55,10 @@ export function defineTable(name, { columns, booleans = [], json = [] }) {
     fromRow,
     saveAll,
     save: record => saveAll([record])[0],
+
+    // For a table with an `id` column.
+    byId: async (db, id) =>
+      fromRow(await db.first(`SELECT * FROM ${name} WHERE id = ?`, [id])),
+    remove: id => [`DELETE FROM ${name} WHERE id = ?`, [id]],
   };
 }

@@ -49,8 +49,6 @@ export const tireAlertRepository = {
       [vehicleId],
     ),
 
-  remove: ({ id }) => ['DELETE FROM tire_alert WHERE id = ?', [id]],
-
   dismiss: (vehicleId, ids) => [
     `UPDATE tire_alert SET dismissed = 1
      WHERE vehicleId = ? AND id IN (${ids.map(() => '?').join(', ')})`,

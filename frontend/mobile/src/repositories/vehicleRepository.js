@@ -21,9 +21,6 @@ export const vehicleRepository = {
       table.fromRow,
     ),
 
-  byId: async (db, id) =>
-    table.fromRow(await db.first('SELECT * FROM vehicle WHERE id = ?', [id])),
-
   /** Asks the schema which tables hold a car's records, so that a new table cannot be forgotten. */
   async removeWithRecords(db, id) {
     const tables = await db.query(
@@ -34,7 +31,7 @@ export const vehicleRepository = {
         `DELETE FROM ${name} WHERE vehicleId = ?`,
         [id],
       ]),
-      ['DELETE FROM vehicle WHERE id = ?', [id]],
+      table.remove(id),
     ];
   },
 };

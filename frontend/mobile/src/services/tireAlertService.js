@@ -22,7 +22,7 @@ export async function planTireAlerts(db, vehicle, reading) {
   return {
     statements: [
       ...tireAlertRepository.saveAll([...raised, ...changed]),
-      ...withdrawn.map(tireAlertRepository.remove),
+      ...withdrawn.map(({ id }) => tireAlertRepository.remove(id)),
     ],
     // The alert is stored and on screen, so a notification that fails loses nothing.
     announce: () =>
