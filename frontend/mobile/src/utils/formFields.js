@@ -1,7 +1,12 @@
 // yup schemas for the kinds of field that forms share. Each takes the typed text and gives the clean value.
-import CURRENCY_OF_REGION from 'country-to-currency';
 import { mixed, number, string } from 'yup';
-import { decimalsOf, hasSmallUnit, PRICE_DECIMALS, spellingsOf } from './money';
+import {
+  CURRENCIES_IN_USE,
+  decimalsOf,
+  hasSmallUnit,
+  PRICE_DECIMALS,
+  spellingsOf,
+} from './money';
 import { DAY_MS, MINUTE_MS } from './time';
 import { readTypedNumber } from './typedNumber';
 
@@ -10,8 +15,7 @@ const EARLIEST_YEAR = 2008;
 // The car's clock, which dates its records, may run ahead of the phone's.
 const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 
-const isInUse = currency =>
-  Object.values(CURRENCY_OF_REGION).includes(currency);
+const isInUse = currency => CURRENCIES_IN_USE.has(currency);
 
 function problemWith(text, { min = 0, ...rules }) {
   const { value, problem } = readTypedNumber(text, rules);

@@ -1,4 +1,5 @@
 // An amount is a whole number of its currency's minor units. A price per unit is a decimal with four places.
+import CURRENCY_OF_REGION from 'country-to-currency';
 import { UNKNOWN } from './text';
 import { toTypedNumber } from './typedNumber';
 
@@ -29,6 +30,9 @@ const NICKNAMES = {
   SEK: ['kr'],
   USD: ['US$'],
 };
+
+/** The codes that some country pays with. The standard also lists metals and funds. */
+export const CURRENCIES_IN_USE = new Set(Object.values(CURRENCY_OF_REGION));
 
 export const isCurrency = code => /^[A-Z]{3}$/.test(code);
 

@@ -1,5 +1,5 @@
-import CURRENCY_OF_REGION from 'country-to-currency';
 import ISO_4217 from 'currency-codes/data';
+import { CURRENCIES_IN_USE } from '@/utils/money';
 
 // What people type that the standard's names lack.
 const EVERYDAY_WORDS = {
@@ -12,19 +12,16 @@ const EVERYDAY_WORDS = {
   USD: '$ USA American',
 };
 
-// The standard also lists metals and funds, which no country pays with.
-const CURRENCIES = [...new Set(Object.values(CURRENCY_OF_REGION))]
-  .sort()
-  .map(code => {
-    const { currency: name = code, countries = [] } =
-      ISO_4217.find(entry => entry.code === code) ?? {};
-    return {
-      code,
-      name,
-      words:
-        ` ${[code, name, ...countries, EVERYDAY_WORDS[code]].join(' ')}`.toUpperCase(),
-    };
-  });
+const CURRENCIES = [...CURRENCIES_IN_USE].sort().map(code => {
+  const { currency: name = code, countries = [] } =
+    ISO_4217.find(entry => entry.code === code) ?? {};
+  return {
+    code,
+    name,
+    words:
+      ` ${[code, name, ...countries, EVERYDAY_WORDS[code]].join(' ')}`.toUpperCase(),
+  };
+});
 
 /** The currencies whose code, name or countries have a word that starts like each one `typed`. A matching code leads, or else the `chosen` one. */
 export function findCurrencies(typed, chosen) {
