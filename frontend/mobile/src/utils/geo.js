@@ -1,8 +1,9 @@
-const EARTH_RADIUS_M = 6371008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { toRadians } from './angles';
 
-const haversine = degrees => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
-const cosine = degrees => Math.cos(degrees * RADIANS_PER_DEGREE);
+const EARTH_RADIUS_M = 6371008.8;
+
+const haversine = degrees => Math.sin(toRadians(degrees) / 2) ** 2;
+const cosine = degrees => Math.cos(toRadians(degrees));
 
 /** Great-circle distance between two `{lat, lng}` points. */
 export function metresBetween(from, to) {

@@ -1,12 +1,13 @@
 // A frame is `{lat, lng, spanM}`: a map's centre, and the metres across its shorter side.
 import { extent } from 'd3-array';
+import { toRadians } from './angles';
 
 const METRES_PER_DEGREE = 111_195;
 const SMALLEST_SPAN_M = 300;
 const MARGIN = 1.8;
 
 const metresPerDegreeEast = ({ lat }) =>
-  METRES_PER_DEGREE * Math.max(0.01, Math.cos((lat * Math.PI) / 180));
+  METRES_PER_DEGREE * Math.max(0.01, Math.cos(toRadians(lat)));
 const wrapLongitude = degrees => ((degrees + 540) % 360) - 180;
 
 export const offsetFrom = (centre, { lat, lng }) => ({

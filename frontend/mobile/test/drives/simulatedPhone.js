@@ -1,7 +1,7 @@
 // A drive is `{fixes, samples, truth}`: what a phone measured, and the car's true speed curve.
 import { range } from 'd3-array';
 import { speedOn } from '@/models/launch/speedCurve';
-import { toRadians } from '@/models/speed/angles';
+import { toRadians } from '@/utils/angles';
 import { cross, dot, plus, scaled, unit } from '@/models/speed/vector';
 import { GRAVITY_MPS2 } from '@/utils/units';
 

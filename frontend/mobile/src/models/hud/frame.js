@@ -1,4 +1,4 @@
-import { onCompass, shortTurnDeg } from '@/models/speed/angles';
+import { onCompass, shortTurnDeg } from '@/utils/angles';
 
 const NEEDLE_LAG_MS = 140;
 const HEADING_LAG_MS = 450;

@@ -1,6 +1,6 @@
 import { metresBetween } from '@/utils/geo';
 import { SECOND_MS } from '@/utils/time';
-import { onCompass, shortTurnDeg, toRadians } from './angles';
+import { onCompass, shortTurnDeg, toRadians } from '@/utils/angles';
 
 // A resting receiver reports up to about this much.
 const NOISE_FLOOR_MPS = 0.5;

@@ -1,7 +1,7 @@
 // A force is `{forwardG, lateralG}`: the car's acceleration, positive ahead and to the right.
 import { SECOND_MS } from '@/utils/time';
 import { GRAVITY_MPS2 } from '@/utils/units';
-import { toRadians, shortTurnDeg } from './angles';
+import { toRadians, shortTurnDeg } from '@/utils/angles';
 
 export const NO_FORCE = { forwardG: 0, lateralG: 0 };
 

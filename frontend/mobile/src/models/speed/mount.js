@@ -1,3 +1,4 @@
+import { toRadians } from '@/utils/angles';
 import { SECOND_MS } from '@/utils/time';
 import { GRAVITY_MPS2 } from '@/utils/units';
 import { createMotionTrail } from './motionTrail';
@@ -21,7 +22,7 @@ const STILL_AFTER_MS = 3 * SECOND_MS;
 
 // Acceleration swings the felt force too, but lengthens it: by 2 m/s² at this angle.
 // A smaller slip is left to the filters, since a false alarm costs all that they have learnt.
-const TIPPED_COSINE = Math.cos((35 * Math.PI) / 180);
+const TIPPED_COSINE = Math.cos(toRadians(35));
 const TIPPED_WITHIN_MPS2 = 0.3;
 const AVERAGED_MS = 30 * SECOND_MS;
 

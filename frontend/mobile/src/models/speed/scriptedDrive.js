@@ -1,5 +1,5 @@
 import { KMH_PER_MPS } from '@/utils/units';
-import { onCompass, toRadians } from './angles';
+import { onCompass, toRadians } from '@/utils/angles';
 
 // The share of a leg over which the driver eases the pedal or the wheel in, and again out.
 const EASED_SHARE = 0.3;

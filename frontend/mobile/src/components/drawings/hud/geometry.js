@@ -1,5 +1,5 @@
 // A point is `[x, y]`, measured from the middle of the instrument with y pointing down.
-import { toRadians } from '@/models/speed/angles';
+import { toRadians } from '@/utils/angles';
 
 export function mix(from, to, share) {
   'worklet';

@@ -1,4 +1,4 @@
-import { onCompass } from '@/models/speed/angles';
+import { onCompass } from '@/utils/angles';
 import { linesPath, shapesPath, times } from '../geometry';
 import { setCentred } from '../lettering';
 import inks from './inks';

@@ -1,4 +1,4 @@
-import { toRadians } from '@/models/speed/angles';
+import { toRadians } from '@/utils/angles';
 import { totalG } from '@/models/speed/forces';
 import { polar } from '../geometry';
 import { setCentred } from '../lettering';
