@@ -52,8 +52,24 @@ module.exports = {
     }),
     forbid(
       'one-way-to-wake',
-      { pathNot: `${SRC}/services/wakeService\\.js$` },
+      { pathNot: `${SRC}/services/status/wakeService\\.js$` },
       { path: `${SRC}/api/carWake\\.js$` },
+    ),
+    // `callFleet` takes any path and `send` any address, so either could make every call.
+    forbid(
+      'only-the-three-calls-reach-the-car-service',
+      { pathNot: `${SRC}/api/car(State|Data|Wake)\\.js$` },
+      { path: `${SRC}/api/fleetApi\\.js$` },
+    ),
+    forbid(
+      'requests-are-made-in-api',
+      { pathNot: `${SRC}/api/` },
+      { path: `${SRC}/api/send\\.js$` },
+    ),
+    forbid(
+      'one-http-client',
+      { pathNot: `${SRC}/api/send\\.js$` },
+      { path: 'node_modules/axios/' },
     ),
   ],
   options: {

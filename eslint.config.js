@@ -3,6 +3,11 @@ const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 
 const hermesLacks = 'Hermes, the engine on the phone, lacks it.';
+const waysToTheNetwork = ['fetch', 'XMLHttpRequest', 'WebSocket'].map(name => ({
+  name,
+  message:
+    'Requests go through api/send.js, where the import rules can see them.',
+}));
 
 module.exports = [
   { ignores: ['**/dist/', '**/build/', 'coverage/', 'test-results/'] },
@@ -37,6 +42,20 @@ module.exports = [
     rules: {
       'import/default': 'error',
       'import/named': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [
+            'builtin',
+            'external',
+            'internal',
+            'parent',
+            ['sibling', 'index'],
+          ],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          named: true,
+        },
+      ],
       'no-duplicate-imports': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
@@ -54,6 +73,7 @@ module.exports = [
         ...['TextDecoder', 'WebAssembly', 'structuredClone', 'Buffer'].map(
           name => ({ name, message: hermesLacks }),
         ),
+        ...waysToTheNetwork,
       ],
       'no-restricted-properties': [
         'error',
@@ -78,6 +98,10 @@ module.exports = [
     },
   },
   {
+    files: ['frontend/mobile/src/**/*.web.*'],
+    rules: { 'no-restricted-globals': ['error', ...waysToTheNetwork] },
+  },
+  {
     files: ['**/*.web.*', 'frontend/mobile/web/**', 'e2e/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
@@ -97,6 +121,6 @@ module.exports = [
   {
     // Vite's `?url` imports are not paths that the resolver can follow.
     files: ['**/*.web.*', 'frontend/mobile/web/**'],
-    rules: { 'import/default': 'off' },
+    rules: { 'import/default': 'off', 'import/order': 'off' },
   },
 ];

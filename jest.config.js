@@ -1,6 +1,6 @@
 const {
-  nativeDoubles,
   headlessDoubles,
+  nativeDoubles,
 } = require('./frontend/mobile/test/doubles');
 
 const shipsUncompiled = [

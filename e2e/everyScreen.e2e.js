@@ -1,5 +1,5 @@
 const { tryDemo } = require('./support/owner');
-const { test, expect } = require('./support/test');
+const { expect, test } = require('./support/test');
 
 const SCREENS = {
   light: [

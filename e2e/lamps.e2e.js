@@ -7,7 +7,7 @@ const {
   paintIcon,
 } = require('../frontend/mobile/test/lampPictures');
 const { launchOptions } = require('./support/chromium');
-const { test, expect } = require('./support/test');
+const { expect, test } = require('./support/test');
 
 const cameraFile = path.join(os.tmpdir(), `lamp-camera-${process.pid}.mjpeg`);
 

@@ -1,5 +1,5 @@
 const { button } = require('./support/owner');
-const { test, expect } = require('./support/test');
+const { expect, test } = require('./support/test');
 
 const GRAVITY_MPS2 = 9.81;
 const LAUNCH_MPS2 = 6;

@@ -1,5 +1,5 @@
 const { button, connectCar } = require('./support/owner');
-const { test, expect } = require('./support/test');
+const { expect, test } = require('./support/test');
 
 // Kilometres and euros.
 test.use({

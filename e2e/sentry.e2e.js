@@ -7,7 +7,7 @@ const {
 } = require('../frontend/mobile/test/clipDrive');
 const { chooseFolder, filmClip } = require('./support/clips');
 const { button } = require('./support/owner');
-const { test, expect } = require('./support/test');
+const { expect, test } = require('./support/test');
 
 const EVENT = 'TeslaCam/SentryClips/2025-03-08_18-42-10';
 const FIRST = `${EVENT}/2025-03-08_18-40-00`;

@@ -3,7 +3,7 @@ const { chromium } = require('@playwright/test');
 const { unzipSync } = require('fflate');
 const { launchOptions } = require('./support/chromium');
 const { button, connectCar } = require('./support/owner');
-const { test, expect, watchForFaults } = require('./support/test');
+const { expect, test, watchForFaults } = require('./support/test');
 
 const PHONE_BACKUP =
   require.resolve('../frontend/mobile/test/version1/backup.zip');

@@ -1,7 +1,7 @@
 const path = require('node:path');
 const { signInUrl } = require('../services/car-stand-in/test/signInUrl');
 const { standInAt } = require('./support/standIn');
-const { test, expect } = require('./support/test');
+const { expect, test } = require('./support/test');
 
 const reset = ({ server }) => standInAt(server.origin).reset();
 test.beforeEach(reset);

@@ -1,6 +1,6 @@
 const { button, connectCar } = require('./support/owner');
 const { standInAt } = require('./support/standIn');
-const { test: base, expect } = require('./support/test');
+const { expect, test: base } = require('./support/test');
 
 const test = base.extend({
   // An owner who has linked the first car and seen one reading.

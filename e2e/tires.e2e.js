@@ -1,6 +1,6 @@
 const { button, connectCar } = require('./support/owner');
 const { standInAt, VINS } = require('./support/standIn');
-const { test, expect } = require('./support/test');
+const { expect, test } = require('./support/test');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

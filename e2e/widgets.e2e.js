@@ -1,6 +1,6 @@
 const { button, connectCar } = require('./support/owner');
 const { standInAt } = require('./support/standIn');
-const { test, expect } = require('./support/test');
+const { expect, test } = require('./support/test');
 
 test('the widget previews follow the plan, and lead where a real tap would', async ({
   page,

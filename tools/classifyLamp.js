@@ -2,7 +2,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import './lamps/modelAsset';
-import { classifyLamp } from '@/services/lampScanService';
+import { classifyLamp } from '@/services/lamps/lampScanService';
 import { decodePicture } from './lamps/decodePicture';
 
 // npm runs scripts from the project's root, but paths are meant from where the command was typed.

@@ -2,8 +2,8 @@ import { max, min, pairs, range, sum } from 'd3-array';
 import { measureParkedDrain } from '@/models/history/parkedDrain';
 import { toMinor } from '@/utils/money';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
-import { DEMO_CARS } from './cars';
 import { generateDemo } from '.';
+import { DEMO_CARS } from './cars';
 
 const FIRST_MS = new Date(2026, 0, 5, 0, 20).getTime();
 // Steps of 15 days and an hour visit every hour, weekday and season.

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import { newSession, priceSession } from '@/models/charging/session';
-import { newTrip } from '@/models/trips/trip';
+import { newSession, priceSession } from '@/models/ledger/charging/session';
+import { newTrip } from '@/models/ledger/trips/trip';
 import { decimalsOf, toMinor } from '@/utils/money';
 import { PLACES } from './places';
 

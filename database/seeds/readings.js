@@ -1,4 +1,4 @@
-import { estimateCapacityKwh } from '@/models/battery/capacity';
+import { estimateCapacityKwh } from '@/models/history/capacity';
 import { blankReading, perWheel } from '@/models/status/reading';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 import { tirePressuresAt } from './tirePressures';

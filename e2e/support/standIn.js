@@ -82,4 +82,4 @@ function standInAt(origin) {
   };
 }
 
-module.exports = { VINS, answerSignIn, standInAt };
+module.exports = { answerSignIn, standInAt, VINS };

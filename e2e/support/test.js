@@ -1,4 +1,4 @@
-const { test: base, expect } = require('@playwright/test');
+const { expect, test: base } = require('@playwright/test');
 const { startLocalServer } = require('./localServer');
 
 // Chromium's own remarks about drawing without a graphics card.
@@ -64,4 +64,4 @@ const test = base.extend({
   ],
 });
 
-module.exports = { test, expect, watchForFaults };
+module.exports = { expect, test, watchForFaults };

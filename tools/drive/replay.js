@@ -1,4 +1,4 @@
-import { createSpeedEstimator } from '@/models/speed/speedEstimator';
+import { createSpeedEstimator } from '@/models/hud/speed/speedEstimator';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 import { sensorEvents } from './sensorEvents';
 

@@ -1,9 +1,9 @@
-import { aReading, givenOwner } from '@test/fixtures';
 import { writeValue } from '@/device/keyValue';
 import { WIDGET_SIZES } from '@/models/glance/glance';
-import { loadGlance } from '@/services/glanceService';
 import { blankReading } from '@/models/status/reading';
-import { saveReading } from '@/services/readingService';
+import { loadGlance } from '@/services/glance/glanceService';
+import { saveReading } from '@/services/status/readingService';
+import { aReading, givenOwner } from '@test/fixtures';
 import { captures, filesIn, read } from './projectFiles';
 
 const swift = ['Shared', 'Widgets', 'Watch']

@@ -1,14 +1,14 @@
 import { readingFromReply, replyTimeMs } from '@/api/readingFromReply';
 import { clock } from '@/device/clock';
 import { modelOf, yearOf } from '@/models/garage/vin';
-import { chargeSessionRepository } from '@/repositories/chargeSessionRepository';
-import { ownerDatabase as db } from '@/repositories/database';
-import { latestReadingRepository } from '@/repositories/latestReadingRepository';
-import { snapshotRepository } from '@/repositories/snapshotRepository';
-import { tireAlertRepository } from '@/repositories/tireAlertRepository';
-import { tripRepository } from '@/repositories/tripRepository';
-import { addVehicles } from '@/services/garageService';
-import { saveReading } from '@/services/readingService';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import { chargeSessionRepository } from '@/repositories/ledger/chargeSessionRepository';
+import { tripRepository } from '@/repositories/ledger/tripRepository';
+import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
+import { snapshotRepository } from '@/repositories/status/snapshotRepository';
+import { tireAlertRepository } from '@/repositories/tires/tireAlertRepository';
+import { addVehicles } from '@/services/garage/garageService';
+import { saveReading } from '@/services/status/readingService';
 import { asChargeSession, asSnapshot, asTireAlert, asTrip } from './records';
 
 function onlyVin(replies) {

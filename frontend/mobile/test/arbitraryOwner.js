@@ -1,13 +1,11 @@
 import fc from 'fast-check';
 import { photoStore } from '@/device/photoStore';
-import { TABLE_NAMES } from '@/models/backup/tables';
 import { mergeLatest } from '@/models/status/latestReading';
 import { perWheel, WHEELS } from '@/models/status/reading';
-import { ownerDatabase as db } from '@/repositories/database';
-import { defineTable } from '@/repositories/table';
-import { columnsOf } from '@/repositories/wholeTables';
-import { saveSettings } from '@/services/settingsService';
-import { aReading, VIN } from './fixtures';
+import { BACKED_UP_TABLES } from '@/models/storage/tables';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import { saveSettings } from '@/services/settings/settingsService';
+import { aReading, rowWrites, VIN } from './fixtures';
 
 const anyOf = fc.constantFrom;
 const json = arbitrary => arbitrary.map(value => JSON.stringify(value));
@@ -20,7 +18,7 @@ const text = fc.oneof(
 const time = fc.integer({ min: Date.UTC(2012, 0), max: Date.UTC(2060, 0) });
 const currency = anyOf('USD', 'JPY', 'KWD');
 const pressures = fc.record(perWheel(() => fc.option(between(1, 60))));
-const sighting = fc.record({
+const observation = fc.record({
   atMs: time,
   countedKwh: between(0, 100),
   ...Object.fromEntries(
@@ -69,7 +67,7 @@ const BY_NAME = [
   [/\.radiusM$/, fc.integer({ min: 50, max: 1000 })],
   [/\.date$/, time.map(ms => new Date(ms).toISOString().slice(0, 10))],
   [/\.category$/, anyOf('charging', 'tires', 'other')],
-  [/^ledger_mark\.(odometer|counter)$/, json(sighting)],
+  [/^ledger_mark\.(odometer|counter)$/, json(observation)],
   [
     /\.samples$/,
     json(
@@ -86,11 +84,11 @@ const BOTH_OR_NEITHER = {
   charge_session: ['costMinor', 'currency'],
 };
 
-async function rowsOf(table) {
-  const cells = (await columnsOf(db, table)).map(({ name, type, required }) => {
+function rowsOf({ name: table, columns }) {
+  const cells = Object.entries(columns).map(([name, { sqlType, required }]) => {
     const value =
       BY_NAME.find(([pattern]) => pattern.test(`${table}.${name}`))?.[1] ??
-      BY_TYPE[type];
+      BY_TYPE[sqlType];
     return [name, required ? value : fc.option(value)];
   });
   const [one, other] = BOTH_OR_NEITHER[table] ?? [];
@@ -103,9 +101,9 @@ async function rowsOf(table) {
 }
 
 /** Any owner's `{tables, photos, settings}`. The rows follow the schema, so a new column is covered at once. */
-export const arbitraryOwner = async () =>
+export const arbitraryOwner = () =>
   fc.record({
-    tables: fc.tuple(...(await Promise.all(TABLE_NAMES.map(rowsOf)))),
+    tables: fc.tuple(...BACKED_UP_TABLES.map(rowsOf)),
     photos: fc.dictionary(
       anyOf('a.jpg', 'b.png', 'c.jpg'),
       fc.uint8Array({ maxLength: 300 }),
@@ -136,14 +134,8 @@ export const arbitraryOwner = async () =>
 /** Puts an `arbitraryOwner`'s data in place of whatever the phone holds. */
 export async function becomeOwner({ tables, photos, settings }) {
   await db.erase();
-  await db.write(
-    tables.flatMap((rows, index) =>
-      rows.map(row =>
-        defineTable(TABLE_NAMES[index], { columns: Object.keys(row) }).save(
-          row,
-        ),
-      ),
-    ),
+  await db.commit(() =>
+    tables.flatMap((rows, index) => rowWrites(BACKED_UP_TABLES[index], rows)),
   );
   await Promise.all((await photoStore.list()).map(photoStore.remove));
   for (const [name, bytes] of Object.entries(photos)) {

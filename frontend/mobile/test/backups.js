@@ -5,10 +5,10 @@ import { unzipSync, zipSync } from 'fflate';
 import { cachePath } from '@/device/files';
 import { photoStore } from '@/device/photoStore';
 import { MANIFEST_FILE, partsOf } from '@/models/backup/manifest';
-import { ownerDatabase as db } from '@/repositories/database';
-import { backUp } from '@/services/backupService';
-import { restoreBackup } from '@/services/restoreService';
-import { loadSettings } from '@/services/settingsService';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import { backUp } from '@/services/backup/backupService';
+import { restoreBackup } from '@/services/backup/restoreService';
+import { loadSettings } from '@/services/settings/settingsService';
 import { documentPicker } from './natives/@react-native-documents/picker';
 import { shareSheet } from './natives/react-native-share';
 

@@ -1,7 +1,7 @@
 // The stand-in's simulated cars behind axios, with no socket, for tests that run on a clock of their own.
 import axios from 'axios';
 import { clock } from '@/device/clock';
-import { openAccount } from '@/services/accountService';
+import { openAccount } from '@/services/account/accountService';
 import { HOUR_MS } from '@/utils/time';
 import { SimulatedCar } from '../../../services/car-stand-in/src/simulation/simulatedCar';
 

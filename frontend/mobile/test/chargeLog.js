@@ -1,13 +1,13 @@
-import { ownerScope as scope, VIN } from '@test/fixtures';
 import {
   ELSEWHERE,
   sessionSchema,
   sessionValues,
-} from '@/models/charging/chargingForms';
-import { chargeSessionRepository } from '@/repositories/chargeSessionRepository';
-import { ownerDatabase as db } from '@/repositories/database';
+} from '@/models/ledger/charging/chargingForms';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import { chargeSessionRepository } from '@/repositories/ledger/chargeSessionRepository';
+import { addSession, editSession } from '@/services/ledger/chargeLogService';
 import { HOUR_MS } from '@/utils/time';
-import { addSession, editSession } from '@/services/chargeLogService';
+import { ownerScope as scope, VIN } from '@test/fixtures';
 
 export const HERE = { lat: 52.5, lng: 13.4 };
 export const HOME = {

@@ -76,11 +76,11 @@ const ENCRYPTED_CLIP = Buffer.concat([
 
 module.exports = {
   ENCRYPTED_CLIP,
-  SIX_CAMERAS,
   hollowClip,
   manyEvents,
   removeDrives,
   segmentFiles,
+  SIX_CAMERAS,
   stampAt,
   writeDrive,
 };

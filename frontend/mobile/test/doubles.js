@@ -20,4 +20,4 @@ const headlessDoubles = {
   '^react-native$': path.join(__dirname, 'headlessReactNative.js'),
 };
 
-module.exports = { nativeDoubles, headlessDoubles };
+module.exports = { headlessDoubles, nativeDoubles };

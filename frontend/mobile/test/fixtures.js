@@ -1,7 +1,8 @@
 import { blankReading } from '@/models/status/reading';
-import { billing, sandboxStore } from '@/services/billingService';
-import { addVehicles } from '@/services/garageService';
-import { saveSettings } from '@/services/settingsService';
+import { insertsInto, statementOn } from '@/repositories/core/repository';
+import { addVehicles } from '@/services/garage/garageService';
+import { billing, sandboxStore } from '@/services/plan/billingService';
+import { saveSettings } from '@/services/settings/settingsService';
 
 export const VIN = '7SAYGDEE0RF482913';
 export const ownerScope = { vehicleId: VIN, isDemo: false };
@@ -49,3 +50,12 @@ export const aReading = (takenAtMs, changes = {}) => ({
   openings: [],
   ...changes,
 });
+
+/** The statements that store rows as they are, with no encoding. */
+export function rowWrites(table, rows) {
+  const columns = Object.keys(table.columns);
+  const values = rows.map(row => columns.map(column => row[column]));
+  return insertsInto(table.name, columns, values).map(insert =>
+    statementOn(table, ...insert),
+  );
+}

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { answerWidgets } from '@/background/widgets';
-import { saveReading } from '@/services/readingService';
+import { saveReading } from '@/services/status/readingService';
 import { aReading } from './fixtures';
 import { givenLinkedOwner } from './linkedOwner';
 import { tellWidget } from './natives/react-native-android-widget';

@@ -24,4 +24,4 @@ function paintedCanvas(width, height, paint) {
   return canvas;
 }
 
-module.exports = { paintIcon, paintedCanvas };
+module.exports = { paintedCanvas, paintIcon };

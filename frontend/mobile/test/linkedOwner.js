@@ -1,5 +1,5 @@
 import * as host from '@/device/host';
-import { signIn } from '@/services/linkService';
+import { signIn } from '@/services/account/linkService';
 import { startLocalServer } from '../../../e2e/support/localServer';
 import { answerSignIn, standInAt } from '../../../e2e/support/standIn';
 import { givenOwner } from './fixtures';

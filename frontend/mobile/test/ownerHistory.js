@@ -1,14 +1,17 @@
 import { photoStore } from '@/device/photoStore';
-import { carRequestRepository } from '@/repositories/carRequestRepository';
-import { carStateRepository } from '@/repositories/carStateRepository';
-import { ownerDatabase as db } from '@/repositories/database';
-import { geofenceRepository } from '@/repositories/geofenceRepository';
-import { launchRunRepository } from '@/repositories/launchRunRepository';
-import { readPaceRepository } from '@/repositories/readPaceRepository';
-import { saveExpense } from '@/services/expenseService';
-import { markItem, startInspection } from '@/services/inspectionService';
-import { saveReading } from '@/services/readingService';
-import { saveSettings } from '@/services/settingsService';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import { launchRunRepository } from '@/repositories/launch/launchRunRepository';
+import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
+import { carRequestRepository } from '@/repositories/status/carRequestRepository';
+import { carStateRepository } from '@/repositories/status/carStateRepository';
+import { readPaceRepository } from '@/repositories/status/readPaceRepository';
+import {
+  markItem,
+  startInspection,
+} from '@/services/inspection/inspectionService';
+import { saveExpense } from '@/services/ledger/expenseService';
+import { saveSettings } from '@/services/settings/settingsService';
+import { saveReading } from '@/services/status/readingService';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 import { PSI_PER_BAR } from '@/utils/units';
 import { aReading, givenOwner, ownerScope, VIN } from './fixtures';
@@ -70,7 +73,7 @@ export async function givenHistory() {
       currency: 'USD',
     },
   });
-  await db.write([
+  await db.commit(() => [
     geofenceRepository.save({
       id: 'home',
       name: 'Home',

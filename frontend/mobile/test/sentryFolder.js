@@ -1,14 +1,14 @@
 // A synthetic event, and the steps that open a folder as the Sentry viewer does.
 import { pathToFileURL } from 'node:url';
-import { hollowClip, segmentFiles, writeDrive } from '@test/clipDrive';
-import { documentPicker } from '@test/natives/@react-native-documents/picker';
-import { treeUriOf } from '@test/natives/react-native-saf-x';
 import { Platform } from 'react-native';
 import {
   chooseClipFolder,
   loadClipEvent,
   loadClipFolder,
-} from '@/services/sentryService';
+} from '@/services/sentry/sentryService';
+import { hollowClip, segmentFiles, writeDrive } from '@test/clipDrive';
+import { documentPicker } from '@test/natives/@react-native-documents/picker';
+import { treeUriOf } from '@test/natives/react-native-saf-x';
 
 export const EVENT = 'TeslaCam/SentryClips/2025-03-08_18-42-10';
 export const FIRST = `${EVENT}/2025-03-08_18-40-00`;

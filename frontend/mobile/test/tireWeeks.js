@@ -1,8 +1,8 @@
 // Simulated weeks of tire readings: weather, sun, warm tires, sensor steps and repeats, and at will a leak.
 import { perWheel, WHEELS } from '@/models/status/reading';
-import { ownerDatabase } from '@/repositories/database';
-import { tireAlertRepository } from '@/repositories/tireAlertRepository';
-import { saveReading } from '@/services/readingService';
+import { ownerDatabase } from '@/repositories/core/database';
+import { tireAlertRepository } from '@/repositories/tires/tireAlertRepository';
+import { saveReading } from '@/services/status/readingService';
 import { seededRandom } from '@/utils/random';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 import { PSI_PER_BAR } from '@/utils/units';

@@ -1,5 +1,5 @@
 import { configuredService, localOrigin, signInReturnUrl } from '@/device/host';
-import { fault } from '@/models/status/faults';
+import { apiError } from '@/models/status/apiErrors';
 
 const standInAt = origin => ({
   clientId: 'ev-telemetry-local',
@@ -27,7 +27,7 @@ export function serviceAddresses() {
   const isSafe = url =>
     url?.startsWith('https://') || (origin && url?.startsWith(`${origin}/`));
   if (regions.length === 0 || !urls.every(isSafe)) {
-    throw fault('notConfigured');
+    throw apiError('notConfigured');
   }
   return {
     ...service,

@@ -1,7 +1,7 @@
 // The maker's servers answer these two calls themselves, so neither disturbs the car.
 import { array, number, object, string } from 'yup';
 import { modelOf, yearOf } from '@/models/garage/vin';
-import { fault } from '@/models/status/faults';
+import { apiError } from '@/models/status/apiErrors';
 import { callFleet } from './fleetApi';
 import { readBody } from './send';
 
@@ -27,7 +27,7 @@ export async function fetchCarState(access, vin) {
     await callFleet(access, 'GET', `vehicles/${vin}`),
   );
   if (response.vin !== vin) {
-    throw fault('unreadable');
+    throw apiError('unreadable');
   }
   return ['online', 'asleep'].includes(response.state)
     ? response.state

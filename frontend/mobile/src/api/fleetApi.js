@@ -1,5 +1,5 @@
 import { isForeground } from '@/device/foreground';
-import { fault } from '@/models/status/faults';
+import { apiError } from '@/models/status/apiErrors';
 import { serviceAddresses } from './addresses';
 import { send } from './send';
 
@@ -16,24 +16,24 @@ const KIND_BY_STATUS = {
   540: 'carError',
 };
 
-function fleetFault({ status, data }) {
+function fleetError({ status, data }) {
   // A body may be an object, plain text or empty.
   const text = JSON.stringify(data ?? '');
   if (status === 421) {
     // The token goes only to a region that this build names, whatever the reply suggests.
     const suggested = /use base URL: ([^\s,"]+)/.exec(text)?.[1];
     const { regions, regionUrls } = serviceAddresses();
-    return fault('wrongRegion', {
+    return apiError('wrongRegion', {
       region: regions.find(region => regionUrls[region] === suggested),
     });
   }
   if (text.includes('mobile_access_disabled')) {
-    return fault('mobileAccessOff');
+    return apiError('mobileAccessOff');
   }
   if (text.includes('EXCEEDED_LIMIT')) {
-    return fault('publisherLimit');
+    return apiError('publisherLimit');
   }
-  return status in KIND_BY_STATUS ? fault(KIND_BY_STATUS[status]) : null;
+  return status in KIND_BY_STATUS ? apiError(KIND_BY_STATUS[status]) : null;
 }
 
 export const callFleet = ({ accessToken, region }, method, path) =>
@@ -49,13 +49,13 @@ export const callFleet = ({ accessToken, region }, method, path) =>
       data: null,
       transformRequest: [],
     },
-    fleetFault,
+    fleetError,
   );
 
 /** For the calls that reach the car itself. */
 export async function callCar(access, method, path) {
   if (!isForeground()) {
-    throw fault('withheld');
+    throw apiError('withheld');
   }
   return callFleet(access, method, path);
 }

@@ -1,4 +1,4 @@
-import { fault } from '@/models/status/faults';
+import { apiError } from '@/models/status/apiErrors';
 import {
   blankReading,
   CHARGING_STATES,
@@ -125,7 +125,7 @@ export function readingFromReply(reply, vin, nowMs) {
   const car = reply?.response;
   const sections = Object.keys(SECTION_READERS).filter(name => car?.[name]);
   if (sections.length === 0 || (car.vin ?? vin) !== vin) {
-    throw fault('unreadable');
+    throw apiError('unreadable');
   }
   // A time far ahead would outrank every later reading.
   const takenAtMs = replyTimeMs(reply, nowMs + DAY_MS) ?? nowMs;

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { clock } from '@/device/clock';
-import { fault } from '@/models/status/faults';
+import { apiError } from '@/models/status/apiErrors';
 import { SECOND_MS } from '@/utils/time';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
@@ -18,27 +18,29 @@ function askedWaitMs({ headers, data }) {
   return Math.max(0, ...waits.filter(Number.isFinite));
 }
 
-/** Resolves to the reply's body, or throws a fault. `faultFor(reply)` names those particular to the host. */
-export async function send(request, faultFor) {
+/** Resolves to the reply's body, or throws an API error. `errorFor(reply)` names those particular to the host. */
+export async function send(request, errorFor) {
   // axios's own error holds the request, token included, so it goes no further than here.
   const reply = await axios({
     timeout: TIMEOUT_MS,
     validateStatus: null,
     ...request,
   }).catch(() => {
-    throw fault('unreachable');
+    throw apiError('unreachable');
   });
   if (reply.status === 200) {
     return reply.data;
   }
   if (reply.status === 429) {
-    throw fault('rateLimited', { waitMs: askedWaitMs(reply) });
+    throw apiError('rateLimited', { waitMs: askedWaitMs(reply) });
   }
-  throw faultFor(reply) ?? fault(reply.status >= 500 ? 'outage' : 'badRequest');
+  throw (
+    errorFor(reply) ?? apiError(reply.status >= 500 ? 'outage' : 'badRequest')
+  );
 }
 
 /** The body as a yup schema reads it. yup's own error would quote the body. */
 export const readBody = (schema, body) =>
   schema.validate(body, { stripUnknown: true }).catch(() => {
-    throw fault('unreadable');
+    throw apiError('unreadable');
   });

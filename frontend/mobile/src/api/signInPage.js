@@ -2,6 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
 import { openBrowserSession } from '@/device/browserSession';
+import { UserFacingError } from '@/utils/errors';
 import { serviceAddresses } from './addresses';
 
 // None of these lets the app unlock, start or command the car.
@@ -42,15 +43,19 @@ export async function askForCode() {
   }
   const answer = queryOf(returnUrl);
   if (answer.get('state') !== state) {
-    throw new Error(
+    throw new UserFacingError(
       'That answer did not belong to this sign-in, so it was ignored. Try again.',
     );
   }
   if (answer.get('error') === 'access_denied') {
-    throw new Error('Access was not allowed, so nothing was connected.');
+    throw new UserFacingError(
+      'Access was not allowed, so nothing was connected.',
+    );
   }
   if (!answer.get('code')) {
-    throw new Error('The car account could not finish the sign-in. Try again.');
+    throw new UserFacingError(
+      'The car account could not finish the sign-in. Try again.',
+    );
   }
   return { code: answer.get('code'), codeVerifier };
 }

@@ -1,7 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 import { number, object, string } from 'yup';
 import { clock } from '@/device/clock';
-import { fault } from '@/models/status/faults';
+import { apiError } from '@/models/status/apiErrors';
 import { SECOND_MS } from '@/utils/time';
 import { serviceAddresses } from './addresses';
 import { readBody, send } from './send';
@@ -20,7 +20,7 @@ async function askBroker(route, data) {
       data,
     },
     // The broker keeps 401 for a refusal by the maker.
-    ({ status }) => (status === 401 ? fault('reconnect') : null),
+    ({ status }) => (status === 401 ? apiError('reconnect') : null),
   );
   const { expiresInS, ...pair } = await readBody(tokenReply, body);
   return { ...pair, expiresAtMs: clock.now() + expiresInS * SECOND_MS };
@@ -37,7 +37,7 @@ export async function exchangeCode(code, codeVerifier) {
   });
   const { ou_code: home, scp: scopes = [] } = jwtDecode(tokens.accessToken);
   if (!scopes.includes('vehicle_device_data')) {
-    throw fault('missingScope');
+    throw apiError('missingScope');
   }
   return {
     tokens,

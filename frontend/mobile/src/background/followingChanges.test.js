@@ -1,5 +1,20 @@
-import { restoreFrom, takeBackup } from '@test/backups';
+import { clock } from '@/device/clock';
+import {
+  closeAccount,
+  loadAccess,
+  settleRenewal,
+} from '@/services/account/accountService';
+import { enterDemo, leaveDemo } from '@/services/demo/demoService';
+import {
+  addVehicles,
+  chooseVehicle,
+  removeVehicle,
+} from '@/services/garage/garageService';
+import { chooseUnit } from '@/services/settings/settingsService';
+import { saveReading } from '@/services/status/readingService';
+import { DAY_MS } from '@/utils/time';
 import { setAppState } from '@test/appState';
+import { restoreFrom, takeBackup } from '@test/backups';
 import { aReading, givenPaidPlan, VIN } from '@test/fixtures';
 import {
   givenOwnerWithReading,
@@ -10,21 +25,6 @@ import {
 import { VINS, withStandIn } from '@test/linkedOwner';
 import { appleWatch } from '@test/natives/react-native-watch-connectivity';
 import { widgetKit } from '@test/natives/react-native-widgetkit';
-import { clock } from '@/device/clock';
-import {
-  closeAccount,
-  loadAccess,
-  settleRenewal,
-} from '@/services/accountService';
-import { enterDemo, leaveDemo } from '@/services/demoService';
-import {
-  addVehicles,
-  chooseVehicle,
-  removeVehicle,
-} from '@/services/garageService';
-import { saveReading } from '@/services/readingService';
-import { chooseUnit } from '@/services/settingsService';
-import { DAY_MS } from '@/utils/time';
 import { keepGlancePublished, publishGlance } from './publishing';
 
 withStandIn();

@@ -1,5 +1,5 @@
 import { runPeriodically } from '@/device/backgroundFetch';
-import { checkStateInBackground } from '@/services/stateCheckService';
+import { checkStateInBackground } from '@/services/status/stateCheckService';
 import { publishGlance } from './publishing';
 
 // The system may stop the app as soon as the run ends, so the run waits for the publishing.

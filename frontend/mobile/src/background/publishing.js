@@ -2,8 +2,9 @@ import { Mutex } from 'async-mutex';
 import { onForegroundChange } from '@/device/foreground';
 import { writeShared } from '@/device/sharedStore';
 import { sendToWatch } from '@/device/wristwatch';
-import { onStoredChange } from '@/services/changeService';
-import { GLANCE_SOURCES, loadGlance } from '@/services/glanceService';
+import { GLANCE_SOURCES, loadGlance } from '@/services/glance/glanceService';
+import { onStoredChange } from '@/services/storage/changeService';
+import { logError } from '@/utils/errors';
 import { redrawWidgets } from './widgets';
 
 // One at a time, so that an older glance never lands on top of a newer one.
@@ -23,7 +24,7 @@ export const publishGlance = () =>
 /** Publishes now and after each change, until the returned function is called. */
 export function keepGlancePublished() {
   // After a failure the last glance stays up under its own date, and the next change tries again.
-  const publish = () => publishGlance().catch(() => {});
+  const publish = () => publishGlance().catch(logError);
   const stops = [
     onStoredChange(
       names => names.some(name => GLANCE_SOURCES.includes(name)) && publish(),

@@ -1,3 +1,9 @@
+import { clock } from '@/device/clock';
+import { closeAccount, loadAccess } from '@/services/account/accountService';
+import { billing, sandboxStore } from '@/services/plan/billingService';
+import { saveReading } from '@/services/status/readingService';
+import { DAY_MS } from '@/utils/time';
+import { PSI_PER_BAR } from '@/utils/units';
 import { setAppState } from '@test/appState';
 import { aReading, givenPaidPlan, VIN } from '@test/fixtures';
 import {
@@ -16,12 +22,6 @@ import BackgroundFetch, {
 } from '@test/natives/react-native-background-fetch';
 import { appleWatch } from '@test/natives/react-native-watch-connectivity';
 import { wearWatch } from '@test/natives/react-native-wear-connectivity';
-import { clock } from '@/device/clock';
-import { closeAccount, loadAccess } from '@/services/accountService';
-import { billing, sandboxStore } from '@/services/billingService';
-import { saveReading } from '@/services/readingService';
-import { DAY_MS } from '@/utils/time';
-import { PSI_PER_BAR } from '@/utils/units';
 import { schedulePeriodicRefresh } from './periodicRefresh';
 import { publishGlance } from './publishing';
 

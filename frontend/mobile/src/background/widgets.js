@@ -3,7 +3,7 @@ import { drawWidgets, drawWidgetsOnDemand } from '@/device/androidWidgets';
 import { clock } from '@/device/clock';
 import { readShared } from '@/device/sharedStore';
 import { widgetLayout } from '@/models/glance/widgetLayout';
-import { loadGlance } from '@/services/glanceService';
+import { loadGlance } from '@/services/glance/glanceService';
 
 const layoutsOf = glance => size => ({
   light: widgetLayout(glance, size, lightColors, clock.now()),

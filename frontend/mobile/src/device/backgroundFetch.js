@@ -1,4 +1,5 @@
 import BackgroundFetch from 'react-native-background-fetch';
+import { logError } from '@/utils/errors';
 
 /** Has the system run `work` about every 15 minutes, on Android also after the app has been closed. */
 export function runPeriodically(work) {
@@ -19,5 +20,5 @@ export function runPeriodically(work) {
     run,
     finish,
     // Rejects when the owner has turned background refresh off, which is theirs to choose.
-  ).catch(() => {});
+  ).catch(logError);
 }

@@ -1,3 +1,4 @@
+import { UserFacingError } from '@/utils/errors';
 import { clock } from './clock';
 
 const CLOSED_POLL_MS = 250;
@@ -5,7 +6,7 @@ const CLOSED_POLL_MS = 250;
 export async function openBrowserSession(url) {
   const popup = window.open(url, 'sign-in', 'popup,width=440,height=720');
   if (!popup) {
-    throw new Error(
+    throw new UserFacingError(
       'The browser blocked the sign-in window. Allow pop-ups for this page and try again.',
     );
   }

@@ -3,6 +3,7 @@ import {
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
+import { UserFacingError } from '@/utils/errors';
 import { moveFile } from './files';
 
 async function copyPicked(uri, path) {
@@ -11,7 +12,9 @@ async function copyPicked(uri, path) {
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
-    throw new Error(`The file could not be read: ${copy.copyError}`);
+    throw new UserFacingError('The file could not be read.', {
+      cause: new Error(copy.copyError),
+    });
   }
   await moveFile(
     decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/')),

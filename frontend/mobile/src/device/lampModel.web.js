@@ -1,7 +1,7 @@
 import {
+  getGlobalLiteRtPromise,
   loadAndCompile,
   loadLiteRt,
-  getGlobalLiteRtPromise,
   Tensor,
 } from '@litertjs/core';
 import runtimeScript from '@litertjs/core/wasm/litert_wasm_compat_internal.js?url';

@@ -1,3 +1,4 @@
+import { UserFacingError } from '@/utils/errors';
 import { SECOND_MS } from '@/utils/time';
 import { clock } from './clock';
 import { geolocation, meansSwitchedOff } from './geolocation';
@@ -80,7 +81,7 @@ export async function currentPosition() {
   const reply = await new Promise((resolve, reject) =>
     geolocation.getCurrentPosition(resolve, reject, ONE_FIX),
   ).catch(error => {
-    throw new Error(
+    throw new UserFacingError(
       meansSwitchedOff(error) || error.code === error.PERMISSION_DENIED
         ? 'Location is off for this app. Switch it on in the phone’s settings.'
         : 'The phone could not find its position. Try again under open sky.',

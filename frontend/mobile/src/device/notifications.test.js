@@ -1,8 +1,8 @@
+import { Platform } from 'react-native';
 import {
   notifications,
   tapNotification,
 } from '@test/natives/@notifee/react-native';
-import { Platform } from 'react-native';
 import { clock } from './clock';
 import {
   askToNotify,

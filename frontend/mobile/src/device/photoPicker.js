@@ -1,4 +1,5 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { UserFacingError } from '@/utils/errors';
 
 const LAUNCHERS = { camera: launchCamera, library: launchImageLibrary };
 
@@ -14,7 +15,9 @@ export async function pickPhoto(source, { maxSidePx, quality }) {
     includeBase64: true,
   });
   if (errorCode) {
-    throw new Error(errorMessage ?? `The ${source} could not be opened.`);
+    throw new UserFacingError(`The ${source} could not be opened.`, {
+      cause: new Error(errorMessage),
+    });
   }
   return didCancel ? null : assets[0].base64;
 }

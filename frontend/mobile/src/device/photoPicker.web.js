@@ -1,3 +1,4 @@
+import { UserFacingError } from '@/utils/errors';
 import { chooseFile } from './filePicker.web';
 
 export async function pickPhoto(source, { maxSidePx, quality }) {
@@ -9,9 +10,12 @@ export async function pickPhoto(source, { maxSidePx, quality }) {
     return null;
   }
   const image = await createImageBitmap(file).catch(cause => {
-    throw new Error(`“${file.name}” could not be read as a picture.`, {
-      cause,
-    });
+    throw new UserFacingError(
+      `“${file.name}” could not be read as a picture.`,
+      {
+        cause,
+      },
+    );
   });
   const scale = Math.min(1, maxSidePx / Math.max(image.width, image.height));
   const canvas = document.createElement('canvas');

@@ -1,4 +1,4 @@
-import { isPhotoName } from '@/models/backup/valueChecks';
+import { isPhotoName } from '@/models/storage/valueChecks';
 import { keptPath, listFiles, readFile, removeFile, writeFile } from './files';
 
 const folder = () => keptPath('photos');

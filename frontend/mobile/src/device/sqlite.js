@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import SQLite from 'react-native-sqlite-storage';
+import { logError } from '@/utils/errors';
 
 // The library's promise mode resolves before the file is open and hides a failure, so this uses its callbacks.
 const settled = call => new Promise(call);
@@ -19,12 +20,12 @@ export async function openSqlite(name) {
   async function commit(statements) {
     await execute('BEGIN');
     try {
-      for (const [sql, values] of statements) {
+      for (const { sql, values } of statements) {
         await execute(sql, values);
       }
       await execute('COMMIT');
     } catch (error) {
-      await execute('ROLLBACK').catch(() => {});
+      await execute('ROLLBACK').catch(logError);
       throw error;
     }
   }

@@ -1,4 +1,5 @@
 import { wrap } from 'comlink';
+import { UserFacingError } from '@/utils/errors';
 
 // Long enough for a reloading page to let go of the lock.
 const LOCK_WAIT_MS = 1500;
@@ -16,7 +17,7 @@ const claimFiles = () =>
       )
       .catch(() =>
         refuse(
-          new Error(
+          new UserFacingError(
             'EV Telemetry is open in another tab. Close that tab, then try again.',
           ),
         ),

@@ -64,7 +64,7 @@ function createBinder({ capi, wasm }) {
 function runAll(connection, statements, bind) {
   const prepared = new Map();
   try {
-    for (const [sql, values] of statements) {
+    for (const { sql, values } of statements) {
       if (!prepared.has(sql)) {
         prepared.set(sql, connection.prepare(sql));
       }

@@ -1,6 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import ActionButton from '@/components/common/ActionButton';
 import EmptyState from '@/components/common/EmptyState';
+import { logError } from '@/utils/errors';
 
 /** Offers a way back if a screen throws or its code fails to load. */
 export default function ScreenGuard({ navigation, children }) {
@@ -20,6 +21,8 @@ export default function ScreenGuard({ navigation, children }) {
   );
 
   return (
-    <ErrorBoundary fallbackRender={renderFailure}>{children}</ErrorBoundary>
+    <ErrorBoundary fallbackRender={renderFailure} onError={logError}>
+      {children}
+    </ErrorBoundary>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Loaded from '@/components/common/Loaded';
 import Spinner from '@/components/common/Spinner';
-import useStartup from '@/hooks/useStartup';
+import { useStartup } from '@/hooks/storage';
 import { linking } from './linking';
 import TopStack from './stacks/TopStack';
 

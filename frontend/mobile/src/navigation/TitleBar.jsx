@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import { COLUMN_MAX_WIDTH, TOUCH_TARGET } from '@/config/theme';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
 
 // The bar has one line, so larger text would only be cut off.
 const MAX_TEXT_SCALE = 1.25;

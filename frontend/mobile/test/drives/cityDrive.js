@@ -1,4 +1,4 @@
-import { scriptedDrive } from '@/models/speed/scriptedDrive';
+import { scriptedDrive } from '@/models/hud/speed/scriptedDrive';
 import { KMH_PER_MPS } from '@/utils/units';
 
 /** Stop-and-go traffic: `blocks` stretches that each end at a corner or a red light. */

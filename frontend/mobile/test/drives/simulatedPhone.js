@@ -1,8 +1,8 @@
 // A drive is `{fixes, samples, truth}`: what a phone measured, and the car's true speed curve.
 import { range } from 'd3-array';
+import { cross, dot, plus, scaled, unit } from '@/models/hud/speed/vector';
 import { speedOn } from '@/models/launch/speedCurve';
 import { toRadians } from '@/utils/angles';
-import { cross, dot, plus, scaled, unit } from '@/models/speed/vector';
 import { GRAVITY_MPS2 } from '@/utils/units';
 
 // A body that squats and leans tips a little gravity into the measured acceleration.

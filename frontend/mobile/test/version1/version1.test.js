@@ -2,9 +2,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { cachePath } from '@/device/files';
-import { ownerDatabase } from '@/repositories/database';
-import { loadHoldings } from '@/services/backupService';
-import { loadStoredStatus } from '@/services/storedStatusService';
+import { ownerDatabase } from '@/repositories/core/database';
+import { loadHoldings } from '@/services/backup/backupService';
+import { loadStoredStatus } from '@/services/status/storedStatusService';
 import { ownerData, restoreFrom } from '../backups';
 import { ownerScope } from '../fixtures';
 import { PHOTO } from '../ownerHistory';

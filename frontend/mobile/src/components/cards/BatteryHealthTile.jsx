@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import useBatteryHealth from '@/hooks/useBatteryHealth';
+import { useBatteryHealth } from '@/hooks/history';
 import { formatRetention } from '@/models/history/historyWords';
 import { formatKwh } from '@/utils/energy';
 import { UNKNOWN } from '@/utils/text';

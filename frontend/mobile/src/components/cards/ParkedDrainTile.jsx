@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import useParkedDrain from '@/hooks/useParkedDrain';
+import { useParkedDrain } from '@/hooks/history';
 import { formatDrain } from '@/models/history/historyWords';
 import { UNKNOWN } from '@/utils/text';
 import StatTile from './StatTile';

@@ -1,7 +1,7 @@
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
-import useTireDismissal from '@/hooks/useTireDismissal';
+import { useTireDismissal } from '@/hooks/tires';
 import { describeAlerts } from '@/models/tires/tireWords';
 
 /** Banners for those of the open `alerts` that the owner has not dismissed. */

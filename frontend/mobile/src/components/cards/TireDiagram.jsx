@@ -6,8 +6,8 @@ import {
   CABIN_CENTRE_Y,
   FRAME,
 } from '@/components/drawings/car/carShapes';
-import useGarage from '@/hooks/useGarage';
-import useNow from '@/hooks/useNow';
+import useNow from '@/hooks/common/useNow';
+import { useGarage } from '@/hooks/garage';
 import { shownWrap } from '@/models/garage/wraps';
 import { formatAge } from '@/utils/time';
 import TirePressure from './TirePressure';

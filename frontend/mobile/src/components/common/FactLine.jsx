@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import Caption from './Caption';
 import { space } from '@/config/theme';
+import Caption from './Caption';
 
 /** A label with its value opposite, as on a receipt. */
 export default function FactLine({ label, value, strong }) {

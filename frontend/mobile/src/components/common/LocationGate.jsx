@@ -1,5 +1,5 @@
 import Page from '@/components/layout/Page';
-import usePermission from '@/hooks/usePermission';
+import usePermission from '@/hooks/common/usePermission';
 import ActionButton from './ActionButton';
 import EmptyState from './EmptyState';
 import FailureNotice from './FailureNotice';

@@ -1,5 +1,5 @@
-import Loaded from './Loaded';
 import PageList from '@/components/layout/PageList';
+import Loaded from './Loaded';
 
 /** A query's records under a `header` that stays while they load. A paged query loads more as it scrolls. */
 export default function RecordList({

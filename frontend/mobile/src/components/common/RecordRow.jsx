@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
-import Caption from './Caption';
 import { space } from '@/config/theme';
+import Caption from './Caption';
 
 /** A list's row: a title with its figure opposite, over lines of notes. A `picture` replaces the icon. */
 export default function RecordRow({

@@ -1,5 +1,5 @@
+import { useGarage } from '@/hooks/garage';
 import NoCarState from './NoCarState';
-import useGarage from '@/hooks/useGarage';
 
 /** Shows a screen only while there is a car, and afresh for each car. `purpose` ends "Connect your car to …". */
 export default function needsCar(Screen, purpose) {

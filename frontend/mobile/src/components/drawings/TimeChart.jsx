@@ -5,13 +5,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import { space } from '@/config/theme';
-import useScrubbing from '@/hooks/useScrubbing';
 import { timeAxis } from './chartAxes';
 import ChartCursor from './ChartCursor';
 import { layOutChart } from './chartLayout';
 import ChartPicture from './ChartPicture';
 import ChartReadout from './ChartReadout';
 import { pointsNearest, summarize } from './chartSeries';
+import useScrubbing from './useScrubbing';
 
 // Beyond this, axis labels would crowd out the lines. The readout scales in full.
 const MAX_LABEL_SCALE = 1.4;

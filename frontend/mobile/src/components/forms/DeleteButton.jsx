@@ -2,7 +2,7 @@ import { useState } from 'react';
 import ActionButton from '@/components/common/ActionButton';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureNotice from '@/components/common/FailureNotice';
-import useAction from '@/hooks/useAction';
+import useAction from '@/hooks/common/useAction';
 
 /** "Delete <noun>", which asks first. */
 export default function DeleteButton({

@@ -7,8 +7,8 @@ import FailureNotice from '@/components/common/FailureNotice';
 import Sheet from '@/components/common/Sheet';
 import Page from '@/components/layout/Page';
 import { space } from '@/config/theme';
-import useAction from '@/hooks/useAction';
-import { changesIn } from '@/hooks/useRecordForm';
+import useAction from '@/hooks/common/useAction';
+import { changesIn } from '@/hooks/common/useRecordForm';
 import DeleteButton from './DeleteButton';
 import ReadOnlyNotice from './ReadOnlyNotice';
 

@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 import { space } from '@/config/theme';
-import usePosture from '@/hooks/usePosture';
+import usePosture from '@/hooks/common/usePosture';
 
 const HINGE_CLEARANCE = 16;
 const PANES_MAX_WIDTH = 1100;

@@ -1,7 +1,7 @@
+import FactLine from '@/components/common/FactLine';
 import { formatKwh } from '@/utils/energy';
 import { formatSubtotals } from '@/utils/money';
 import { capitalize } from '@/utils/text';
-import FactLine from '@/components/common/FactLine';
 
 /** A month's energy and cost at each type of site that was used. */
 export default function ChargingLines({ totals }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import TileRow from '@/components/layout/TileRow';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
 
 /** "Add <noun>", which the demo lacks, and the way to the monthly statement. */
 export default function ListActions({ noun, formRoute }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ActionButton from '@/components/common/ActionButton';
 import DeleteButton from '@/components/forms/DeleteButton';
 import ReadOnlyNotice from '@/components/forms/ReadOnlyNotice';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
 
 /** Edit and delete, at the foot of a record's own screen. */
 export default function RecordActions({ noun, id, formRoute, onDelete }) {

@@ -1,6 +1,6 @@
 import { Text } from 'react-native-paper';
-import useNow from '@/hooks/useNow';
-import { describeTimes, isEstimate } from '@/models/trips/origin';
+import useNow from '@/hooks/common/useNow';
+import { describeTimes, isEstimate } from '@/models/ledger/trips/origin';
 import { formatDuration } from '@/utils/time';
 
 /** When a trip or session was and, unless its times are only a window, how long it took. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { enterDemo } from '@/services/demo/demoService';
+import { saveSettings } from '@/services/settings/settingsService';
 import { openApp, seeText } from '@test/openApp';
-import { enterDemo } from '@/services/demoService';
-import { saveSettings } from '@/services/settingsService';
 
 const LISTS = [
   ['trips', /Wh\//],

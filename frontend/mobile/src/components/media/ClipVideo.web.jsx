@@ -1,11 +1,12 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
+import { logError } from '@/utils/errors';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' };
 
 const playerOf = video => ({
   // A pause rejects a play that has not begun. Real failures arrive as the error event.
   setRunning: running =>
-    running ? video.play().catch(() => {}) : video.pause(),
+    running ? video.play().catch(logError) : video.pause(),
   seek(seconds) {
     video.currentTime = seconds;
   },

@@ -2,9 +2,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
 import { mapsApiKey } from '@/config/env';
-import useMapFrame from '@/hooks/useMapFrame';
 import { toRegion } from '@/utils/mapFrame';
 import PinPlane, { circleFill, mapBox } from './PinPlane';
+import useMapFrame from './useMapFrame';
 
 const DOT_RADIUS_M = 5;
 

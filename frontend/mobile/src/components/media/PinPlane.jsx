@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import { radius, space } from '@/config/theme';
-import useMapFrame from '@/hooks/useMapFrame';
 import { offsetFrom, pointFrom } from '@/utils/mapFrame';
+import useMapFrame from './useMapFrame';
 
 const HEIGHT = 240;
 const PIN_SIZE = 32;

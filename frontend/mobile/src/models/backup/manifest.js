@@ -1,14 +1,16 @@
 import { SCHEMA_VERSION } from '@database/migrations';
 import { array, number, object, string } from 'yup';
+import { BACKED_UP_TABLES } from '@/models/storage/tables';
+import { fits, isPhotoName, isText } from '@/models/storage/valueChecks';
 import { damaged, newerVersion } from './refusals';
-import { TABLE_NAMES } from './tables';
-import { fits, isPhotoName, isText } from './valueChecks';
 
 export const MANIFEST_FILE = 'ev-telemetry-backup.json';
 export const SETTINGS_FILE = 'settings.json';
 export const pageFile = (table, pageNo) => `records/${table}-${pageNo}.json`;
 export const photoFile = name => `photos/${name}`;
 export const photoNameOf = file => file.slice(photoFile('').length);
+
+const TABLE_NAMES = BACKED_UP_TABLES.map(({ name }) => name);
 
 const part = isItsPlace =>
   object({

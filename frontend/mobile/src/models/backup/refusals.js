@@ -1,27 +1,33 @@
+import { UserFacingError } from '@/utils/errors';
+
 export const unreadableZip = () =>
-  new Error(
+  new UserFacingError(
     'This file is not a zip, or it is cut off or damaged. Choose the backup’s zip file, or copy it here again.',
   );
 
 export const foreignZip = () =>
-  new Error('This zip holds no EV Telemetry backup.');
+  new UserFacingError('This zip holds no EV Telemetry backup.');
 
 export const severalBackups = () =>
-  new Error('This zip holds more than one backup. Zip one of them by itself.');
+  new UserFacingError(
+    'This zip holds more than one backup. Zip one of them by itself.',
+  );
 
 export const lockedZip = () =>
-  new Error('This zip has a password. Unpack it and zip it again without one.');
+  new UserFacingError(
+    'This zip has a password. Unpack it and zip it again without one.',
+  );
 
 export const escapingPath = () =>
-  new Error('This zip holds a path that leads out of its folder.');
+  new UserFacingError('This zip holds a path that leads out of its folder.');
 
 export const tooLarge = limit =>
-  new Error(`This is too large for a backup: the limit is ${limit}.`);
+  new UserFacingError(`This is too large for a backup: the limit is ${limit}.`);
 
 export const newerVersion = () =>
-  new Error(
+  new UserFacingError(
     'This backup was made by a newer version of the app. Update the app to restore it.',
   );
 
 export const damaged = detail =>
-  new Error(`This backup is damaged: ${detail}.`);
+  new UserFacingError(`This backup is damaged: ${detail}.`);

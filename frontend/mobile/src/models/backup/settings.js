@@ -1,8 +1,8 @@
 import { boolean, lazy, number, object, string } from 'yup';
+import { fits, isText } from '@/models/storage/valueChecks';
 import { isCurrency } from '@/utils/money';
 import { UNIT_CHOICES } from '@/utils/units';
 import { damaged } from './refusals';
-import { fits, isText } from './valueChecks';
 
 const currency = string().required().test(isCurrency);
 const unit = quantity => string().oneOf(UNIT_CHOICES[quantity]).required();

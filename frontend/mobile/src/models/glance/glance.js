@@ -3,7 +3,7 @@
 import dayjs from 'dayjs';
 import { LINK_PREFIX } from '@/config/links';
 import { allowanceFor, FREE_ENTITLEMENT } from '@/models/plan/allowance';
-import { FAULTS } from '@/models/status/faults';
+import { API_ERRORS } from '@/models/status/apiErrors';
 import { knownAtMs } from '@/models/status/latestReading';
 import { WHEELS } from '@/models/status/reading';
 import { describeCharge } from '@/models/status/statusWords';
@@ -62,7 +62,7 @@ const tireFacts = (reading, alerts, units) =>
 
 function describeState({ vehicle, account, state }) {
   if (!vehicle.isDemo && account.status === 'reconnect') {
-    return FAULTS.reconnect.title;
+    return API_ERRORS.reconnect.title;
   }
   return state
     ? `${capitalize(state.carState)} · ${stamp(state.checkedAtMs)}`

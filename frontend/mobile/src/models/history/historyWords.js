@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import { COMPARED_AFTER_DAYS } from '@/models/battery/health';
 import { formatKwh } from '@/utils/energy';
 import { formatNumber, UNKNOWN } from '@/utils/text';
+import { COMPARED_AFTER_DAYS } from './health';
 
 export const formatPercent = (pct, decimals = 0) =>
   pct === null ? UNKNOWN : `${formatNumber(pct, decimals)}%`;

@@ -1,7 +1,7 @@
 import { pairs, sum } from 'd3-array';
-import { holdsBackCharge } from '@/models/battery/capacity';
 import { isDriving } from '@/models/status/reading';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
+import { holdsBackCharge } from './capacity';
 
 // Just after a drive the car still corrects its range by more than an hour's drain.
 const MIN_SPAN_MS = 3 * HOUR_MS;

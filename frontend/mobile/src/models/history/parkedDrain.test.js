@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
-import { aReading } from '@test/fixtures';
 import { HOUR_MS } from '@/utils/time';
+import { aReading } from '@test/fixtures';
 import { measureParkedDrain } from './parkedDrain';
 
 const at = (hour, rangeKm, changes) =>

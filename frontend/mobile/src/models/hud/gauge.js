@@ -1,4 +1,4 @@
-import { NO_FORCE, totalG } from '@/models/speed/forces';
+import { NO_FORCE, totalG } from '@/models/hud/speed/forces';
 import { speedIn } from './speedUnits';
 
 // A speed that hovers between two numbers must not flip between them.

@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import { UserFacingError } from '@/utils/errors';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_NOTE_LENGTH = 2000;
@@ -49,7 +50,9 @@ const EXTENSION_BY_START = { '/9j/': 'jpg', iVBO: 'png' };
 export function photoExtension(base64) {
   const extension = EXTENSION_BY_START[base64?.slice(0, 4)];
   if (!extension) {
-    throw new Error('That is not a JPEG or PNG photo. Choose another.');
+    throw new UserFacingError(
+      'That is not a JPEG or PNG photo. Choose another.',
+    );
   }
   return extension;
 }

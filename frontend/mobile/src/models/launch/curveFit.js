@@ -3,8 +3,8 @@
 //
 //   fix(t + lag) = felt(t) × (1 + stretch) + tilt × t
 import { least, range, sum } from 'd3-array';
-import { createBelief, observe, weigh } from '@/models/speed/belief';
-import { dot, levelled, meanOf, unit } from '@/models/speed/vector';
+import { createBelief, observe, weigh } from '@/models/hud/speed/belief';
+import { dot, levelled, meanOf, unit } from '@/models/hud/speed/vector';
 import { SECOND_MS } from '@/utils/time';
 import { speedOn } from './speedCurve';
 

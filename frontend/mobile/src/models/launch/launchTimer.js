@@ -1,5 +1,5 @@
-import { createFixReader } from '@/models/speed/fixReader';
-import { createReception } from '@/models/speed/reception';
+import { createFixReader } from '@/models/hud/speed/fixReader';
+import { createReception } from '@/models/hud/speed/reception';
 import { SECOND_MS } from '@/utils/time';
 import { judgeRun } from './judgeRun';
 import { isAccurate } from './rules';

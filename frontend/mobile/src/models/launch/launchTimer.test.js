@@ -1,12 +1,12 @@
+import fc from 'fast-check';
+import { scriptedDrive } from '@/models/hud/speed/scriptedDrive';
+import { seededRandom } from '@/utils/random';
 import { launchDrive, timeLaunch } from '@test/drives/launchDrive';
 import {
   anyMounting,
   simulateDrive,
   turned,
 } from '@test/drives/simulatedPhone';
-import fc from 'fast-check';
-import { scriptedDrive } from '@/models/speed/scriptedDrive';
-import { seededRandom } from '@/utils/random';
 
 const SIDEWAYS = { x: 1, y: 0, z: 0 };
 const STANDING = { seconds: 5, toKmh: 0 };

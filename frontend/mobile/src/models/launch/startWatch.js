@@ -1,4 +1,10 @@
-import { lengthOf, levelled, meanOf, minus, unit } from '@/models/speed/vector';
+import {
+  lengthOf,
+  levelled,
+  meanOf,
+  minus,
+  unit,
+} from '@/models/hud/speed/vector';
 import { SECOND_MS } from '@/utils/time';
 import { GRAVITY_MPS2 } from '@/utils/units';
 import { START_G } from './rules';

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { UserFacingError } from '@/utils/errors';
 import { entitlementAt, FREE_ENTITLEMENT } from './allowance';
 
 // A purchase is recorded as the entitlement that it gave. Each includes what was left of the one before.
@@ -57,7 +58,7 @@ export function nextPurchase(purchases, productId, nowMs) {
   );
   const running = entitlementFrom(purchases, nowMs);
   if (!product) {
-    throw new Error(`The store has no plan called “${productId}”.`);
+    throw new UserFacingError(`The store has no plan called “${productId}”.`);
   }
   if (running.source === 'lifetime') {
     return running;

@@ -1,5 +1,5 @@
 import { formatMoment } from '@/utils/time';
-import { FAULTS, isOutage } from './faults';
+import { API_ERRORS, isOutage } from './apiErrors';
 
 const offline = (message, remedy) => ({
   tone: 'warning',
@@ -17,7 +17,7 @@ export function connectionNotice({ networkUp, account, failure, nowMs }) {
   }
   if (account.status !== 'linked') {
     return {
-      ...FAULTS[account.status],
+      ...API_ERRORS[account.status],
       tone: 'warning',
       icon: 'link-variant-off',
       blocksRequests: true,
@@ -27,7 +27,7 @@ export function connectionNotice({ networkUp, account, failure, nowMs }) {
     return {
       tone: 'warning',
       icon: 'timer-sand',
-      title: FAULTS.rateLimited.title,
+      title: API_ERRORS.rateLimited.title,
       message: `The car service asked the app to wait until ${formatMoment(account.waitingUntilMs, nowMs)}.`,
       blocksRequests: true,
     };
@@ -46,7 +46,7 @@ export function connectionNotice({ networkUp, account, failure, nowMs }) {
     calm,
     title = 'Something went wrong',
     remedy,
-  } = FAULTS[failure.kind] ?? {};
+  } = API_ERRORS[failure.kind] ?? {};
   return {
     tone: calm ? 'info' : 'error',
     title,
@@ -55,7 +55,7 @@ export function connectionNotice({ networkUp, account, failure, nowMs }) {
   };
 }
 
-/** Whether a failure is still worth showing after a later visit that went well. */
+/** Whether a failure is still worth showing after a later poll that went well. */
 export function outlasts(failure, { carState, read }) {
   if (read || isOutage(failure.kind)) {
     return false;

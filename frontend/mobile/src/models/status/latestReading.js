@@ -1,24 +1,13 @@
 import { formatMoment } from '@/utils/time';
-import { WHEELS } from './reading';
+import { blankReading, WHEELS } from './reading';
+import { READING_FIELDS } from './readingFields';
 
-// Values that still say something when old. The others, such as gear or charging power, describe a moment.
-const LASTING = [
-  'rangeKm',
-  'socPct',
-  'batteryCapKwhEst',
-  'chargingState',
-  'chargeLimitPct',
-  'cabinC',
-  'outsideC',
-  'locked',
-  'sentryOn',
-  'odometerKm',
-  'lat',
-  'lng',
-  'recommendedFrontPsi',
-  'recommendedRearPsi',
-  'rightHandDrive',
-];
+const LASTING = Object.keys(READING_FIELDS).filter(
+  field => READING_FIELDS[field].lasting,
+);
+
+/** A latest reading as it was stored, with the fields added since then unknown. */
+export const withEveryField = stored => ({ ...blankReading(), ...stored });
 
 /**
  * The newest reading, with what it lacks filled in from the one before.

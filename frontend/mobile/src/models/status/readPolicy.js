@@ -21,7 +21,7 @@ const LONGEST_WAIT_MS = 120 * MINUTE_MS;
 
 // An early S or X shows online for up to 3 minutes an hour without being awake; a read would wake it.
 const EARLY_CAR_SETTLE_MS = 4 * MINUTE_MS;
-const UNBROKEN_WATCH_MS = 2.5 * CHECK_EVERY_MS;
+const UNBROKEN_POLLING_MS = 2.5 * CHECK_EVERY_MS;
 
 /**
  * Whether to ask for data, straight after a state check. If not, `readAtMs` says when and `reason` why.
@@ -53,7 +53,9 @@ export function readPolicy({ vin, state, pace, nowMs, prompted = false }) {
 export function stateAfterCheck(previous, carState, nowMs) {
   const gapMs = nowMs - previous?.checkedAtMs;
   const unbroken =
-    previous?.carState === carState && gapMs >= 0 && gapMs <= UNBROKEN_WATCH_MS;
+    previous?.carState === carState &&
+    gapMs >= 0 &&
+    gapMs <= UNBROKEN_POLLING_MS;
   const restedBefore =
     previous?.restedAtMs <= nowMs ? previous.restedAtMs : null;
   return {

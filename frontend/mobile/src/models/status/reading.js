@@ -1,3 +1,7 @@
+import { object } from 'yup';
+import { isNumber, nullOr } from '@/models/storage/valueChecks';
+import { READING_FIELDS } from './readingFields';
+
 export const WHEELS = ['fl', 'fr', 'rl', 'rr'];
 
 export const PLUGGED_IN = [
@@ -13,46 +17,22 @@ export const CHARGING_STATES = ['Disconnected', ...PLUGGED_IN];
 export const perWheel = valueFor =>
   Object.fromEntries(WHEELS.map(wheel => [wheel, valueFor(wheel)]));
 
-/** Every field of a reading: what one data reply said, dated by the car. Null is unknown. */
+/** The schema of `{fl, fr, rl, rr}` where it is stored as JSON. */
+export const wheelFigures = object(perWheel(() => nullOr(isNumber))).required();
+
+const UNKNOWN_FIELDS = Object.fromEntries(
+  Object.keys(READING_FIELDS).map(field => [field, null]),
+);
+const UNKNOWN_WHEELS = perWheel(() => null);
+
+/** A reading is what one data reply said, dated by the car. Null is unknown. */
 export const blankReading = (vehicleId, takenAtMs) => ({
+  ...UNKNOWN_FIELDS,
   vehicleId,
   takenAtMs,
   carState: 'online',
-  rangeKm: null,
-  // The usable level where the car gives one, else the level that it shows.
-  socPct: null,
-  shownSocPct: null,
-  usableSocPct: null,
-  batteryCapKwhEst: null,
-  chargingState: null,
-  chargerKw: null,
-  chargeLimitPct: null,
-  minutesToLimit: null,
-  // Both counters restart at plug-in and usually outlast unplugging.
-  energyAddedKwh: null,
-  rangeAddedKm: null,
-  fastCharger: null,
-  cabinC: null,
-  outsideC: null,
-  climateOn: null,
-  locked: null,
-  sentryOn: null,
-  odometerKm: null,
-  // P, R, N or D.
-  gear: null,
-  lat: null,
-  lng: null,
-  tirePsi: perWheel(() => null),
-  tireSeenAtMs: perWheel(() => null),
-
-  // Only the latest reading keeps the rest; a snapshot does not.
-  recommendedFrontPsi: null,
-  recommendedRearPsi: null,
-  rightHandDrive: null,
-  userPresent: null,
-  updating: null,
-  // The names of whatever stands open, such as "driver door" or "trunk".
-  openings: null,
+  tirePsi: { ...UNKNOWN_WHEELS },
+  tireSeenAtMs: { ...UNKNOWN_WHEELS },
 });
 
 export const isDriving = ({ gear }) =>

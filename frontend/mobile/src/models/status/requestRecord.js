@@ -1,13 +1,13 @@
 import { sum } from 'd3-array';
 import { capitalize, countOf } from '@/utils/text';
 import { MINUTE_MS } from '@/utils/time';
-import { FAULTS } from './faults';
+import { API_ERRORS } from './apiErrors';
 
 export const RECORD_DAYS = 7;
 // As often as the system lets the background check run. Every time zone's midnight starts a slot.
 export const SLOT_MS = 15 * MINUTE_MS;
 
-const sightingIn = slot =>
+const stateSeenIn = slot =>
   (slot?.online && 'online') || (slot?.resting && 'asleep') || 'unchecked';
 
 /** The totals of a span, and its `runs`: stretches of 'online', 'asleep' or 'unchecked', counted in slots. */
@@ -18,7 +18,7 @@ export function summarizeSpan(slots, fromMs, toMs) {
   const byStart = new Map(within.map(slot => [slot.startMs, slot]));
   const runs = [];
   for (let startMs = fromMs; startMs < toMs; startMs += SLOT_MS) {
-    const seen = sightingIn(byStart.get(startMs));
+    const seen = stateSeenIn(byStart.get(startMs));
     if (runs.at(-1)?.seen === seen) {
       runs.at(-1).slots += 1;
     } else {
@@ -55,5 +55,5 @@ const RESULTS = {
 export const describeRequest = ({ kind, cause, result }) => ({
   kind: KINDS[kind],
   cause: CAUSES[cause],
-  result: RESULTS[result] ?? FAULTS[result]?.title ?? capitalize(result),
+  result: RESULTS[result] ?? API_ERRORS[result]?.title ?? capitalize(result),
 });

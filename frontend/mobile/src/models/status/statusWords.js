@@ -102,7 +102,7 @@ function whyNoReading({ vehicle, state, pace, canAsk, nowMs }) {
 
 const MIN_DRIVEN_KM = 0.5;
 
-function sinceLastLook({ lastLook: before, reading: after, units }) {
+function changesSinceOpening({ readingOnOpen: before, reading: after, units }) {
   if (!before || !after) {
     return null;
   }
@@ -132,11 +132,11 @@ const heldBackCharge = ({ reading }) =>
 const INSIGHTS = [
   { icon: 'eye-outline', tell: whyAwake },
   { icon: 'sleep', tell: whyNoReading },
-  { icon: 'compare-horizontal', tell: sinceLastLook },
+  { icon: 'compare-horizontal', tell: changesSinceOpening },
   { icon: 'snowflake', tell: heldBackCharge },
 ];
 
-/** What an owner would ask next, as `{icon, text}`, from `{vehicle, reading, state, pace, lastLook, canAsk, units, nowMs}`. */
+/** What an owner would ask next, as `{icon, text}`, from `{vehicle, reading, state, pace, readingOnOpen, canAsk, units, nowMs}`. */
 export const insightsFrom = facts =>
   INSIGHTS.map(({ icon, tell }) => ({ icon, text: tell(facts) })).filter(
     ({ text }) => text,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts } from '@/config/theme';
-import useTireNoticeTaps from '@/hooks/useTireNoticeTaps';
+import { useTireNoticeTaps } from '@/hooks/tires';
 import { TABS } from '../routes';
 import { screensFor, Stack, stackProps } from './stackParts';
 

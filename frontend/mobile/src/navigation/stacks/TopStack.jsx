@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useCarWatch from '@/hooks/useCarWatch';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
+import { useCarPolling } from '@/hooks/status';
 import { ABOVE_TABS } from '../routes';
 import OwnerTabs from './OwnerTabs';
 import { screensFor, Stack, stackProps } from './stackParts';
@@ -30,7 +30,7 @@ function useStarted() {
 export default function TopStack() {
   const { bottom } = useSafeAreaInsets();
   const started = useStarted();
-  useCarWatch();
+  useCarPolling();
 
   return (
     <Stack.Navigator

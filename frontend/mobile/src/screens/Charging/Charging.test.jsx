@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { clock } from '@/device/clock';
+import { saveReading } from '@/services/status/readingService';
 import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
 import { add, fill, fire, press } from '@test/formSteps';
 import { dateDialogs } from '@test/natives/@react-native-community/datetimepicker';
 import { gps } from '@test/natives/@react-native-community/geolocation';
 import { permissions } from '@test/natives/react-native-permissions';
 import { openApp, seeLabel, seeText } from '@test/openApp';
-import { Platform } from 'react-native';
-import { clock } from '@/device/clock';
-import { saveReading } from '@/services/readingService';
 
 const NOON_MS = new Date(2026, 9, 15, 12).getTime();
 const HERE = { lat: 52.5, lng: 13.4 };

@@ -1,22 +1,25 @@
 import { useWatch } from 'react-hook-form';
-import ChoiceField from '@/components/forms/ChoiceField';
 import Loaded from '@/components/common/Loaded';
+import needsCar from '@/components/common/needsCar';
+import ChoiceField from '@/components/forms/ChoiceField';
 import FormPage from '@/components/forms/FormPage';
 import MoneyField from '@/components/forms/MoneyField';
 import NumberField from '@/components/forms/NumberField';
 import TextField from '@/components/forms/TextField';
-import needsCar from '@/components/common/needsCar';
 import PinMap from '@/components/media/PinMap';
-import { useSession } from '@/hooks/useChargeLog';
-import useGarage from '@/hooks/useGarage';
-import { useGeofences, useUnplacedSessions } from '@/hooks/useGeofences';
-import useRecordForm from '@/hooks/useRecordForm';
+import useRecordForm from '@/hooks/common/useRecordForm';
+import { useGarage } from '@/hooks/garage';
+import {
+  useGeofences,
+  useSession,
+  useUnplacedSessions,
+} from '@/hooks/ledger/charging';
 import {
   geofenceSchema,
   geofenceValues,
   readFields,
   suggestGeofence,
-} from '@/models/charging/chargingForms';
+} from '@/models/ledger/charging/chargingForms';
 import { countOf } from '@/utils/text';
 import { formatTariff, SITES } from './chargingWords';
 import PositionFields, { setPosition } from './PositionFields';

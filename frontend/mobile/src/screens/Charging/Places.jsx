@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import EmptyState from '@/components/common/EmptyState';
-import ListActions from '@/components/ledger/ListActions';
 import RecordList from '@/components/common/RecordList';
 import RecordRow from '@/components/common/RecordRow';
-import { useGeofences } from '@/hooks/useGeofences';
+import ListActions from '@/components/ledger/ListActions';
+import { useGeofences } from '@/hooks/ledger/charging';
 import { formatNumber } from '@/utils/text';
 import { formatTariff, SITES } from './chargingWords';
 

@@ -4,11 +4,11 @@ import Caption from '@/components/common/Caption';
 import FailureNotice from '@/components/common/FailureNotice';
 import TextField from '@/components/forms/TextField';
 import TileRow from '@/components/layout/TileRow';
-import { usePhonePosition } from '@/hooks/useGeofences';
-import useNow from '@/hooks/useNow';
-import useStoredStatus from '@/hooks/useStoredStatus';
-import { positionValues } from '@/models/charging/chargingForms';
-import { readCoordinatePair } from '@/models/charging/coordinates';
+import useNow from '@/hooks/common/useNow';
+import { usePhonePosition } from '@/hooks/ledger/charging';
+import { useStoredStatus } from '@/hooks/status';
+import { positionValues } from '@/models/ledger/charging/chargingForms';
+import { readCoordinatePair } from '@/models/ledger/charging/coordinates';
 import { knownAtMs } from '@/models/status/latestReading';
 import { formatAsOf } from '@/utils/time';
 

@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import Loaded from '@/components/common/Loaded';
+import LoadedRecord from '@/components/common/LoadedRecord';
+import needsCar from '@/components/common/needsCar';
 import Notice from '@/components/common/Notice';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormPage from '@/components/forms/FormPage';
@@ -7,21 +9,18 @@ import MoneyField from '@/components/forms/MoneyField';
 import NumberField from '@/components/forms/NumberField';
 import TextField from '@/components/forms/TextField';
 import TimeSpanFields from '@/components/forms/TimeSpanFields';
-import LoadedRecord from '@/components/common/LoadedRecord';
-import needsCar from '@/components/common/needsCar';
-import { useSession } from '@/hooks/useChargeLog';
-import useGarage from '@/hooks/useGarage';
-import { useGeofences } from '@/hooks/useGeofences';
-import useRecordForm, { changesIn } from '@/hooks/useRecordForm';
+import useRecordForm, { changesIn } from '@/hooks/common/useRecordForm';
+import { useGarage } from '@/hooks/garage';
+import { useGeofences, useSession } from '@/hooks/ledger/charging';
 import {
   ELSEWHERE,
   readFields,
   sessionSchema,
   sessionValues,
-} from '@/models/charging/chargingForms';
-import { reviseSession } from '@/models/charging/reviseSession';
-import { newSession } from '@/models/charging/session';
-import { usualTimes } from '@/models/trips/origin';
+} from '@/models/ledger/charging/chargingForms';
+import { reviseSession } from '@/models/ledger/charging/reviseSession';
+import { newSession } from '@/models/ledger/charging/session';
+import { usualTimes } from '@/models/ledger/trips/origin';
 import { formatKwh } from '@/utils/energy';
 import { formatCost, formatTariff, SITES } from './chargingWords';
 import PositionFields from './PositionFields';

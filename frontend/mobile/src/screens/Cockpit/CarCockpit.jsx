@@ -6,11 +6,11 @@ import ConfirmDialog from '@/components/common/ConfirmDialog';
 import Notice from '@/components/common/Notice';
 import PosturePanes from '@/components/layout/PosturePanes';
 import { space } from '@/config/theme';
-import useGarage from '@/hooks/useGarage';
-import useLiveCar from '@/hooks/useLiveCar';
-import useNow from '@/hooks/useNow';
-import usePosture from '@/hooks/usePosture';
-import useTireAlerts from '@/hooks/useTireAlerts';
+import useNow from '@/hooks/common/useNow';
+import usePosture from '@/hooks/common/usePosture';
+import { useGarage } from '@/hooks/garage';
+import { useLiveCar } from '@/hooks/status';
+import { useTireAlerts } from '@/hooks/tires';
 import { describeOpenings, insightsFrom } from '@/models/status/statusWords';
 import { formatAsOf } from '@/utils/time';
 import CarActions from './CarActions';
@@ -61,7 +61,7 @@ export default function CarCockpit({ vehicle, reading, state, pace }) {
           reading,
           state,
           pace,
-          lastLook: live.lastLook,
+          readingOnOpen: live.readingOnOpen,
           canAsk: live.canAsk,
           units,
           nowMs,

@@ -4,8 +4,7 @@ import CarRow from '@/components/cards/CarRow';
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import Sheet from '@/components/common/Sheet';
-import useChooseVehicle from '@/hooks/useChooseVehicle';
-import useGarage from '@/hooks/useGarage';
+import { useChooseVehicle, useGarage } from '@/hooks/garage';
 
 export default function CarSwitcher({ visible, onClose }) {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import Notice from '@/components/common/Notice';
 import { space, TOUCH_TARGET } from '@/config/theme';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
 import { describeVehicle } from '@/models/garage/vin';
 import CarSwitcher from './CarSwitcher';
 import StatePill from './StatePill';

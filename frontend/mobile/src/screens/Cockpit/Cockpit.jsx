@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Loaded from '@/components/common/Loaded';
-import useGarage from '@/hooks/useGarage';
-import useStoredStatus from '@/hooks/useStoredStatus';
+import { useGarage } from '@/hooks/garage';
+import { useStoredStatus } from '@/hooks/status';
 import CarCockpit from './CarCockpit';
 import CockpitWithoutCar from './CockpitWithoutCar';
 

@@ -1,4 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { clock } from '@/device/clock';
+import { addVehicles } from '@/services/garage/garageService';
+import { billing, sandboxStore } from '@/services/plan/billingService';
+import { saveReading } from '@/services/status/readingService';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
 import {
   answerSignIn,
@@ -17,11 +22,6 @@ import {
   seeText,
   untilGone,
 } from '@test/openApp';
-import { clock } from '@/device/clock';
-import { billing, sandboxStore } from '@/services/billingService';
-import { addVehicles } from '@/services/garageService';
-import { saveReading } from '@/services/readingService';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 const NOW_MS = new Date(2026, 5, 3, 17, 2).getTime();
 const COMET = {

@@ -3,7 +3,7 @@ import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import NoCarState from '@/components/common/NoCarState';
 import Page from '@/components/layout/Page';
-import useDemo from '@/hooks/useDemo';
+import { useDemo } from '@/hooks/demo';
 
 export default function CockpitWithoutCar() {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
-import useCarAccount from '@/hooks/useCarAccount';
+import { useCarAccount } from '@/hooks/account';
 
 export default function ConnectionNotice({ notice, onRetry }) {
   const { linked, signIn } = useCarAccount();

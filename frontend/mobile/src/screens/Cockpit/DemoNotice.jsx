@@ -3,7 +3,7 @@ import ActionButton from '@/components/common/ActionButton';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
-import useDemo from '@/hooks/useDemo';
+import { useDemo } from '@/hooks/demo';
 
 const WORDS = {
   title: 'This is a demo car',

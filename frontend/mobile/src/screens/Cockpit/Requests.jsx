@@ -10,8 +10,8 @@ import Loaded from '@/components/common/Loaded';
 import RecordList from '@/components/common/RecordList';
 import RecordRow from '@/components/common/RecordRow';
 import { space } from '@/config/theme';
-import useNow from '@/hooks/useNow';
-import { useRequestRecord } from '@/hooks/useRequestRecord';
+import useNow from '@/hooks/common/useNow';
+import { useRequestRecord } from '@/hooks/status';
 import {
   countOrNone,
   describeRequest,

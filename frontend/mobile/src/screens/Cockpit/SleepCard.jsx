@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Panel from '@/components/cards/Panel';
 import Caption from '@/components/common/Caption';
-import { useRecentRequests } from '@/hooks/useRequestRecord';
+import { useRecentRequests } from '@/hooks/status';
 import { countOrNone } from '@/models/status/requestRecord';
 import { countOf } from '@/utils/text';
 import CardHeading from './CardHeading';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import Notice from '@/components/common/Notice';
-import useNow from '@/hooks/useNow';
+import useNow from '@/hooks/common/useNow';
 import { SECOND_MS } from '@/utils/time';
 
 export default function WakeProgress() {

@@ -1,20 +1,20 @@
 import { useWatch } from 'react-hook-form';
 import Caption from '@/components/common/Caption';
+import LoadedRecord from '@/components/common/LoadedRecord';
 import ChoiceField from '@/components/forms/ChoiceField';
 import DateField from '@/components/forms/DateField';
 import FormPage from '@/components/forms/FormPage';
 import MoneyField from '@/components/forms/MoneyField';
 import TextField from '@/components/forms/TextField';
-import LoadedRecord from '@/components/common/LoadedRecord';
-import { useExpense } from '@/hooks/useExpenseLog';
-import useGarage from '@/hooks/useGarage';
-import useRecordForm from '@/hooks/useRecordForm';
+import useRecordForm from '@/hooks/common/useRecordForm';
+import { useGarage } from '@/hooks/garage';
+import { useExpense } from '@/hooks/ledger/expenses';
 import {
   ENERGY_CATEGORY,
   expenseFields,
   expenseSchema,
   expenseValues,
-} from '@/models/expenses/expense';
+} from '@/models/ledger/expenses/expense';
 import { CATEGORY_OPTIONS } from './categories';
 
 function ExpenseFields({ expense, save, remove }) {

@@ -1,4 +1,4 @@
-import { EXPENSE_CATEGORIES } from '@/models/expenses/expense';
+import { EXPENSE_CATEGORIES } from '@/models/ledger/expenses/expense';
 import { capitalize } from '@/utils/text';
 
 export const CATEGORY_ICONS = {

@@ -1,6 +1,6 @@
+import { screen } from '@testing-library/react-native';
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { button, openApp } from '@test/openApp';
-import { screen } from '@testing-library/react-native';
 
 test('acceptance check 9: Offline', async () => {
   setConnected(false);

@@ -4,8 +4,8 @@ import {
   MIN_CHARGE_KWH,
   MIN_LEVEL_PCT,
   MIN_OUTSIDE_C,
-} from '@/models/battery/capacity';
-import { MOST_DAYS } from '@/models/battery/health';
+} from '@/models/history/capacity';
+import { MOST_DAYS } from '@/models/history/health';
 import { formatTemperature } from '@/utils/units';
 
 const explanations = units => [

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { clock } from '@/device/clock';
+import { saveSettings } from '@/services/settings/settingsService';
+import { saveReading } from '@/services/status/readingService';
+import { DAY_MS } from '@/utils/time';
 import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
 import { openApp } from '@test/openApp';
-import { clock } from '@/device/clock';
-import { saveReading } from '@/services/readingService';
-import { saveSettings } from '@/services/settingsService';
-import { DAY_MS } from '@/utils/time';
 
 const NOW_MS = new Date(2026, 5, 20, 18).getTime();
 

@@ -1,5 +1,5 @@
 import UpgradePrompt from '@/components/common/UpgradePrompt';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
 
 export default function OlderHistoryPrompt() {
   const { historyDays } = useGarage().allowance;

@@ -4,7 +4,7 @@ import Panel from '@/components/cards/Panel';
 import Caption from '@/components/common/Caption';
 import FactLine from '@/components/common/FactLine';
 import Loaded from '@/components/common/Loaded';
-import useParkedDrain from '@/hooks/useParkedDrain';
+import { useParkedDrain } from '@/hooks/history';
 import { formatDrain } from '@/models/history/historyWords';
 import { MIN_PARKED_MS } from '@/models/history/parkedDrain';
 import { countOf } from '@/utils/text';

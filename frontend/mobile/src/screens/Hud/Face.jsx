@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HUD_INKS } from '@/components/drawings/hud/inks';
 import { space } from '@/config/theme';
-import useGarage from '@/hooks/useGarage';
-import useNow from '@/hooks/useNow';
+import useNow from '@/hooks/common/useNow';
+import { useGarage } from '@/hooks/garage';
 import { DRIFT_PX, driftAt } from '@/models/hud/drift';
 import Fading from './Fading';
 import { CarFigures, DriveFigures } from './Figures';

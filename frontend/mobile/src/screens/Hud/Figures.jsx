@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { space } from '@/config/theme';
-import useStoredStatus from '@/hooks/useStoredStatus';
+import { useStoredStatus } from '@/hooks/status';
 import { carFigure, driveFigures, topFigure } from '@/models/hud/figures';
 import { formatClock, formatDate } from '@/utils/time';
 import LiveText from './LiveText';

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import LocationGate from '@/components/common/LocationGate';
 import { HUD_THEMES } from '@/components/drawings/hud/themes';
 import { space } from '@/config/theme';
-import useHudChoices from '@/hooks/useHudChoices';
+import useHudChoices from '@/hooks/hud/useHudChoices';
 import CloseTool from './CloseTool';
 import LiveHud from './LiveHud';
 import { DemoSwitch } from './Offers';

@@ -1,4 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ownerDatabase } from '@/repositories/core/database';
+import { tripRepository } from '@/repositories/ledger/tripRepository';
+import {
+  loadSettings,
+  saveSettings,
+} from '@/services/settings/settingsService';
+import { saveReading } from '@/services/status/readingService';
 import { setAppState } from '@test/appState';
 import { aReading, givenOwner, VIN } from '@test/fixtures';
 import {
@@ -11,10 +18,6 @@ import { permissions } from '@test/natives/react-native-permissions';
 import { emitMotion, sensors } from '@test/natives/react-native-sensors';
 import { openApp, untilGone } from '@test/openApp';
 import { sqliteDisk } from '@test/sqliteModule';
-import { ownerDatabase } from '@/repositories/database';
-import { tripRepository } from '@/repositories/tripRepository';
-import { saveReading } from '@/services/readingService';
-import { loadSettings, saveSettings } from '@/services/settingsService';
 
 const METRES_PER_DEGREE = 111_195;
 let lat;
@@ -51,7 +54,9 @@ const press = label =>
   act(async () => fireEvent.press(screen.getByLabelText(label)));
 const switchTo = state => act(async () => setAppState(state));
 const trips = () =>
-  ownerDatabase.exclusive(() => tripRepository.forVehicle(ownerDatabase, VIN));
+  ownerDatabase.readConsistently(() =>
+    tripRepository.forVehicle(ownerDatabase, VIN),
+  );
 const untilClosed = () => untilGone(() => screen.queryByTestId('hud-face'));
 
 /** As with a screen reader, since the controls have faded by the end of a drive. */

@@ -4,8 +4,8 @@ import { Text } from 'react-native-paper';
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import Sheet from '@/components/common/Sheet';
-import useAction from '@/hooks/useAction';
-import useGarage from '@/hooks/useGarage';
+import useAction from '@/hooks/common/useAction';
+import { useGarage } from '@/hooks/garage';
 import { formatDistance } from '@/utils/units';
 
 /** Meets every way of leaving the HUD after a drive, since the phone may have been in another car. */

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import EmptyState from '@/components/common/EmptyState';
-import useFadingControls from '@/hooks/useFadingControls';
-import useHudFeed from '@/hooks/useHudFeed';
-import usePosture from '@/hooks/usePosture';
-import useScreenAwake from '@/hooks/useScreenAwake';
+import usePosture from '@/hooks/common/usePosture';
+import useScreenAwake from '@/hooks/common/useScreenAwake';
+import useHudFeed from '@/hooks/hud/useHudFeed';
 import Controls from './Controls';
 import Face from './Face';
 import KeepDriveSheet from './KeepDriveSheet';
 import Offers, { isWaiting } from './Offers';
 import TouchSurface from './TouchSurface';
+import useFadingControls from './useFadingControls';
 
 function useShape() {
   const posture = usePosture();

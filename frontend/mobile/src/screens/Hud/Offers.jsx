@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import Notice from '@/components/common/Notice';
 import { HUD_INKS } from '@/components/drawings/hud/inks';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
 
 export function DemoSwitch({ demo: { playing, toggle } }) {
   return (

@@ -1,4 +1,4 @@
-import useInspection from '@/hooks/useInspection';
+import { useInspection } from '@/hooks/inspection';
 import DetailsForm from './DetailsForm';
 import LoadedReport from './LoadedReport';
 

@@ -5,7 +5,7 @@ import GroupHeading from '@/components/common/GroupHeading';
 import RecordRow from '@/components/common/RecordRow';
 import DeleteButton from '@/components/forms/DeleteButton';
 import Page from '@/components/layout/Page';
-import useInspection from '@/hooks/useInspection';
+import { useInspection } from '@/hooks/inspection';
 import { countOf } from '@/utils/text';
 import LoadedReport from './LoadedReport';
 import Progress from './Progress';

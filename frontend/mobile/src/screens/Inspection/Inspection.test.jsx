@@ -1,12 +1,12 @@
-import { givenOwner } from '@test/fixtures';
-import { button, openApp } from '@test/openApp';
-import { sqliteDisk } from '@test/sqliteModule';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { pdfPrinter } from 'react-native-html-to-pdf';
 import { permissions } from 'react-native-permissions';
 import { shareSheet } from 'react-native-share';
-import { enterDemo, leaveDemo } from '@/services/demoService';
-import { startInspection } from '@/services/inspectionService';
+import { enterDemo, leaveDemo } from '@/services/demo/demoService';
+import { startInspection } from '@/services/inspection/inspectionService';
+import { givenOwner } from '@test/fixtures';
+import { button, openApp } from '@test/openApp';
+import { sqliteDisk } from '@test/sqliteModule';
 
 const item = async itemNo =>
   within(await screen.findByLabelText(`Item ${itemNo}`));

@@ -3,7 +3,7 @@ import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import FailureNotice from '@/components/common/FailureNotice';
 import Page from '@/components/layout/Page';
-import useInspection from '@/hooks/useInspection';
+import { useInspection } from '@/hooks/inspection';
 import ItemCard from './ItemCard';
 import LoadedReport from './LoadedReport';
 import Progress from './Progress';

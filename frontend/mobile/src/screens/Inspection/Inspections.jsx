@@ -4,7 +4,7 @@ import EmptyState from '@/components/common/EmptyState';
 import Loaded from '@/components/common/Loaded';
 import Page from '@/components/layout/Page';
 import PageList from '@/components/layout/PageList';
-import useInspections from '@/hooks/useInspections';
+import { useInspections } from '@/hooks/inspection';
 import ReportSummary from './ReportSummary';
 
 export default function Inspections({ navigation }) {

@@ -6,7 +6,7 @@ import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
 import NoteInput from '@/components/forms/NoteInput';
-import useInspectionItem from '@/hooks/useInspectionItem';
+import { useInspectionItem } from '@/hooks/inspection';
 import ItemPhoto from './ItemPhoto';
 import PhotoButton from './PhotoButton';
 import StatusChoice from './StatusChoice';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import Spinner from '@/components/common/Spinner';
-import useGarage from '@/hooks/useGarage';
-import useInspections from '@/hooks/useInspections';
+import { useGarage } from '@/hooks/garage';
+import { useInspections } from '@/hooks/inspection';
 import { suggestedDetails } from '@/models/inspection/inputs';
 import DetailsForm from './DetailsForm';
 

@@ -2,7 +2,7 @@ import ActionButton from '@/components/common/ActionButton';
 import EmptyState from '@/components/common/EmptyState';
 import FailureNotice from '@/components/common/FailureNotice';
 import Spinner from '@/components/common/Spinner';
-import usePermission from '@/hooks/usePermission';
+import usePermission from '@/hooks/common/usePermission';
 import BrowseButton from './BrowseButton';
 
 const EXPLANATIONS = {

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import ActionButton from '@/components/common/ActionButton';
 import EmptyState from '@/components/common/EmptyState';
 import Page from '@/components/layout/Page';
-import useOnShow from '@/hooks/useOnShow';
+import useOnShow from '@/hooks/common/useOnShow';
 import { lampById } from '@/models/lamps/catalogue';
 import BrowseButton from './BrowseButton';
 import CameraGate from './CameraGate';

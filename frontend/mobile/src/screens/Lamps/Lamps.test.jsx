@@ -2,10 +2,10 @@ import { mdiCarBrakeAlert, mdiEngine } from '@mdi/js';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { permissions } from 'react-native-permissions';
 import { camera } from 'react-native-vision-camera';
+import { guideById } from '@/models/handbook/guides';
 import { setAppState } from '@test/appState';
 import { paintIcon } from '@test/lampPictures';
 import { button, openApp } from '@test/openApp';
-import { guideById } from '@/models/handbook/guides';
 
 const aimAt = (icon, ink) => {
   camera.paint = context => paintIcon(context, icon, { ink, size: 140 });

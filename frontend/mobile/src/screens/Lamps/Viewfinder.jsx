@@ -4,7 +4,7 @@ import ActionButton from '@/components/common/ActionButton';
 import Notice from '@/components/common/Notice';
 import FrameCamera from '@/components/media/FrameCamera';
 import { radius, space } from '@/config/theme';
-import useLampScan from '@/hooks/useLampScan';
+import { useLampScan } from '@/hooks/lamps';
 
 // The viewfinder is square, so the aiming box covers exactly the frame that is read.
 const FRAME = { share: 0.35, side: 224 };

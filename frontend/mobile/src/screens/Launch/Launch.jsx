@@ -3,7 +3,7 @@ import GroupHeading from '@/components/common/GroupHeading';
 import LocationGate from '@/components/common/LocationGate';
 import RecordList from '@/components/common/RecordList';
 import RecordRow from '@/components/common/RecordRow';
-import { useLaunchRuns } from '@/hooks/useLaunchRuns';
+import { useLaunchRuns } from '@/hooks/launch';
 import { targetOf } from '@/models/launch/rules';
 import Timer from './Timer';
 import { formatG, formatRunDate, formatSeconds } from './words';

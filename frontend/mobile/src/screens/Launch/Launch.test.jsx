@@ -1,4 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { clock } from '@/device/clock';
+import {
+  listLaunchRuns,
+  saveLaunchRun,
+} from '@/services/launch/launchRunService';
+import { GRAVITY_MPS2 } from '@/utils/units';
 import { setAppState } from '@test/appState';
 import { givenOwner } from '@test/fixtures';
 import {
@@ -10,9 +16,6 @@ import { permissions } from '@test/natives/react-native-permissions';
 import { emitMotion, sensors } from '@test/natives/react-native-sensors';
 import { openApp } from '@test/openApp';
 import { sqliteDisk } from '@test/sqliteModule';
-import { clock } from '@/device/clock';
-import { listLaunchRuns, saveLaunchRun } from '@/services/launchRunService';
-import { GRAVITY_MPS2 } from '@/utils/units';
 
 const GPS_LAG_SAMPLES = 25;
 

@@ -1,8 +1,8 @@
 import Caption from '@/components/common/Caption';
+import LoadedRecord from '@/components/common/LoadedRecord';
 import DeleteButton from '@/components/forms/DeleteButton';
 import Page from '@/components/layout/Page';
-import LoadedRecord from '@/components/common/LoadedRecord';
-import { useLaunchRun } from '@/hooks/useLaunchRuns';
+import { useLaunchRun } from '@/hooks/launch';
 import RunResult from './RunResult';
 import { formatRunDate } from './words';
 

@@ -1,7 +1,7 @@
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
 import { describePlan } from '@/models/plan/planWords';
 
 function Answer({ answer }) {

@@ -4,8 +4,8 @@ import Caption from '@/components/common/Caption';
 import Loaded from '@/components/common/Loaded';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/layout/Page';
-import useGarage from '@/hooks/useGarage';
-import usePlans, { RESTORE } from '@/hooks/usePlans';
+import { useGarage } from '@/hooks/garage';
+import { RESTORE, usePlans } from '@/hooks/plan';
 import {
   describePlan,
   describePrice,

@@ -1,12 +1,12 @@
+import { screen } from '@testing-library/react-native';
+import { clock } from '@/device/clock';
+import { loadHoldings } from '@/services/backup/backupService';
+import { sandboxStore } from '@/services/plan/billingService';
+import { saveReading } from '@/services/status/readingService';
+import { DAY_MS } from '@/utils/time';
 import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
 import { button, openApp, radio, restartApp, seeText } from '@test/openApp';
 import { givenHistory } from '@test/ownerHistory';
-import { screen } from '@testing-library/react-native';
-import { clock } from '@/device/clock';
-import { loadHoldings } from '@/services/backupService';
-import { sandboxStore } from '@/services/billingService';
-import { saveReading } from '@/services/readingService';
-import { DAY_MS } from '@/utils/time';
 
 beforeEach(() => {
   sandboxStore.delayMs = 0;

@@ -3,7 +3,7 @@ import Caption from '@/components/common/Caption';
 import ChoiceRow from '@/components/common/ChoiceRow';
 import FailureNotice from '@/components/common/FailureNotice';
 import GroupHeading from '@/components/common/GroupHeading';
-import useSandboxStore from '@/hooks/useSandboxStore';
+import { useSandboxStore } from '@/hooks/plan';
 
 const OUTCOMES = [
   { value: 'succeed', label: 'Succeed' },

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ChoiceRow from '@/components/common/ChoiceRow';
 import Page from '@/components/layout/Page';
-import useClipPlayback from '@/hooks/useClipPlayback';
-import usePosture from '@/hooks/usePosture';
+import usePosture from '@/hooks/common/usePosture';
 import AngleGrid from './AngleGrid';
 import EventFacts from './EventFacts';
 import Transport from './Transport';
+import useClipPlayback from './useClipPlayback';
 
 const RATES = [0.25, 0.5, 1, 2].map(value => ({ value, label: `${value}×` }));
 

@@ -3,7 +3,7 @@ import EmptyState from '@/components/common/EmptyState';
 import FailureNotice from '@/components/common/FailureNotice';
 import Loaded from '@/components/common/Loaded';
 import Page from '@/components/layout/Page';
-import useClipFolder from '@/hooks/useClipFolder';
+import { useClipFolder } from '@/hooks/sentry';
 import EventList from './EventList';
 
 export default function Sentry({ navigation }) {

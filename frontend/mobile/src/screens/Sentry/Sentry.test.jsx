@@ -1,4 +1,5 @@
 import { pathToFileURL } from 'node:url';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '@test/appState';
 import {
   ENCRYPTED_CLIP,
@@ -12,7 +13,6 @@ import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { documentPicker } from '@test/natives/@react-native-documents/picker';
 import { playVideosFor, videos } from '@test/natives/react-native-video';
 import { button, openApp } from '@test/openApp';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const EVENT = 'TeslaCam/SentryClips/2025-03-08_18-42-10';
 const FIRST = `${EVENT}/2025-03-08_18-40-00`;

@@ -2,7 +2,7 @@ import ActionButton from '@/components/common/ActionButton';
 import EmptyState from '@/components/common/EmptyState';
 import Loaded from '@/components/common/Loaded';
 import Page from '@/components/layout/Page';
-import useClipEvent from '@/hooks/useClipEvent';
+import { useClipEvent } from '@/hooks/sentry';
 import Player from './Player';
 import { faultsIn } from './words';
 

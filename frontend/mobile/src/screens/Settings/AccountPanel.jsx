@@ -4,8 +4,8 @@ import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureNotice from '@/components/common/FailureNotice';
-import useCarAccount from '@/hooks/useCarAccount';
-import useGarage from '@/hooks/useGarage';
+import { useCarAccount } from '@/hooks/account';
+import { useGarage } from '@/hooks/garage';
 
 const STATUS_WORDS = {
   linked: 'Signed in.',

@@ -1,5 +1,13 @@
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { shareSheet } from 'react-native-share';
+import { clock } from '@/device/clock';
+import { ownerDatabase } from '@/repositories/core/database';
+import { loadHoldings } from '@/services/backup/backupService';
+import { deleteExpense } from '@/services/ledger/expenseService';
+import { saveSettings } from '@/services/settings/settingsService';
 import { arbitraryOwner, becomeOwner } from '@test/arbitraryOwner';
 import {
   lastSharedPaths,
@@ -10,14 +18,6 @@ import {
 import { givenOwner, givenPaidPlan, ownerScope } from '@test/fixtures';
 import { button, openApp, restartApp, seeText, untilGone } from '@test/openApp';
 import { givenExpense, givenHistory } from '@test/ownerHistory';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import fc from 'fast-check';
-import { shareSheet } from 'react-native-share';
-import { clock } from '@/device/clock';
-import { ownerDatabase } from '@/repositories/database';
-import { loadHoldings } from '@/services/backupService';
-import { deleteExpense } from '@/services/expenseService';
-import { saveSettings } from '@/services/settingsService';
 
 afterEach(() => {
   clock.now = Date.now;
@@ -86,7 +86,7 @@ test('a restore that was cut off after its records is finished at the next start
 });
 
 test('Cockpit opens on any rows that a restore accepts', async () => {
-  for (const owner of fc.sample(await arbitraryOwner(), {
+  for (const owner of fc.sample(arbitraryOwner(), {
     seed: 1,
     numRuns: 4,
     unbiased: true,
@@ -106,7 +106,7 @@ test('an export shows its progress, then opens the share sheet', async () => {
   const user = await openApp('export');
   await screen.findByLabelText('Snapshots, 3');
   let finishSaving;
-  ownerDatabase.exclusive(
+  ownerDatabase.readConsistently(
     () => new Promise(resolve => (finishSaving = resolve)),
   );
 

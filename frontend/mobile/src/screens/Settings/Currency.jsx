@@ -5,8 +5,8 @@ import EmptyState from '@/components/common/EmptyState';
 import FailureNotice from '@/components/common/FailureNotice';
 import LinkRow from '@/components/common/LinkRow';
 import PageList from '@/components/layout/PageList';
-import useGarage from '@/hooks/useGarage';
-import useSaveSettings from '@/hooks/useSaveSettings';
+import { useGarage } from '@/hooks/garage';
+import { useSaveSettings } from '@/hooks/settings';
 import { findCurrencies } from '@/models/settings/currencies';
 
 export default function Currency({ navigation }) {

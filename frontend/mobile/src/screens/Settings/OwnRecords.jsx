@@ -1,7 +1,7 @@
 import Panel from '@/components/cards/Panel';
 import Caption from '@/components/common/Caption';
 import Loaded from '@/components/common/Loaded';
-import useGarage from '@/hooks/useGarage';
+import { useGarage } from '@/hooks/garage';
 import Holdings, { holdsAnything } from './Holdings';
 
 export default function OwnRecords({ query }) {

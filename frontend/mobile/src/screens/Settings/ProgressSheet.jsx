@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import Sheet from '@/components/common/Sheet';
-import useScreenAwake from '@/hooks/useScreenAwake';
+import useScreenAwake from '@/hooks/common/useScreenAwake';
 
 /** Covers the app during long work. It keeps the display on, since a locked phone suspends the work. */
 export default function ProgressSheet({ title, progress: { step, fraction } }) {

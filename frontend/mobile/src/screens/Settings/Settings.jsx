@@ -1,8 +1,8 @@
 import GroupHeading from '@/components/common/GroupHeading';
 import LinkRow from '@/components/common/LinkRow';
 import Page from '@/components/layout/Page';
-import useGarage from '@/hooks/useGarage';
-import usePlans, { RESTORE } from '@/hooks/usePlans';
+import { useGarage } from '@/hooks/garage';
+import { RESTORE, usePlans } from '@/hooks/plan';
 import { describePlan } from '@/models/plan/planWords';
 import OrderButton from '../Plans/OrderButton';
 import AccountPanel from './AccountPanel';

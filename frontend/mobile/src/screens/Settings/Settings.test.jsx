@@ -1,3 +1,11 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { keychain } from 'react-native-keychain';
+import { clock } from '@/device/clock';
+import { demoDatabase } from '@/repositories/core/database';
+import { openAccount } from '@/services/account/accountService';
+import { loadHoldings } from '@/services/backup/backupService';
+import { enterDemo } from '@/services/demo/demoService';
+import { DAY_MS } from '@/utils/time';
 import { setAppState } from '@test/appState';
 import { givenOwner, givenPaidPlan, VIN } from '@test/fixtures';
 import {
@@ -9,14 +17,6 @@ import {
   untilGone,
 } from '@test/openApp';
 import { givenHistory } from '@test/ownerHistory';
-import { screen, waitFor } from '@testing-library/react-native';
-import { keychain } from 'react-native-keychain';
-import { clock } from '@/device/clock';
-import { demoDatabase } from '@/repositories/database';
-import { openAccount } from '@/services/accountService';
-import { loadHoldings } from '@/services/backupService';
-import { enterDemo } from '@/services/demoService';
-import { DAY_MS } from '@/utils/time';
 
 afterEach(() => {
   clock.now = Date.now;

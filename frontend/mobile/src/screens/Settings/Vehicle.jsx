@@ -1,8 +1,8 @@
 import LoadedRecord from '@/components/common/LoadedRecord';
 import FormPage from '@/components/forms/FormPage';
 import TextField from '@/components/forms/TextField';
-import useOwnVehicle from '@/hooks/useOwnVehicle';
-import useRecordForm from '@/hooks/useRecordForm';
+import useRecordForm from '@/hooks/common/useRecordForm';
+import { useOwnVehicle } from '@/hooks/garage';
 import { describeVehicle } from '@/models/garage/vin';
 import { vehicleSchema } from '@/models/settings/vehicleForm';
 

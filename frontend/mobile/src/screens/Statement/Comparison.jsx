@@ -1,17 +1,17 @@
 import Caption from '@/components/common/Caption';
 import Loaded from '@/components/common/Loaded';
+import needsCar from '@/components/common/needsCar';
 import FormPage from '@/components/forms/FormPage';
 import NumberField from '@/components/forms/NumberField';
-import needsCar from '@/components/common/needsCar';
-import useGarage from '@/hooks/useGarage';
-import useRecordForm from '@/hooks/useRecordForm';
-import { useComparison } from '@/hooks/useStatement';
+import useRecordForm from '@/hooks/common/useRecordForm';
+import { useGarage } from '@/hooks/garage';
+import { useComparison } from '@/hooks/ledger/statement';
 import {
   comparisonFrom,
   comparisonSchema,
   comparisonValues,
   fuelUnitsFor,
-} from '@/models/statement/comparison';
+} from '@/models/ledger/statement/comparison';
 
 function ComparisonFields({ comparison, save }) {
   const { settings } = useGarage();

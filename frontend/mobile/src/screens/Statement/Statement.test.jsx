@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
+import { clock } from '@/device/clock';
+import { saveSettings } from '@/services/settings/settingsService';
 import { givenOwner, givenPaidPlan } from '@test/fixtures';
 import { add, fill, press } from '@test/formSteps';
 import { openApp, seeLabel, seeText } from '@test/openApp';
-import { clock } from '@/device/clock';
-import { saveSettings } from '@/services/settingsService';
 
 const NOON_MS = new Date(2026, 9, 15, 12).getTime();
 

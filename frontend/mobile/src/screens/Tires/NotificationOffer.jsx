@@ -1,5 +1,5 @@
 import LinkRow from '@/components/common/LinkRow';
-import useNotificationPermission from '@/hooks/useNotificationPermission';
+import useNotificationPermission from '@/hooks/common/useNotificationPermission';
 
 export default function NotificationOffer() {
   const { off, refused, ask, openSettings } = useNotificationPermission();

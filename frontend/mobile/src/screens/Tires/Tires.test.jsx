@@ -1,4 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { readingFromReply } from '@/api/readingFromReply';
+import { clock } from '@/device/clock';
+import {
+  addVehicles,
+  chooseVehicle,
+  loadGarage,
+  updateVehicle,
+} from '@/services/garage/garageService';
+import { chooseWrap } from '@/services/garage/wrapService';
+import { saveSettings } from '@/services/settings/settingsService';
+import { saveReading } from '@/services/status/readingService';
+import { DAY_MS, HOUR_MS } from '@/utils/time';
+import { setAppState } from '@test/appState';
 import {
   aReading,
   givenOwner,
@@ -12,20 +25,7 @@ import {
   tapNotification,
 } from '@test/natives/@notifee/react-native';
 import { permissions } from '@test/natives/react-native-permissions';
-import { setAppState } from '@test/appState';
 import { openApp, untilGone } from '@test/openApp';
-import { readingFromReply } from '@/api/readingFromReply';
-import { clock } from '@/device/clock';
-import {
-  addVehicles,
-  chooseVehicle,
-  loadGarage,
-  updateVehicle,
-} from '@/services/garageService';
-import { saveReading } from '@/services/readingService';
-import { saveSettings } from '@/services/settingsService';
-import { chooseWrap } from '@/services/wrapService';
-import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 const NOW_MS = Date.UTC(2026, 2, 9, 12);
 

@@ -1,13 +1,17 @@
+import LoadedRecord from '@/components/common/LoadedRecord';
+import needsCar from '@/components/common/needsCar';
 import FormPage from '@/components/forms/FormPage';
 import NumberField from '@/components/forms/NumberField';
 import TimeSpanFields from '@/components/forms/TimeSpanFields';
-import LoadedRecord from '@/components/common/LoadedRecord';
-import needsCar from '@/components/common/needsCar';
-import useGarage from '@/hooks/useGarage';
-import useRecordForm from '@/hooks/useRecordForm';
-import { useTrip } from '@/hooks/useTripLog';
-import { usualTimes } from '@/models/trips/origin';
-import { tripChanges, tripSchema, tripValues } from '@/models/trips/tripForm';
+import useRecordForm from '@/hooks/common/useRecordForm';
+import { useGarage } from '@/hooks/garage';
+import { useTrip } from '@/hooks/ledger/trips';
+import { usualTimes } from '@/models/ledger/trips/origin';
+import {
+  tripChanges,
+  tripSchema,
+  tripValues,
+} from '@/models/ledger/trips/tripForm';
 
 function TripFields({ trip, add, edit }) {
   const { units } = useGarage().settings;

@@ -1,4 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { clock } from '@/device/clock';
+import { addTrip } from '@/services/ledger/tripService';
+import { saveReading } from '@/services/status/readingService';
+import { HOUR_MS } from '@/utils/time';
 import {
   aReading,
   givenOwner,
@@ -8,10 +12,6 @@ import {
 import { add, fill, press } from '@test/formSteps';
 import { openApp, seeLabel, seeText } from '@test/openApp';
 import { sqliteDisk } from '@test/sqliteModule';
-import { clock } from '@/device/clock';
-import { saveReading } from '@/services/readingService';
-import { addTrip } from '@/services/tripService';
-import { HOUR_MS } from '@/utils/time';
 
 const NOON_MS = new Date(2026, 9, 15, 12).getTime();
 const HERE = { lat: 52.5, lng: 13.4 };

@@ -1,4 +1,4 @@
-import { efficiencyWhPerKm } from '@/models/trips/trip';
+import { efficiencyWhPerKm } from '@/models/ledger/trips/trip';
 import { formatNumber } from '@/utils/text';
 import { fromKm } from '@/utils/units';
 

@@ -8,9 +8,9 @@ import EmptyState from '@/components/common/EmptyState';
 import FailureNotice from '@/components/common/FailureNotice';
 import Spinner from '@/components/common/Spinner';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
-import useCarPicker from '@/hooks/useCarPicker';
-import useDemo from '@/hooks/useDemo';
-import useGarage from '@/hooks/useGarage';
+import { useCarPicker } from '@/hooks/account';
+import { useDemo } from '@/hooks/demo';
+import { useGarage } from '@/hooks/garage';
 import { openTabs } from './openTabs';
 
 export default function CarPicker() {

@@ -3,7 +3,7 @@ import EmptyState from '@/components/common/EmptyState';
 import FailureNotice from '@/components/common/FailureNotice';
 import Spinner from '@/components/common/Spinner';
 import Page from '@/components/layout/Page';
-import useCarAccount from '@/hooks/useCarAccount';
+import { useCarAccount } from '@/hooks/account';
 import CarPicker from './CarPicker';
 
 export default function Connect() {

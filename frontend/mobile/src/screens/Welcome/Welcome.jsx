@@ -8,9 +8,9 @@ import FailureNotice from '@/components/common/FailureNotice';
 import SleepingCar from '@/components/drawings/SleepingCar';
 import Page from '@/components/layout/Page';
 import { space } from '@/config/theme';
-import useCarAccount from '@/hooks/useCarAccount';
-import useDemo from '@/hooks/useDemo';
-import useSaveSettings from '@/hooks/useSaveSettings';
+import { useCarAccount } from '@/hooks/account';
+import { useDemo } from '@/hooks/demo';
+import { useSaveSettings } from '@/hooks/settings';
 import { openTabs } from './openTabs';
 
 const PROMISES = [

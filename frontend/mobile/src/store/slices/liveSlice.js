@@ -1,15 +1,16 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { outlasts } from '@/models/status/connectionNotice';
-import { loadStoredStatus } from '@/services/storedStatusService';
-import { visitCar } from '@/services/visitService';
-import { wakeConfirmedCar } from '@/services/wakeService';
+import { pollCar } from '@/services/status/carPollService';
+import { loadStoredStatus } from '@/services/status/storedStatusService';
+import { wakeConfirmedCar } from '@/services/status/wakeService';
+import { explain } from '@/utils/errors';
 
-// `busy` is the owner's running action; `lastLook` is the reading that was stored when they arrived.
-const UNVISITED = {
+// `busy` is the owner's running action; `readingOnOpen` is the reading that was stored when they arrived.
+const NOT_POLLED = {
   busy: null,
   failure: null,
   foundResting: false,
-  lastLook: null,
+  readingOnOpen: null,
 };
 
 /** What is going on between the app and each car right now. None of it is stored. */
@@ -22,7 +23,7 @@ export const liveSlice = createSlice({
     },
     noted(state, { payload: { vehicleId, ...changes } }) {
       state.cars[vehicleId] = {
-        ...UNVISITED,
+        ...NOT_POLLED,
         ...state.cars[vehicleId],
         ...changes,
       };
@@ -30,7 +31,7 @@ export const liveSlice = createSlice({
   },
   selectors: {
     selectNetworkUp: state => state.networkUp,
-    selectLiveCar: (state, vehicleId) => state.cars[vehicleId] ?? UNVISITED,
+    selectLiveCar: (state, vehicleId) => state.cars[vehicleId] ?? NOT_POLLED,
   },
 });
 
@@ -38,44 +39,47 @@ const { noted } = liveSlice.actions;
 export const { networkChanged } = liveSlice.actions;
 export const { selectNetworkUp, selectLiveCar } = liveSlice.selectors;
 
-export const beginLook = vehicleId => async dispatch => {
+export const rememberReadingOnOpen = vehicleId => async dispatch => {
   const { reading } = await loadStoredStatus({ vehicleId, isDemo: false });
-  dispatch(noted({ vehicleId, lastLook: reading }));
+  dispatch(noted({ vehicleId, readingOnOpen: reading }));
 };
 
 // Nobody asked, so there is nothing to explain.
 const SILENT_UNLESS_ASKED = ['carSilent', 'withheld'];
 
-/** A thunk creator whose thunk resolves to the kind of fault that it met, if any. */
-const visitFor = (cause, visit) => vehicleId => async (dispatch, getState) => {
-  const car = () => selectLiveCar(getState(), vehicleId);
-  const note = changes => dispatch(noted({ vehicleId, ...changes }));
-  const asked = cause !== 'open';
-  if (car().busy) {
-    return null;
-  }
-  if (asked) {
-    note({ busy: cause, failure: null, foundResting: false });
-  }
-  try {
-    const outcome = await visit(vehicleId, cause);
-    const { failure } = car();
-    note({
-      failure: failure && outlasts(failure, outcome) ? failure : null,
-      foundResting: cause === 'refresh' && outcome.carState !== 'online',
-    });
-    return null;
-  } catch ({ kind, message, whileReading }) {
-    const silent = !asked && SILENT_UNLESS_ASKED.includes(kind);
-    note({ failure: silent ? null : { kind, message, whileReading } });
-    return kind;
-  } finally {
-    if (asked) {
-      note({ busy: null });
+/** A thunk creator whose thunk resolves to the kind of error that it met, if any. */
+const thunkFor =
+  (cause, pollOnce) => vehicleId => async (dispatch, getState) => {
+    const car = () => selectLiveCar(getState(), vehicleId);
+    const note = changes => dispatch(noted({ vehicleId, ...changes }));
+    const asked = cause !== 'open';
+    if (car().busy) {
+      return null;
     }
-  }
-};
+    if (asked) {
+      note({ busy: cause, failure: null, foundResting: false });
+    }
+    try {
+      const outcome = await pollOnce(vehicleId, cause);
+      const { failure } = car();
+      note({
+        failure: failure && outlasts(failure, outcome) ? failure : null,
+        foundResting: cause === 'refresh' && outcome.carState !== 'online',
+      });
+      return null;
+    } catch (error) {
+      const { kind, whileReading } = error;
+      const message = explain(error);
+      const silent = !asked && SILENT_UNLESS_ASKED.includes(kind);
+      note({ failure: silent ? null : { kind, message, whileReading } });
+      return kind;
+    } finally {
+      if (asked) {
+        note({ busy: null });
+      }
+    }
+  };
 
-export const lookIn = visitFor('open', visitCar);
-export const refresh = visitFor('refresh', visitCar);
-export const wakeOnConfirmation = visitFor('wake', wakeConfirmedCar);
+export const poll = thunkFor('open', pollCar);
+export const refresh = thunkFor('refresh', pollCar);
+export const wakeOnConfirmation = thunkFor('wake', wakeConfirmedCar);

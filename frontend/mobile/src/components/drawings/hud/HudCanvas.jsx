@@ -5,7 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import interLight from '@/assets/fonts/Inter-Light.ttf';
 import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
 import oxanium from '@/assets/fonts/Oxanium-SemiBold.ttf';
-import useHudFrame from '@/hooks/useHudFrame';
+import useHudFrame from '@/hooks/hud/useHudFrame';
 import bakeSprite from './bakeSprite';
 import { fitLayout } from './themes';
 

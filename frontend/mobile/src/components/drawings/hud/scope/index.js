@@ -1,4 +1,4 @@
-import { totalG } from '@/models/speed/forces';
+import { totalG } from '@/models/hud/speed/forces';
 import build from './build';
 import inks from './inks';
 import layouts from './layouts';

@@ -1,5 +1,5 @@
+import { totalG } from '@/models/hud/speed/forces';
 import { toRadians } from '@/utils/angles';
-import { totalG } from '@/models/speed/forces';
 import { polar } from '../geometry';
 import { setCentred } from '../lettering';
 import { poseNumerals } from '../numerals';

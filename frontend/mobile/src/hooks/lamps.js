@@ -1,0 +1,27 @@
+import { useCallback, useEffect, useState } from 'react';
+import { scanForLamp } from '@/services/lamps/lampScanService';
+
+/**
+ * Scans from the moment the camera hands `start` its frame taker until `onFound` or unmounting.
+ * `onFound` and `onFailure` must keep their identity, or the scan starts over.
+ */
+export function useLampScan({ onFound, onFailure }) {
+  const [takeFrame, setTakeFrame] = useState(null);
+  const [isUnsure, setUnsure] = useState(false);
+
+  useEffect(() => {
+    if (!takeFrame) {
+      return;
+    }
+    const scan = new AbortController();
+    const { signal } = scan;
+    scanForLamp(takeFrame, { signal, onUnsure: () => setUnsure(true) }).then(
+      verdict => verdict && onFound(verdict),
+      () => signal.aborted || onFailure(),
+    );
+    return () => scan.abort();
+  }, [takeFrame, onFound, onFailure]);
+
+  const start = useCallback(taker => setTakeFrame(() => taker), []);
+  return { start, isUnsure };
+}

@@ -1,0 +1,43 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect } from 'react';
+import {
+  dismissTireAlerts,
+  loadOpenTireAlerts,
+} from '@/services/tires/tireAlertService';
+import { onTireNoticeTap } from '@/services/tires/tireNoticeService';
+import { loadTireTrend } from '@/services/tires/tireTrendService';
+import { defineQuery } from '@/store/records';
+import useAction from './common/useAction';
+import { useScope } from './garage';
+
+const useOpenTireAlertsQuery = defineQuery(
+  'openTireAlerts',
+  loadOpenTireAlerts,
+  ['tire_alert'],
+);
+const useTireTrendQuery = defineQuery('tireTrend', loadTireTrend, [
+  'snapshot',
+  'entitlement',
+]);
+
+export const useTireTrend = () => useTireTrendQuery(useScope());
+
+const NONE = [];
+
+/** The shown car's open alerts, dismissed ones included. */
+export function useTireAlerts() {
+  return useOpenTireAlertsQuery(useScope()).currentData ?? NONE;
+}
+
+/** The action that dismisses some of the shown car's alerts. A demo car's cannot be. */
+export function useTireDismissal() {
+  const scope = useScope();
+  const action = useAction(alerts => dismissTireAlerts(scope, alerts));
+  return { ...action, possible: !scope.isDemo };
+}
+
+/** Opens Cabin & Tires when the owner taps a tire notification. */
+export function useTireNoticeTaps() {
+  const linkTo = useLinkTo();
+  useEffect(() => onTireNoticeTap(() => linkTo('/tires')), [linkTo]);
+}

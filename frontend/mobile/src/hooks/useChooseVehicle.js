@@ -1,6 +1,0 @@
-import { chooseVehicle } from '@/services/garageService';
-import useAction from './useAction';
-
-export default function useChooseVehicle() {
-  return useAction(chooseVehicle);
-}

@@ -1,1 +1,0 @@
-export { useClipEventQuery as default } from '@/store/queries/sentryQueries';

@@ -1,1 +1,0 @@
-export { useGlanceQuery as default } from '@/store/queries/glanceQueries';

@@ -1,6 +1,0 @@
-import { startInspection } from '@/services/inspectionService';
-import { useInspectionsQuery } from '@/store/queries/inspectionQueries';
-
-export default function useInspections() {
-  return { query: useInspectionsQuery(), start: startInspection };
-}

@@ -1,0 +1,135 @@
+import { number, object } from 'yup';
+import { column } from '@/models/storage/columns';
+import { describeTable } from '@/models/storage/describeTable';
+import { between, isNumber, nullOr } from '@/models/storage/valueChecks';
+import { EXPENSE_CATEGORIES } from './expenses/expense';
+import { SOURCES } from './trips/origin';
+
+const id = column.text({ csv: 'id', required: true });
+const source = column.choice(SOURCES, { csv: 'source', required: true });
+const edited = column.flag({ csv: 'edited', required: true });
+const carAndTimes = {
+  vehicleId: column.car(),
+  startAtMs: column.time({ csv: 'start', required: true }),
+  endAtMs: column.time({ csv: 'end', required: true }),
+};
+
+export const tripTable = describeTable('trip', {
+  csv: 'trips',
+  counted: 'trips',
+  order: ['vehicleId', 'startAtMs', 'id'],
+  // A trip that others cover whole is kept, to count again if they are deleted.
+  listedIf: 'distanceKm > 0',
+  columns: {
+    ...carAndTimes,
+    distanceKm: column.distance({ csv: 'distance', required: true }),
+    energyKwh: column.decimal({ csv: 'energy_kwh' }),
+    recordedKm: column.distance({ csv: false, required: true }),
+    recordedKwh: column.decimal({ csv: false }),
+    startLat: column.latitude({ csv: 'start_latitude' }),
+    startLng: column.longitude({ csv: 'start_longitude' }),
+    endLat: column.latitude({ csv: 'end_latitude' }),
+    endLng: column.longitude({ csv: 'end_longitude' }),
+    source,
+    edited,
+    id,
+  },
+});
+
+export const chargeSessionTable = describeTable('charge_session', {
+  csv: 'charge_sessions',
+  counted: 'sessions',
+  order: ['vehicleId', 'startAtMs', 'id'],
+  columns: {
+    ...carAndTimes,
+    kwh: column.decimal({ csv: 'energy_kwh', required: true }),
+    costMinor: column.money({ csv: 'cost' }),
+    pricePerKwh: column.price({ csv: 'price_per_kwh' }),
+    currency: column.currency({ csv: 'currency', requiredWith: 'costMinor' }),
+    siteType: column.choice(['home', 'public', 'unknown'], {
+      csv: 'site_type',
+      required: true,
+    }),
+    stationName: column.text({ csv: 'station' }),
+    fastCharger: column.flag({ csv: 'fast_charger' }),
+    lat: column.latitude({ csv: 'latitude' }),
+    lng: column.longitude({ csv: 'longitude' }),
+    source,
+    edited,
+    costEdited: column.flag({ csv: 'cost_edited', required: true }),
+    geofenceId: column.text({ csv: 'geofence_id' }),
+    id,
+  },
+});
+
+export const geofenceTable = describeTable('geofence', {
+  csv: 'geofences',
+  counted: 'places',
+  columns: {
+    name: column.text({ csv: 'name', required: true }),
+    type: column.choice(['home', 'public'], { csv: 'type', required: true }),
+    lat: column.latitude({ csv: 'latitude', required: true }),
+    lng: column.longitude({ csv: 'longitude', required: true }),
+    radiusM: column.integer({
+      csv: 'radius_m',
+      required: true,
+      isValid: between(50, 1000),
+    }),
+    pricePerKwh: column.price({ csv: 'price_per_kwh', required: true }),
+    currency: column.currency({ csv: 'currency', required: true }),
+    id,
+  },
+});
+
+export const expenseTable = describeTable('expense', {
+  csv: 'expenses',
+  counted: 'expenses',
+  order: ['vehicleId', 'date', 'id'],
+  columns: {
+    vehicleId: column.car(),
+    date: column.day({ csv: 'date', required: true }),
+    category: column.choice(EXPENSE_CATEGORIES, {
+      csv: 'category',
+      required: true,
+    }),
+    amountMinor: column.money({ csv: 'amount', required: true }),
+    currency: column.currency({ csv: 'currency', required: true }),
+    note: column.text({ csv: 'note' }),
+    id,
+  },
+});
+
+const figure = nullOr(isNumber);
+const observation = object({
+  atMs: number().required(),
+  odometerKm: figure,
+  rangeKm: figure,
+  lat: figure,
+  lng: figure,
+});
+
+/** How far a car's odometer and charge counter have been turned into trips and sessions. */
+export const ledgerCursorTable = describeTable('ledger_mark', {
+  columns: {
+    vehicleId: column.car(),
+    kwhPerRangeKm: column.decimal(),
+    odometer: column.json(observation),
+    counter: column.json(
+      observation.shape({ countedKwh: number().required() }),
+    ),
+  },
+});
+
+/** A car's all-time sums, which triggers keep. */
+export const ledgerTotalTable = describeTable('ledger_total', {
+  derived: true,
+  columns: {
+    vehicleId: column.car(),
+    ledger: column.text({ required: true }),
+    heading: column.text({ required: true }),
+    currency: column.text({ required: true }),
+    count: column.integer({ required: true }),
+    thousandths: column.integer({ required: true }),
+    minor: column.money({ required: true }),
+  },
+});

@@ -1,0 +1,38 @@
+import * as garage from '@/models/garage/tables';
+import * as inspection from '@/models/inspection/tables';
+import * as launch from '@/models/launch/tables';
+import * as ledger from '@/models/ledger/tables';
+import * as status from '@/models/status/tables';
+import * as tires from '@/models/tires/tables';
+
+export const TABLES = [
+  garage,
+  status,
+  tires,
+  ledger,
+  launch,
+  inspection,
+].flatMap(Object.values);
+
+export const BACKED_UP_TABLES = TABLES.filter(({ derived }) => !derived);
+
+const KEPT_OUTSIDE_SQLITE = [
+  'settings',
+  'entitlement',
+  'account',
+  'clipFolder',
+];
+
+export function tableNamed(name) {
+  const table = TABLES.find(known => known.name === name);
+  if (!table) {
+    throw new Error(`There is no table called ${name}`);
+  }
+  return table;
+}
+
+/** Gives back names of tables and other stored values, and throws at a name that is neither. */
+export const storedThings = names =>
+  names.map(name =>
+    KEPT_OUTSIDE_SQLITE.includes(name) ? name : tableNamed(name).name,
+  );

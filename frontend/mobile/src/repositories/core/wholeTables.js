@@ -1,0 +1,60 @@
+// Work on any described table as a whole, for export, backup, restore and the demo. Rows come as they are stored.
+import { TABLES } from '@/models/storage/tables';
+import { statementOn } from './repository';
+
+const PAGE_ROWS = 1000;
+
+/** How many there are of each thing that an owner knows, in the tables whose names start with `prefix`. */
+export function countHoldings(db, prefix = '') {
+  const counts = TABLES.flatMap(({ name, counted, listedIf, alsoCounted }) =>
+    Object.entries({
+      ...(counted && { [counted]: listedIf }),
+      ...alsoCounted,
+    }).map(
+      ([thing, condition]) =>
+        `(SELECT COUNT(*) FROM ${prefix}${name} WHERE ${condition}) AS ${thing}`,
+    ),
+  );
+  return db.first(`SELECT ${counts.join(', ')}`);
+}
+
+export async function countRows(db, tables, prefix = '') {
+  const counts = tables.map(
+    ({ name }) => `(SELECT COUNT(*) FROM ${prefix}${name})`,
+  );
+  return (await db.first(`SELECT ${counts.join(' + ')} AS total`)).total;
+}
+
+export const emptyAll = () =>
+  TABLES.map(table => statementOn(table, `DELETE FROM ${table.name}`));
+
+/** The statements that remove a car's rows from every table. */
+export const removeRowsOfCar = vehicleId =>
+  TABLES.flatMap(table =>
+    Object.keys(table.columns)
+      .filter(field => table.columns[field].namesCar)
+      .map(field =>
+        statementOn(table, `DELETE FROM ${table.name} WHERE ${field} = ?`, [
+          vehicleId,
+        ]),
+      ),
+  );
+
+/** Hands `take` the rows that meet a `condition`, a page at a time. SQLite reads one page ahead meanwhile, and no further. */
+export async function eachPage(db, table, take, condition = '1') {
+  const order = table.order ?? ['rowid'];
+  const select = `SELECT ${table.order ? '*' : 'rowid AS rowid, *'} FROM ${table.name} WHERE ${condition}`;
+  const pageAfter = last =>
+    db.query(
+      `${select} ${last ? `AND (${order}) > (${order.map(() => '?')})` : ''} ORDER BY ${order} LIMIT ${PAGE_ROWS}`,
+      last ? order.map(column => last[column]) : [],
+    );
+
+  let page = pageAfter(null);
+  let rows = await page;
+  while (rows.length > 0) {
+    const nextPage = pageAfter(rows.at(-1));
+    [rows] = await Promise.all([nextPage, page.then(take)]);
+    page = nextPage;
+  }
+}

@@ -1,0 +1,56 @@
+import { snapshotTable } from '@/models/status/tables';
+import { repositoryOf } from '@/repositories/core/repository';
+
+const table = repositoryOf(snapshotTable);
+
+function withTiresByWheel({
+  flPsi,
+  frPsi,
+  rlPsi,
+  rrPsi,
+  flSeenAtMs,
+  frSeenAtMs,
+  rlSeenAtMs,
+  rrSeenAtMs,
+  ...rest
+}) {
+  return {
+    ...rest,
+    tirePsi: { fl: flPsi, fr: frPsi, rl: rlPsi, rr: rrPsi },
+    tireSeenAtMs: {
+      fl: flSeenAtMs,
+      fr: frSeenAtMs,
+      rl: rlSeenAtMs,
+      rr: rrSeenAtMs,
+    },
+  };
+}
+
+export const snapshotRepository = {
+  ...table,
+
+  /** Newest first, from `sinceMs` up to but not including `beforeMs`. */
+  async page(
+    db,
+    vehicleId,
+    { sinceMs = 0, beforeMs = Number.MAX_SAFE_INTEGER, limit },
+  ) {
+    const rows = await table.select(
+      db,
+      `SELECT * FROM snapshot WHERE vehicleId = ? AND takenAtMs >= ? AND takenAtMs < ?
+       ORDER BY takenAtMs DESC LIMIT ?`,
+      [vehicleId, sinceMs, beforeMs, limit],
+    );
+    return rows.map(withTiresByWheel);
+  },
+
+  /** Oldest first, with only the fields that say what the battery held and why that changed. */
+  batteryTrail: (db, vehicleId, sinceMs) =>
+    table.select(
+      db,
+      `SELECT takenAtMs, rangeKm, socPct, shownSocPct, usableSocPct, chargingState,
+         energyAddedKwh, odometerKm, gear, fastCharger, climateOn, locked, sentryOn
+       FROM snapshot WHERE vehicleId = ? AND takenAtMs >= ? ORDER BY takenAtMs`,
+      [vehicleId, sinceMs],
+    ),
+};

@@ -1,0 +1,88 @@
+import { cachePath, removeFile, writeInPieces } from '@/device/files';
+import { shareFiles } from '@/device/share';
+import { cellMakers } from '@/models/backup/csv/cells';
+import { comparisonFile, inspectionsFile } from '@/models/backup/csv/csvFiles';
+import { csvHeader, csvLines } from '@/models/backup/csv/csvText';
+import { itemsOf } from '@/models/inspection/checklist';
+import { inspectionReportTable } from '@/models/inspection/tables';
+import { TABLES } from '@/models/storage/tables';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import { countRows, eachPage } from '@/repositories/core/wholeTables';
+import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
+import { requireInspection } from '@/services/inspection/inspectionService';
+import { loadSettings } from '@/services/settings/settingsService';
+import { withOutcome } from '@/utils/errors';
+import { startStep } from '@/utils/progress';
+
+const EXPORTED_TABLES = TABLES.filter(({ csv }) => csv);
+
+// `eachPage` hands `take` the file's records a page at a time.
+const FILES = [
+  ...EXPORTED_TABLES.map(table => ({
+    ...table,
+    eachPage: take => eachPage(db, table, take, table.listedIf),
+  })),
+  {
+    ...inspectionsFile,
+    eachPage: take =>
+      eachPage(db, inspectionReportTable, async reports => {
+        for (const report of reports) {
+          const items = itemsOf(await requireInspection(report.id));
+          await take(items.map(item => ({ ...item, ...report })));
+        }
+      }),
+  },
+  {
+    ...comparisonFile,
+    async eachPage(take) {
+      const { statement } = await loadSettings();
+      await take(statement.currency ? [statement] : []);
+    },
+  },
+];
+
+async function writeCsvFiles(folder, onProgress) {
+  const { units } = await loadSettings();
+  const cars = await vehicleRepository.all(db);
+  const carNames = new Map(cars.map(car => [car.id, car.displayName]));
+  const advance = startStep(
+    onProgress,
+    'Writing records',
+    await countRows(db, EXPORTED_TABLES),
+  );
+  const paths = [];
+  for (const file of FILES) {
+    const columns = cellMakers(file.columns, { units, carNames });
+    const path = `${folder}/${file.csv}.csv`;
+    await writeInPieces(path, async append => {
+      await append(csvHeader(columns));
+      await file.eachPage(async records => {
+        await append(csvLines(columns, records));
+        advance(records.length);
+      });
+    });
+    paths.push(path);
+  }
+  return paths;
+}
+
+/** Shares all the owner's records, whatever the plan and never the demo's, as one CSV file for each entity. */
+export async function exportCsv(onProgress) {
+  // The files stay until the next export, because the app that receives them may read them much later.
+  const folder = cachePath('csv');
+  startStep(onProgress, 'Preparing');
+  const paths = await db
+    .readConsistently(async () => {
+      await removeFile(folder);
+      return writeCsvFiles(folder, onProgress);
+    })
+    .catch(async cause => {
+      await removeFile(folder);
+      throw withOutcome('Nothing was exported.', cause);
+    });
+  await shareFiles({
+    paths,
+    mimeType: 'text/csv',
+    title: 'EV Telemetry CSV export',
+  });
+}

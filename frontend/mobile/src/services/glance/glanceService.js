@@ -1,0 +1,28 @@
+import { glanceFrom } from '@/models/glance/glance';
+import { storedThings } from '@/models/storage/tables';
+import { loadAccount } from '@/services/account/accountService';
+import { loadGarage } from '@/services/garage/garageService';
+import { loadStoredStatus } from '@/services/status/storedStatusService';
+import { loadOpenTireAlerts } from '@/services/tires/tireAlertService';
+
+/** The stored things that the glance is made from. */
+export const GLANCE_SOURCES = storedThings([
+  'vehicle',
+  'latest_reading',
+  'car_state',
+  'tire_alert',
+  'settings',
+  'entitlement',
+  'account',
+]);
+
+/** What widgets and watches show, from storage alone. */
+export async function loadGlance() {
+  const garage = await loadGarage();
+  const [account, status, alerts] = await Promise.all([
+    loadAccount(),
+    loadStoredStatus(garage.scope),
+    loadOpenTireAlerts(garage.scope),
+  ]);
+  return glanceFrom({ ...garage, ...status, account, alerts });
+}

@@ -1,0 +1,47 @@
+import { estimateCapacityKwh } from '@/models/history/capacity';
+import { mergeLatest } from '@/models/status/latestReading';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
+import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
+import { snapshotRepository } from '@/repositories/status/snapshotRepository';
+import { ledgerWrites } from '@/services/ledger/ledgerService';
+import { tireAlertWrites } from '@/services/tires/tireAlertService';
+import { MINUTE_MS } from '@/utils/time';
+
+const SNAPSHOT_SPACING_MS = 5 * MINUTE_MS;
+
+async function snapshotWrites(reading) {
+  const recent = await snapshotRepository.page(db, reading.vehicleId, {
+    sinceMs: reading.takenAtMs - SNAPSHOT_SPACING_MS + 1,
+    limit: 1,
+  });
+  return recent.length === 0 ? [snapshotRepository.save(reading)] : [];
+}
+
+/** Stores a reading and all that follows from it in one batch. One that is not the newest changes nothing. */
+export const saveReading = reported =>
+  db.commit(async (_, afterCommit) => {
+    const { vehicleId } = reported;
+    const [vehicle, previous] = await Promise.all([
+      vehicleRepository.byId(db, vehicleId),
+      latestReadingRepository.forVehicle(db, vehicleId),
+    ]);
+    if (!vehicle || reported.takenAtMs <= previous?.takenAtMs) {
+      return [];
+    }
+    const reading = {
+      ...reported,
+      batteryCapKwhEst: estimateCapacityKwh(reported),
+    };
+    const tireAlerts = await tireAlertWrites(db, vehicle, reading);
+    afterCommit(tireAlerts.announce);
+    return [
+      latestReadingRepository.save({
+        vehicleId,
+        reading: mergeLatest(previous, reading),
+      }),
+      ...(await snapshotWrites(reading)),
+      ...tireAlerts.statements,
+      ...(await ledgerWrites(db, reading)),
+    ];
+  });
