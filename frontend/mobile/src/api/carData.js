@@ -8,6 +8,7 @@ const SECTIONS = [
   'drive_state',
   'vehicle_state',
   'vehicle_config',
+  'gui_settings',
 ];
 
 /** Billed, and restarts the car's sleep timer. Asking for the position without its scope fails the whole call. */

@@ -2,12 +2,15 @@ import { apiError } from '@/models/status/apiErrors';
 import {
   blankReading,
   CHARGING_STATES,
+  dropImpossibleValues,
   perWheel,
+  WHEELS,
 } from '@/models/status/reading';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
 import { KM_PER_MILE, PSI_PER_BAR } from '@/utils/units';
 
 const EARLIEST_CAR_MS = Date.UTC(2012, 0);
+const LONGEST_SCHEDULE_MS = 8 * DAY_MS;
 
 const OPENINGS = {
   df: 'driver door',
@@ -23,75 +26,92 @@ const OPENINGS = {
 };
 
 // A field that is missing or makes no sense is unknown; it never costs the rest of the reply.
-const within = (value, low, high, factor = 1) =>
-  typeof value === 'number' && value >= low && value <= high
-    ? value * factor
-    : null;
-const amount = (value, factor) => within(value, 0, Number.MAX_VALUE, factor);
-const percent = value => within(value, 0, 100);
-const celsius = value => within(value, -80, 120);
+const number = (value, factor = 1) =>
+  typeof value === 'number' ? value * factor : null;
+const within = (value, low, high) =>
+  number(value) >= low && value <= high ? value : null;
 const flag = value => (typeof value === 'boolean' ? value : null);
 const oneOf = (value, choices) => (choices.includes(value) ? value : null);
-// A sensor that has not reported reads 0.
-const psi = bar => amount(bar, PSI_PER_BAR) || null;
+const psi = bar => number(bar, PSI_PER_BAR);
 
-const fromCharge = charge => ({
-  rangeKm: amount(charge.battery_range, KM_PER_MILE),
-  socPct: percent(charge.usable_battery_level) ?? percent(charge.battery_level),
-  shownSocPct: percent(charge.battery_level),
-  usableSocPct: percent(charge.usable_battery_level),
+const fromCharge = (charge, { takenAtMs, display }) => ({
+  rangeKm: number(charge.battery_range, KM_PER_MILE),
+  shownRangeKm: number(
+    display?.gui_range_display === 'Ideal'
+      ? (charge.ideal_battery_range ?? charge.battery_range)
+      : charge.battery_range,
+    KM_PER_MILE,
+  ),
+  shownSocPct: number(charge.battery_level),
+  usableSocPct: number(charge.usable_battery_level),
   chargingState: oneOf(charge.charging_state, CHARGING_STATES),
-  chargerKw: amount(charge.charger_power),
-  chargeLimitPct: percent(charge.charge_limit_soc),
+  chargerKw: number(charge.charger_power),
+  chargeLimitPct: number(charge.charge_limit_soc),
   minutesToLimit:
-    amount(charge.minutes_to_full_charge) ??
-    amount(charge.time_to_full_charge, 60),
-  energyAddedKwh: amount(charge.charge_energy_added),
-  rangeAddedKm: amount(charge.charge_miles_added_rated, KM_PER_MILE),
+    number(charge.minutes_to_full_charge) ??
+    number(charge.time_to_full_charge, 60),
+  energyAddedKwh: number(charge.charge_energy_added),
+  rangeAddedKm: number(charge.charge_miles_added_rated, KM_PER_MILE),
   fastCharger: flag(charge.fast_charger_present),
+  chargeStartsAtMs:
+    charge.scheduled_charging_pending === true
+      ? within(
+          number(charge.scheduled_charging_start_time, SECOND_MS),
+          takenAtMs,
+          takenAtMs + LONGEST_SCHEDULE_MS,
+        )
+      : null,
 });
 
 const fromClimate = climate => ({
-  cabinC: celsius(climate.inside_temp),
-  outsideC: celsius(climate.outside_temp),
+  cabinC: number(climate.inside_temp),
+  outsideC: number(climate.outside_temp),
   climateOn: flag(climate.is_climate_on),
 });
 
-function fromDrive(drive) {
-  const lat = within(drive.latitude, -90, 90);
-  const lng = within(drive.longitude, -180, 180);
-  const located = lat !== null && lng !== null && (lat !== 0 || lng !== 0);
-  return {
-    // A parked car reports null as often as P.
-    gear:
-      drive.shift_state === null
-        ? 'P'
-        : oneOf(drive.shift_state, ['P', 'R', 'N', 'D']),
-    ...(located && { lat, lng }),
-  };
-}
+const fromRoute = drive => ({
+  routeKmLeft: number(drive.active_route_miles_to_arrival, KM_PER_MILE),
+  routeMinutesLeft: number(drive.active_route_minutes_to_arrival),
+  arrivalSocPct: number(drive.active_route_energy_at_arrival),
+});
 
-function fromVehicle(vehicle, takenAtMs) {
-  const tirePsi = perWheel(wheel => psi(vehicle[`tpms_pressure_${wheel}`]));
+const fromDrive = drive => ({
+  // A parked car reports null as often as P.
+  gear:
+    drive.shift_state === null
+      ? 'P'
+      : oneOf(drive.shift_state, ['P', 'R', 'N', 'D']),
+  lat: number(drive.latitude),
+  lng: number(drive.longitude),
+  // A finished route's values linger, without its destination.
+  ...(drive.active_route_destination && fromRoute(drive)),
+});
+
+function fromVehicle(vehicle, { takenAtMs }) {
   const reported = Object.keys(OPENINGS).filter(
-    part => amount(vehicle[part]) !== null,
+    part => number(vehicle[part]) !== null,
   );
+  const warningsOf = wheel =>
+    ['soft', 'hard']
+      .map(level => flag(vehicle[`tpms_${level}_warning_${wheel}`]))
+      .filter(warning => warning !== null);
   const update = vehicle.software_update?.status;
   return {
     locked: flag(vehicle.locked),
     sentryOn: flag(vehicle.sentry_mode),
-    odometerKm: amount(vehicle.odometer, KM_PER_MILE) || null,
-    tirePsi,
+    odometerKm: number(vehicle.odometer, KM_PER_MILE),
+    tirePsi: perWheel(wheel => psi(vehicle[`tpms_pressure_${wheel}`])),
     tireSeenAtMs: perWheel(wheel => {
-      const seenAtMs = amount(
+      const seenAtMs = number(
         vehicle[`tpms_last_seen_pressure_time_${wheel}`],
         SECOND_MS,
       );
       // Some cars date their tires in the future.
-      return tirePsi[wheel] && seenAtMs > EARLIEST_CAR_MS
-        ? Math.min(seenAtMs, takenAtMs)
-        : null;
+      return seenAtMs > EARLIEST_CAR_MS ? Math.min(seenAtMs, takenAtMs) : null;
     }),
+    warnedWheels: WHEELS.flatMap(warningsOf).length
+      ? WHEELS.filter(wheel => warningsOf(wheel).includes(true))
+      : null,
     recommendedFrontPsi: psi(vehicle.tpms_rcp_front_value),
     recommendedRearPsi: psi(vehicle.tpms_rcp_rear_value),
     userPresent: flag(vehicle.is_user_present),
@@ -129,9 +149,13 @@ export function readingFromReply(reply, vin, nowMs) {
   }
   // A time far ahead would outrank every later reading.
   const takenAtMs = replyTimeMs(reply, nowMs + DAY_MS) ?? nowMs;
-  return Object.assign(
-    blankReading(vin, takenAtMs),
-    { rightHandDrive: flag(car.vehicle_config?.rhd) },
-    ...sections.map(name => SECTION_READERS[name](car[name], takenAtMs)),
+  const context = { takenAtMs, display: car.gui_settings };
+  const reading = dropImpossibleValues(
+    Object.assign(
+      blankReading(vin, takenAtMs),
+      { rightHandDrive: flag(car.vehicle_config?.rhd) },
+      ...sections.map(name => SECTION_READERS[name](car[name], context)),
+    ),
   );
+  return { ...reading, socPct: reading.usableSocPct ?? reading.shownSocPct };
 }

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { isNumber, nullOr } from '@/models/storage/valueChecks';
-import { READING_FIELDS } from './readingFields';
+import { POSSIBLE_PSI, READING_FIELDS } from './readingFields';
 
 export const WHEELS = ['fl', 'fr', 'rl', 'rr'];
 
@@ -34,6 +34,34 @@ export const blankReading = (vehicleId, takenAtMs) => ({
   tirePsi: { ...UNKNOWN_WHEELS },
   tireSeenAtMs: { ...UNKNOWN_WHEELS },
 });
+
+const BOUNDED_FIELDS = Object.entries(READING_FIELDS)
+  .filter(([, { possible }]) => possible)
+  .map(([field, { possible }]) => ({ field, possible }));
+
+const ifWithin = (value, bounds) =>
+  value >= bounds[0] && value <= bounds[1] ? value : null;
+
+/** Makes unknown, in a reading just put together, each number that no car can have meant. */
+export function dropImpossibleValues(reading) {
+  for (const { field, possible } of BOUNDED_FIELDS) {
+    reading[field] = ifWithin(reading[field], possible);
+  }
+  for (const wheel of WHEELS) {
+    if (ifWithin(reading.tirePsi[wheel], POSSIBLE_PSI) === null) {
+      reading.tirePsi[wheel] = reading.tireSeenAtMs[wheel] = null;
+    }
+  }
+  const { lat, lng } = reading;
+  if (lat === null || lng === null || (lat === 0 && lng === 0)) {
+    reading.lat = reading.lng = null;
+  }
+  return reading;
+}
+
+/** The range to show the owner. Sums of energy use `rangeKm`, which is always rated. */
+export const rangeToShowKm = ({ shownRangeKm, rangeKm }) =>
+  shownRangeKm ?? rangeKm;
 
 export const isDriving = ({ gear }) =>
   gear === 'D' || gear === 'R' || gear === 'N';

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 // Jest cannot change its own time zone, so the services run in a process that starts in London's.
 const DISTANCE_BY_MONTH = `
-  const { givenOwner, givenPaidPlan, ownerScope: scope } = require('@test/fixtures');
+  const { givenOwner, givenPaidPlan, ownerScope: scope } = require('../../../test/fixtures');
   const { loadStatement } = require('./statementService');
   const { addTrip } = require('./tripService');
   (async () => {

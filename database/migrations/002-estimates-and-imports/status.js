@@ -1,0 +1,1 @@
+export default ['ALTER TABLE snapshot ADD COLUMN shownRangeKm REAL'];
