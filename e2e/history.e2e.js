@@ -71,7 +71,7 @@ test('the demo’s history can be scrubbed, scrolled and followed to its sources
 
   await test.step('the snapshot list loads further pages', async () => {
     await page.getByRole('button', { name: /Snapshots/ }).click();
-    const rows = page.getByRole('button', { name: /^\d\d:\d\d, / });
+    const rows = page.getByRole('button', { name: /^\d+:\d\d\s[AP]M, / });
     const seen = new Set();
     await rows.first().hover();
     await expect(async () => {

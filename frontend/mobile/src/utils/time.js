@@ -5,21 +5,44 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const formatClock = ms => dayjs(ms).format('HH:mm');
-export const formatDate = ms => dayjs(ms).format('D MMM YYYY');
+/** Gives the function that writes a time in UTC as the phone's locale does, for `Intl.DateTimeFormat` options. */
+export function utcFormat(options) {
+  let formatter;
+  return ms =>
+    (formatter ??= new Intl.DateTimeFormat(undefined, {
+      ...options,
+      timeZone: 'UTC',
+    })).format(ms);
+}
+
+/** The same in the phone's time zone. A formatter is slow to make, and would keep the zone that it was made in. */
+export function localFormat(options) {
+  const format = utcFormat(options);
+  return when => {
+    const moment = dayjs(when);
+    return format(moment.valueOf() + moment.utcOffset() * MINUTE_MS);
+  };
+}
+
+export const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
+
+export const formatClock = localFormat({ timeStyle: 'short' });
+export const formatDayAndMonth = localFormat(DAY_AND_MONTH);
+export const formatWeekdayAndDate = localFormat({
+  ...DAY_AND_MONTH,
+  weekday: 'short',
+});
+export const formatDate = localFormat({ ...DAY_AND_MONTH, year: 'numeric' });
 
 const NEARBY_DAYS = { [-1]: 'yesterday ', 0: '', 1: 'tomorrow ' };
 
 /** "14:02" today; any other day is named: "yesterday 14:02", "Mon 4 Jan 14:02". */
 export function formatMoment(ms, nowMs) {
-  const moment = dayjs(ms);
   const days = Math.round(
-    (moment.startOf('day') - dayjs(nowMs).startOf('day')) / DAY_MS,
+    (dayjs(ms).startOf('day') - dayjs(nowMs).startOf('day')) / DAY_MS,
   );
-  const day =
-    NEARBY_DAYS[days] ??
-    moment.format(Math.abs(days) < 180 ? 'ddd D MMM ' : 'D MMM YYYY ');
-  return day + formatClock(ms);
+  const formatDay = Math.abs(days) < 180 ? formatWeekdayAndDate : formatDate;
+  return (NEARBY_DAYS[days] ?? `${formatDay(ms)} `) + formatClock(ms);
 }
 
 /** "just now", "5 min ago", "3 h ago", "2 days ago". */

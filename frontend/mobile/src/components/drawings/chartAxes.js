@@ -2,24 +2,37 @@
 import { ticks as roundNumbers } from 'd3-array';
 import { scaleTime } from 'd3-scale';
 import dayjs from 'dayjs';
-import { DAY_MS } from '@/utils/time';
+import {
+  DAY_MS,
+  formatClock,
+  formatDayAndMonth,
+  formatWeekdayAndDate,
+  localFormat,
+} from '@/utils/time';
+
+const formatWeekday = localFormat({ weekday: 'short' });
+const formatShortMonth = localFormat({ month: 'short' });
+const formatYear = localFormat({ year: 'numeric' });
+const formatMonthAndYear = ms =>
+  `${formatShortMonth(ms)} ’${dayjs(ms).format('YY')}`;
+const withClock = formatDay => ms => `${formatDay(ms)} ${formatClock(ms)}`;
 
 function tickFormat(moments, spanMs) {
   const allStart = unit =>
     moments.every(moment => moment.isSame(moment.startOf(unit)));
   if (!allStart('day')) {
-    return spanMs > 2 * DAY_MS ? 'ddd HH:mm' : 'HH:mm';
+    return spanMs > 2 * DAY_MS ? withClock(formatWeekday) : formatClock;
   }
   if (spanMs <= 8 * DAY_MS) {
-    return 'ddd';
+    return formatWeekday;
   }
   if (spanMs <= 60 * DAY_MS || !allStart('month')) {
-    return 'D MMM';
+    return formatDayAndMonth;
   }
   if (spanMs <= 400 * DAY_MS) {
-    return 'MMM';
+    return formatShortMonth;
   }
-  return allStart('year') ? 'YYYY' : 'MMM ’YY';
+  return allStart('year') ? formatYear : formatMonthAndYear;
 }
 
 /** Epoch milliseconds, in the phone's time zone. */
@@ -31,10 +44,10 @@ export const timeAxis = {
     const format = tickFormat(moments, toMs - fromMs);
     return moments.map(moment => ({
       x: moment.valueOf(),
-      label: moment.format(format),
+      label: format(moment.valueOf()),
     }));
   },
-  describe: ms => dayjs(ms).format('ddd D MMM HH:mm'),
+  describe: withClock(formatWeekdayAndDate),
 };
 
 /** Any other quantity, such as the seconds of a launch. */

@@ -1,6 +1,5 @@
 // The glance is the one record that widgets and watches show. They keep it for days with no app running,
 // so nothing in it is relative to now. It reaches lock screens, so it holds no VIN or position.
-import dayjs from 'dayjs';
 import { LINK_PREFIX } from '@/config/links';
 import { allowanceFor, FREE_ENTITLEMENT } from '@/models/plan/allowance';
 import { API_ERRORS } from '@/models/status/apiErrors';
@@ -9,6 +8,7 @@ import { WHEELS } from '@/models/status/reading';
 import { describeCharge } from '@/models/status/statusWords';
 import { ALERT_BADGES, WHEEL_NAMES } from '@/models/tires/tireWords';
 import { capitalize, UNKNOWN } from '@/utils/text';
+import { formatClock, formatDayAndMonth } from '@/utils/time';
 import {
   formatDistance,
   formatPressure,
@@ -19,7 +19,7 @@ export const WIDGET_SIZES = ['small', 'medium', 'large'];
 
 const HEADLINE_FIELDS = ['rangeKm', 'socPct', 'chargingState'];
 
-const stamp = ms => dayjs(ms).format('D MMM HH:mm');
+const stamp = ms => `${formatDayAndMonth(ms)} ${formatClock(ms)}`;
 const shortcut = (label, path) => ({ label, link: LINK_PREFIX + path });
 
 function fact(reading, field, { label, value, badges = [], warns }) {

@@ -1,5 +1,5 @@
-import dayjs from 'dayjs';
 import { formatKwh } from '@/utils/energy';
+import { formatMonth } from '@/utils/month';
 import { formatNumber, UNKNOWN } from '@/utils/text';
 import { COMPARED_AFTER_DAYS } from './health';
 
@@ -18,7 +18,7 @@ export function describeRetention(retention) {
     return `Ageing shows once readings are over ${COMPARED_AFTER_DAYS} days apart`;
   }
   const { pct, uncertaintyPct, firstKwh, sinceMs } = retention;
-  const month = dayjs(sinceMs).format('MMMM YYYY');
+  const month = formatMonth(sinceMs);
   return 100 - pct > uncertaintyPct
     ? `Down from ${formatKwh(firstKwh)} in ${month}`
     : `No loss beyond the margin since ${month}`;

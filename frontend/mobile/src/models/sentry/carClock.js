@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { DAY_AND_MONTH, utcFormat } from '@/utils/time';
 
 // The car writes its local time with no zone. It is held and shown as if it were UTC,
 // so that the phone's own zone and summer time never shift it.
@@ -13,6 +14,10 @@ export function readStamp(text) {
   return (date && Date.parse(`${date}T${hour}:${minute}:${second}Z`)) || null;
 }
 
-export const formatCarDay = ms => dayjs.utc(ms).format('ddd D MMM YYYY');
-export const formatCarMinute = ms => dayjs.utc(ms).format('HH:mm');
-export const formatCarSecond = ms => dayjs.utc(ms).format('HH:mm:ss');
+export const formatCarDay = utcFormat({
+  ...DAY_AND_MONTH,
+  weekday: 'short',
+  year: 'numeric',
+});
+export const formatCarMinute = utcFormat({ timeStyle: 'short' });
+export const formatCarSecond = utcFormat({ timeStyle: 'medium' });

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -18,7 +17,7 @@ import {
   RECORD_DAYS,
 } from '@/models/status/requestRecord';
 import { countOf } from '@/utils/text';
-import { formatMoment } from '@/utils/time';
+import { formatMoment, formatWeekdayAndDate } from '@/utils/time';
 import SleepStrip, { StripLegend, StripScale } from './SleepStrip';
 
 const ICONS = {
@@ -34,7 +33,7 @@ const FILTERS = [
 const Day = ({ fromMs, runs, checks, readings, wakes }) => (
   <View>
     <View style={styles.dayWords}>
-      <Text variant="labelLarge">{dayjs(fromMs).format('ddd D MMM')}</Text>
+      <Text variant="labelLarge">{formatWeekdayAndDate(fromMs)}</Text>
       <Caption>
         {wakes + readings + checks === 0
           ? 'No requests'

@@ -30,10 +30,10 @@ test('adds, filters, edits and deletes expenses, with a subtotal for each curren
 
   await press('Service');
   await seeLabel('All time, $1,234.50');
-  await press("Service, $1,234.50, 30 Sep 2026, Bob's; DROP TABLE");
+  await press("Service, $1,234.50, 30 Sept 2026, Bob's; DROP TABLE");
   await fill({ Amount: '$12' });
   await press('Save expense');
-  await press(/^Service, \$12\.00, 30 Sep 2026/);
+  await press(/^Service, \$12\.00, 30 Sept 2026/);
   await press('Delete expense');
   await press('Delete');
   await seeText('Nothing under Service');

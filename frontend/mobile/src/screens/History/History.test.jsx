@@ -71,7 +71,7 @@ test('a snapshot opens with its values, and a dash for each unknown one', async 
     [1, { chargingState: 'Charging', chargerKw: 11, locked: null }],
   ]);
   const user = await openApp('snapshots');
-  expect(await screen.findByText('Friday 19 Jun 2026')).toBeVisible();
+  expect(await screen.findByText('Friday, 19 Jun 2026')).toBeVisible();
   expect(screen.getByText('The free plan shows 7 days')).toBeVisible();
 
   await user.press(

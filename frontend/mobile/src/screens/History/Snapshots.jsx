@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
@@ -12,12 +11,22 @@ import { space } from '@/config/theme';
 import { useGarage } from '@/hooks/garage';
 import { useSnapshots } from '@/hooks/history';
 import { factsOf } from '@/models/history/snapshotWords';
-import { formatClock, formatDate } from '@/utils/time';
+import {
+  DAY_AND_MONTH,
+  formatClock,
+  formatDate,
+  localFormat,
+} from '@/utils/time';
 import NoSnapshots from './NoSnapshots';
 import OlderHistoryPrompt from './OlderHistoryPrompt';
 import SnapshotRow from './SnapshotRow';
 
-const dayOf = ({ takenAtMs }) => dayjs(takenAtMs).format('dddd D MMM YYYY');
+const formatDay = localFormat({
+  ...DAY_AND_MONTH,
+  weekday: 'long',
+  year: 'numeric',
+});
+const dayOf = ({ takenAtMs }) => formatDay(takenAtMs);
 const keyOf = ({ takenAtMs }) => String(takenAtMs);
 
 function SnapshotSheet({ snapshot, units, onDismiss }) {

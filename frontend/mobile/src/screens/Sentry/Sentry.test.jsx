@@ -63,7 +63,7 @@ test('offline and with no car, events are listed by day and can be narrowed to a
   });
 
   expect(await screen.findByText('2 events · 16 clips')).toBeVisible();
-  expect(screen.getByText('Sat 8 Mar 2025')).toBeVisible();
+  expect(screen.getByText('Sat, 8 Mar 2025')).toBeVisible();
   expect(
     await button('Movement nearby, 18:41, Oslo, Sentry · About 2 min'),
   ).toBeVisible();
