@@ -15,14 +15,18 @@ export async function openSqlite(name) {
   const execute = (sql, values = []) =>
     settled((done, fail) => connection.executeSql(sql, values, done, fail));
 
+  async function executeAll(statements) {
+    for (const { sql, values } of statements) {
+      await execute(sql, values);
+    }
+  }
+
   // A full disk makes SQLite roll back by itself. The library's `sqlBatch` would
   // run on after that, and the rest of the batch would be stored without its start.
   async function commit(statements) {
     await execute('BEGIN');
     try {
-      for (const { sql, values } of statements) {
-        await execute(sql, values);
-      }
+      await executeAll(statements);
       await execute('COMMIT');
     } catch (error) {
       await execute('ROLLBACK').catch(logError);
@@ -34,6 +38,8 @@ export async function openSqlite(name) {
     query: (sql, values) =>
       queue.runExclusive(async () => (await execute(sql, values)).rows.raw()),
     batch: statements => queue.runExclusive(() => commit(statements)),
+    /** As `batch`, but with no transaction of its own. */
+    run: statements => queue.runExclusive(() => executeAll(statements)),
     erase: () =>
       queue.runExclusive(() =>
         settled((done, fail) => SQLite.deleteDatabase(file, done, fail)),

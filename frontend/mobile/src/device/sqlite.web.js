@@ -56,6 +56,7 @@ export async function openSqlite(name) {
   return {
     query: (sql, values) => worker.query(name, sql, values).then(toRecords),
     batch: statements => worker.batch(name, statements),
+    run: statements => worker.run(name, statements),
     erase: () => worker.erase(name),
   };
 }

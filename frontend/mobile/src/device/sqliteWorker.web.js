@@ -103,6 +103,13 @@ expose({
         ),
     );
   },
+  async run(name, statements) {
+    const sqlite = await engine;
+    sqlite.wasm.scopedAllocCall(() =>
+      runAll(connections.get(name), statements, createBinder(sqlite)),
+    );
+  },
+
   async erase(name) {
     const files = await pool;
     connections.get(name).close();

@@ -30,6 +30,15 @@ async function openMigrated(name) {
   return connection;
 }
 
+function failToSave(cause) {
+  throw Object.assign(withOutcome('Nothing was saved.', cause), {
+    kind: 'storage',
+  });
+}
+
+const announce = tables =>
+  tablesChanged.emit([...new Set(tables)].filter(Boolean));
+
 function createDatabase(name) {
   const turn = new Mutex();
   let opening = null;
@@ -49,13 +58,30 @@ function createDatabase(name) {
     if (statements.length === 0) {
       return;
     }
-    await (await connect()).batch(statements).catch(cause => {
-      throw Object.assign(withOutcome('Nothing was saved.', cause), {
-        kind: 'storage',
+    await (await connect()).batch(statements).catch(failToSave);
+    announce(statements.map(({ table }) => table));
+  }
+
+  async function writeInPieces(work) {
+    const connection = await connect();
+    const run = statements => connection.run(statements).catch(failToSave);
+    const control = sql => run([{ sql, values: [] }]);
+    const tables = new Set();
+    await control('BEGIN');
+    try {
+      const result = await work(statements => {
+        statements.forEach(({ table }) => tables.add(table));
+        return run(statements);
       });
-    });
-    const tables = new Set(statements.map(({ table }) => table));
-    tablesChanged.emit([...tables].filter(Boolean));
+      await control('COMMIT');
+      return result;
+    } catch (error) {
+      await control('ROLLBACK').catch(logError);
+      throw error;
+    } finally {
+      // After a rollback too, since a screen may have read the pieces meanwhile.
+      announce(tables);
+    }
   }
 
   const database = {
@@ -78,6 +104,12 @@ function createDatabase(name) {
       }
     },
 
+    /**
+     * A commit that is too large to hold in memory. `work(write)` stores statements piece by piece and can read what it
+     * has written. If it throws, or the app is killed, none are stored. Resolves to what `work` gives.
+     */
+    commitInPieces: work => turn.runExclusive(() => writeInPieces(work)),
+
     /** Holds every commit back until `read` is done, so that the tables that it reads agree with each other. */
     readConsistently: read => turn.runExclusive(read),
 
@@ -96,9 +128,12 @@ export const ownerDatabase = createDatabase('owner.db');
 /** The demo has a file of its own, so no query, export or backup can mix it with the owner's data. */
 export const demoDatabase = createDatabase('demo.db');
 
+const refuseWrite = () =>
+  Promise.reject(new UserFacingError('Demo cars are read-only.'));
 const readOnlyDemo = {
   ...demoDatabase,
-  commit: () => Promise.reject(new UserFacingError('Demo cars are read-only.')),
+  commit: refuseWrite,
+  commitInPieces: refuseWrite,
 };
 
 /** The database behind a scope: `{vehicleId, isDemo}`. */

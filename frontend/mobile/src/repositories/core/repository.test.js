@@ -1,4 +1,3 @@
-import { aReading, givenOwner, ownerScope, VIN } from '@test/fixtures';
 import { mergeLatest } from '@/models/status/latestReading';
 import { column } from '@/models/storage/columns';
 import { describeTable } from '@/models/storage/describeTable';
@@ -7,6 +6,7 @@ import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
 import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
 import { saveReading } from '@/services/status/readingService';
 import { loadStoredStatus } from '@/services/status/storedStatusService';
+import { aReading, givenOwner, ownerScope, VIN } from '@test/fixtures';
 import { ownerDatabase as db, tablesChanged } from './database';
 
 const NOON_MS = Date.UTC(2026, 2, 4, 12);
@@ -58,6 +58,25 @@ test('a commit names the tables that it changed, and a failing effect does not u
   stop();
 
   expect(changed.mock.calls).toEqual([[['vehicle']]]);
+  expect(await vehicleRepository.all(db)).toEqual([]);
+});
+
+test('a commit in pieces reads its own writes, and stores all of them or none', async () => {
+  await givenOwner();
+  const removeCar = async write => {
+    await write([vehicleRepository.remove(VIN)]);
+    return vehicleRepository.all(db);
+  };
+
+  await expect(
+    db.commitInPieces(async write => {
+      await removeCar(write);
+      throw new Error('Cancelled');
+    }),
+  ).rejects.toThrow('Cancelled');
+  expect(await vehicleRepository.all(db)).toHaveLength(1);
+
+  expect(await db.commitInPieces(removeCar)).toEqual([]);
   expect(await vehicleRepository.all(db)).toEqual([]);
 });
 
