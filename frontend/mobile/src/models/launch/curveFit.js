@@ -3,7 +3,11 @@
 //
 //   fix(t + lag) = felt(t) × (1 + stretch) + tilt × t
 import { least, range, sum } from 'd3-array';
-import { createBelief, observe, weigh } from '@/models/hud/speed/belief';
+import {
+  createEstimate,
+  measurementUpdate,
+  weightedSum,
+} from '@/models/hud/speed/kalman';
 import { dot, levelled, meanOf, unit } from '@/models/hud/speed/vector';
 import { SECOND_MS } from '@/utils/time';
 import { speedOn } from './speedCurve';
@@ -35,20 +39,20 @@ export function feltCurve({ startMs, gravity, samples }) {
 }
 
 function fitWithLag(felt, fixes, lagS) {
-  const belief = createBelief([STRETCH, TILT_MPS2]);
+  const estimate = createEstimate([STRETCH, TILT_MPS2]);
   const gaps = fixes.map(fix => {
     const atS = Math.max(0, fix.atS - lagS);
     const feltMps = speedOn(felt, atS);
-    return { mix: [feltMps, atS], gapMps: fix.speedMps - feltMps };
+    return { row: [feltMps, atS], gapMps: fix.speedMps - feltMps };
   });
-  gaps.forEach(({ mix, gapMps }) =>
-    observe(belief, mix, gapMps, FIX_NOISE_MPS ** 2),
+  gaps.forEach(({ row, gapMps }) =>
+    measurementUpdate(estimate, row, gapMps, FIX_NOISE_MPS ** 2),
   );
 
-  const [stretch, tiltMps2] = belief.mean;
+  const [stretch, tiltMps2] = estimate.state;
   const misfit = sum(
     gaps,
-    ({ mix, gapMps }) => (gapMps - weigh(mix, belief.mean)) ** 2,
+    ({ row, gapMps }) => (gapMps - weightedSum(row, estimate.state)) ** 2,
   );
   const cost =
     misfit / FIX_NOISE_MPS ** 2 +

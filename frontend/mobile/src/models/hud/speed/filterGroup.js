@@ -2,46 +2,47 @@ import { sum } from 'd3-array';
 import { createSpeedFilter } from './speedFilter';
 
 // The chance, at each fix, that conditions have changed in another filter's favour.
-const SWITCH_CHANCE = 0.02;
+const SWITCH_PROBABILITY = 0.02;
 
-export function asShares(weights) {
+export function normalized(weights) {
   const total = sum(weights);
   return weights.map(weight => weight / total);
 }
 
-export const blend = (states, shares) =>
-  states[0].map((_, unknown) =>
+export const meanState = (states, weights) =>
+  states[0].map((_, variable) =>
     states.reduce(
-      (total, state, index) => total + state[unknown] * shares[index],
+      (total, state, index) => total + state[variable] * weights[index],
       0,
     ),
   );
 
-/**
- * One filter for each temper (a guess at how noisy the sensors are), used as a single filter.
- * Each has a say in proportion to how well it has foretold the fixes.
- */
-export function createFilterGroup(tempers, up) {
-  const filters = tempers.map(temper => createSpeedFilter(temper, up));
+/** One filter for each noise model, used as a single filter. Each is weighted by its recent likelihoods. */
+export function createFilterGroup(noiseModels, up) {
+  const filters = noiseModels.map(model => createSpeedFilter(model, up));
   const states = filters.map(filter => filter.state);
-  let shares = asShares(filters.map(() => 1));
+  let weights = normalized(filters.map(() => 1));
+
+  const inEach = step => input =>
+    filters.forEach(filter => filter[step](input));
 
   return {
-    state: () => blend(states, shares),
+    state: () => meanState(states, weights),
     axisVariance: () =>
-      sum(filters, (filter, index) => filter.axisVariance() * shares[index]),
-    aim: forward => filters.forEach(filter => filter.aim(forward)),
-    advance: span => filters.forEach(filter => filter.advance(span)),
-    nudge: measured => filters.forEach(filter => filter.nudge(measured)),
-    restart: measured => filters.forEach(filter => filter.restart(measured)),
+      sum(filters, (filter, index) => filter.axisVariance() * weights[index]),
+    predict: inEach('predict'),
+    updateWeakly: inEach('updateWeakly'),
+    updateAxis: inEach('updateAxis'),
+    reset: inEach('reset'),
 
-    correct(measured) {
-      const weights = filters.map(
+    /** Returns the measurement's likelihood. */
+    update(measured) {
+      const joint = filters.map(
         (filter, index) =>
-          filter.correct(measured) * (shares[index] + SWITCH_CHANCE),
+          filter.update(measured) * (weights[index] + SWITCH_PROBABILITY),
       );
-      shares = asShares(weights);
-      return sum(weights);
+      weights = normalized(joint);
+      return sum(joint);
     },
   };
 }

@@ -1,17 +1,17 @@
 // Two views of the speed compete: the lag bank's, which needs the phone to sit firmly, and
-// that of GPS alone. Trust goes to whichever has lately foretold the fixes better.
+// that of GPS alone. Trust goes to whichever has lately predicted the fixes better.
 import { SECOND_MS } from '@/utils/time';
-import { blend } from './filterGroup';
+import { meanState } from './filterGroup';
 import { createFirstMove } from './firstMove';
 import { createGpsAlone } from './gpsAlone';
 import { createLagBank } from './lagBank';
-import { createReceiverOdds } from './receivers';
+import { createReceiverPosterior } from './receivers';
 import { createRepeatWatch } from './repeats';
 import { axisOf, speedAfter } from './speedFilter';
 import { BEYOND_DOUBT, isFirm, isLost, trustAfter, trustOf } from './trust';
 import { minus, ZERO } from './vector';
 
-// Foretelling a standstill proves nothing, but doing this much worse than GPS alone does.
+// Predicting a standstill proves nothing, but doing this much worse than GPS alone does.
 const PLAIN_FAILURE = 0.25;
 
 // With nothing else to go by, GPS alone may smooth a plausible fix but not argue with it.
@@ -21,8 +21,8 @@ const LEFT_BEHIND_MPS = 2;
 const UNFELT_LEAD_MPS = 1.2;
 
 export function createFusion() {
-  const odds = createReceiverOdds();
-  const gpsAlone = createGpsAlone(odds);
+  const posterior = createReceiverPosterior();
+  const gpsAlone = createGpsAlone(posterior);
   const noveltyOf = createRepeatWatch();
   let trail = null;
   let bank = null;
@@ -37,49 +37,55 @@ export function createFusion() {
     const mounted = bank?.stateAt(last.atMs) ?? blind;
     const certainty = bank?.certainty() ?? 0;
     forecast = {
-      state: blend([mounted, blind], [trust.share, 1 - trust.share]),
+      state: meanState([mounted, blind], [trust.weight, 1 - trust.weight]),
       axis: axisOf(mounted),
       certainty,
-      isLearnt: isFirm(trust) && certainty > BEYOND_DOUBT && odds.knowsLag(),
-      gained: trail?.gainedBy(last.atMs),
+      isLearnt:
+        isFirm(trust) && certainty > BEYOND_DOUBT && posterior.knowsLag(),
+      deltaV: trail?.deltaVAt(last.atMs),
     };
   }
 
   function compete(measured) {
-    const blindFit = gpsAlone.correct(measured);
-    if (trust.share < 0.5 && gpsAlone.missMps(measured) > LEFT_BEHIND_MPS) {
-      gpsAlone.restart(measured);
+    const blindLikelihood = gpsAlone.update(measured);
+    if (
+      trust.weight < 0.5 &&
+      gpsAlone.residualMps(measured) > LEFT_BEHIND_MPS
+    ) {
+      gpsAlone.reset(measured);
     }
-    const advantage = bank ? bank.correct(measured) / blindFit : null;
-    if (bank && (measured.speedMps > 0 || advantage < PLAIN_FAILURE)) {
-      trust = trustAfter(trust, advantage);
+    const likelihoodRatio = bank
+      ? bank.update(measured) / blindLikelihood
+      : null;
+    if (bank && (measured.speedMps > 0 || likelihoodRatio < PLAIN_FAILURE)) {
+      trust = trustAfter(trust, likelihoodRatio);
     }
   }
 
   const STEPS = {
     new: compete,
     stale(measured) {
-      gpsAlone.nudge(measured);
-      bank?.nudge(measured);
+      gpsAlone.updateWeakly(measured);
+      bank?.updateWeakly(measured);
     },
     insistent(measured) {
       compete(measured);
-      gpsAlone.restart(measured);
+      gpsAlone.reset(measured);
     },
     afresh(measured) {
-      gpsAlone.restart(measured);
-      bank?.restart(measured);
+      gpsAlone.reset(measured);
+      bank?.reset(measured);
     },
   };
 
-  function aimIfSettingOff(measured) {
+  function alignIfSettingOff(measured) {
     const push = bank && firstMove.add(measured);
     if (push) {
       // Starting over from before the push, the filters know all the speed that it has given.
       const [first, second] = push.stoodAtMs.map(atMs => ({ ...last, atMs }));
-      bank = createLagBank(trail, odds, first);
-      bank.aim(push.forward);
-      bank.correct(second);
+      bank = createLagBank(trail, posterior, first);
+      bank.updateAxis(push.forward);
+      bank.update(second);
       trust = trustOf(BEYOND_DOUBT);
     }
   }
@@ -89,7 +95,7 @@ export function createFusion() {
       trail &&
       (!bank || isLost(trust) || firstMove.mayHaveReversed(measured))
     ) {
-      bank = createLagBank(trail, odds, measured);
+      bank = createLagBank(trail, posterior, measured);
       firstMove = createFirstMove(trail, measured);
       trust = trustOf(0.5);
     }
@@ -110,7 +116,7 @@ export function createFusion() {
     add(measured, afresh) {
       const expectedMps = bank?.expectedMps(measured.atMs) ?? null;
       const novelty = noveltyOf(measured.speedMps, expectedMps, isFirm(trust));
-      aimIfSettingOff(measured);
+      alignIfSettingOff(measured);
       STEPS[afresh ? 'afresh' : novelty](measured);
       relearnIfInDoubt(measured);
       last = measured;
@@ -125,7 +131,7 @@ export function createFusion() {
     speedAt(atMs) {
       const carriedMps = speedAfter(forecast.state, {
         seconds: (atMs - last.atMs) / SECOND_MS,
-        gained: trail ? minus(trail.gainedBy(atMs), forecast.gained) : ZERO,
+        deltaV: trail ? minus(trail.deltaVAt(atMs), forecast.deltaV) : ZERO,
       });
       const boldMps = Math.max(0, carriedMps - last.speedMps - UNFELT_LEAD_MPS);
       return carriedMps - boldMps * (1 - forecast.certainty);

@@ -3,10 +3,10 @@ import { createFilterGroup } from './filterGroup';
 import { stateAfter, withDriftWithin } from './speedFilter';
 import { ZERO } from './vector';
 
-const TEMPERS = [
-  { noiseMps: 0.15, wanderMps2: 0.5 },
-  { noiseMps: 0.3, wanderMps2: 3 },
-  { noiseMps: 1.2, wanderMps2: 0.5 },
+const NOISE_MODELS = [
+  { measurementNoiseMps: 0.15, processNoiseMps2: 0.5 },
+  { measurementNoiseMps: 0.3, processNoiseMps2: 3 },
+  { measurementNoiseMps: 1.2, processNoiseMps2: 0.5 },
 ];
 
 // Hard acceleration ends without warning, so a fix is never carried forward faster than this.
@@ -14,31 +14,31 @@ const BLIND_LIMIT_MPS2 = 2.5;
 
 const blindSpan = ms => ({
   seconds: Math.max(0, ms) / SECOND_MS,
-  gained: ZERO,
+  deltaV: ZERO,
 });
 
 /** The speed by the fixes and their trend, with the lag bank's steps. */
-export function createGpsAlone(odds) {
-  const group = createFilterGroup(TEMPERS, null);
+export function createGpsAlone(posterior) {
+  const group = createFilterGroup(NOISE_MODELS, null);
   let lastMs = Infinity;
 
   const atFix = step => measured => {
-    group.advance(blindSpan(measured.atMs - lastMs));
+    group.predict(blindSpan(measured.atMs - lastMs));
     lastMs = measured.atMs;
     return group[step](measured);
   };
 
   return {
-    correct: atFix('correct'),
-    nudge: atFix('nudge'),
-    restart: atFix('restart'),
-    missMps: ({ speedMps }) => Math.abs(group.state()[0] - speedMps),
+    update: atFix('update'),
+    updateWeakly: atFix('updateWeakly'),
+    reset: atFix('reset'),
+    residualMps: ({ speedMps }) => Math.abs(group.state()[0] - speedMps),
 
     /** The state as the last fix arrived, carried across the likely lag by the trend. */
     state: () =>
       stateAfter(
         withDriftWithin(group.state(), BLIND_LIMIT_MPS2),
-        blindSpan(odds.likelyLagMs()),
+        blindSpan(posterior.meanLagMs()),
       ),
   };
 }

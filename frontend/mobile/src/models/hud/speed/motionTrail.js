@@ -10,14 +10,14 @@ const MARK_EVERY_MS = 100;
  */
 export function createMotionTrail(startMs, resting) {
   let lastSample = resting;
-  let latest = { atMs: startMs, gained: ZERO };
+  let latest = { atMs: startMs, deltaV: ZERO };
   const marks = [latest];
 
   function add(sample) {
     const felt = minus(toward(lastSample, sample, 0.5), resting);
     const stepS = (sample.atMs - latest.atMs) / SECOND_MS;
     lastSample = sample;
-    latest = { atMs: sample.atMs, gained: plus(latest.gained, felt, stepS) };
+    latest = { atMs: sample.atMs, deltaV: plus(latest.deltaV, felt, stepS) };
     if (latest.atMs - marks.at(-1).atMs >= MARK_EVERY_MS) {
       marks.push(latest);
     }
@@ -27,26 +27,26 @@ export function createMotionTrail(startMs, resting) {
   }
 
   /** The speed gained along each of the phone's axes, from the trail's start until a moment. */
-  function gainedBy(atMs) {
+  function deltaVAt(atMs) {
     if (atMs >= latest.atMs) {
-      return latest.gained;
+      return latest.deltaV;
     }
     const index = marks.findLastIndex(mark => mark.atMs <= atMs);
     if (index < 0) {
-      return marks[0].gained;
+      return marks[0].deltaV;
     }
     const before = marks[index];
     const after = marks[index + 1] ?? latest;
     const share = (atMs - before.atMs) / (after.atMs - before.atMs);
-    return toward(before.gained, after.gained, share);
+    return toward(before.deltaV, after.deltaV, share);
   }
 
   const meanBetween = (fromMs, toMs) =>
     plus(
       resting,
-      minus(gainedBy(toMs), gainedBy(fromMs)),
+      minus(deltaVAt(toMs), deltaVAt(fromMs)),
       SECOND_MS / (toMs - fromMs),
     );
 
-  return { resting, add, gainedBy, meanBetween };
+  return { resting, add, deltaVAt, meanBetween };
 }

@@ -1,8 +1,8 @@
 // A fix tells the speed of some time ago, and its timestamp does not say how long ago. A receiver
 // is late partly by a plain delay, and partly because it averages over a fading past.
 import { cross } from 'd3-array';
-import { weigh } from './belief';
-import { asShares } from './filterGroup';
+import { normalized } from './filterGroup';
+import { weightedSum } from './kalman';
 
 const LAGS_MS = [
   100, 250, 400, 550, 700, 900, 1150, 1400, 1700, 2000, 2300, 2650, 3000, 3500,
@@ -17,12 +17,12 @@ const QUARTER_AGES = [0.137, 0.477, 1, 2.386];
 
 // Lags are taken to be log-normal.
 const USUAL_LAG_MS = 750;
-const LAG_SPREAD = 0.9;
+const LOG_LAG_DEVIATION = 0.9;
 
 const KNOWN_WITHIN_MS = 100;
 
 // Old evidence fades over some five minutes, in case the receiver changes its ways.
-const EVIDENCE_KEPT = 0.997;
+const FORGETTING_FACTOR = 0.997;
 
 /** The candidates. Each reports the mean of the speeds `agesMs` ago, which is `lagMs` on average. */
 export const RECEIVERS = cross(LAGS_MS, AVERAGING_SHARES, (lagMs, share) => {
@@ -32,36 +32,37 @@ export const RECEIVERS = cross(LAGS_MS, AVERAGING_SHARES, (lagMs, share) => {
 });
 
 const LAG_OF_EACH_MS = RECEIVERS.map(({ lagMs }) => lagMs);
-const PRIOR = LAG_OF_EACH_MS.map(
-  lagMs => -((Math.log(lagMs / USUAL_LAG_MS) / LAG_SPREAD) ** 2) / 2,
+const LOG_PRIOR = LAG_OF_EACH_MS.map(
+  lagMs => -((Math.log(lagMs / USUAL_LAG_MS) / LOG_LAG_DEVIATION) ** 2) / 2,
 );
 
-function sharesGiven(evidence) {
-  const scores = evidence.map((score, index) => score + PRIOR[index]);
+function probabilitiesGiven(logLikelihoods) {
+  const scores = logLikelihoods.map((score, index) => score + LOG_PRIOR[index]);
   const best = Math.max(...scores);
-  return asShares(scores.map(score => Math.exp(score - best)));
+  return normalized(scores.map(score => Math.exp(score - best)));
 }
 
 /** How likely each candidate is to be this phone's receiver, which outlasts a mounting. */
-export function createReceiverOdds() {
-  let evidence = RECEIVERS.map(() => 0);
-  let shares = sharesGiven(evidence);
+export function createReceiverPosterior() {
+  let logLikelihoods = RECEIVERS.map(() => 0);
+  let probabilities = probabilitiesGiven(logLikelihoods);
 
-  const likelyLagMs = () => weigh(shares, LAG_OF_EACH_MS);
+  const meanLagMs = () => weightedSum(probabilities, LAG_OF_EACH_MS);
 
   return {
-    shares: () => shares,
-    likelyLagMs,
+    probabilities: () => probabilities,
+    meanLagMs,
     knowsLag() {
-      const meanMs = likelyLagMs();
-      const misses = LAG_OF_EACH_MS.map(lagMs => Math.abs(lagMs - meanMs));
-      return weigh(shares, misses) < KNOWN_WITHIN_MS;
+      const meanMs = meanLagMs();
+      const deviations = LAG_OF_EACH_MS.map(lagMs => Math.abs(lagMs - meanMs));
+      return weightedSum(probabilities, deviations) < KNOWN_WITHIN_MS;
     },
-    learn(likelihoods) {
-      evidence = evidence.map(
-        (score, index) => score * EVIDENCE_KEPT + Math.log(likelihoods[index]),
+    update(likelihoods) {
+      logLikelihoods = logLikelihoods.map(
+        (score, index) =>
+          score * FORGETTING_FACTOR + Math.log(likelihoods[index]),
       );
-      shares = sharesGiven(evidence);
+      probabilities = probabilitiesGiven(logLikelihoods);
     },
   };
 }

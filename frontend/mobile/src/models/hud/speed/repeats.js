@@ -26,7 +26,7 @@ export function createRepeatWatch() {
   /**
    * 'new', 'stale', or 'insistent' once a repeat has gone on too long to be stale.
    * `expectedMps` is what the accelerometer makes of this fix, or null without one;
-   * it is `trusted` once it has been foretelling the fixes.
+   * it is `trusted` once it has been predicting the fixes.
    */
   return (speedMps, expectedMps, trusted) => {
     const same = speedMps === lastMps;
