@@ -1,5 +1,5 @@
 import { pairs, sum } from 'd3-array';
-import { isDriving } from '@/models/status/reading';
+import { isDriving, rangeToShowKm } from '@/models/status/reading';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 import { holdsBackCharge } from './capacity';
 
@@ -11,10 +11,13 @@ const SAME_PLACE_KM = 0.05;
 const MOST_RECOVERED_KM = 5;
 
 // A car on a live cable draws from the wall, and would pass for one that loses nothing.
-const UNPOWERED_STATES = ['Disconnected', 'NoPower'];
+export const drawsOnItsBattery = ({ chargingState }) =>
+  chargingState === 'Disconnected' || chargingState === 'NoPower';
 
+// Half an hour of heating costs more than a day of standing.
 const restsOnItsBattery = snapshot =>
-  UNPOWERED_STATES.includes(snapshot.chargingState) &&
+  drawsOnItsBattery(snapshot) &&
+  !snapshot.climateOn &&
   snapshot.odometerKm !== null &&
   snapshot.rangeKm > 0 &&
   snapshot.socPct > 0 &&
@@ -28,9 +31,13 @@ const stayedParked = (before, after) =>
   after.energyAddedKwh === before.energyAddedKwh &&
   after.rangeKm - before.rangeKm <= MOST_RECOVERED_KM;
 
-// Sentry arms only once the owner has left, so an unlocked car says nothing about the hours that follow.
-const sentryBetween = (before, after) =>
-  before.locked && before.sentryOn === after.sentryOn ? after.sentryOn : null;
+// Sentry arms only once the owner has left, so after an unlocked car only the later snapshot can show it.
+function sentryBetween(before, after) {
+  if (!before.locked) {
+    return after.sentryOn || null;
+  }
+  return before.sentryOn === after.sentryOn ? after.sentryOn : null;
+}
 
 /** Unbroken stretches of parking. `sentryOn` is null where it is not known to have stayed the same. */
 function parkedSpans(snapshots) {
@@ -58,13 +65,13 @@ function drainOver(spans) {
   }
   // Range is far finer than whole percent, so the loss is measured in it and converted.
   const lostKm = sum(spans, ({ first, last }) => first.rangeKm - last.rangeKm);
-  const pctPerKm =
-    sum(spans, ({ first }) => first.socPct) /
+  const ratedKmPerDay = (Math.max(0, lostKm) * DAY_MS) / parkedMs;
+  const perRatedKm = valueIn =>
+    sum(spans, ({ first }) => valueIn(first)) /
     sum(spans, ({ first }) => first.rangeKm);
-  const kmPerDay = (Math.max(0, lostKm) * DAY_MS) / parkedMs;
   return {
-    kmPerDay,
-    pctPerDay: kmPerDay * pctPerKm,
+    kmPerDay: ratedKmPerDay * perRatedKm(rangeToShowKm),
+    pctPerDay: ratedKmPerDay * perRatedKm(({ socPct }) => socPct),
     parkedMs,
     spanCount: spans.length,
   };
@@ -85,4 +92,20 @@ export function measureParkedDrain(snapshots) {
       sentryOff: withSentry(false),
     }
   );
+}
+
+/** The one figure of a measured drain that best fits a car with Sentry on or off, with its `label`. */
+export function drainToShow(drain, sentryOn) {
+  if (!drain) {
+    return null;
+  }
+  const { sentryOn: guarding, sentryOff: resting, ...overall } = drain;
+  if (guarding && (sentryOn || !resting)) {
+    return { ...guarding, sentry: true, label: 'Sentry drain' };
+  }
+  return {
+    ...(resting ?? overall),
+    sentry: resting ? false : null,
+    label: 'Parked drain',
+  };
 }

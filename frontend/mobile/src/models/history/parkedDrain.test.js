@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { HOUR_MS } from '@/utils/time';
 import { aReading } from '@test/fixtures';
-import { measureParkedDrain } from './parkedDrain';
+import { drainToShow, measureParkedDrain } from './parkedDrain';
 
 const at = (hour, rangeKm, changes) =>
   aReading(hour * HOUR_MS, {
@@ -77,4 +77,51 @@ test('does not call a stay sentry-free that began before the car was locked', ()
 
 test('a car that found a little range again lost nothing', () => {
   expect(measureParkedDrain([at(0, 400), at(12, 402)]).kmPerDay).toBe(0);
+});
+
+test('what the climate used is not drain', () => {
+  const level = socPct => ({
+    socPct,
+    shownSocPct: socPct,
+    usableSocPct: socPct,
+  });
+  const drain = measureParkedDrain([
+    at(0, 275, level(55)),
+    at(24, 265, level(53)),
+    at(24.5, 255, { ...level(51), climateOn: true }),
+  ]);
+  expect(drain.pctPerDay).toBeCloseTo(2);
+});
+
+test('gives the loss in the range that the car shows', () => {
+  expect(
+    measureParkedDrain([
+      at(0, 400, { shownRangeKm: 320 }),
+      at(24, 395, { shownRangeKm: 316 }),
+    ]),
+  ).toMatchObject({ kmPerDay: 4, pctPerDay: 1 });
+});
+
+describe('the one figure to show', () => {
+  const guarding = { odometerKm: 12_030, sentryOn: true };
+  const resting = [at(0, 400), at(12, 399)];
+  const guarded = [at(13, 360, guarding), at(21, 348, guarding)];
+  const armedOnLeaving = [
+    at(13, 360, { ...guarding, locked: false, sentryOn: false }),
+    guarded[1],
+  ];
+  const noSentryFitted = resting.map(one => ({ ...one, sentryOn: null }));
+
+  test.each([
+    ['with Sentry on', [...resting, ...guarded], true, 'Sentry drain', 36],
+    ['with Sentry off', [...resting, ...guarded], false, 'Parked drain', 2],
+    ['measured only with Sentry', guarded, false, 'Sentry drain', 36],
+    ['armed after the first reading', armedOnLeaving, true, 'Sentry drain', 36],
+    ['of a car without Sentry', noSentryFitted, null, 'Parked drain', 2],
+  ])('%s', (name, snapshots, sentryOn, label, kmPerDay) => {
+    expect(drainToShow(measureParkedDrain(snapshots), sentryOn)).toMatchObject({
+      label,
+      kmPerDay,
+    });
+  });
 });

@@ -48,7 +48,7 @@ export const snapshotRepository = {
   batteryTrail: (db, vehicleId, sinceMs) =>
     table.select(
       db,
-      `SELECT takenAtMs, rangeKm, socPct, shownSocPct, usableSocPct, chargingState,
+      `SELECT takenAtMs, rangeKm, shownRangeKm, socPct, shownSocPct, usableSocPct, chargingState,
          energyAddedKwh, odometerKm, gear, fastCharger, climateOn, locked, sentryOn
        FROM snapshot WHERE vehicleId = ? AND takenAtMs >= ? ORDER BY takenAtMs`,
       [vehicleId, sinceMs],

@@ -1,0 +1,356 @@
+import { range } from 'd3-array';
+import dayjs from 'dayjs';
+import fc from 'fast-check';
+import { mergeLatest } from '@/models/status/latestReading';
+import { blankReading, CHARGING_STATES } from '@/models/status/reading';
+import { DAY_MS, MINUTE_MS } from '@/utils/time';
+import { aReading, VIN } from '@test/fixtures';
+import { outlookAt } from './outlook';
+import { describeOutlook } from './outlookWords';
+
+const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri'];
+
+/** "Tue 07:00", in the week of Monday 11 January 2027. */
+function at(moment) {
+  const [day, time] = moment.split(' ');
+  return dayjs(`2027-01-${11 + DAYS.indexOf(day)}T${time}`).valueOf();
+}
+
+const check = awake => moment => ({
+  atMs: at(moment),
+  awake,
+  inBackground: true,
+});
+const [awake, asleep] = [check(true), check(false)];
+const every20Min = (from, to, state) =>
+  range(at(from), at(to) + 1, 20 * MINUTE_MS).map(atMs => ({
+    ...state(from),
+    atMs,
+  }));
+
+const read = (moment, changes, facts) => ({
+  reading: mergeLatest(null, aReading(at(moment), changes)),
+  checks: [],
+  drain: null,
+  lastSlowCharge: null,
+  atHome: null,
+  ...facts,
+});
+
+function described(facts, nowMs) {
+  const outlook = outlookAt(facts, nowMs);
+  const units = { distance: 'km' };
+  return {
+    ...outlook,
+    ...describeOutlook(outlook, { name: 'Juniper', units, nowMs }),
+  };
+}
+
+const seen = (facts, moment, checks = [asleep(moment)]) =>
+  described({ ...facts, checks }, at(moment));
+
+const CHARGING = {
+  socPct: 63,
+  rangeKm: 307,
+  chargingState: 'Charging',
+  chargerKw: 11,
+  minutesToLimit: 78,
+};
+
+describe('a running charge', () => {
+  const evening = read('Mon 18:08', CHARGING);
+
+  test('is fresh at first, with nothing to add', () => {
+    expect(seen(evening, 'Mon 18:08', [])).toMatchObject({
+      freshness: 'fresh',
+      age: 'Just now · as of 18:08',
+      note: null,
+    });
+  });
+
+  test('rises towards the limit', () => {
+    expect(seen(evening, 'Mon 18:45', []).note).toMatchObject({
+      headline: 'Probably 71% now, 346 km',
+      detail: 'The charge is due to end at 19:26.',
+    });
+  });
+
+  test('has reached the limit by the morning', () => {
+    expect(seen(evening, 'Tue 07:10')).toMatchObject({
+      freshness: 'older',
+      age: '13 h ago · as of yesterday 18:08',
+      note: {
+        headline: 'Probably 80% now, 390 km',
+        detail: 'The charge was due to end yesterday 19:26.',
+      },
+    });
+  });
+
+  test('gives the range as the car shows it', () => {
+    const ideal = read('Mon 18:08', { ...CHARGING, shownRangeKm: 252 });
+    expect(seen(ideal, 'Tue 07:00').rangeKm).toBe(320);
+  });
+
+  test('explains being awake until its end, and a wake in the night', () => {
+    const checks = [
+      ...every20Min('Mon 18:20', 'Mon 19:40', awake),
+      asleep('Mon 20:00'),
+      awake('Tue 03:00'),
+    ];
+    expect(seen(evening, 'Tue 07:00', checks).doubt).toBeNull();
+  });
+
+  test('does not explain being awake later that evening', () => {
+    const checks = [asleep('Mon 20:00'), awake('Mon 21:00')];
+    expect(seen(evening, 'Tue 07:00', checks).note.detail).toBe(
+      'Juniper was seen awake yesterday 21:00. If it has not moved, it is at about 80%.',
+    );
+  });
+
+  test('stopped early if the car slept through it', () => {
+    expect(seen(evening, 'Mon 21:00', [asleep('Mon 18:40')])).toMatchObject({
+      socPct: 70,
+      note: {
+        tone: 'doubt',
+        detail:
+          'Juniper was asleep at 18:40, when it should have been charging.',
+      },
+    });
+  });
+
+  test('is trusted overnight only where the car is likely to stay', () => {
+    const doubtful = (moment, atHome) =>
+      seen(read(moment, CHARGING, { atHome }), 'Tue 07:00').mayHaveChanged;
+    expect(doubtful('Mon 13:00', true)).toBe(false);
+    expect(doubtful('Mon 09:00', null)).toBe(true);
+    expect(doubtful('Mon 18:08', false)).toBe(true);
+  });
+
+  test('is in doubt once the morning has gone by unchecked', () => {
+    expect(seen(evening, 'Tue 09:00').note).toMatchObject({
+      headline: 'This may have changed',
+      detail:
+        'Juniper went unchecked for 15 hours. If it has not moved, it is at about 80%.',
+    });
+  });
+
+  test('goes by its power when the car gives no time', () => {
+    const untimed = read('Mon 18:00', { ...CHARGING, minutesToLimit: 0 });
+    expect(seen(untimed, 'Mon 18:30', []).note).toMatchObject({
+      headline: 'Probably 70% now, 341 km',
+      detail: 'It was charging to 80%.',
+    });
+  });
+});
+
+describe('a scheduled charge', () => {
+  const WAITING = {
+    socPct: 50,
+    rangeKm: 250,
+    chargingState: 'Stopped',
+    chargeStartsAtMs: at('Mon 23:00'),
+  };
+  const waiting = read('Mon 18:00', WAITING);
+
+  test('changes nothing until it starts', () => {
+    expect(seen(waiting, 'Mon 22:00')).toMatchObject({
+      socPct: 50,
+      note: null,
+      forecast: 'Charging starts at 23:00',
+    });
+  });
+
+  test('is done by the morning, with no end claimed for an unknown charger', () => {
+    expect(seen(waiting, 'Tue 07:00').note).toMatchObject({
+      headline: 'Probably 80% now, 400 km',
+      detail: 'A charge to 80% was due to start yesterday 23:00.',
+    });
+  });
+
+  test('goes at the pace of the last charge seen', () => {
+    const lastSlowCharge = {
+      socPct: 60,
+      chargeLimitPct: 80,
+      minutesToLimit: 240,
+    };
+    expect(seen({ ...waiting, lastSlowCharge }, 'Tue 01:00', [])).toMatchObject(
+      {
+        socPct: 60,
+        chargeEndsAtMs: at('Tue 05:00'),
+      },
+    );
+  });
+
+  test('did not start if the car slept on', () => {
+    expect(seen(waiting, 'Tue 07:00', [asleep('Mon 23:20')]).doubt.reason).toBe(
+      'chargeCutShort',
+    );
+  });
+
+  test('needs the cable', () => {
+    const unplugged = read('Mon 21:00', {
+      ...WAITING,
+      chargingState: 'Disconnected',
+    });
+    expect(seen(unplugged, 'Tue 06:00').socPct).toBe(50);
+  });
+});
+
+describe('drain', () => {
+  const drain = {
+    pctPerDay: 4,
+    sentryOn: { pctPerDay: 8 },
+    sentryOff: { pctPerDay: 1.5 },
+  };
+
+  test('lowers a parked car at its own rate without Sentry', () => {
+    const parked = read('Mon 08:00', { socPct: 60, rangeKm: 300 }, { drain });
+    const checks = every20Min('Mon 08:20', 'Wed 08:00', asleep);
+    expect(seen(parked, 'Wed 08:00', checks).note).toMatchObject({
+      headline: 'Probably 57% now, 285 km',
+      detail: 'Parked, it loses about 1.5% a day.',
+    });
+  });
+
+  test('with Sentry is named, and ends at 20%', () => {
+    const guarding = read(
+      'Mon 22:00',
+      { socPct: 36, sentryOn: true },
+      { drain },
+    );
+    expect(seen(guarding, 'Mon 22:01', []).forecast).toBe(
+      'Reaches 20% on Wednesday',
+    );
+    expect(seen(guarding, 'Tue 07:00', [awake('Tue 06:00')]).note.detail).toBe(
+      'With Sentry on it loses about 8% a day. At that rate it reaches 20% tomorrow.',
+    );
+    expect(seen(guarding, 'Fri 22:00').socPct).toBe(20);
+  });
+
+  test.each([
+    ['it was never measured', {}, null],
+    ['the car is on a live cable', { chargingState: 'Complete' }, drain],
+    ['only Sentry’s is known', {}, { ...drain, sentryOff: null }],
+    ['Sentry’s is unknown', { sentryOn: true }, { ...drain, sentryOn: null }],
+  ])('is not assumed when %s', (name, changes, measured) => {
+    expect(
+      seen(read('Mon 08:00', changes, { drain: measured }), 'Thu 08:00'),
+    ).toMatchObject({
+      socPct: 72,
+      estimated: false,
+    });
+  });
+});
+
+describe('doubt', () => {
+  const atWork = read('Mon 08:00');
+
+  test.each([
+    ['driving', { gear: 'D' }],
+    ['fastCharger', { ...CHARGING, fastCharger: true }],
+    ['chargeUnknown', { ...CHARGING, chargeLimitPct: null }],
+    ['inUse', { userPresent: true }],
+    ['inUse', { climateOn: true }],
+  ])('follows from %s, but not at once', (reason, changes) => {
+    const facts = read('Mon 08:00', changes);
+    expect(seen(facts, 'Mon 08:01', []).freshness).toBe('fresh');
+    expect(seen(facts, 'Mon 10:00').doubt).toEqual({ reason });
+  });
+
+  test('spares a car that fell asleep straight after its driver left', () => {
+    const left = read('Mon 08:00', { userPresent: true });
+    expect(seen(left, 'Mon 10:00', [asleep('Mon 08:25')]).doubt).toBeNull();
+  });
+
+  test('counts each spell awake once, and not the time taken to fall asleep', () => {
+    const checks = [
+      awake('Mon 08:10'),
+      asleep('Mon 08:30'),
+      ...every20Min('Mon 12:00', 'Mon 13:00', awake),
+      asleep('Mon 14:00'),
+      awake('Mon 17:00'),
+    ];
+    expect(seen(atWork, 'Mon 19:00', checks).note).toMatchObject({
+      headline: 'This has probably changed',
+      detail: 'Juniper was seen awake 2 times since.',
+    });
+  });
+
+  test('waits for the reading that follows when the open app finds the car awake', () => {
+    const checks = [{ ...awake('Mon 09:00'), inBackground: false }];
+    expect(seen(atWork, 'Mon 09:00', checks).mayHaveChanged).toBe(false);
+    expect(seen(atWork, 'Mon 09:02', checks).mayHaveChanged).toBe(true);
+  });
+
+  test('is kept off by checks too close for a drive, and not by sparse ones', () => {
+    const close = every20Min('Mon 08:20', 'Mon 20:00', asleep);
+    const sparse = ['Mon 12:00', 'Mon 16:00', 'Mon 20:00'].map(asleep);
+    expect(seen(atWork, 'Mon 20:00', close).freshness).toBe('older');
+    expect(seen(atWork, 'Mon 20:00', sparse).freshness).toBe('doubtful');
+  });
+
+  test('learns nothing from checks while Sentry keeps the car awake', () => {
+    const checks = every20Min('Mon 08:20', 'Mon 20:00', awake);
+    const guarding = read('Mon 08:00', { sentryOn: true });
+    expect(seen(guarding, 'Mon 20:00', checks).doubt.reason).toBe('unchecked');
+  });
+
+  test('goes by the age of the level, when the newest reply lacked one', () => {
+    const reading = mergeLatest(
+      atWork.reading,
+      blankReading(VIN, at('Thu 08:00')),
+    );
+    expect(seen({ ...atWork, reading }, 'Thu 08:01', [])).toMatchObject({
+      freshness: 'doubtful',
+      age: '3 days ago · as of Mon 11 Jan 08:00',
+    });
+  });
+});
+
+test('any reading at any time gives a level within what was seen, and whole sentences', () => {
+  const orNull = arbitrary => fc.option(arbitrary, { freq: 4 });
+  const upTo = max => orNull(fc.integer({ min: 0, max }));
+  const later = fc
+    .integer({ min: -DAY_MS, max: 9 * DAY_MS })
+    .map(ms => at('Mon 08:00') + ms);
+  const rate = orNull(
+    fc.record({ pctPerDay: fc.integer({ min: 0, max: 20 }) }),
+  );
+  const changes = fc.record({
+    socPct: upTo(100),
+    rangeKm: upTo(600),
+    chargeLimitPct: upTo(100),
+    chargerKw: upTo(250),
+    minutesToLimit: upTo(1440),
+    chargingState: orNull(fc.constantFrom(...CHARGING_STATES)),
+    chargeStartsAtMs: orNull(later),
+    fastCharger: orNull(fc.boolean()),
+    sentryOn: orNull(fc.boolean()),
+  });
+  const facts = fc.record({
+    drain: orNull(
+      fc.record({ pctPerDay: fc.nat(9), sentryOn: rate, sentryOff: rate }),
+    ),
+    atHome: orNull(fc.boolean()),
+    checks: fc
+      .array(fc.record({ atMs: later, awake: fc.boolean() }), { maxLength: 3 })
+      .map(checks => checks.sort((a, b) => a.atMs - b.atMs)),
+  });
+  fc.assert(
+    fc.property(changes, facts, later, (reading, known, nowMs) => {
+      const { socPct, age, note, forecast } = described(
+        read('Mon 08:00', reading, known),
+        nowMs,
+      );
+      expect(socPct === null).toBe(reading.socPct === null);
+      expect(socPct ?? 0).toBeGreaterThanOrEqual(0);
+      expect(socPct ?? 0).toBeLessThanOrEqual(
+        Math.max(reading.socPct, reading.chargeLimitPct),
+      );
+      expect([age, note?.headline, note?.detail, forecast].join()).not.toMatch(
+        /NaN|null|undefined|Infinity/,
+      );
+    }),
+    { seed: 12, numRuns: 1000 },
+  );
+});

@@ -1,0 +1,141 @@
+import dayjs from 'dayjs';
+import { capitalize, countOf, formatNumber } from '@/utils/text';
+import {
+  DAY_MS,
+  formatAge,
+  formatDayAndMonth,
+  formatMoment,
+  HOUR_MS,
+  localFormat,
+} from '@/utils/time';
+import { formatDistance } from '@/utils/units';
+import { LOW_PCT } from './outlook';
+
+const formatWeekday = localFormat({ weekday: 'long' });
+
+const daysApart = (ms, nowMs) =>
+  dayjs(ms).startOf('day').diff(dayjs(nowMs).startOf('day'), 'day');
+
+/** "at 19:26", or "yesterday 19:26". */
+const when = (ms, nowMs) =>
+  (daysApart(ms, nowMs) === 0 ? 'at ' : '') + formatMoment(ms, nowMs);
+
+/** "today", "on Wednesday", "on 19 Jan". */
+function whichDay(ms, nowMs) {
+  const days = daysApart(ms, nowMs);
+  const format = days < 7 ? formatWeekday : formatDayAndMonth;
+  return ['today', 'tomorrow'][days] ?? `on ${format(ms)}`;
+}
+
+const howLong = ms =>
+  ms < 2 * DAY_MS
+    ? countOf(Math.round(ms / HOUR_MS), 'hour')
+    : countOf(Math.floor(ms / DAY_MS), 'day');
+
+const sentences = (...parts) => parts.filter(Boolean).join(' ');
+
+const PROBABLY_CHANGED = ['driving', 'fastCharger', 'seenAwake'];
+
+const DOUBTS = {
+  driving: (_, name) => `${name} was being driven at the time.`,
+  fastCharger: (_, name) => `${name} was at a fast charger at the time.`,
+  inUse: (_, name) => `${name} was in use at the time, and may have left.`,
+  chargeUnknown: (_, name) => `${name} was charging, to an unknown level.`,
+  chargeCutShort: ({ atMs }, name, nowMs) =>
+    `${name} was asleep ${when(atMs, nowMs)}, when it should have been charging.`,
+  seenAwake: ({ times, atMs }, name, nowMs) =>
+    times > 1
+      ? `${name} was seen awake ${times} times since.`
+      : `${name} was seen awake ${when(atMs, nowMs)}.`,
+  unchecked: ({ uncheckedMs }, name) =>
+    `${name} went unchecked for ${howLong(uncheckedMs)}.`,
+};
+
+function ifLeftAlone({ doubt, estimated, socPct, lowAtMs }, nowMs) {
+  if (!estimated || !['unchecked', 'seenAwake'].includes(doubt.reason)) {
+    return null;
+  }
+  const low = lowAtMs
+    ? ` and reaches ${LOW_PCT}% ${whichDay(lowAtMs, nowMs)}`
+    : '';
+  return `If it has not moved, it is at about ${socPct}%${low}.`;
+}
+
+function doubtNote(outlook, { name, nowMs }) {
+  const { doubt } = outlook;
+  return {
+    tone: 'doubt',
+    icon: 'help-circle-outline',
+    headline: PROBABLY_CHANGED.includes(doubt.reason)
+      ? 'This has probably changed'
+      : 'This may have changed',
+    detail: sentences(
+      DOUBTS[doubt.reason](doubt, name, nowMs),
+      ifLeftAlone(outlook, nowMs),
+    ),
+  };
+}
+
+function describeCharge(outlook, nowMs) {
+  const { basis, chargeStartsAtMs, chargeEndsAtMs, chargeToPct } = outlook;
+  if (chargeEndsAtMs !== null) {
+    const tense = chargeEndsAtMs > nowMs ? 'is' : 'was';
+    return `The charge ${tense} due to end ${when(chargeEndsAtMs, nowMs)}.`;
+  }
+  return basis === 'scheduledCharge'
+    ? `A charge to ${chargeToPct}% was due to start ${when(chargeStartsAtMs, nowMs)}.`
+    : `It was charging to ${chargeToPct}%.`;
+}
+
+function describeDrain({ basis, drainPctPerDay, lowAtMs }, nowMs) {
+  const rate = `about ${formatNumber(drainPctPerDay, drainPctPerDay < 3 ? 1 : 0)}% a day`;
+  return sentences(
+    basis === 'sentryDrain'
+      ? `With Sentry on it loses ${rate}.`
+      : `Parked, it loses ${rate}.`,
+    lowAtMs &&
+      `At that rate it reaches ${LOW_PCT}% ${whichDay(lowAtMs, nowMs)}.`,
+  );
+}
+
+const ICONS = {
+  charge: 'lightning-bolt',
+  scheduledCharge: 'lightning-bolt',
+  parkedDrain: 'sleep',
+  sentryDrain: 'cctv',
+};
+
+function estimateNote(outlook, { units, nowMs }) {
+  const { basis, socPct, rangeKm, drainPctPerDay } = outlook;
+  const range = rangeKm === null ? '' : `, ${formatDistance(rangeKm, units)}`;
+  const describe = drainPctPerDay === null ? describeCharge : describeDrain;
+  return {
+    tone: 'estimate',
+    icon: ICONS[basis],
+    headline: `Probably ${socPct}% now${range}`,
+    detail: describe(outlook, nowMs),
+  };
+}
+
+function forecastOf({ chargeStartsAtMs, lowAtMs }, nowMs) {
+  if (chargeStartsAtMs > nowMs) {
+    return `Charging starts ${when(chargeStartsAtMs, nowMs)}`;
+  }
+  return lowAtMs && `Reaches ${LOW_PCT}% ${whichDay(lowAtMs, nowMs)}`;
+}
+
+/** The `age` of the reading, a `note` that estimates or doubts, and a one-line `forecast`. The last two may be null. */
+export function describeOutlook(outlook, context) {
+  const { measuredAtMs, freshness, estimated, doubt } = outlook;
+  const { nowMs } = context;
+  const age = `${capitalize(formatAge(measuredAtMs, nowMs))} · as of ${formatMoment(measuredAtMs, nowMs)}`;
+  if (doubt) {
+    return { age, note: doubtNote(outlook, context), forecast: null };
+  }
+  const worthTelling = estimated && freshness === 'older';
+  return {
+    age,
+    note: worthTelling ? estimateNote(outlook, context) : null,
+    forecast: forecastOf(outlook, Math.max(nowMs, measuredAtMs)),
+  };
+}

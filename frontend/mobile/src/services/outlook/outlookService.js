@@ -1,0 +1,52 @@
+import { measureParkedDrain } from '@/models/history/parkedDrain';
+import { geofenceAt } from '@/models/ledger/charging/session';
+import { knownAtMs } from '@/models/status/latestReading';
+import { databaseFor } from '@/repositories/core/database';
+import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
+import { outlookQueries } from '@/repositories/outlook/outlookQueries';
+import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
+import { snapshotRepository } from '@/repositories/status/snapshotRepository';
+import { DAY_MS } from '@/utils/time';
+
+// Long enough for a rarely read car to have been caught parked twice in one place.
+const LEARNS_FROM_MS = 30 * DAY_MS;
+
+/** The stored things that an outlook is made from. */
+export const OUTLOOK_SOURCES = [
+  'latest_reading',
+  'car_request',
+  'snapshot',
+  'geofence',
+];
+
+function isAtHome(reading, geofences) {
+  const homes = geofences.filter(({ type }) => type === 'home');
+  const placed = reading.lat !== null && !('lat' in reading.carriedFromMs);
+  return placed && homes.length > 0
+    ? geofenceAt(reading, homes) !== null
+    : null;
+}
+
+/** What `outlookAt` needs to know of a car, from storage alone. Null until the car has been read. */
+export async function loadOutlookFacts(scope) {
+  const db = databaseFor(scope);
+  const { vehicleId } = scope;
+  const reading = await latestReadingRepository.forVehicle(db, vehicleId);
+  if (!reading) {
+    return null;
+  }
+  const sinceMs = reading.takenAtMs - LEARNS_FROM_MS;
+  const [checks, trail, lastSlowCharge, geofences] = await Promise.all([
+    outlookQueries.checksAfter(db, vehicleId, knownAtMs(reading, 'socPct')),
+    snapshotRepository.batteryTrail(db, vehicleId, sinceMs),
+    outlookQueries.lastSlowCharge(db, vehicleId, sinceMs),
+    geofenceRepository.all(db),
+  ]);
+  return {
+    reading,
+    checks,
+    drain: measureParkedDrain(trail),
+    lastSlowCharge,
+    atHome: isAtHome(reading, geofences),
+  };
+}
