@@ -24,6 +24,11 @@ test('the control page drives, charges, punctures and rests a car', async ({
   await expect(car).toContainText('33.4');
   await press('Repair tires');
   await expect(car).not.toContainText('33.4');
+  await press('Unlock');
+  await press('Start Sentry');
+  await expect(car).toContainText('Unlocked · Sentry on');
+  await press('Charge in 30 minutes');
+  await expect(car).toContainText('Plugged in, charges in');
   await press('Sleep');
   await expect(car).toContainText('asleep');
 });

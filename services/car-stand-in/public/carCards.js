@@ -4,6 +4,7 @@ const ACTIVITIES = {
   driving: 'Driving',
   slowCharging: 'Slow charging',
   fastCharging: 'Fast charging',
+  scheduled: 'Plugged in',
   charged: 'Charged',
 };
 
@@ -18,10 +19,13 @@ const miles = (value, decimals) =>
 const countdown = seconds =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
-function activityOf({ activity, sleepsInS, wakesInS }) {
+function activityOf({ activity, sleepsInS, wakesInS, chargesInS }) {
   const doing = ACTIVITIES[activity];
   if (wakesInS) {
     return `${doing}, wakes in ${countdown(wakesInS)}`;
+  }
+  if (chargesInS) {
+    return `${doing}, charges in ${countdown(chargesInS)}`;
   }
   const isIdle = activity === 'parked' || activity === 'charged';
   return isIdle && sleepsInS
@@ -37,12 +41,17 @@ function fill(card, car) {
     activity: activityOf(car),
     battery: `${Math.round(car.socPct)} % · ${miles(car.rangeMiles, 0)}`,
     odometer: miles(car.odometerMiles, 1),
+    security: `${car.locked ? 'Locked' : 'Unlocked'} · Sentry ${car.sentry ? 'on' : 'off'}`,
     tires: Object.values(car.tiresBar)
       .map(bar => (bar * PSI_PER_BAR).toFixed(1))
       .join(' · '),
   };
   if (car.isRecorded) {
-    texts.battery = texts.odometer = texts.tires = 'As recorded';
+    texts.battery =
+      texts.odometer =
+      texts.tires =
+      texts.security =
+        'As recorded';
     texts.activity = 'Serving a recording';
   }
   card.dataset.vin = car.vin;

@@ -48,12 +48,12 @@ async function report(sending, done = '') {
 }
 
 document.addEventListener('click', ({ target }) => {
-  const { act, send: call, done } = target.dataset;
+  const { act, set, send: call, done } = target.dataset;
+  const car = `cars/${encodeURIComponent(target.closest('[data-vin]')?.dataset.vin)}`;
   if (act) {
-    const { vin } = target.closest('[data-vin]').dataset;
-    report(
-      send('POST', `cars/${encodeURIComponent(vin)}/${act}`, target.value),
-    );
+    report(send('POST', `${car}/${act}`, target.value));
+  } else if (set) {
+    report(send('PATCH', car, set));
   } else if (call) {
     report(send(...call.split(' ')), done);
   }

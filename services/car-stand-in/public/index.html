@@ -75,6 +75,7 @@
             <option value="408">408 Car unreachable</option>
             <option value="412">412 App not registered</option>
             <option value="423">423 Account locked</option>
+            <option value="424">424 Bad reply upstream</option>
             <option value="429" selected>429 Too many requests</option>
             <option value="451">451 Blocked by privacy rules</option>
             <option value="503">503 Service unavailable</option>
@@ -129,6 +130,12 @@
             >
               Revoke access
             </button>
+            <button
+              data-send="POST account/withdraw-location"
+              data-done="Location is withdrawn until the next sign-in."
+            >
+              Withdraw location
+            </button>
           </div>
           <div class="buttons">
             <button
@@ -160,6 +167,8 @@
           <dd data-text="odometer"></dd>
           <dt>Tires, psi</dt>
           <dd data-text="tires"></dd>
+          <dt>Security</dt>
+          <dd data-text="security"></dd>
         </dl>
         <div class="buttons">
           <button data-act="state" value='{"state":"online"}'>Go online</button>
@@ -178,10 +187,24 @@
           </button>
         </div>
         <div class="buttons">
+          <button data-act="charge" value='{"startsInS":1800}'>
+            Charge in 30 minutes
+          </button>
           <button data-act="park">Park and unplug</button>
+        </div>
+        <div class="buttons">
+          <button data-set='{"locked":true}'>Lock</button>
+          <button data-set='{"locked":false}'>Unlock</button>
+        </div>
+        <div class="buttons">
+          <button data-set='{"sentry":true}'>Start Sentry</button>
+          <button data-set='{"sentry":false}'>Stop Sentry</button>
+        </div>
+        <div class="buttons">
           <button data-act="skip" value='{"seconds":600}'>
             Skip 10 minutes
           </button>
+          <button data-act="skip" value='{"seconds":86400}'>Skip a day</button>
         </div>
         <div class="buttons">
           <button data-act="puncture">Puncture a tire</button>

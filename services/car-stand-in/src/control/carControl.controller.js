@@ -46,8 +46,8 @@ export class CarControlController {
 
   @Post('drive')
   @BindVinAnd(DriveDto)
-  drive(vin, { speedMph }) {
-    return this.change(vin, car => car.drive(speedMph));
+  drive(vin, { speedMph, routeMiles }) {
+    return this.change(vin, car => car.drive(speedMph, routeMiles));
   }
 
   @Post('park')
@@ -58,8 +58,8 @@ export class CarControlController {
 
   @Post('charge')
   @BindVinAnd(ChargeDto)
-  charge(vin, { charger }) {
-    return this.change(vin, car => car.charge(charger));
+  charge(vin, { charger, startsInS }) {
+    return this.change(vin, car => car.charge(charger, startsInS));
   }
 
   @Post('puncture')

@@ -5,6 +5,9 @@ function activityOf({ isDriving, battery }) {
   if (battery.isCharging) {
     return battery.charger.isFast ? 'fastCharging' : 'slowCharging';
   }
+  if (battery.startsAtMs !== null) {
+    return 'scheduled';
+  }
   return battery.charger ? 'charged' : 'parked';
 }
 
@@ -23,6 +26,7 @@ export function carView(car) {
     activity: activityOf(car),
     sleepsInS: secondsUntil(sleep.sleepsAtMs),
     wakesInS: secondsUntil(sleep.wakesAtMs),
+    chargesInS: secondsUntil(battery.startsAtMs),
     ...sleep.timing,
     socPct: battery.socPct,
     rangeMiles: battery.storedKwh * battery.ratedMilesPerKwh,

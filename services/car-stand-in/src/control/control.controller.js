@@ -68,6 +68,11 @@ export class ControlController {
     this.world.account.revoke();
   }
 
+  @Post('account/withdraw-location')
+  withdrawLocation() {
+    this.world.account.locationWithdrawn = true;
+  }
+
   @Post('faults')
   @Bind(Body(new Checked(FaultDto)))
   injectFault(fault) {

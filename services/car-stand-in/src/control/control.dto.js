@@ -17,7 +17,8 @@ import { REGIONS } from '../wire/regions';
 
 export const CAR_STATES = ['online', 'asleep', 'offline'];
 const FLEET_CALLS = ['list', 'state', 'data', 'wake'];
-const YEAR_S = 365 * 24 * 3600;
+const DAY_S = 24 * 3600;
+const YEAR_S = 365 * DAY_S;
 const LAST_DATE_MS = Date.UTC(9999, 0);
 
 /** Refuses unknown fields, so that a typo fails loudly, and passes on only the fields that were sent. */
@@ -122,11 +123,18 @@ export class StateDto {
 export class DriveDto {
   @IfSent(IsInt(), Between(1, 160))
   speedMph;
+
+  @IsOptional()
+  @Between(0.1, 5000)
+  routeMiles;
 }
 
 export class ChargeDto {
   @IfSent(IsIn(Object.keys(CHARGERS)))
   charger;
+
+  @IfSent(Between(0, DAY_S))
+  startsInS;
 }
 
 export class PunctureDto {
@@ -156,4 +164,13 @@ export class AdjustDto {
 
   @IfSent(IsBoolean())
   sentry;
+
+  @IfSent(IsIn(['Rated', 'Ideal']))
+  rangeDisplay;
+
+  @IfSent(Between(0, 100))
+  parkedDrainPctPerDay;
+
+  @IfSent(Between(0, 100))
+  sentryDrainPctPerDay;
 }

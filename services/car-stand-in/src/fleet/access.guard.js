@@ -3,12 +3,7 @@ import { fleetError } from '../wire/errors';
 import { REGIONS, regionUrl } from '../wire/regions';
 import { World } from '../world';
 
-const scopesNeededBy = ({ query }) =>
-  String(query.endpoints).includes('location_data')
-    ? ['vehicle_device_data', 'vehicle_location']
-    : ['vehicle_device_data'];
-
-/** What the Fleet API demands of every call. */
+/** What the Fleet API demands of every call. It leaves the token's `scopes` on the request. */
 @Injectable()
 @Dependencies(World)
 export class AccessGuard {
@@ -36,7 +31,8 @@ export class AccessGuard {
         `user out of region, use base URL: ${regionUrl(request, account.region)}, see https://developer.tesla.com/docs/fleet-api#regional-requirements`,
       );
     }
-    if (!scopesNeededBy(request).every(scope => claims.scp.includes(scope))) {
+    request.scopes = account.stillGranted(claims.scp);
+    if (!request.scopes.includes('vehicle_device_data')) {
       throw fleetError(403);
     }
     return true;

@@ -7,6 +7,7 @@ import {
   Param,
   Post,
   Query,
+  Req,
   StreamableFile,
   ValidationPipe,
 } from '@nestjs/common';
@@ -44,9 +45,9 @@ export class FleetController {
 
   @Get('vehicles/:tag/vehicle_data')
   @Call('data', AccessGuard)
-  @Bind(Param('tag'), QueryOf(EndpointsDto))
-  data(tag, { endpoints }) {
-    return asJson(this.fleet.data(tag, endpoints?.split(';')));
+  @Bind(Param('tag'), QueryOf(EndpointsDto), Req())
+  data(tag, { endpoints }, { scopes }) {
+    return asJson(this.fleet.data(tag, endpoints?.split(';'), scopes));
   }
 
   @Post('vehicles/:tag/wake_up')

@@ -1,4 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import {
+  allowedEndpoints,
+  LOCATION_REFUSAL,
+} from '../simulation/locationScope';
 import { toWireJson } from '../simulation/replies';
 import { fleetError } from '../wire/errors';
 import { World } from '../world';
@@ -34,8 +38,12 @@ export class FleetService {
     return this.ask('state', tag, car => car.summary());
   }
 
-  data(tag, endpoints) {
-    return this.ask('data', tag, car => car.data(endpoints));
+  data(tag, endpoints, scopes) {
+    const allowed = allowedEndpoints(endpoints, scopes);
+    if (!allowed) {
+      throw fleetError(403, LOCATION_REFUSAL);
+    }
+    return this.ask('data', tag, car => car.data(allowed));
   }
 
   wake(tag) {

@@ -17,6 +17,7 @@ export class Account {
   region = 'na';
   accessLifeS = 8 * 3600;
   pageSize = 100;
+  locationWithdrawn = false;
   codes = new Map();
   generations = new Map();
   // Once set, only tokens that carry the stamp pass. Until then those of an earlier run do too.
@@ -47,6 +48,7 @@ export class Account {
   }
 
   link(scopes, audience) {
+    this.locationWithdrawn = false;
     return this.issuePair({
       link: randomUUID(),
       generation: 0,
@@ -78,6 +80,13 @@ export class Account {
     return isCurrent ? claims : null;
   }
 
+  /** A token's scopes, less what the owner has withdrawn since consenting. */
+  stillGranted(scopes) {
+    return scopes.filter(
+      scope => !(this.locationWithdrawn && scope === 'vehicle_location'),
+    );
+  }
+
   expireAccessTokens() {
     this.stamps.access = randomUUID();
   }
@@ -92,7 +101,7 @@ export class Account {
     const claims = {
       link,
       generation,
-      scp,
+      scp: this.stillGranted(scp),
       aud,
       ou_code: this.region.toUpperCase(),
       iat: this.nowS,

@@ -6,6 +6,8 @@ export const CHARGERS = {
 /** The pack, the charger that it is plugged into and the counter of energy added. */
 export class Battery {
   charger = null;
+  // When a charge that waits for its schedule starts.
+  startsAtMs = null;
   // From the last charge, by which the app works out the energy of a trip.
   addedKwh = 23.4;
 
@@ -18,8 +20,12 @@ export class Battery {
     return (this.socPct / 100) * this.capacityKwh;
   }
 
+  get hasMainsPower() {
+    return this.charger !== null && this.startsAtMs === null;
+  }
+
   get isCharging() {
-    return this.charger !== null && this.socPct < this.chargeLimitPct;
+    return this.hasMainsPower && this.socPct < this.chargeLimitPct;
   }
 
   get intakeKw() {
@@ -32,7 +38,8 @@ export class Battery {
   }
 
   /** As in a real car, the counter restarts at plug-in and survives unplugging. */
-  plugIn(kind) {
+  plugIn(kind, startsAtMs) {
+    this.startsAtMs = startsAtMs;
     if (this.charger !== CHARGERS[kind]) {
       this.charger = CHARGERS[kind];
       this.addedKwh = 0;
@@ -40,7 +47,7 @@ export class Battery {
   }
 
   unplug() {
-    this.charger = null;
+    this.charger = this.startsAtMs = null;
   }
 
   /** Charges for `hours` or until the limit, and returns the hours taken. */
@@ -54,6 +61,15 @@ export class Battery {
   /** Supplies `powerKw` for `hours` or until empty, and returns the hours that it lasted. */
   drain(powerKw, hours) {
     return this.flow(-powerKw, hours, 0);
+  }
+
+  /** Runs a parked car for `hours` or down to `floorPct`, and returns the hours that it lasted. */
+  standBy(pctPerDay, hours, floorPct) {
+    if (this.hasMainsPower || pctPerDay === 0) {
+      return hours;
+    }
+    const powerKw = ((pctPerDay / 100) * this.capacityKwh) / 24;
+    return this.flow(-powerKw, hours, Math.min(floorPct, this.socPct));
   }
 
   flow(powerKw, hours, endPct) {

@@ -6,30 +6,45 @@ const DRIVING_CABIN_C = 21;
 const NONE = '<invalid>';
 const IDLE_VOLTS = 2;
 const MAINS_VOLTS = 240;
+const IDEAL_PER_RATED_MILE = 0.8;
 
 const round = (value, decimals = 0) => Number(value.toFixed(decimals));
 const epochSeconds = ms => Math.floor(ms / 1000);
 
-function plugFields({ charger, isCharging }) {
+function plugFields({ charger, isCharging, hasMainsPower }) {
   if (!charger) {
     return { charging_state: 'Disconnected', fast_charger_type: NONE };
   }
+  const idleState = hasMainsPower ? 'Complete' : 'Stopped';
   return {
-    charging_state: isCharging ? 'Charging' : 'Complete',
+    charging_state: isCharging ? 'Charging' : idleState,
     fast_charger_type: charger.isFast ? 'Combo' : 'ACSingleWireCAN',
   };
 }
 
-function chargeState({ battery }) {
+function scheduleFields({ battery: { startsAtMs }, skippedMs }) {
+  const pending = startsAtMs !== null;
+  return {
+    scheduled_charging_mode: pending ? 'StartAt' : 'Off',
+    scheduled_charging_pending: pending,
+    scheduled_charging_start_time: pending
+      ? epochSeconds(startsAtMs - skippedMs)
+      : null,
+  };
+}
+
+function chargeState(car) {
+  const { battery } = car;
   const { charger, isCharging, addedKwh, ratedMilesPerKwh } = battery;
   const isFast = charger?.isFast ?? false;
   const rangeMiles = round(battery.storedKwh * ratedMilesPerKwh, 2);
   return {
     ...plugFields(battery),
+    ...scheduleFields(car),
     battery_level: round(battery.socPct),
     usable_battery_level: round(battery.socPct),
     battery_range: rangeMiles,
-    ideal_battery_range: rangeMiles,
+    ideal_battery_range: round(rangeMiles * IDEAL_PER_RATED_MILE, 2),
     charge_limit_soc: battery.chargeLimitPct,
     charge_energy_added: round(addedKwh, 2),
     // Cars report it in half miles.
@@ -53,10 +68,18 @@ const climateState = ({ profile, isDriving }) => ({
   climate_keeper_mode: 'off',
 });
 
+const routeFields = ({ miles, hours, arrivalSocPct }) => ({
+  active_route_destination: 'Lookout Point',
+  active_route_miles_to_arrival: round(miles, 2),
+  active_route_minutes_to_arrival: round(hours * 60, 2),
+  active_route_energy_at_arrival: round(arrivalSocPct),
+});
+
 const driveState = car => ({
   shift_state: car.isDriving ? 'D' : null,
   speed: car.speedMph,
   power: round(car.drivePowerKw - car.battery.intakeKw),
+  ...(car.route && routeFields(car.route)),
 });
 
 function locationData(car) {
@@ -90,13 +113,24 @@ const vehicleState = car => ({
   tpms_rcp_rear_value: RECOMMENDED_BAR,
 });
 
+const guiSettings = ({ rangeDisplay }) => ({
+  gui_24_hour_time: false,
+  gui_distance_units: 'mi/hr',
+  gui_range_display: rangeDisplay,
+  gui_temperature_units: 'F',
+  gui_tirepressure_units: 'Psi',
+});
+
 const SECTIONS = {
   charge_state: chargeState,
   climate_state: climateState,
   drive_state: driveState,
   vehicle_state: vehicleState,
+  gui_settings: guiSettings,
   vehicle_config: ({ profile }) => ({ car_type: profile.carType }),
 };
+
+export const DEFAULT_ENDPOINTS = Object.keys(SECTIONS);
 
 export const summaryOf = ({ profile, sleep }) => ({
   id: Number(profile.id),
@@ -109,7 +143,7 @@ export const summaryOf = ({ profile, sleep }) => ({
   access_type: 'OWNER',
 });
 
-export function dataOf(car, endpoints = Object.keys(SECTIONS)) {
+export function dataOf(car, endpoints = DEFAULT_ENDPOINTS) {
   // Newer firmware names the car only inside vehicle_state.
   const { display_name, ...data } = summaryOf(car);
   const timestamp = car.now();

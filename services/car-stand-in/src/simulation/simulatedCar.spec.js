@@ -7,6 +7,7 @@ const EVERYTHING = [
   'drive_state',
   'vehicle_state',
   'location_data',
+  'gui_settings',
 ];
 
 function simulate(profile) {
@@ -138,6 +139,62 @@ test('a charge stops at the limit, and its counter lasts until the next plug-in'
   });
   car.charge('slow');
   expect(dataAfter(1).charge_state.charge_energy_added).toBe(0);
+});
+
+test('a scheduled charge waits asleep, then wakes the car and runs', () => {
+  const { car, stateAfter, dataAfter } = simulate(MODEL_Y);
+
+  car.charge('slow', 7200);
+  const waiting = dataAfter(0).charge_state;
+
+  expect(waiting).toMatchObject({
+    charging_state: 'Stopped',
+    scheduled_charging_pending: true,
+    scheduled_charging_start_time: waiting.timestamp / 1000 + 7200,
+  });
+  expect([7199, 1].map(stateAfter)).toEqual(['asleep', 'online']);
+  expect(dataAfter(3600).charge_state).toMatchObject({
+    charging_state: 'Charging',
+    scheduled_charging_pending: false,
+    charge_energy_added: 9.9,
+  });
+});
+
+test.each([
+  ['parked', {}, 3, 59, 'asleep'],
+  ['with Sentry Mode', { sentry: true }, 3, 41, 'online'],
+  ['with Sentry Mode, which stops at 20 %,', { sentry: true }, 8, 18, 'asleep'],
+])('a car left %s loses charge', (name, changes, days, socPct, state) => {
+  const { car, stateAfter } = simulate({ ...MODEL_Y, ...changes });
+
+  expect(stateAfter(days * 86_400)).toBe(state);
+  expect(car.battery.socPct).toBeCloseTo(socPct);
+});
+
+test('a route counts down to a steady charge on arrival, then ends', () => {
+  const { car, dataAfter } = simulate(MODEL_Y);
+
+  car.drive(60, 30);
+
+  expect(dataAfter(600).drive_state).toMatchObject({
+    active_route_miles_to_arrival: 20,
+    active_route_minutes_to_arrival: 20,
+    active_route_energy_at_arrival: 51,
+  });
+  const arrived = dataAfter(1201);
+  expect(arrived.charge_state.battery_level).toBe(51);
+  expect(arrived.drive_state).not.toHaveProperty('active_route_destination');
+});
+
+test('a car can be set to show its ideal range', () => {
+  const { car, dataAfter } = simulate(MODEL_Y);
+
+  car.adjust({ rangeDisplay: 'Ideal' });
+
+  expect(dataAfter(0)).toMatchObject({
+    gui_settings: { gui_range_display: 'Ideal' },
+    charge_state: { battery_range: 188.48, ideal_battery_range: 150.78 },
+  });
 });
 
 test('a puncture is a new reading under 38 psi on that wheel alone', () => {
