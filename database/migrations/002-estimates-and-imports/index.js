@@ -1,3 +1,4 @@
+import garage from './garage';
 import status from './status';
 
-export default [...status];
+export default [...garage, ...status];

@@ -1,8 +1,10 @@
 import {
+  addVehicles,
   chooseVehicle,
   loadGarage,
   loadOwnVehicles,
   removeVehicle,
+  stopFollowing,
   updateVehicle,
 } from '@/services/garage/garageService';
 import { chooseWrap } from '@/services/garage/wrapService';
@@ -20,7 +22,7 @@ export const useOwnVehiclesQuery = defineQuery('ownVehicles', loadOwnVehicles, [
 
 const onlyData = { selectFromResult: ({ data }) => ({ data }) };
 
-/** `{vehicle, vehicles, scope, settings, entitlement, allowance}`. With no car, `vehicle` is null. */
+/** `{vehicle, vehicles, followed, lockedIds, pickDue, scope, settings, entitlement, allowance}`. With no car, `vehicle` is null. */
 export function useGarage() {
   return useGarageQuery(undefined, onlyData).data;
 }
@@ -29,6 +31,16 @@ export function useGarage() {
 export const useScope = () => useGarage().scope;
 
 export const useChooseVehicle = () => useAction(chooseVehicle);
+export const useStopFollowing = () => useAction(stopFollowing);
+
+/** The action that follows cars, with the options of `addVehicles`, and shows the first. */
+export const useAddVehicles = () =>
+  useAction(async (cars, options) => {
+    await addVehicles(cars, options);
+    if (cars.length > 0) {
+      await chooseVehicle(cars[0]);
+    }
+  });
 
 /** One of the owner's cars, also while the demo shows. The query's data is null if there is no such car. */
 export function useOwnVehicle(id) {

@@ -16,5 +16,6 @@ export const vehicleTable = describeTable('vehicle', {
     isDemo: column.flag({ csv: false, required: true, isValid: oneOf([0]) }),
     wrapId: column.text({ csv: 'wrap' }),
     addedAtMs: column.time({ csv: 'added', required: true }),
+    unfollowedAtMs: column.time({ csv: 'not_followed_since' }),
   },
 });

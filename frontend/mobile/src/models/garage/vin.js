@@ -21,6 +21,18 @@ export const isEarlySOrX = vin =>
   'SX'.includes(vin[3]) &&
   (yearOf(vin) < 2021 || (yearOf(vin) === 2021 && '1234'.includes(vin[7])));
 
+// No VIN holds an I or an O.
+const NO_VIN = 'NOVIN';
+
+/** An id of a VIN's shape, for a car whose VIN is not known. */
+export const idWithoutVin = nowMs =>
+  NO_VIN + String(nowMs).padStart(12, '0').slice(-12);
+
+export const hasVin = ({ id }) => !id.startsWith(NO_VIN);
+
+export const describeModel = ({ model, year }) =>
+  [year, model].filter(Boolean).join(' ');
+
 /** "2024 Model Y · 482913". */
-export const describeVehicle = ({ id, model, year }) =>
-  `${[year, model].filter(Boolean).join(' ')} · ${id.slice(-6)}`;
+export const describeVehicle = car =>
+  hasVin(car) ? `${describeModel(car)} · ${car.id.slice(-6)}` : 'Imported car';

@@ -49,11 +49,3 @@ export const historyStartMs = ({ historyDays }, nowMs) =>
 
 export const allowsVehicles = ({ vehicleCount }, count) =>
   vehicleCount === null || count <= vehicleCount;
-
-/** 'open' while the plan covers every car. Once it does not, the owner picks one: that is 'due', then 'made'. */
-export function vehicleChoice(allowance, count, pinned) {
-  if (allowsVehicles(allowance, count)) {
-    return 'open';
-  }
-  return pinned ? 'made' : 'due';
-}

@@ -28,16 +28,29 @@ export async function countRows(db, tables, prefix = '') {
 export const emptyAll = () =>
   TABLES.map(table => statementOn(table, `DELETE FROM ${table.name}`));
 
-/** The statements that remove a car's rows from every table. */
-export const removeRowsOfCar = vehicleId =>
-  TABLES.flatMap(table =>
+const carColumns = tables =>
+  tables.flatMap(table =>
     Object.keys(table.columns)
       .filter(field => table.columns[field].namesCar)
-      .map(field =>
-        statementOn(table, `DELETE FROM ${table.name} WHERE ${field} = ?`, [
-          vehicleId,
-        ]),
-      ),
+      .map(field => ({ table, field })),
+  );
+
+/** The statements that remove a car's rows from every table. */
+export const removeRowsOfCar = vehicleId =>
+  carColumns(TABLES).map(({ table, field }) =>
+    statementOn(table, `DELETE FROM ${table.name} WHERE ${field} = ?`, [
+      vehicleId,
+    ]),
+  );
+
+/** The statements that give a car's rows to an id that has none. Derived tables follow by themselves. */
+export const moveRowsOfCar = (fromId, toId) =>
+  carColumns(TABLES.filter(({ derived }) => !derived)).map(({ table, field }) =>
+    statementOn(
+      table,
+      `UPDATE ${table.name} SET ${field} = ? WHERE ${field} = ?`,
+      [toId, fromId],
+    ),
   );
 
 /** Hands `take` the rows that meet a `condition`, a page at a time. SQLite reads one page ahead meanwhile, and no further. */

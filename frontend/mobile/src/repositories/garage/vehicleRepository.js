@@ -1,6 +1,9 @@
 import { vehicleTable } from '@/models/garage/tables';
 import { repositoryOf } from '@/repositories/core/repository';
-import { removeRowsOfCar } from '@/repositories/core/wholeTables';
+import {
+  moveRowsOfCar,
+  removeRowsOfCar,
+} from '@/repositories/core/wholeTables';
 
 const table = repositoryOf(vehicleTable);
 
@@ -8,6 +11,11 @@ export const vehicleRepository = {
   ...table,
 
   all: db => table.select(db, 'SELECT * FROM vehicle ORDER BY addedAtMs, id'),
+
+  changeId: (id, newId) => [
+    ...moveRowsOfCar(id, newId),
+    table.statement('UPDATE vehicle SET id = ? WHERE id = ?', [newId, id]),
+  ],
 
   removeWithRecords: id => [...removeRowsOfCar(id), table.remove(id)],
 };

@@ -1,28 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import CarRow from '@/components/cards/CarRow';
 import ActionButton from '@/components/common/ActionButton';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureNotice from '@/components/common/FailureNotice';
 import Sheet from '@/components/common/Sheet';
 import { useChooseVehicle, useGarage } from '@/hooks/garage';
+import { isFollowed } from '@/models/garage/following';
+import { joined } from '@/utils/text';
 
 export default function CarSwitcher({ visible, onClose }) {
   const navigation = useNavigation();
-  const { vehicle, vehicles, vehicleChoice } = useGarage();
+  const { vehicle, vehicles, lockedIds, pickDue } = useGarage();
   const choose = useChooseVehicle();
-  const isLocked = car => vehicleChoice === 'made' && car.id !== vehicle.id;
+  const isLocked = car => lockedIds.includes(car.id);
+  const [candidate, setCandidate] = useState(null);
 
   function leaveFor(route) {
     onClose();
     navigation.navigate(route);
   }
 
-  async function pick(car) {
-    if (isLocked(car)) {
-      leaveFor('Plans');
-    } else if ((await choose.run(car)).ok) {
+  async function show(car) {
+    if ((await choose.run(car)).ok) {
       onClose();
     }
+    setCandidate(null);
+  }
+
+  function pick(car) {
+    if (isLocked(car)) {
+      leaveFor('Plans');
+    } else if (pickDue) {
+      setCandidate(car);
+    } else {
+      show(car);
+    }
+  }
+
+  if (candidate) {
+    const others = vehicles
+      .filter(car => car.id !== candidate.id && isFollowed(car))
+      .map(car => car.displayName);
+    return (
+      <ConfirmDialog
+        visible
+        title={`Follow only ${candidate.displayName}?`}
+        message={`This locks ${joined(others)} until you upgrade or stop following ${candidate.displayName}. No records are deleted.`}
+        confirmLabel={`Follow ${candidate.displayName}`}
+        busy={choose.busy}
+        onConfirm={() => show(candidate)}
+        onCancel={() => setCandidate(null)}
+      />
+    );
   }
 
   return (
@@ -45,7 +76,7 @@ export default function CarSwitcher({ visible, onClose }) {
         <CarRow
           key={car.id}
           car={car}
-          checked={car.id === vehicle.id && vehicleChoice !== 'due'}
+          checked={car.id === vehicle.id && !pickDue}
           note={isLocked(car) && 'Upgrade to open'}
           onPress={() => pick(car)}
           contentStyle={styles.row}

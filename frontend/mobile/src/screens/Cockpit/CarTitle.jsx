@@ -15,7 +15,7 @@ const NAME_MIN_WIDTH = 130;
 export default function CarTitle({ vehicle, state, nowMs }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { vehicleChoice } = useGarage();
+  const { pickDue } = useGarage();
   const [switching, setSwitching] = useState(false);
   const openSwitcher = () => setSwitching(true);
 
@@ -58,7 +58,7 @@ export default function CarTitle({ vehicle, state, nowMs }) {
           A sleeping car often reports offline. It may also have no signal.
         </Caption>
       )}
-      {vehicleChoice === 'due' && (
+      {pickDue && (
         <Notice
           title="Pick your active car"
           message="The free plan follows one car. The others keep their data."

@@ -282,6 +282,12 @@ describe('with two cars', () => {
     const owner = await openApp();
     await owner.press(await button('Pick a car'));
     await owner.press(screen.getByRole('radio', { name: /Comet/ }));
+    await seeText(/This locks Juniper until you upgrade/);
+    await owner.press(await button('Cancel'));
+    expect(screen.queryByLabelText(/Upgrade to open/)).toBeNull();
+
+    await owner.press(screen.getByRole('radio', { name: /Comet/ }));
+    await owner.press(await button('Follow Comet'));
     await untilGone(() => screen.queryByText('Pick your active car'));
     await owner.press(await button('Comet'));
     await seeLabel(/Juniper.*Upgrade to open/);

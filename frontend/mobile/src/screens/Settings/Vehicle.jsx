@@ -5,6 +5,7 @@ import useRecordForm from '@/hooks/common/useRecordForm';
 import { useOwnVehicle } from '@/hooks/garage';
 import { describeVehicle } from '@/models/garage/vin';
 import { vehicleSchema } from '@/models/settings/vehicleForm';
+import FollowingPanel from './FollowingPanel';
 
 function VehicleForm({ car, rename, remove }) {
   const form = useRecordForm(vehicleSchema, () => ({
@@ -27,6 +28,7 @@ function VehicleForm({ car, rename, remove }) {
         label="Name"
         hint={`${describeVehicle(car)}. The name changes only in this app.`}
       />
+      <FollowingPanel car={car} />
     </FormPage>
   );
 }

@@ -5,6 +5,7 @@ import LinkRow from '@/components/common/LinkRow';
 import Notice from '@/components/common/Notice';
 import { useDemo } from '@/hooks/demo';
 import { useGarage } from '@/hooks/garage';
+import { isFollowed } from '@/models/garage/following';
 import { describeVehicle } from '@/models/garage/vin';
 import { shownWrap } from '@/models/garage/wraps';
 import { allowsVehicles } from '@/models/plan/allowance';
@@ -38,7 +39,7 @@ export default function VehicleRows() {
   const { navigate } = useNavigation();
   const { vehicle, vehicles, scope, allowance } = useGarage();
   const cars = scope.isDemo ? [] : vehicles;
-  const hasRoom = allowsVehicles(allowance, cars.length + 1);
+  const hasRoom = allowsVehicles(allowance, cars.filter(isFollowed).length + 1);
 
   return (
     <>
@@ -48,14 +49,18 @@ export default function VehicleRows() {
           key={car.id}
           icon="car-electric-outline"
           title={car.displayName}
-          description={describeVehicle(car)}
+          description={
+            describeVehicle(car) + (isFollowed(car) ? '' : ' · Not followed')
+          }
           onPress={() => navigate('Vehicle', { id: car.id })}
         />
       ))}
       <LinkRow
         icon="plus"
         title={cars.length > 0 ? 'Add a car' : 'Connect car'}
-        description={hasRoom ? null : PAID_ONLY}
+        description={
+          hasRoom ? null : 'Upgrade, or stop following your car first'
+        }
         onPress={() => navigate(hasRoom ? 'Connect' : 'Plans')}
       />
       {vehicle && (

@@ -8,22 +8,26 @@ import EmptyState from '@/components/common/EmptyState';
 import FailureNotice from '@/components/common/FailureNotice';
 import Spinner from '@/components/common/Spinner';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
-import { useCarPicker } from '@/hooks/account';
 import { useDemo } from '@/hooks/demo';
-import { useGarage } from '@/hooks/garage';
+import { useAddVehicles, useGarage } from '@/hooks/garage';
 import { openTabs } from './openTabs';
+import useAddQuestions from './useAddQuestions';
+import useCarPicker from './useCarPicker';
 
 export default function CarPicker() {
   const navigation = useNavigation();
   const { scope } = useGarage();
   const { leave } = useDemo();
-  const { listing, cars, offered, picked, hasRoomFor, toggle, adding } =
+  const { listing, cars, offered, picked, hasRoomFor, toggle, ...effects } =
     useCarPicker();
+  const { question, askAbout } = useAddQuestions();
+  const adding = useAddVehicles();
   const [askingToClear, setAskingToClear] = useState(false);
   const finish = () => openTabs(navigation);
 
   async function add() {
-    if (!(await adding.run(picked)).ok) {
+    const answers = await askAbout(picked, effects);
+    if (!answers || !(await adding.run(picked, answers)).ok) {
       return;
     }
     if (scope.isDemo) {
@@ -69,7 +73,7 @@ export default function CarPicker() {
             role={hasRoomFor(2) ? 'checkbox' : 'radio'}
             checked={added || picked.includes(car)}
             note={added && 'Added'}
-            disabled={added || !hasRoomFor(1)}
+            disabled={added}
             onPress={() => toggle(car)}
           />
         );
@@ -88,6 +92,7 @@ export default function CarPicker() {
           message="The free plan follows one car."
         />
       )}
+      {question}
       <ConfirmDialog
         visible={askingToClear}
         title="Clear the demo?"

@@ -1,12 +1,10 @@
 import { clock } from '@/device/clock';
-import {
-  allowanceFor,
-  allowsVehicles,
-  vehicleChoice,
-} from '@/models/plan/allowance';
+import { arrangeGarage, isFollowed } from '@/models/garage/following';
+import { allowanceFor, allowsVehicles } from '@/models/plan/allowance';
 import { databaseFor, ownerDatabase } from '@/repositories/core/database';
 import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
 import { expenseRepository } from '@/repositories/ledger/expenseRepository';
+import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
 import { billing } from '@/services/plan/billingService';
 import {
   loadSettings,
@@ -26,19 +24,20 @@ export async function loadGarage() {
   ]);
   const isDemo = settings.demoVehicleId !== null;
   const vehicles = await vehicleRepository.all(databaseFor({ isDemo }));
-  const chosenId = settings.demoVehicleId ?? settings.activeVehicleId;
-  const vehicle =
-    vehicles.find(({ id }) => id === chosenId) ?? vehicles[0] ?? null;
   const allowance = allowanceFor(entitlement, isDemo);
-  const pinned = settings.vehiclePinned && vehicle?.id === chosenId;
+  const arranged = arrangeGarage({
+    vehicles,
+    allowance,
+    chosenId: settings.demoVehicleId ?? settings.activeVehicleId,
+    pinned: settings.vehiclePinned,
+  });
   return {
     settings,
     entitlement,
     allowance,
     vehicles,
-    vehicle,
-    vehicleChoice: vehicleChoice(allowance, vehicles.length, pinned),
-    scope: { vehicleId: vehicle?.id ?? null, isDemo },
+    ...arranged,
+    scope: { vehicleId: arranged.vehicle?.id ?? null, isDemo },
   };
 }
 
@@ -49,45 +48,76 @@ export async function chooseVehicle({ id, isDemo }) {
   if (isDemo) {
     return saveSettings({ demoVehicleId: id });
   }
-  const garage = await loadGarage();
-  if (garage.vehicleChoice === 'made' && id !== garage.vehicle.id) {
+  const { lockedIds, pickDue, settings } = await loadGarage();
+  if (lockedIds.includes(id)) {
     throw new UserFacingError(
       'The free plan follows one car. Upgrade to switch.',
     );
   }
-  return saveSettings({
-    activeVehicleId: id,
-    vehiclePinned: garage.vehicleChoice !== 'open',
-  });
+  if (pickDue || id !== settings.activeVehicleId) {
+    await saveSettings({ activeVehicleId: id, vehiclePinned: pickDue });
+  }
 }
 
-/** Adds the cars that are not yet in the garage. The first takes any expenses entered without a car. */
-export const addVehicles = cars =>
-  ownerDatabase.commit(async () => {
+/** Stores cars. The first takes any expenses entered without a car. */
+export const newVehicleWrites = vehicles => [
+  ...vehicleRepository.saveAll(vehicles),
+  expenseRepository.assignUnowned(vehicles[0].id),
+];
+
+/** Puts a car that was imported without its VIN, and all its records, under that VIN. */
+async function identifyWrites(db, id, vin) {
+  const reading = await latestReadingRepository.forVehicle(db, id);
+  const latest = { vehicleId: vin, reading: { ...reading, vehicleId: vin } };
+  return [
+    ...vehicleRepository.changeId(id, vin),
+    ...(reading ? [latestReadingRepository.save(latest)] : []),
+  ];
+}
+
+/**
+ * Follows cars of the account, whether new or stored. With `replacing`, the cars followed so far make room.
+ * `importedAs` maps a VIN to the id under which that car was imported.
+ */
+export const addVehicles = (cars, { replacing, importedAs = {} } = {}) =>
+  ownerDatabase.commit(async db => {
     const known = await loadOwnVehicles();
+    const followed = known.filter(isFollowed);
     const added = cars
-      .filter(car => !known.some(({ id }) => id === car.id))
+      .filter(car => !followed.some(({ id }) => id === car.id))
       .map((car, index) => ({
         ...car,
         isDemo: false,
         addedAtMs: clock.now() + index,
+        wrapId: known.find(({ id }) => id === importedAs[car.id])?.wrapId,
+        ...known.find(({ id }) => id === car.id),
+        unfollowedAtMs: null,
       }));
     if (added.length === 0) {
       return [];
     }
-    const allowance = await allowanceIn({ isDemo: false });
-    if (!allowsVehicles(allowance, known.length + added.length)) {
+    const displaced = replacing ? followed : [];
+    const count = followed.length - displaced.length + added.length;
+    if (!allowsVehicles(await allowanceIn({ isDemo: false }), count)) {
       throw new UserFacingError(
         'The free plan follows one car. Upgrade to add more.',
       );
     }
+    const identified = await Promise.all(
+      Object.entries(importedAs).map(([vin, id]) =>
+        identifyWrites(db, id, vin),
+      ),
+    );
     return [
-      ...vehicleRepository.saveAll(added),
-      expenseRepository.assignUnowned(added[0].id),
+      ...displaced.map(car =>
+        vehicleRepository.save({ ...car, unfollowedAtMs: clock.now() }),
+      ),
+      ...identified.flat(),
+      ...newVehicleWrites(added),
     ];
   });
 
-/** Changes a car's `displayName` or `wrapId`. */
+/** Changes some of a car's fields, such as `displayName` or `wrapId`. */
 export const updateVehicle = ({ id, isDemo, ...changes }) =>
   databaseFor({ isDemo }).commit(async db => [
     vehicleRepository.save({
@@ -95,6 +125,14 @@ export const updateVehicle = ({ id, isDemo, ...changes }) =>
       ...changes,
     }),
   ]);
+
+/** Keeps the car's records. If it was the shown car, one that is still followed takes over. */
+export async function stopFollowing({ id, isDemo }) {
+  await updateVehicle({ id, isDemo, unfollowedAtMs: clock.now() });
+  if ((await loadSettings()).activeVehicleId === id) {
+    await saveSettings({ activeVehicleId: null, vehiclePinned: false });
+  }
+}
 
 /** Removes a car with everything recorded for it. */
 export const removeVehicle = ({ id, isDemo }) =>

@@ -1,0 +1,1 @@
+export default ['ALTER TABLE vehicle ADD COLUMN unfollowedAtMs INTEGER'];
