@@ -1,14 +1,14 @@
-import { estimateCapacityKwh } from '@/models/history/capacity';
 import { mergeLatest } from '@/models/status/latestReading';
+import {
+  SNAPSHOT_SPACING_MS,
+  withEstimates,
+} from '@/models/status/snapshotRules';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
 import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
 import { snapshotRepository } from '@/repositories/status/snapshotRepository';
 import { ledgerWrites } from '@/services/ledger/ledgerService';
 import { tireAlertWrites } from '@/services/tires/tireAlertService';
-import { MINUTE_MS } from '@/utils/time';
-
-const SNAPSHOT_SPACING_MS = 5 * MINUTE_MS;
 
 async function snapshotWrites(reading) {
   const recent = await snapshotRepository.page(db, reading.vehicleId, {
@@ -29,10 +29,7 @@ export const saveReading = reported =>
     if (!vehicle || reported.takenAtMs <= previous?.takenAtMs) {
       return [];
     }
-    const reading = {
-      ...reported,
-      batteryCapKwhEst: estimateCapacityKwh(reported),
-    };
+    const reading = withEstimates(reported);
     const tireAlerts = await tireAlertWrites(db, vehicle, reading);
     afterCommit(tireAlerts.announce);
     return [
