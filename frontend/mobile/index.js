@@ -5,9 +5,11 @@ import { AppRegistry } from 'react-native';
 import { schedulePeriodicRefresh } from '@/background/periodicRefresh';
 import { keepGlancePublished } from '@/background/publishing';
 import { answerWidgets } from '@/background/widgets';
+import { startLog } from '@/services/log/logService';
 import App from './App';
 import app from './app.json';
 
+startLog();
 AppRegistry.registerComponent(app.name, () => App);
 schedulePeriodicRefresh();
 answerWidgets();

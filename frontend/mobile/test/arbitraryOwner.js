@@ -15,7 +15,7 @@ const text = fc.oneof(
   fc.string({ unit: 'grapheme' }),
   anyOf('', '007', 'null', '=1+1', "'); DROP TABLE trip; --", 'a,"b"\r\nc'),
 );
-const time = fc.integer({ min: Date.UTC(2012, 0), max: Date.UTC(2060, 0) });
+const time = fc.integer({ min: 0, max: Date.UTC(2300, 0) });
 const currency = anyOf('USD', 'JPY', 'KWD');
 const pressures = fc.record(perWheel(() => fc.option(between(1, 60))));
 const observation = fc.record({
@@ -41,6 +41,8 @@ const BY_NAME = [
   [/\.isDemo$/, anyOf(0)],
   [/(\.at|At|since)Ms$/, time],
   [/(lat|lng)$/i, between(-90, 90)],
+  // The first release stored whatever number the car sent.
+  [/\.(chargerKw|odometerKm|recordedKm)$/, anyOf(11, 1e16, 2 ** 64 - 1)],
   [/\.currency$/, currency],
   [/\.carState$/, anyOf('online', 'asleep', 'offline')],
   [

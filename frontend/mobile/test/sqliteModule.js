@@ -36,23 +36,33 @@ function execute(name, sql, params) {
 }
 
 export const sqliteModule = {
-  open({ name }, done) {
-    if (!files.has(name)) {
+  open({ name }, done, fail) {
+    if (!files.get(name)?.open) {
       const { folder } = sqliteDisk;
       files.set(
         name,
         new Database(folder ? path.join(folder, name) : ':memory:'),
       );
     }
-    Promise.resolve().then(done);
+    try {
+      // Both platforms read the schema on opening, and give up on a file that has none to read.
+      files.get(name).exec('SELECT COUNT(*) FROM sqlite_master');
+      Promise.resolve().then(done);
+    } catch ({ message }) {
+      files.get(name).close();
+      Promise.resolve(`Unable to open database: ${message}`).then(fail);
+    }
   },
-  close(options, done) {
+  close({ path: name }, done) {
+    if (!files.get(name).memory) {
+      files.get(name).close();
+    }
     Promise.resolve().then(done);
   },
   delete({ path: name }, done) {
-    const file = files.get(name)?.close();
-    if (file && !file.memory) {
-      fs.rmSync(file.name);
+    const file = files.get(name).close();
+    if (!file.memory) {
+      fs.rmSync(file.name, { force: true });
     }
     files.delete(name);
     Promise.resolve().then(done);

@@ -7,6 +7,7 @@ import medium from '@/assets/fonts/Inter-Medium.ttf';
 import regular from '@/assets/fonts/Inter-Regular.ttf';
 import semiBold from '@/assets/fonts/Inter-SemiBold.ttf';
 import angular from '@/assets/fonts/Oxanium-SemiBold.ttf';
+import { startLog } from '@/services/log/logService';
 import app from '../app.json';
 
 // The first screen comes before the copy for offline use.
@@ -42,4 +43,5 @@ async function start() {
   );
 }
 
+startLog();
 start();

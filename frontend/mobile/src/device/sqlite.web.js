@@ -1,5 +1,6 @@
 import { wrap } from 'comlink';
 import { UserFacingError } from '@/utils/errors';
+import { keptPath, writeFile } from './files.web';
 
 // Long enough for a reloading page to let go of the lock.
 const LOCK_WAIT_MS = 1500;
@@ -57,6 +58,17 @@ export async function openSqlite(name) {
     query: (sql, values) => worker.query(name, sql, values).then(toRecords),
     batch: statements => worker.batch(name, statements),
     run: statements => worker.run(name, statements),
-    erase: () => worker.erase(name),
+    close: () => worker.close(name),
   };
+}
+
+export const deleteSqlite = async name => (await engine).remove(name);
+
+export const renameSqlite = async (name, newName) =>
+  (await engine).rename(name, newName);
+
+/** SQLite's own store takes only valid databases, so the bytes go with the app's other files. */
+export async function archiveSqlite(name, newName) {
+  await writeFile(keptPath(newName), await (await engine).bytesOf(name));
+  await deleteSqlite(name);
 }

@@ -79,7 +79,12 @@ expose({
   async open(name) {
     const { OpfsSAHPoolDb } = await pool;
     const connection = new OpfsSAHPoolDb(`/${name}`);
-    connections.set(name, connection.exec(TUNING));
+    try {
+      connections.set(name, connection.exec(TUNING));
+    } catch (error) {
+      connection.close();
+      throw error;
+    }
   },
   async query(name, sql, values) {
     const sqlite = await engine;
@@ -110,9 +115,14 @@ expose({
     );
   },
 
-  async erase(name) {
-    const files = await pool;
+  close(name) {
     connections.get(name).close();
+  },
+  bytesOf: async name => (await pool).exportFile(`/${name}`),
+  remove: async name => (await pool).unlink(`/${name}`),
+  async rename(name, newName) {
+    const files = await pool;
+    files.importDb(`/${newName}`, files.exportFile(`/${name}`));
     files.unlink(`/${name}`);
   },
 });

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { scanForLamp } from '@/services/lamps/lampScanService';
+import { logError } from '@/utils/errors';
 
 /**
  * Scans from the moment the camera hands `start` its frame taker until `onFound` or unmounting.
@@ -17,7 +18,12 @@ export function useLampScan({ onFound, onFailure }) {
     const { signal } = scan;
     scanForLamp(takeFrame, { signal, onUnsure: () => setUnsure(true) }).then(
       verdict => verdict && onFound(verdict),
-      () => signal.aborted || onFailure(),
+      error => {
+        if (!signal.aborted) {
+          logError(error);
+          onFailure();
+        }
+      },
     );
     return () => scan.abort();
   }, [takeFrame, onFound, onFailure]);

@@ -1,32 +1,43 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Loaded from '@/components/common/Loaded';
 import Spinner from '@/components/common/Spinner';
 import { useStartup } from '@/hooks/storage';
+import ResetValuesDialog from '@/screens/Recovery/ResetValuesDialog';
 import { linking } from './linking';
 import TopStack from './stacks/TopStack';
+
+const RecoveryStack = lazy(() => import('./stacks/RecoveryStack'));
 
 // Made once, so that the shell's clock tick does not render the screens again.
 const screens = <TopStack />;
 
 export default function Shell() {
   const theme = useTheme();
-  const startup = useStartup();
+  const { query, ...recovery } = useStartup();
 
   return (
     <View style={[styles.shell, { backgroundColor: theme.colors.background }]}>
-      <Loaded query={startup}>
-        {() => (
-          <NavigationContainer
-            theme={theme}
-            linking={linking}
-            fallback={<Spinner />}
-          >
-            {screens}
-          </NavigationContainer>
-        )}
-      </Loaded>
+      {recovery.trouble ? (
+        <Suspense fallback={<Spinner />}>
+          <RecoveryStack {...recovery} />
+        </Suspense>
+      ) : (
+        <Loaded query={query}>
+          {() => (
+            <NavigationContainer
+              theme={theme}
+              linking={linking}
+              fallback={<Spinner />}
+            >
+              {screens}
+            </NavigationContainer>
+          )}
+        </Loaded>
+      )}
+      <ResetValuesDialog />
     </View>
   );
 }

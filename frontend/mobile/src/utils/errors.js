@@ -22,9 +22,18 @@ const NO_SPACE =
 export const isOutOfSpace = ({ name, message }) =>
   NO_SPACE.test(`${name} ${message}`);
 
+// As SQLite on each platform puts it.
+const DAMAGE =
+  /disk image is malformed|malformed database|not a database|SQLITE_CORRUPT|SQLiteDatabaseCorrupt/;
+
+export const isDatabaseDamage = ({ message }) => DAMAGE.test(message);
+
 function plainWordsFor(error) {
   if (error instanceof UserFacingError) {
     return error.message;
+  }
+  if (isDatabaseDamage(error)) {
+    return 'The records on this phone are damaged. Restore a backup in Settings.';
   }
   return isOutOfSpace(error)
     ? 'This phone’s storage is full. Free some space and try again.'

@@ -35,6 +35,9 @@ const fs = {
     get DocumentDir() {
       return appFolder('Documents');
     },
+    get LibraryDir() {
+      return appFolder('Library');
+    },
     get CacheDir() {
       return appFolder('Caches');
     },

@@ -4,7 +4,7 @@ import {
   openSystemSettings,
   requestPermission,
 } from '@/device/permissions';
-import { UserFacingError } from '@/utils/errors';
+import { logError, UserFacingError } from '@/utils/errors';
 import useAction from './useAction';
 import useOnShow from './useOnShow';
 
@@ -24,7 +24,10 @@ export default function usePermission(capability) {
     if (onShow) {
       checkPermission(capability).then(
         checked => setVerdict(keepRefusal(checked)),
-        () => setVerdict('unavailable'),
+        error => {
+          logError(error);
+          setVerdict('unavailable');
+        },
       );
     }
   }, [capability, onShow]);

@@ -1,8 +1,9 @@
 import { UserFacingError } from '@/utils/errors';
 
-export const unreadableZip = () =>
+export const unreadableZip = cause =>
   new UserFacingError(
     'This file is not a zip, or it is cut off or damaged. Choose the backup’s zip file, or copy it here again.',
+    { cause },
   );
 
 export const foreignZip = () =>

@@ -20,6 +20,8 @@ const KEPT_OUTSIDE_SQLITE = [
   'settings',
   'entitlement',
   'account',
+  'damagedKeys',
+  'log',
   'clipFolder',
 ];
 

@@ -2,7 +2,7 @@
 import dayjs from 'dayjs';
 import { mixed } from 'yup';
 
-const LATEST_MS = Date.UTC(2200, 0);
+const DATE_LIMIT_MS = 8.64e15;
 // Far more than the app ever stores in one place. Android cannot read a row back that exceeds 2 MB.
 const LONGEST_TEXT = 50_000;
 
@@ -15,10 +15,9 @@ export const isPhotoName = name =>
 export const between = (least, most) => value =>
   typeof value === 'number' && value >= least && value <= most;
 
-/** Sums of these stay finite, and within SQLite's integers. */
-export const isNumber = between(-1e15, 1e15);
-
-export const isTime = between(0, LATEST_MS);
+// These two take all that a wrong reply or clock ever got stored, so that every backup restores.
+export const isNumber = Number.isFinite;
+export const isTime = between(-DATE_LIMIT_MS, DATE_LIMIT_MS);
 
 export const oneOf = choices => value => choices.includes(value);
 

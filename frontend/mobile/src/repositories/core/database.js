@@ -1,34 +1,18 @@
-import { MIGRATIONS, SCHEMA_VERSION } from '@database/migrations';
 import { Mutex } from 'async-mutex';
-import { openSqlite } from '@/device/sqlite';
-import { logError, UserFacingError, withOutcome } from '@/utils/errors';
+import { clock } from '@/device/clock';
+import { archiveSqlite, deleteSqlite, renameSqlite } from '@/device/sqlite';
+import { TABLES } from '@/models/storage/tables';
+import {
+  isDatabaseDamage,
+  logError,
+  UserFacingError,
+  withOutcome,
+} from '@/utils/errors';
 import { createSignal } from '@/utils/signal';
+import { openMigrated } from './openMigrated';
 
 /** Emits the names of the tables that a committed write changed. */
 export const tablesChanged = createSignal();
-
-async function openMigrated(name) {
-  const connection = await openSqlite(name);
-  const [{ user_version: version }] = await connection.query(
-    'PRAGMA user_version',
-    [],
-  );
-  if (version > SCHEMA_VERSION) {
-    throw new UserFacingError(
-      'Your data was saved by a newer version of this app. Update the app to open it.',
-    );
-  }
-  if (version < SCHEMA_VERSION) {
-    const steps = [
-      // Only Android does this unasked. Elsewhere the file would keep the room that a restore's copies took.
-      'PRAGMA auto_vacuum = FULL',
-      ...MIGRATIONS.slice(version).flat(),
-      `PRAGMA user_version = ${SCHEMA_VERSION}`,
-    ];
-    await connection.batch(steps.map(sql => ({ sql, values: [] })));
-  }
-  return connection;
-}
 
 function failToSave(cause) {
   throw Object.assign(withOutcome('Nothing was saved.', cause), {
@@ -51,20 +35,48 @@ function createDatabase(name) {
     }));
   const connect = () => opening ?? open(openMigrated(name));
 
-  const query = async (sql, values = []) =>
-    (await connect()).query(sql, values);
+  const damageFound = createSignal();
+  const withConnection = work =>
+    connect()
+      .then(work)
+      .catch(error => {
+        if (isDatabaseDamage(error)) {
+          damageFound.emit();
+        }
+        throw error;
+      });
+  const query = (sql, values = []) =>
+    withConnection(connection => connection.query(sql, values));
+
+  async function close() {
+    const closing = opening;
+    opening = null;
+    await closing?.then(connection => connection.close(), logError);
+  }
+
+  // A query that arrives meanwhile waits for the new file.
+  const reopenAfter = changeFiles =>
+    open(
+      close()
+        .then(changeFiles)
+        .then(() => openMigrated(name)),
+    );
 
   async function write(statements) {
     if (statements.length === 0) {
       return;
     }
-    await (await connect()).batch(statements).catch(failToSave);
+    await withConnection(connection => connection.batch(statements)).catch(
+      failToSave,
+    );
     announce(statements.map(({ table }) => table));
   }
 
   async function writeInPieces(work) {
-    const connection = await connect();
-    const run = statements => connection.run(statements).catch(failToSave);
+    const run = statements =>
+      withConnection(connection => connection.run(statements)).catch(
+        failToSave,
+      );
     const control = sql => run([{ sql, values: [] }]);
     const tables = new Set();
     await control('BEGIN');
@@ -85,7 +97,10 @@ function createDatabase(name) {
   }
 
   const database = {
+    name,
     connect,
+    close,
+    damageFound,
     query,
     first: async (sql, values) => (await query(sql, values))[0] ?? null,
 
@@ -113,11 +128,39 @@ function createDatabase(name) {
     /** Holds every commit back until `read` is done, so that the tables that it reads agree with each other. */
     readConsistently: read => turn.runExclusive(read),
 
+    /** Reads the whole file, so it takes a while. */
+    async isSound() {
+      try {
+        const [verdict] = await (
+          await connect()
+        ).query('PRAGMA quick_check(1)', []);
+        return Object.values(verdict)[0] === 'ok';
+      } catch (error) {
+        if (isDatabaseDamage(error)) {
+          return false;
+        }
+        throw error;
+      }
+    },
+
     async erase() {
-      const connection = await connect();
-      const erased = connection.erase();
-      // A query that arrives meanwhile waits for the new, empty file.
-      await open(erased.then(() => openMigrated(name)));
+      // Only a file that exists can be deleted.
+      await connect().catch(logError);
+      await reopenAfter(() => deleteSqlite(name));
+    },
+
+    /** Keeps this file under another name, and goes on with the database `replacement` or else an empty one. */
+    async setAside(replacement) {
+      await turn.runExclusive(() =>
+        reopenAfter(async () => {
+          await archiveSqlite(name, `damaged-${clock.now()}-${name}`);
+          if (replacement) {
+            await replacement.close();
+            await renameSqlite(replacement.name, name);
+          }
+        }),
+      );
+      tablesChanged.emit(TABLES.map(table => table.name));
     },
   };
   return database;
@@ -127,6 +170,9 @@ export const ownerDatabase = createDatabase('owner.db');
 
 /** The demo has a file of its own, so no query, export or backup can mix it with the owner's data. */
 export const demoDatabase = createDatabase('demo.db');
+
+/** Takes a backup's rows while the owner's file is damaged, and then its place. */
+export const spareDatabase = createDatabase('spare.db');
 
 const refuseWrite = () =>
   Promise.reject(new UserFacingError('Demo cars are read-only.'));

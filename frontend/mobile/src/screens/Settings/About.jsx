@@ -24,7 +24,7 @@ const DESTINATIONS = [
   },
   {
     title: 'To wherever you share',
-    text: 'CSV files, backups and inspection PDFs, when you send them. CSV files and backups hold your VIN and positions, and are not encrypted.',
+    text: 'CSV files, backups, inspection PDFs and the problem log, when you send them. CSV files and backups hold your VIN and positions, and are not encrypted.',
   },
 ];
 

@@ -2,36 +2,13 @@ import { Text } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
-import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/layout/Page';
 import { useBackup, useHoldings, useRestore } from '@/hooks/backup';
-import { formatClock, formatDate } from '@/utils/time';
-import Holdings, { holdsAnything } from './Holdings';
 import OwnRecords from './OwnRecords';
 import ProgressSheet from './ProgressSheet';
-
-function RestoreQuestion({ createdAtMs, holdings, replacing, answer }) {
-  const made = `${formatDate(createdAtMs)} at ${formatClock(createdAtMs)}`;
-  return (
-    <ConfirmDialog
-      visible
-      destructive
-      title="Replace your data?"
-      message={`This backup of ${made} holds your settings and${holdsAnything(holdings) ? ' these records:' : ' no records.'}`}
-      confirmLabel="Replace"
-      onConfirm={() => answer(true)}
-      onCancel={() => answer(false)}
-    >
-      <Holdings holdings={holdings} replacing={replacing} />
-      <Text variant="bodyMedium">
-        Every record, photo and setting on this phone is replaced, which cannot
-        be undone. Your sign-in and plan stay.
-      </Text>
-    </ConfirmDialog>
-  );
-}
+import RestoreDialogs from './RestoreDialogs';
 
 export default function Backup() {
   const holdings = useHoldings();
@@ -84,12 +61,7 @@ export default function Backup() {
       {backup.progress && (
         <ProgressSheet title="Backing up" progress={backup.progress} />
       )}
-      {restore.progress && !restore.question && (
-        <ProgressSheet title="Restoring" progress={restore.progress} />
-      )}
-      {restore.question && (
-        <RestoreQuestion {...restore.question} replacing={holdings.data} />
-      )}
+      <RestoreDialogs restore={restore} replacing={holdings.data} />
     </Page>
   );
 }

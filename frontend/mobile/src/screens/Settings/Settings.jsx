@@ -67,6 +67,11 @@ export default function Settings({ navigation }) {
         description="What leaves this phone"
         onPress={open('About')}
       />
+      <LinkRow
+        icon="text-box-search-outline"
+        title="Problem log"
+        onPress={open('ProblemLog')}
+      />
       <AccountPanel />
     </Page>
   );

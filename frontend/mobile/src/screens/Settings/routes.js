@@ -43,6 +43,12 @@ export default [
     load: () => import('./Backup'),
   },
   {
+    name: 'ProblemLog',
+    path: 'log',
+    title: 'Problem log',
+    load: () => import('./ProblemLog'),
+  },
+  {
     name: 'About',
     path: 'about',
     title: 'About',

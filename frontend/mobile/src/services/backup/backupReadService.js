@@ -12,7 +12,7 @@ import { isOutOfSpace } from '@/utils/errors';
 
 const orUnreadable = work =>
   work.catch(error => {
-    throw isOutOfSpace(error) ? error : unreadableZip();
+    throw isOutOfSpace(error) ? error : unreadableZip(error);
   });
 
 /**

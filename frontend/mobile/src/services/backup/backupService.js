@@ -1,12 +1,6 @@
 import dayjs from 'dayjs';
 import { clock } from '@/device/clock';
-import {
-  cachePath,
-  copyFile,
-  removeFile,
-  sha256Of,
-  writeFile,
-} from '@/device/files';
+import { copyFile, removeFile, sha256Of, writeFile } from '@/device/files';
 import { photoStore } from '@/device/photoStore';
 import { shareFiles } from '@/device/share';
 import { listZip, zipFolder } from '@/device/zip';
@@ -31,10 +25,9 @@ import { loadSettings } from '@/services/settings/settingsService';
 import { withOutcome } from '@/utils/errors';
 import { startStep } from '@/utils/progress';
 import { withRestoreSettled } from './restoreSettleService';
+import { backupFolder } from './sharedCopyService';
 
-// The zip stays there until the next backup, because the app that receives it may read it much later.
-const folder = () => cachePath('backup');
-const contents = () => `${folder()}/contents`;
+const contents = () => `${backupFolder()}/contents`;
 const pathOf = file => `${contents()}/${file}`;
 
 export const loadHoldings = () => countHoldings(db);
@@ -102,9 +95,9 @@ async function addContents(onProgress) {
 }
 
 async function writeZip(onProgress) {
-  const path = `${folder()}/ev-telemetry-backup-${dayjs(clock.now()).format('YYYY-MM-DD-HHmm')}.zip`;
+  const path = `${backupFolder()}/ev-telemetry-backup-${dayjs(clock.now()).format('YYYY-MM-DD-HHmm')}.zip`;
   try {
-    await removeFile(folder());
+    await removeFile(backupFolder());
     await db.readConsistently(() => addContents(onProgress));
     startStep(onProgress, 'Packing');
     await zipFolder(contents(), path);
@@ -113,7 +106,7 @@ async function writeZip(onProgress) {
     await removeFile(contents());
     return path;
   } catch (cause) {
-    await removeFile(folder());
+    await removeFile(backupFolder());
     throw withOutcome('No backup was made.', cause);
   }
 }
@@ -121,7 +114,7 @@ async function writeZip(onProgress) {
 /** Shares one zip of all the owner's records, settings and photos, whatever the plan and never the demo's. */
 export async function backUp(onProgress) {
   startStep(onProgress, 'Preparing');
-  const path = await withRestoreSettled(() => writeZip(onProgress));
+  const path = await withRestoreSettled(db, () => writeZip(onProgress));
   await shareFiles({
     paths: [path],
     mimeType: 'application/zip',

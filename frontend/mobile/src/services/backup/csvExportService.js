@@ -1,4 +1,4 @@
-import { cachePath, removeFile, writeInPieces } from '@/device/files';
+import { removeFile, writeInPieces } from '@/device/files';
 import { shareFiles } from '@/device/share';
 import { cellMakers } from '@/models/backup/csv/cells';
 import { comparisonFile, inspectionsFile } from '@/models/backup/csv/csvFiles';
@@ -13,6 +13,7 @@ import { requireInspection } from '@/services/inspection/inspectionService';
 import { loadSettings } from '@/services/settings/settingsService';
 import { withOutcome } from '@/utils/errors';
 import { startStep } from '@/utils/progress';
+import { csvFolder } from './sharedCopyService';
 
 const EXPORTED_TABLES = TABLES.filter(({ csv }) => csv);
 
@@ -68,8 +69,7 @@ async function writeCsvFiles(folder, onProgress) {
 
 /** Shares all the owner's records, whatever the plan and never the demo's, as one CSV file for each entity. */
 export async function exportCsv(onProgress) {
-  // The files stay until the next export, because the app that receives them may read them much later.
-  const folder = cachePath('csv');
+  const folder = csvFolder();
   startStep(onProgress, 'Preparing');
   const paths = await db
     .readConsistently(async () => {

@@ -8,6 +8,7 @@ import { ownerDatabase as db } from '@/repositories/core/database';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
 import { snapshotRepository } from '@/repositories/status/snapshotRepository';
 import { enterDemo } from '@/services/demo/demoService';
+import { removeVehicle } from '@/services/garage/garageService';
 import { forgetPlan } from '@/services/plan/billingService';
 import { saveSettings } from '@/services/settings/settingsService';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
@@ -198,4 +199,16 @@ test('a full disk shares no part of an export', async () => {
     'Nothing was exported. This phone’s storage is full',
   );
   expect(shareSheet.opened).toEqual([]);
+});
+
+test('deleting a car also deletes the exports and backups that were kept for sharing', async () => {
+  await givenHistory();
+  await exportCsv(() => {});
+  const shared = lastSharedPaths();
+  await takeBackup();
+  shared.push(...lastSharedPaths());
+  expect(shared.filter(fs.existsSync)).toEqual(shared);
+
+  await removeVehicle({ id: VIN, isDemo: false });
+  expect(shared.filter(fs.existsSync)).toEqual([]);
 });

@@ -42,8 +42,8 @@ async function restoreWithFault(zip, step, dies) {
     });
   }
   sqliteDisk.beforeStatement = sql => {
-    // After a crash, SQLite's journal does the rolling back. The library's own 'SELECT 1' touches no disk.
-    if (sql !== 'ROLLBACK' && sql !== 'SELECT 1') {
+    // After a crash, SQLite's journal does the rolling back.
+    if (sql !== 'ROLLBACK') {
       takeStep();
     }
     run.replaced ||= run.replacing && sql === 'COMMIT';

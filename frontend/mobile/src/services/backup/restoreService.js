@@ -2,7 +2,7 @@ import { difference } from 'd3-array';
 import { pickFile } from '@/device/filePicker';
 import { photoStore } from '@/device/photoStore';
 import { restoreRepository } from '@/repositories/backup/restoreRepository';
-import { ownerDatabase as db } from '@/repositories/core/database';
+import { ownerDatabase, spareDatabase } from '@/repositories/core/database';
 import { withOutcome } from '@/utils/errors';
 import { startStep } from '@/utils/progress';
 import {
@@ -13,7 +13,7 @@ import {
 } from './restoreSettleService';
 import { stageBackup } from './restoreStageService';
 
-const replaceRecords = ({ photoNames, settings, holdings }) =>
+const replaceRecords = (db, { photoNames, settings, holdings }) =>
   db.commit(async () => {
     await keepSettingsWaiting({
       ...settings,
@@ -25,25 +25,31 @@ const replaceRecords = ({ photoNames, settings, holdings }) =>
     return restoreRepository.replaceTables(db, stalePhotos);
   });
 
-async function replaceIfConfirmed(picked, onProgress, confirm) {
-  const staged = await stageBackup(picked, onProgress);
+async function replaceIfConfirmed(db, picked, onProgress, confirm) {
+  const staged = await stageBackup(db, picked, onProgress);
   const { createdAtMs, holdings } = staged;
   if (!(await confirm({ createdAtMs, holdings }))) {
     return false;
   }
   startStep(onProgress, 'Replacing your data');
-  await replaceRecords(staged);
+  await replaceRecords(db, staged);
+  if (db !== ownerDatabase) {
+    await ownerDatabase.setAside(db);
+  }
   return true;
 }
 
-async function restoreFrom(picked, onProgress, confirm) {
-  const replaced = await replaceIfConfirmed(picked, onProgress, confirm).catch(
-    async cause => {
-      await settleRestoreIfPossible();
-      throw withOutcome('Nothing was changed.', cause);
-    },
-  );
-  await settleRestore().catch(cause => {
+async function restoreFrom(db, picked, onProgress, confirm) {
+  const replaced = await replaceIfConfirmed(
+    db,
+    picked,
+    onProgress,
+    confirm,
+  ).catch(async cause => {
+    await settleRestoreIfPossible(db);
+    throw withOutcome('Nothing was changed.', cause);
+  });
+  await settleRestore(replaced ? ownerDatabase : db).catch(cause => {
     if (replaced) {
       throw withOutcome(
         'Your records are restored. Restart the app to finish with the photos and settings.',
@@ -54,14 +60,27 @@ async function restoreFrom(picked, onProgress, confirm) {
   return replaced;
 }
 
+/** Nothing can be relied on in a damaged file, so a new one takes the backup and then its place. */
+async function databaseToFill() {
+  if (await ownerDatabase.isSound()) {
+    return ownerDatabase;
+  }
+  await spareDatabase.erase();
+  return spareDatabase;
+}
+
 /**
  * Has the owner pick a backup, checks all of it and asks `confirm({createdAtMs, holdings})`.
  * Resolves to whether it then replaced the owner's data.
  */
 export async function restoreBackup(onProgress, confirm) {
   const picked = await pickFile();
-  return (
-    picked !== null &&
-    withRestoreSettled(() => restoreFrom(picked, onProgress, confirm))
+  if (picked === null) {
+    return false;
+  }
+  startStep(onProgress, 'Preparing');
+  const db = await databaseToFill();
+  return withRestoreSettled(db, () =>
+    restoreFrom(db, picked, onProgress, confirm),
   );
 }

@@ -10,7 +10,7 @@ import {
 } from '@/device/files';
 import { photoStore } from '@/device/photoStore';
 import { restoreRepository } from '@/repositories/backup/restoreRepository';
-import { ownerDatabase as db } from '@/repositories/core/database';
+import { ownerDatabase } from '@/repositories/core/database';
 import { leaveDemo } from '@/services/demo/demoService';
 import {
   loadSettings,
@@ -49,7 +49,7 @@ async function settleSettings(replaced) {
 }
 
 /** Finishes a restore that has replaced the tables, and clears away one that has not. Every step can be repeated. */
-export async function settleRestore() {
+export async function settleRestore(db) {
   const restore = await restoreRepository.underWay(db);
   if (restore === null) {
     return;
@@ -64,13 +64,14 @@ export async function settleRestore() {
 }
 
 /** For where a failure must hold nothing up: the next start, backup or restore tries again. */
-export const settleRestoreIfPossible = () => settleRestore().catch(logError);
+export const settleRestoreIfPossible = db => settleRestore(db).catch(logError);
 
 /** Runs one backup or restore at a time, each after settling a restore that was cut off. */
-export const withRestoreSettled = work =>
+export const withRestoreSettled = (db, work) =>
   turn.runExclusive(async () => {
-    await settleRestore();
+    await settleRestore(db);
     return work();
   });
 
-export const resumeRestore = () => turn.runExclusive(settleRestoreIfPossible);
+export const resumeRestore = () =>
+  turn.runExclusive(() => settleRestoreIfPossible(ownerDatabase));

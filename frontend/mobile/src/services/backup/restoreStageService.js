@@ -5,7 +5,6 @@ import { pageChecker } from '@/models/backup/pages';
 import { damaged } from '@/models/backup/refusals';
 import { readSettings } from '@/models/backup/settings';
 import { restoreRepository } from '@/repositories/backup/restoreRepository';
-import { ownerDatabase as db } from '@/repositories/core/database';
 import { startStep } from '@/utils/progress';
 import { openBackup } from './backupReadService';
 import { unpackingFolder, waitingPhotosFolder } from './restoreSettleService';
@@ -13,7 +12,7 @@ import { unpackingFolder, waitingPhotosFolder } from './restoreSettleService';
 // Each commit waits for the disk.
 const PAGES_PER_COMMIT = 5;
 
-const stageRows = (table, rows) =>
+const stageRows = (db, table, rows) =>
   db
     .commit(() => restoreRepository.saveAll(table, rows))
     .catch(error => {
@@ -22,7 +21,7 @@ const stageRows = (table, rows) =>
         : error;
     });
 
-async function stageTable(backup, table, advance) {
+async function stageTable(db, backup, table, advance) {
   const checkPage = pageChecker(table);
   async function rowsOf(page) {
     const rows = await backup.jsonOf(page);
@@ -37,7 +36,7 @@ async function stageTable(backup, table, advance) {
       Promise.all(pages.map(rowsOf)),
       storing,
     ]);
-    storing = stageRows(table, checked.flat());
+    storing = stageRows(db, table, checked.flat());
     advance(pages.length);
   }
   await storing;
@@ -47,7 +46,7 @@ async function stageTable(backup, table, advance) {
 }
 
 /** Checks all of a backup while laying it ready beside the owner's data. */
-export async function stageBackup(picked, onProgress) {
+export async function stageBackup(db, picked, onProgress) {
   startStep(onProgress, 'Unpacking');
   // First, because the copies also tell the next start that there are files to clear away.
   await db.commit(restoreRepository.createCopies);
@@ -62,7 +61,7 @@ export async function stageBackup(picked, onProgress) {
   const settings = readSettings(await backup.jsonOf(manifest.settings));
   advance();
   for (const table of manifest.tables) {
-    await stageTable(backup, table, advance);
+    await stageTable(db, backup, table, advance);
   }
   for (const photo of manifest.photos) {
     await moveFile(

@@ -5,6 +5,7 @@ import { databaseFor, ownerDatabase } from '@/repositories/core/database';
 import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
 import { expenseRepository } from '@/repositories/ledger/expenseRepository';
 import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
+import { discardSharedCopies } from '@/services/backup/sharedCopyService';
 import { billing } from '@/services/plan/billingService';
 import {
   loadSettings,
@@ -136,4 +137,7 @@ export async function stopFollowing({ id, isDemo }) {
 
 /** Removes a car with everything recorded for it. */
 export const removeVehicle = ({ id, isDemo }) =>
-  databaseFor({ isDemo }).commit(() => vehicleRepository.removeWithRecords(id));
+  databaseFor({ isDemo }).commit((_, afterCommit) => {
+    afterCommit(discardSharedCopies);
+    return vehicleRepository.removeWithRecords(id);
+  });

@@ -7,7 +7,7 @@ import {
   isVideo,
   readClipName,
 } from '@/models/sentry/names';
-import { UserFacingError } from '@/utils/errors';
+import { logError, UserFacingError } from '@/utils/errors';
 import { countOf, formatNumber } from '@/utils/text';
 
 const MOST_ENTRIES = 200_000;
@@ -21,7 +21,8 @@ async function loadNote(file) {
     return file.sizeBytes > LARGEST_NOTE_BYTES
       ? {}
       : readEventNote(await file.readText());
-  } catch {
+  } catch (error) {
+    logError(error);
     return {};
   }
 }
@@ -43,7 +44,7 @@ export async function scanFolder(root, onProgress) {
 
   async function visit(folder, path) {
     const entries =
-      path.length <= MOST_LEVELS && (await folder.list().catch(() => null));
+      path.length <= MOST_LEVELS && (await folder.list().catch(logError));
     if (!entries) {
       found.unreadFolders += 1;
       return;

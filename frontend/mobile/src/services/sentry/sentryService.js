@@ -2,6 +2,7 @@ import { pickFolder } from '@/device/pickedFolder';
 import { readClipHeader } from '@/models/sentry/clipHeader';
 import { clipCountOf } from '@/models/sentry/events';
 import { timelineOf } from '@/models/sentry/timeline';
+import { logError } from '@/utils/errors';
 import { scanFolder } from './sentryScanService';
 
 // Kept in memory only: the drive goes back into the car, and has changed by the next visit.
@@ -31,7 +32,8 @@ async function loadClip(file, inEncryptedFolder) {
     return inEncryptedFolder && header.fault === 'damaged'
       ? { fault: 'encrypted' }
       : { ...header, source: file.source };
-  } catch {
+  } catch (error) {
+    logError(error);
     return { fault: 'unreadable' };
   }
 }

@@ -1,10 +1,13 @@
-import { ownerDatabase } from '@/repositories/core/database';
 import { resumeRestore } from '@/services/backup/restoreSettleService';
 import { freshenDemo } from '@/services/demo/demoService';
+import { UserFacingError } from '@/utils/errors';
+import { checkForLostDatabase } from './recoveryService';
 
 /** Comes before every screen, so that none shows half of a restore or an old demo. */
 export async function prepareStorage() {
-  await ownerDatabase.connect();
+  if (await checkForLostDatabase()) {
+    throw new UserFacingError('Your records are missing.', { kind: 'lost' });
+  }
   await resumeRestore();
   await freshenDemo();
 }

@@ -6,6 +6,7 @@ export const asyncStorage = phoneState('asyncStorage', () => ({
 
 export default {
   getItem: async key => asyncStorage.items.get(key) ?? null,
+  getAllKeys: async () => [...asyncStorage.items.keys()],
   async setItem(key, value) {
     asyncStorage.items.set(key, value);
   },
