@@ -54,6 +54,14 @@ export function useLaunchTimer() {
     }
   }, [save, state.run]);
 
+  // The result goes when its run leaves the list.
+  const isListed = useLaunchRuns().data?.some(({ id }) => id === state.run?.id);
+  useEffect(() => {
+    if (isListed) {
+      return () => setState(shown => (shown === state ? IDLE : shown));
+    }
+  }, [isListed, state]);
+
   return {
     state,
     armed,

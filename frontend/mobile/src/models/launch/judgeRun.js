@@ -9,6 +9,9 @@ const LONGEST_SILENCE_S = { fixes: 3.2, samples: 1 };
 // If GPS has seen no more than a walking pace by then, the phone was nudged or the car only crept.
 const FALSE_START = { afterS: 4, belowMps: 1.5 };
 
+// Even under a gentle foot, a car that stood has less speed than this just before it passes 0.1 g.
+const ROLLING = { atS: -0.2, aboveMps: 0.3 };
+
 // Past these, the phone did not move as the car did.
 const WORST_MISS_MPS = 1.5;
 const WORST_STRETCH = 0.15;
@@ -44,19 +47,20 @@ const resultOf = (curve, seconds, targetKmh) => ({
  * with the fixes timed like a curve.
  */
 export function judgeRun(run, targetKmh, elapsedS) {
-  const { fixes } = run;
+  const fixes = run.fixes.filter(isAccurate);
+  const firstCoarse = run.fixes.find(fix => !isAccurate(fix));
   const felt = feltCurve(run);
   const { curve, lagS, stretch, missMps } = fitCurve(felt, fixes);
   const targetMps = targetKmh / KMH_PER_MPS;
   const seconds = secondsTo(curve, targetMps);
   const endS = seconds ?? elapsedS;
   const fixesInRun = fixes.filter(({ atS }) => atS - lagS <= endS);
-  const lastFixS = fixes.at(-1)?.atS ?? 0;
+  const lastFixS = run.fixes.at(-1)?.atS ?? 0;
   const gpsSilent = elapsedS - lastFixS > LONGEST_SILENCE_S.fixes;
   const fastestFixMps = max(fixes, fix => fix.speedMps) ?? 0;
   const underWay = fastestFixMps >= FALSE_START.belowMps;
 
-  if (!fixes.every(isAccurate)) {
+  if (firstCoarse?.atS <= endS) {
     return invalid('accuracy');
   }
   if (elapsedS - felt.at(-1).atS > LONGEST_SILENCE_S.samples) {
@@ -64,6 +68,9 @@ export function judgeRun(run, targetKmh, elapsedS) {
   }
   if (!underWay && lastFixS > FALSE_START.afterS) {
     return { phase: 'falseStart' };
+  }
+  if (underWay && speedOn(felt, ROLLING.atS) > ROLLING.aboveMps) {
+    return invalid('rolling');
   }
   if (deepestDropMps(fixesInRun) > DROP_ALLOWANCE_MPS) {
     return invalid('slowed');
@@ -85,7 +92,7 @@ export function judgeRun(run, targetKmh, elapsedS) {
     lastFixS - lagS >= seconds + (gpsSilent ? 0 : FIX_PAST_TARGET_S)
   ) {
     return fastestFixMps < targetMps * WITNESSED_SHARE
-      ? invalid('mismatch')
+      ? invalid(firstCoarse ? 'accuracy' : 'mismatch')
       : { phase: 'done', result: resultOf(curve, seconds, targetKmh) };
   }
   if (gpsSilent) {

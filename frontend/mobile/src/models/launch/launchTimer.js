@@ -2,7 +2,7 @@ import { createFixReader } from '@/models/hud/speed/fixReader';
 import { createReception } from '@/models/hud/speed/reception';
 import { SECOND_MS } from '@/utils/time';
 import { judgeRun } from './judgeRun';
-import { isAccurate } from './rules';
+import { isAccurate, STAGING_MPS } from './rules';
 import { createStartWatch } from './startWatch';
 
 export const isOver = ({ phase }) =>
@@ -18,6 +18,7 @@ export function createLaunchTimer(targetKmh) {
   let startWatch = createStartWatch();
   let speedMps = null;
   let hasMotion = false;
+  let wasReady = false;
   let run = null;
 
   function reasonToWait(atMs) {
@@ -74,6 +75,10 @@ export function createLaunchTimer(targetKmh) {
     }
     run = null;
     const reason = reasonToWait(atMs);
+    if (wasReady && reason === 'moving' && speedMps > STAGING_MPS) {
+      return { phase: 'invalid', reason: 'rolling' };
+    }
+    wasReady ||= !reason;
     return reason ? { phase: 'waiting', reason } : { phase: 'ready' };
   }
 

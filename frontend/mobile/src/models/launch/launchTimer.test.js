@@ -131,6 +131,26 @@ describe('before the start', () => {
     expect(endOf(rolling).reason).toBe('moving');
   });
 
+  test.each([1, 2, 4, 8])(
+    'a start after creeping at 0.05 g for %d s is invalid',
+    seconds => {
+      const creep = { seconds, toKmh: 1.77 * seconds };
+      expect(endOf(record([STANDING, creep, ...LAUNCH.slice(1)]))).toEqual({
+        phase: 'invalid',
+        reason: 'rolling',
+      });
+    },
+  );
+
+  test('a car may roll up to the line and stop again', () => {
+    const rollUp = [
+      STANDING,
+      { seconds: 5, toKmh: 8 },
+      { seconds: 3, toKmh: 0 },
+    ];
+    expect(endOf(record([...rollUp, ...LAUNCH])).phase).toBe('done');
+  });
+
   test('armed on the move, it times the launch after the next stop', () => {
     const drive = record([
       { seconds: 1, toKmh: 30 },
@@ -194,6 +214,21 @@ describe('a run', () => {
   ])('stands with %s', (_, imperfect) => {
     expect(endOf(imperfect).phase).toBe('done');
   });
+
+  test.each([0, 600, 1000])(
+    'keeps its time when accuracy worsens 1.5 s after the target, with GPS %d ms late',
+    lagMs => {
+      const clean = record(LAUNCH, { lagMs });
+      const { seconds } = endOf(clean).result;
+      const worsensAtS = STANDING.seconds + 0.3 + seconds + 1.5;
+      const spoilt = altered(clean, 'fixes', [worsensAtS, 20], fix => ({
+        ...fix,
+        speedMps: 3,
+        accuracyM: 40,
+      }));
+      expect(endOf(spoilt).result.seconds).toBeCloseTo(seconds, 0.5);
+    },
+  );
 
   test('is cancelled after 30 s', () => {
     const states = timeLaunch(

@@ -10,6 +10,9 @@ export const START_G = 0.1;
 export const WORST_ACCURACY_M = 10;
 export const LONGEST_RUN_S = 30;
 
+/** Below this (20 km/h) a car may roll up to the line and stop again. Above it, it has set off. */
+export const STAGING_MPS = 5.6;
+
 /** A fall in speed smaller than this (3 km/h) is within a receiver's noise. */
 export const DROP_ALLOWANCE_MPS = 0.83;
 

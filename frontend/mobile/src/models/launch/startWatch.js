@@ -11,7 +11,11 @@ import { START_G } from './rules';
 
 // Gravity is taken from a second that ended a little while ago, before any pedal travel.
 const CALM_MS = SECOND_MS;
-const KEPT_MS = CALM_MS + 500;
+const KEPT_MS = {
+  settling: CALM_MS + 500,
+  // A steady creep feels like gravity too, so this reaches back further than GPS takes to show one.
+  settled: CALM_MS + 3500,
+};
 const CALM_WITHIN_MPS2 = 0.15;
 
 // Long enough to iron out a bass note or an idling engine.
@@ -63,8 +67,9 @@ export function createStartWatch() {
     add(sample) {
       const { atMs } = sample;
       const entry = { sample };
+      const keptMs = gravity ? KEPT_MS.settled : KEPT_MS.settling;
       recent = [
-        ...recent.filter(kept => atMs - kept.sample.atMs < KEPT_MS),
+        ...recent.filter(kept => atMs - kept.sample.atMs < keptMs),
         entry,
       ];
       entry.smooth = smoothedAt(atMs);

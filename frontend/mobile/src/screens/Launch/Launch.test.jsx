@@ -93,6 +93,18 @@ test('times and saves a run with no car, with cues, and then stops the sensors',
   expect([gps.watches.size, sensors.observers.size]).toEqual([0, 0]);
 });
 
+test('a double tap arms it, and deleting the run just made clears its result', async () => {
+  await openApp('launch');
+  await press('Arm');
+  await armAndStand();
+  await launch();
+  await press(/, 5\.\d\d s, Best/);
+  await press('Delete run');
+  await press('Delete');
+  expect(await screen.findByText('Not armed')).toBeVisible();
+  expect(screen.queryByLabelText(/^Speed trace/)).toBeNull();
+});
+
 test('says why a run ended early, and saves none of them', async () => {
   await openApp('launch');
   await armAndStand();

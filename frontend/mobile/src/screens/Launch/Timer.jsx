@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import ChoiceRow from '@/components/common/ChoiceRow';
 import Notice from '@/components/common/Notice';
+import { space } from '@/config/theme';
 import useScreenAwake from '@/hooks/common/useScreenAwake';
 import { useLaunchTimer } from '@/hooks/launch';
 import { TARGETS } from '@/models/launch/rules';
@@ -17,14 +19,39 @@ export default function Timer() {
 
   return (
     <>
-      <ChoiceRow
-        label="Target speed"
-        options={TARGET_OPTIONS}
-        value={targetKmh}
-        disabled={armed}
-        onChange={timer.chooseTarget}
-      />
-      <TimerFace state={state} targetKmh={targetKmh} />
+      <View style={styles.row}>
+        <View style={styles.pane}>
+          <TimerFace state={state} targetKmh={targetKmh} />
+        </View>
+        <View style={styles.pane}>
+          <ChoiceRow
+            label="Target speed"
+            options={TARGET_OPTIONS}
+            value={targetKmh}
+            disabled={armed}
+            onChange={timer.chooseTarget}
+          />
+          {/* Each has its own place, so that a double tap on one never lands on the other. */}
+          <View style={styles.row}>
+            <ActionButton
+              icon="flag-checkered"
+              disabled={armed}
+              onPress={timer.arm}
+              style={styles.arm}
+            >
+              Arm
+            </ActionButton>
+            <ActionButton
+              mode="outlined"
+              disabled={!armed}
+              onPress={timer.disarm}
+            >
+              Cancel
+            </ActionButton>
+          </View>
+          <Caption variant="bodyMedium">Use it on closed roads only.</Caption>
+        </View>
+      </View>
       {saveError && (
         <Notice tone="error" message={saveError}>
           <ActionButton mode="outlined" onPress={timer.saveAgain}>
@@ -32,17 +59,14 @@ export default function Timer() {
           </ActionButton>
         </Notice>
       )}
-      {armed ? (
-        <ActionButton mode="outlined" onPress={timer.disarm}>
-          Cancel
-        </ActionButton>
-      ) : (
-        <ActionButton icon="flag-checkered" onPress={timer.arm}>
-          Arm
-        </ActionButton>
-      )}
-      <Caption variant="bodyMedium">Use it on closed roads only.</Caption>
       {state.run && <RunResult run={state.run} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
+  // Side by side on the smallest phone in landscape, and stacked on the largest in portrait.
+  pane: { flexGrow: 1, flexBasis: 250, gap: space.gap },
+  arm: { flexGrow: 1 },
+});

@@ -39,6 +39,7 @@ export const ENDINGS = { invalid: 'Run invalid', cancelled: 'Run cancelled' };
 
 export const REASONS = {
   accuracy: `GPS accuracy was worse than ${WORST_ACCURACY_M} m. Try again under open sky.`,
+  rolling: `The car was already rolling before it pulled ${START_G} g. Set off firmly from a standstill.`,
   slowed: 'The speed dropped before the target.',
   mismatch:
     'The motion sensor and GPS disagreed. Fix the phone firmly in its mount.',
