@@ -73,9 +73,14 @@ describe.each([
   test('Kotlin reads only keys that are there, by their types, and the whole snapshot', async () => {
     const glance = await glanceAfter(reading);
     const { snapshot } = glance;
-    const holders = { glance, snapshot, fact: snapshot.tires[0] };
+    const holders = {
+      glance,
+      snapshot,
+      stage: snapshot.stages[0],
+      fact: snapshot.tires[0],
+    };
     const reads = kotlin.matchAll(
-      /\b(glance|snapshot|fact)\.(?:get|opt)(\w+)\("(\w+)"\)/g,
+      /\b(glance|snapshot|stage|fact)\.(?:get|opt)(\w+)\("(\w+)"\)/g,
     );
 
     for (const [call, holder, type, key] of reads) {

@@ -1,8 +1,10 @@
 import { clock } from '@/device/clock';
+import { writeShared } from '@/device/sharedStore';
 import { closeAccount, loadAccess } from '@/services/account/accountService';
+import { loadGlance } from '@/services/glance/glanceService';
 import { billing, sandboxStore } from '@/services/plan/billingService';
 import { saveReading } from '@/services/status/readingService';
-import { DAY_MS } from '@/utils/time';
+import { DAY_MS, HOUR_MS } from '@/utils/time';
 import { PSI_PER_BAR } from '@/utils/units';
 import { setAppState } from '@test/appState';
 import { aReading, givenPaidPlan, VIN } from '@test/fixtures';
@@ -44,8 +46,8 @@ test('acceptance check 3: Widget refresh', async () => {
     '72%',
     expect.stringMatching(/^Online · /),
     '341 km',
-    'Not plugged in',
     'as of 7 Jan 14:02',
+    'Has probably changed',
   ]);
 
   await tellWidgets('WIDGET_UPDATE');
@@ -103,6 +105,57 @@ test('nothing in the glance changes as time passes', async () => {
   expect(onIphoneWidget()).toEqual(first);
 });
 
+test('with the app closed, a widget goes from the reading to an estimate to doubt', async () => {
+  const evening = new Date(2027, 0, 11, 18, 8).getTime();
+  const now = jest.spyOn(clock, 'now').mockReturnValue(evening);
+  await saveReading(
+    aReading(evening, {
+      socPct: 63,
+      rangeKm: 307,
+      chargingState: 'Charging',
+      chargerKw: 11,
+      minutesToLimit: 78,
+    }),
+  );
+  await givenAndroidWidgets();
+  await publishGlance();
+
+  const shown = [];
+  for (const hours of [0, 0.5, 13, 15, 100]) {
+    now.mockReturnValue(evening + hours * HOUR_MS);
+    await tellWidgets('WIDGET_UPDATE');
+    shown.push(textsOn('SmallWidget').slice(3).join('|'));
+  }
+  expect(shown).toEqual(
+    [
+      'Charging at 11 kW',
+      'Probably 70%, 341 km',
+      'Probably 80%, 390 km',
+      'May have changed',
+      'May have changed',
+    ].map(line => `307 km|as of 11 Jan 18:08|${line}`),
+  );
+  expect(await standIn.kinds()).toEqual([]);
+});
+
+test('the range is the one that the car shows', async () => {
+  await saveReading(
+    aReading(TAKEN_AT_MS + DAY_MS, { rangeKm: 336, shownRangeKm: 269 }),
+  );
+  await publishGlance();
+  expect(onIphoneWidget().snapshot.range).toBe('269 km');
+  expect(appleWatch.context.glance).not.toContain('336 km');
+});
+
+test('a widget draws a glance that was stored before there were stages', async () => {
+  await givenAndroidWidgets();
+  const glance = await loadGlance();
+  delete glance.snapshot.stages;
+  await writeShared(glance);
+  await tellWidgets('WIDGET_UPDATE');
+  expect(textsOn('SmallWidget').at(-1)).toBe('Not plugged in');
+});
+
 test('the large widget shows alerts, and dates a value that is older than the rest', async () => {
   await givenPaidPlan();
   await saveReading(
@@ -116,7 +169,7 @@ test('the large widget shows alerts, and dates a value that is older than the re
 
   const { texts, links } = readWidget('LargeWidget');
   expect(texts.join('|')).toContain(
-    'as of 8 Jan 14:02|Cabin|21.5 °C|7 Jan 14:02|Doors|Unlocked|Sentry|Off|' +
+    'as of 8 Jan 14:02|May have changed|Cabin|21.5 °C|7 Jan 14:02|Doors|Unlocked|Sentry|Off|' +
       'Front left|42.1 psi|Front right|42.0 psi|Rear left|42.0 psi|7 Jan 14:02|Rear right|36.0 psi|low',
   );
   expect(links).toEqual([

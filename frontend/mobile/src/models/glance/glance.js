@@ -4,7 +4,7 @@ import { LINK_PREFIX } from '@/config/links';
 import { allowanceFor, FREE_ENTITLEMENT } from '@/models/plan/allowance';
 import { API_ERRORS } from '@/models/status/apiErrors';
 import { knownAtMs } from '@/models/status/latestReading';
-import { WHEELS } from '@/models/status/reading';
+import { rangeToShowKm, WHEELS } from '@/models/status/reading';
 import { describeCharge } from '@/models/status/statusWords';
 import { ALERT_BADGES, WHEEL_NAMES } from '@/models/tires/tireWords';
 import { capitalize, UNKNOWN } from '@/utils/text';
@@ -14,6 +14,7 @@ import {
   formatPressure,
   formatTemperature,
 } from '@/utils/units';
+import { stagesFrom } from './stages';
 
 export const WIDGET_SIZES = ['small', 'medium', 'large'];
 
@@ -70,7 +71,8 @@ function describeState({ vehicle, account, state }) {
 }
 
 function snapshotFrom(stored) {
-  const { reading, alerts, settings } = stored;
+  const { outlookFacts, alerts, settings, nowMs } = stored;
+  const { reading } = outlookFacts;
   // The headline has room for one date, so it takes that of its oldest value.
   const takenAtMs = Math.min(
     ...HEADLINE_FIELDS.map(field => knownAtMs(reading, field)),
@@ -78,11 +80,12 @@ function snapshotFrom(stored) {
   return {
     takenAtMs,
     asOf: `as of ${stamp(takenAtMs)}`,
-    range: formatDistance(reading.rangeKm, settings.units),
+    range: formatDistance(rangeToShowKm(reading), settings.units),
     charge: reading.socPct === null ? UNKNOWN : `${reading.socPct}%`,
     barPct: Math.round(reading.socPct ?? 0),
     // Told as from the far future, which leaves out a finishing time that would go stale.
     charging: describeCharge(reading, Infinity),
+    stages: stagesFrom(outlookFacts, settings.units, nowMs),
     state: describeState(stored),
     cabin: cabinFacts(reading, settings.units),
     tires: tireFacts(reading, alerts, settings.units),
@@ -90,7 +93,7 @@ function snapshotFrom(stored) {
 }
 
 function contentFrom(stored) {
-  const { vehicle, account, reading } = stored;
+  const { vehicle, account, outlookFacts } = stored;
   if (!vehicle || (!vehicle.isDemo && account.status === 'signedOut')) {
     return {
       title: 'EV Telemetry',
@@ -102,8 +105,10 @@ function contentFrom(stored) {
     title: vehicle.isDemo
       ? `Demo: ${vehicle.displayName}`
       : vehicle.displayName,
-    notice: reading ? '' : 'No data yet; open the app while the car is awake.',
-    snapshot: reading ? snapshotFrom(stored) : null,
+    notice: outlookFacts
+      ? ''
+      : 'No data yet; open the app while the car is awake.',
+    snapshot: outlookFacts && snapshotFrom(stored),
   };
 }
 
@@ -124,7 +129,7 @@ function locksFor({ allowance, entitlement, scope }) {
   );
 }
 
-/** `stored` is the garage with the `account` and the shown car's `reading`, `state` and open tire `alerts`. */
+/** `stored` is the garage with `nowMs`, the `account` and the shown car's `outlookFacts`, `state` and open tire `alerts`. */
 export const glanceFrom = stored => ({
   ...contentFrom(stored),
   link: `${LINK_PREFIX}cockpit`,

@@ -1,10 +1,12 @@
 // A widget as plain data, which Android's home screen and the preview in Settings both paint.
 // A node is a box, `{style, children, link?, spoken?}`, or a text, `{style, text, lines}`.
 import { isLocked } from './glance';
+import { stageAt } from './stages';
 
 const REGULAR = 'Inter-Regular';
 const SEMI_BOLD = 'Inter-SemiBold';
 const WASH = '#0000002E';
+const PALE = '#FFFFFF66';
 
 const column = (style, ...children) => ({
   style,
@@ -24,28 +26,22 @@ const lettered =
 const plain = lettered(REGULAR);
 const strong = lettered(SEMI_BOLD);
 
-const chargeBar = (barPct, colors) =>
-  row(
+// An estimated gain goes on from the measured level, in a paler ink.
+function chargeBar({ barPct }, { doubtful, estimatePct }, colors) {
+  const reachPct = Math.max(barPct, estimatePct);
+  const part = (flex, backgroundColor, ...within) =>
+    row({ flex, borderRadius: 3, backgroundColor }, ...within);
+  return row(
     { height: 6, marginVertical: 4, borderRadius: 3, backgroundColor: WASH },
-    column({ flex: barPct, borderRadius: 3, backgroundColor: colors.accent }),
-    column({ flex: 100 - barPct }),
-  );
-
-const headline = ({ title, snapshot }, colors) =>
-  column(
-    { flex: 1 },
-    row(
-      { gap: 6 },
-      column({ flex: 1 }, strong(title, 13, colors.onHero)),
-      strong(snapshot.charge, 13, colors.accent),
+    part(
+      reachPct,
+      PALE,
+      !doubtful && part(barPct, colors.accent),
+      column({ flex: reachPct - barPct }),
     ),
-    plain(snapshot.state, 11, colors.onHeroVariant),
-    spring,
-    strong(snapshot.range, 28, colors.onHero),
-    chargeBar(snapshot.barPct, colors),
-    plain(snapshot.charging, 11, colors.onHero),
-    plain(snapshot.asOf, 11, colors.onHeroVariant),
+    column({ flex: 100 - reachPct }),
   );
+}
 
 // A warning is set dark on cream, since no red or amber is legible on the green.
 const inksFor = ({ warns }, colors) =>
@@ -53,24 +49,48 @@ const inksFor = ({ warns }, colors) =>
     ? { ground: colors.accent, main: colors.hero, soft: colors.hero }
     : { ground: WASH, main: colors.onHero, soft: colors.onHeroVariant };
 
-function cabinLine(fact, colors) {
-  const { ground, main } = inksFor(fact, colors);
+function value({ text, warns, fontSize }, colors) {
+  const { ground, main } = inksFor({ warns }, colors);
   const badge = {
     paddingHorizontal: 5,
     borderRadius: 5,
     backgroundColor: ground,
   };
+  return row(warns ? badge : {}, strong(text, fontSize, main));
+}
+
+function headline({ title, snapshot, stage }, colors) {
+  const { note, doubtful } = stage;
+  const dimmed = doubtful && colors.onHeroVariant;
   return column(
+    { flex: 1 },
+    row(
+      { gap: 6 },
+      column({ flex: 1 }, strong(title, 13, colors.onHero)),
+      strong(snapshot.charge, 13, dimmed || colors.accent),
+    ),
+    plain(snapshot.state, 11, colors.onHeroVariant),
+    spring,
+    (doubtful ? plain : strong)(snapshot.range, 28, dimmed || colors.onHero),
+    plain(snapshot.asOf, 12, colors.onHero),
+    chargeBar(snapshot, stage, colors),
+    note
+      ? row({}, value({ text: note, warns: doubtful, fontSize: 11 }, colors))
+      : plain(snapshot.charging, 11, colors.onHero),
+  );
+}
+
+const cabinLine = ({ label, value: text, warns, note }, colors) =>
+  column(
     {},
     row(
       {},
-      plain(fact.label, 12, colors.onHeroVariant),
+      plain(label, 12, colors.onHeroVariant),
       spring,
-      row(fact.warns ? badge : {}, strong(fact.value, 12, main)),
+      value({ text, warns, fontSize: 12 }, colors),
     ),
-    fact.note && row({}, spring, plain(fact.note, 10, colors.onHeroVariant)),
+    note && row({}, spring, plain(note, 10, colors.onHeroVariant)),
   );
-}
 
 const cabinLines = ({ snapshot }, colors) =>
   column(
@@ -144,10 +164,11 @@ function faceFor(glance, size, colors, nowMs) {
   if (isLocked(glance, size, nowMs)) {
     return [message(title, upgrade.label, colors), upgrade.link];
   }
-  return [
-    snapshot ? FACES[size](glance, colors) : message(title, notice, colors),
-    link,
-  ];
+  if (!snapshot) {
+    return [message(title, notice, colors), link];
+  }
+  const stage = stageAt(snapshot, nowMs);
+  return [FACES[size]({ ...glance, stage }, colors), link];
 }
 
 // A shortcut speaks for itself.

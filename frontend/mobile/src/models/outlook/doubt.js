@@ -26,10 +26,15 @@ const chargeCutShort = ({ charge }) =>
     atMs: charge.cutShortAtMs,
   };
 
-const chargeWithNoEnd = ({ reading, ageMs }) =>
-  isCharging(reading) &&
-  reading.chargeLimitPct === null &&
-  ageMs > FALLS_ASLEEP_MS && { reason: 'chargeUnknown' };
+function chargeWithNoKnownEnd({ reading, charge, nowMs }) {
+  const mayStillRun = charge
+    ? !charge.timed && nowMs < charge.latestEndMs
+    : isCharging(reading) && reading.chargeLimitPct === null;
+  const runningMs = nowMs - (charge?.startsAtMs ?? reading.takenAtMs);
+  return (
+    mayStillRun && runningMs > FALLS_ASLEEP_MS && { reason: 'chargeUnknown' }
+  );
+}
 
 function seenAwake({ checks }) {
   const spells = checks.filter(
@@ -74,7 +79,7 @@ const SIGNS = [
   whileDriving,
   atFastCharger,
   chargeCutShort,
-  chargeWithNoEnd,
+  chargeWithNoKnownEnd,
   seenAwake,
 ];
 const CHANCES = [inUse, unchecked];

@@ -30,7 +30,7 @@ export function leftUntilMs(reading, atHome) {
   const pluggedIn = PLUGGED_IN.includes(chargingState);
   const settled = pluggedIn ? atHome !== false : atHome && !sentryOn;
   const hour = hourOf(takenAtMs);
-  const lateInTheDay = hour >= (pluggedIn && atHome ? NOON : EVENING);
+  const lateInTheDay = hour >= (pluggedIn ? NOON : EVENING);
   if (!settled || !(lateInTheDay || hour < DAY_STARTS)) {
     return null;
   }

@@ -64,10 +64,10 @@ export function outlookAt(facts, atMs) {
   const { drain, lastSlowCharge, atHome } = facts;
   const measuredAtMs = knownAtMs(facts.reading, 'socPct');
   const reading = { ...facts.reading, takenAtMs: measuredAtMs };
-  const nowMs = Math.max(atMs, measuredAtMs);
   const checks = facts.checks.filter(
-    check => check.atMs > measuredAtMs && check.atMs <= nowMs + CLOCK_LAG_MS,
+    check => check.atMs > measuredAtMs && check.atMs <= atMs + CLOCK_LAG_MS,
   );
+  const nowMs = Math.max(atMs, checks.at(-1)?.atMs ?? measuredAtMs);
 
   const expected = expectedCharge(reading, lastSlowCharge);
   const charge = expected && endedByRest(expected, checks);
@@ -99,3 +99,10 @@ export function outlookAt(facts, atMs) {
     lowAtMs,
   };
 }
+
+/** The outlook of a car that a check at `atMs` would find asleep. */
+export const outlookIfAsleepAt = (facts, atMs) =>
+  outlookAt(
+    { ...facts, checks: [...facts.checks, { atMs, awake: false }] },
+    atMs,
+  );

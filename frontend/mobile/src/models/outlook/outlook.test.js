@@ -167,6 +167,11 @@ describe('a scheduled charge', () => {
     });
   });
 
+  test('at an unknown pace is in doubt until the car is found asleep', () => {
+    expect(seen(waiting, 'Tue 04:00', []).doubt.reason).toBe('chargeUnknown');
+    expect(seen(waiting, 'Tue 04:00').doubt).toBeNull();
+  });
+
   test('goes at the pace of the last charge seen', () => {
     const lastSlowCharge = {
       socPct: 60,

@@ -36,11 +36,16 @@ const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
 const PROBABLY_CHANGED = ['driving', 'fastCharger', 'seenAwake'];
 
+const howLikely = ({ reason }) =>
+  PROBABLY_CHANGED.includes(reason)
+    ? 'has probably changed'
+    : 'may have changed';
+
 const DOUBTS = {
   driving: (_, name) => `${name} was being driven at the time.`,
   fastCharger: (_, name) => `${name} was at a fast charger at the time.`,
   inUse: (_, name) => `${name} was in use at the time, and may have left.`,
-  chargeUnknown: (_, name) => `${name} was charging, to an unknown level.`,
+  chargeUnknown: (_, name) => `${name} gave no time for its charge to end.`,
   chargeCutShort: ({ atMs }, name, nowMs) =>
     `${name} was asleep ${when(atMs, nowMs)}, when it should have been charging.`,
   seenAwake: ({ times, atMs }, name, nowMs) =>
@@ -66,9 +71,7 @@ function doubtNote(outlook, { name, nowMs }) {
   return {
     tone: 'doubt',
     icon: 'help-circle-outline',
-    headline: PROBABLY_CHANGED.includes(doubt.reason)
-      ? 'This has probably changed'
-      : 'This may have changed',
+    headline: `This ${howLikely(doubt)}`,
     detail: sentences(
       DOUBTS[doubt.reason](doubt, name, nowMs),
       ifLeftAlone(outlook, nowMs),
@@ -105,14 +108,19 @@ const ICONS = {
   sentryDrain: 'cctv',
 };
 
+const showsEstimate = ({ estimated, freshness }) =>
+  estimated && freshness === 'older';
+
+const andRange = ({ rangeKm }, units) =>
+  rangeKm === null ? '' : `, ${formatDistance(rangeKm, units)}`;
+
 function estimateNote(outlook, { units, nowMs }) {
-  const { basis, socPct, rangeKm, drainPctPerDay } = outlook;
-  const range = rangeKm === null ? '' : `, ${formatDistance(rangeKm, units)}`;
+  const { basis, socPct, drainPctPerDay } = outlook;
   const describe = drainPctPerDay === null ? describeCharge : describeDrain;
   return {
     tone: 'estimate',
     icon: ICONS[basis],
-    headline: `Probably ${socPct}% now${range}`,
+    headline: `Probably ${socPct}% now${andRange(outlook, units)}`,
     detail: describe(outlook, nowMs),
   };
 }
@@ -126,16 +134,25 @@ function forecastOf({ chargeStartsAtMs, lowAtMs }, nowMs) {
 
 /** The `age` of the reading, a `note` that estimates or doubts, and a one-line `forecast`. The last two may be null. */
 export function describeOutlook(outlook, context) {
-  const { measuredAtMs, freshness, estimated, doubt } = outlook;
+  const { measuredAtMs, doubt } = outlook;
   const { nowMs } = context;
   const age = `${capitalize(formatAge(measuredAtMs, nowMs))} · as of ${formatMoment(measuredAtMs, nowMs)}`;
   if (doubt) {
     return { age, note: doubtNote(outlook, context), forecast: null };
   }
-  const worthTelling = estimated && freshness === 'older';
   return {
     age,
-    note: worthTelling ? estimateNote(outlook, context) : null,
+    note: showsEstimate(outlook) ? estimateNote(outlook, context) : null,
     forecast: forecastOf(outlook, Math.max(nowMs, measuredAtMs)),
   };
+}
+
+/** The note in a few words that name no time, for a widget. Null with nothing to add to the reading. */
+export function briefNote(outlook, units) {
+  if (outlook.doubt) {
+    return capitalize(howLikely(outlook.doubt));
+  }
+  return showsEstimate(outlook)
+    ? `Probably ${outlook.socPct}%${andRange(outlook, units)}`
+    : null;
 }

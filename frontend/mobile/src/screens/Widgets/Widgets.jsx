@@ -48,8 +48,9 @@ export default function Widgets() {
       {glance => (
         <Page>
           <Text variant="bodyMedium">
-            Widgets and the watch show the last snapshot and its age. They never
-            read from the car, so they cannot keep it awake.
+            Widgets and the watch show the last snapshot and its age. As time
+            passes they add the probable charge, or say that it may have
+            changed. They never read from the car, so they cannot keep it awake.
           </Text>
           <Previews glance={glance} />
           <GroupHeading>How to add one</GroupHeading>

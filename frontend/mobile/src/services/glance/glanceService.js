@@ -1,15 +1,18 @@
+import { clock } from '@/device/clock';
 import { glanceFrom } from '@/models/glance/glance';
 import { storedThings } from '@/models/storage/tables';
 import { loadAccount } from '@/services/account/accountService';
 import { loadGarage } from '@/services/garage/garageService';
+import { loadOutlookFacts } from '@/services/outlook/outlookService';
 import { loadStoredStatus } from '@/services/status/storedStatusService';
 import { loadOpenTireAlerts } from '@/services/tires/tireAlertService';
 
-/** The stored things that the glance is made from. */
+/** The stored things that the glance is made from. Snapshots and checks are stored along with the latest reading and state. */
 export const GLANCE_SOURCES = storedThings([
   'vehicle',
   'latest_reading',
   'car_state',
+  'geofence',
   'tire_alert',
   'settings',
   'entitlement',
@@ -19,10 +22,18 @@ export const GLANCE_SOURCES = storedThings([
 /** What widgets and watches show, from storage alone. */
 export async function loadGlance() {
   const garage = await loadGarage();
-  const [account, status, alerts] = await Promise.all([
+  const [account, { state }, outlookFacts, alerts] = await Promise.all([
     loadAccount(),
     loadStoredStatus(garage.scope),
+    loadOutlookFacts(garage.scope),
     loadOpenTireAlerts(garage.scope),
   ]);
-  return glanceFrom({ ...garage, ...status, account, alerts });
+  return glanceFrom({
+    ...garage,
+    account,
+    state,
+    outlookFacts,
+    alerts,
+    nowMs: clock.now(),
+  });
 }

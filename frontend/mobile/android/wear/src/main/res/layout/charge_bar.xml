@@ -4,4 +4,5 @@
     android:layout_height="wrap_content"
     android:importantForAccessibility="no"
     android:max="100"
-    android:progressTint="@color/primary" />
+    android:progressTint="@color/primary"
+    android:secondaryProgressTint="@color/primary" />

@@ -18,4 +18,7 @@
     <style name="Figure" parent="Value">
         <item name="android:textSize">32sp</item>
     </style>
+    <style name="DoubtfulFigure" parent="Line">
+        <item name="android:textSize">32sp</item>
+    </style>
 </resources>
