@@ -1,1 +1,5 @@
-export default ['ALTER TABLE snapshot ADD COLUMN shownRangeKm REAL'];
+export default [
+  'ALTER TABLE snapshot ADD COLUMN shownRangeKm REAL',
+  'ALTER TABLE read_pace ADD COLUMN quietMs INTEGER',
+  'ALTER TABLE read_pace ADD COLUMN carTimeMs INTEGER',
+];

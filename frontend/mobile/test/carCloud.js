@@ -2,7 +2,11 @@
 import axios from 'axios';
 import { clock } from '@/device/clock';
 import { openAccount } from '@/services/account/accountService';
-import { HOUR_MS } from '@/utils/time';
+import { SECOND_MS } from '@/utils/time';
+import {
+  allowedEndpoints,
+  LOCATION_REFUSAL,
+} from '../../../services/car-stand-in/src/simulation/locationScope';
 import { SimulatedCar } from '../../../services/car-stand-in/src/simulation/simulatedCar';
 
 export * from '../../../services/car-stand-in/src/simulation/profiles';
@@ -11,6 +15,9 @@ const TOKEN_LIFE_S = 8 * 3600;
 const KINDS = { vehicle_data: 'data', wake_up: 'wake' };
 
 const ok = data => ({ status: 200, data });
+
+const accessTokenWith = claims =>
+  `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.signature`;
 
 function describeRequest(url) {
   const [, vin, call] = /vehicles\/(\w+)\/?(\w*)/.exec(url) ?? [];
@@ -26,13 +33,14 @@ export const linkToCloud = () =>
     tokens: {
       accessToken: 'access',
       refreshToken: 'refresh',
-      expiresAtMs: clock.now() + 8 * HOUR_MS,
+      issuedAtMs: clock.now(),
+      expiresAtMs: clock.now() + TOKEN_LIFE_S * SECOND_MS,
     },
     region: 'na',
     mayLocate: true,
   });
 
-/** Set `intercept(request, reply)` to delay or replace a `{status, data, headers}` reply. */
+/** Set `intercept(request, reply)` to delay or replace a `{status, data, headers}` reply, and `scopes` to change the owner's consent. */
 export function startCarCloud(profiles) {
   const cars = Object.fromEntries(
     profiles.map(profile => [
@@ -42,6 +50,7 @@ export function startCarCloud(profiles) {
   );
   const cloud = {
     cars,
+    scopes: ['vehicle_device_data', 'vehicle_location'],
     log: [],
     count: kind => cloud.log.filter(request => request.kind === kind).length,
     intercept: (request, reply) => reply,
@@ -49,13 +58,21 @@ export function startCarCloud(profiles) {
   const replies = {
     state: car => ok({ response: car.summary() }),
     wake: car => ok({ response: car.wake() }),
-    data(car) {
-      const response = car.data();
+    data(car, url) {
+      const asked = new URL(url).searchParams.get('endpoints').split(';');
+      const endpoints = allowedEndpoints(asked, cloud.scopes);
+      if (!endpoints) {
+        return { status: 403, data: { error: LOCATION_REFUSAL } };
+      }
+      const response = car.data(endpoints);
       return response ? ok({ response }) : { status: 408 };
     },
     token: () =>
       ok({
-        accessToken: `access${cloud.log.length}`,
+        accessToken: accessTokenWith({
+          jti: cloud.log.length,
+          scp: cloud.scopes,
+        }),
         refreshToken: `refresh${cloud.log.length}`,
         expiresInS: TOKEN_LIFE_S,
       }),
@@ -68,7 +85,7 @@ export function startCarCloud(profiles) {
       headers: {},
       ...(await cloud.intercept(
         request,
-        replies[request.kind](cars[request.vin]),
+        replies[request.kind](cars[request.vin], url),
       )),
     };
   };

@@ -1,4 +1,5 @@
 import * as host from '@/device/host';
+import { loadAccount } from '@/services/account/accountService';
 import { signIn } from '@/services/account/linkService';
 import { startLocalServer } from '../../../e2e/support/localServer';
 import { answerSignIn, standInAt } from '../../../e2e/support/standIn';
@@ -31,3 +32,12 @@ export async function givenLinkedOwner(vehicle) {
   await signIn();
   await standIn.clearLog();
 }
+
+export const accountStatus = async () => (await loadAccount()).status;
+
+/** The kind of error with which a call fails, or null. */
+export const failureOf = promise =>
+  promise.then(
+    () => null,
+    ({ kind }) => kind,
+  );

@@ -37,6 +37,7 @@ async function start() {
   AppRegistry.runApplication(app.name, {
     rootTag: document.getElementById('root'),
   });
+  import('./background');
   setTimeout(
     () => navigator.serviceWorker.register('/sw.js'),
     OFFLINE_COPY_DELAY_MS,

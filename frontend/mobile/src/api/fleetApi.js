@@ -6,13 +6,16 @@ import { send } from './send';
 const KIND_BY_STATUS = {
   401: 'tokenRefused',
   402: 'publisherLimit',
-  403: 'missingScope',
   404: 'carGone',
   405: 'inService',
   408: 'carSilent',
   412: 'wrongRegion',
   423: 'accountLocked',
+  // A bad reply from further upstream.
+  424: 'outage',
   451: 'privacyBlocked',
+  // A request that was closed on the way.
+  499: 'outage',
   540: 'carError',
 };
 
@@ -32,6 +35,11 @@ function fleetError({ status, data }) {
   }
   if (text.includes('EXCEEDED_LIMIT')) {
     return apiError('publisherLimit');
+  }
+  if (status === 403) {
+    return apiError('missingScope', {
+      locationRefused: text.includes('vehicle_location'),
+    });
   }
   return status in KIND_BY_STATUS ? apiError(KIND_BY_STATUS[status]) : null;
 }

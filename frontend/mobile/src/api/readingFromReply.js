@@ -133,22 +133,28 @@ const SECTION_READERS = {
 };
 
 /** The newest believable time on a reply's sections, or null. */
-export function replyTimeMs(reply, latestMs = Number.MAX_SAFE_INTEGER) {
+export function replyTimeMs(reply) {
   const times = Object.keys(SECTION_READERS).map(name =>
-    within(reply?.response?.[name]?.timestamp, EARLIEST_CAR_MS, latestMs),
+    within(
+      reply?.response?.[name]?.timestamp,
+      EARLIEST_CAR_MS,
+      Number.MAX_SAFE_INTEGER,
+    ),
   );
   return Math.round(Math.max(...times)) || null;
 }
 
-/** A `vehicle_data` reply as a reading in km, °C and psi. A reply about another car is refused. */
+/**
+ * A `vehicle_data` reply as a reading in km, °C and psi, dated by the car but no later than its arrival at `nowMs`.
+ * A reply about another car is refused.
+ */
 export function readingFromReply(reply, vin, nowMs) {
   const car = reply?.response;
   const sections = Object.keys(SECTION_READERS).filter(name => car?.[name]);
   if (sections.length === 0 || (car.vin ?? vin) !== vin) {
     throw apiError('unreadable');
   }
-  // A time far ahead would outrank every later reading.
-  const takenAtMs = replyTimeMs(reply, nowMs + DAY_MS) ?? nowMs;
+  const takenAtMs = Math.min(replyTimeMs(reply) ?? nowMs, nowMs);
   const context = { takenAtMs, display: car.gui_settings };
   const reading = dropImpossibleValues(
     Object.assign(

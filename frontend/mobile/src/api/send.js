@@ -5,17 +5,31 @@ import { SECOND_MS } from '@/utils/time';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
 
-/** How long a 429 asks for, in a header or in its plain text. Retry-After may also be a date. */
-function askedWaitMs({ headers, data }) {
-  const retryAfter = headers['retry-after'];
-  const inText = /Retry in (\d+) seconds/i.exec(JSON.stringify(data))?.[1];
-  const waits = [retryAfter, headers['ratelimit-reset'], inText].map(
-    seconds => seconds * SECOND_MS,
-  );
-  if (/GMT$/.test(retryAfter)) {
-    waits.push(Date.parse(retryAfter) - clock.now());
+// No wait is 30 years long: such a number is a time since 1970, in seconds or in milliseconds.
+const EPOCH_FROM_S = 1e9;
+
+/** A number of seconds, a time since 1970 or an HTTP date, as a wait. NaN for anything else. */
+function waitMsIn(value) {
+  if (/GMT$/.test(value)) {
+    return Date.parse(value) - clock.now();
   }
-  return Math.max(0, ...waits.filter(Number.isFinite));
+  const ms =
+    value >= EPOCH_FROM_S * SECOND_MS ? Number(value) : value * SECOND_MS;
+  return value >= EPOCH_FROM_S ? ms - clock.now() : ms;
+}
+
+/** The resets of the quotas that are used up. Each quota has its own `ratelimit-…-reset` and `…-remaining`. */
+const quotaResets = headers =>
+  Object.keys(headers)
+    .filter(name => /^ratelimit-(.+-)?reset$/.test(name))
+    .filter(name => !(headers[name.replace(/reset$/, 'remaining')] > 0))
+    .map(name => headers[name]);
+
+/** How long a 429 asks for, in a header or in its plain text. */
+function askedWaitMs({ headers, data }) {
+  const inText = /Retry in (\d+) seconds/i.exec(JSON.stringify(data))?.[1];
+  const waits = [headers['retry-after'], ...quotaResets(headers), inText];
+  return Math.max(0, ...waits.map(waitMsIn).filter(Number.isFinite));
 }
 
 /** Resolves to the reply's body, or throws an API error. `errorFor(reply)` names those particular to the host. */

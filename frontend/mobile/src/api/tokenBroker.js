@@ -12,6 +12,29 @@ const tokenReply = object({
   expiresInS: number().positive().required(),
 });
 
+function brokerError({ status, data }) {
+  // The broker keeps 401 for a sign-in that the maker says has ended.
+  if (status === 401) {
+    return apiError('reconnect');
+  }
+  // Only a 400 is about the request. A 404 comes from a host whose broker is down or has moved.
+  return status === 400
+    ? null
+    : apiError('outage', {
+        refusedWithoutReason: data?.upstreamStatus === 401,
+      });
+}
+
+/** The access token tells where the account lives and what the owner allows. */
+function claimsOf(accessToken) {
+  try {
+    return jwtDecode(accessToken);
+  } catch {
+    // Its refresh token is already spent, so the pair is kept even so.
+    return {};
+  }
+}
+
 async function askBroker(route, data) {
   const body = await send(
     {
@@ -19,24 +42,32 @@ async function askBroker(route, data) {
       url: `${serviceAddresses().brokerUrl}/auth/${route}`,
       data,
     },
-    // The broker keeps 401 for a refusal by the maker.
-    ({ status }) => (status === 401 ? apiError('reconnect') : null),
+    brokerError,
   );
   const { expiresInS, ...pair } = await readBody(tokenReply, body);
-  return { ...pair, expiresAtMs: clock.now() + expiresInS * SECOND_MS };
+  const issuedAtMs = clock.now();
+  const { ou_code: home, scp: scopes } = claimsOf(pair.accessToken);
+  return {
+    tokens: {
+      ...pair,
+      issuedAtMs,
+      expiresAtMs: issuedAtMs + expiresInS * SECOND_MS,
+    },
+    home,
+    scopes,
+  };
 }
 
-/** `{tokens, region, mayLocate}`: the access token tells where the account lives and what the owner allowed. */
+/** `{tokens, region, mayLocate}`. */
 export async function exchangeCode(code, codeVerifier) {
   const { redirectUrl, regions } = serviceAddresses();
-  const tokens = await askBroker('exchange', {
+  const { tokens, home, scopes } = await askBroker('exchange', {
     code,
     codeVerifier,
     redirectUri: redirectUrl,
     region: regions[0],
   });
-  const { ou_code: home, scp: scopes = [] } = jwtDecode(tokens.accessToken);
-  if (!scopes.includes('vehicle_device_data')) {
+  if (!scopes?.includes('vehicle_device_data')) {
     throw apiError('missingScope');
   }
   return {
@@ -47,5 +78,14 @@ export async function exchangeCode(code, codeVerifier) {
   };
 }
 
-export const refreshTokens = ({ refreshToken, region }) =>
-  askBroker('refresh', { refreshToken, region });
+/** `{tokens, mayLocate}`: the owner can change their consent at any time. */
+export async function refreshTokens({ refreshToken, region, mayLocate }) {
+  const { tokens, scopes } = await askBroker('refresh', {
+    refreshToken,
+    region,
+  });
+  return {
+    tokens,
+    mayLocate: scopes?.includes('vehicle_location') ?? mayLocate,
+  };
+}

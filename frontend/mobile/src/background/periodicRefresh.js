@@ -1,7 +1,7 @@
 import { runPeriodically } from '@/device/backgroundFetch';
-import { checkStateInBackground } from '@/services/status/stateCheckService';
+import { runBackgroundCheck } from '@/services/status/backgroundCheckService';
 import { publishGlance } from './publishing';
 
 // The system may stop the app as soon as the run ends, so the run waits for the publishing.
 export const schedulePeriodicRefresh = () =>
-  runPeriodically(() => checkStateInBackground().finally(publishGlance));
+  runPeriodically(() => runBackgroundCheck().finally(publishGlance));

@@ -38,12 +38,15 @@ export const notificationsAllowed = async () =>
 export const askToNotify = async () =>
   grants(await notifee.requestPermission());
 
-/** `channel` is Android's `{id, name}`. `data` holds strings, and comes back with a tap. */
-export async function showNotification({ channel, ...notification }) {
+/**
+ * `channel` is Android's `{id, name}`. `data` holds strings, and comes back with a tap.
+ * A `silent` one only joins the list: no sound, banner or lit screen.
+ */
+export async function showNotification({ channel, silent, ...notification }) {
   tappedIds.delete(notification.id);
   await notifee.createChannel({
     ...channel,
-    importance: AndroidImportance.HIGH,
+    importance: silent ? AndroidImportance.LOW : AndroidImportance.HIGH,
   });
   await notifee.displayNotification({
     ...notification,
@@ -51,9 +54,14 @@ export async function showNotification({ channel, ...notification }) {
       channelId: channel.id,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
+      showTimestamp: true,
     },
+    ios: { interruptionLevel: silent ? 'passive' : 'active' },
   });
 }
+
+export const withdrawNotification = id =>
+  notifee.cancelDisplayedNotification(id);
 
 /** Calls `listener(data)` once for each tap, including the one that started the app. */
 export function onNotificationTap(listener) {

@@ -1,22 +1,22 @@
 import { closeAccount, loadAccount } from '@/services/account/accountService';
 import { listAccountCars, signIn } from '@/services/account/linkService';
-import { waitingUntilMs } from '@/services/account/rateLimitService';
+import { loadWaits } from '@/services/account/rateLimitService';
 import { defineQuery } from '@/store/records';
 import useAction from './common/useAction';
 
-const loadAccountStanding = async () => ({
-  status: (await loadAccount()).status,
-  waitingUntilMs: await waitingUntilMs(),
+const loadAccountWithWaits = async () => ({
+  ...(await loadAccount()),
+  waits: await loadWaits(),
 });
 
-const useAccountQuery = defineQuery('account', loadAccountStanding, [
+const useAccountQuery = defineQuery('account', loadAccountWithWaits, [
   'account',
 ]);
 export const useAccountCarsQuery = defineQuery('accountCars', listAccountCars, [
   'account',
 ]);
 
-/** `account` is `{status, waitingUntilMs}` once loaded. `signIn` and `signOut` are `useAction`s. */
+/** `account` is `{status, mayLocate, waits}` once loaded. `signIn` and `signOut` are `useAction`s. */
 export function useCarAccount() {
   const { data: account } = useAccountQuery();
   return {

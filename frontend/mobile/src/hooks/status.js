@@ -1,28 +1,33 @@
+import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { onNetworkChange } from '@/device/network';
-import { connectionNotice } from '@/models/status/connectionNotice';
+import { connectionTo } from '@/models/status/connectionNotice';
 import { SLOT_MS } from '@/models/status/requestRecord';
+import { onNoticeTap } from '@/services/status/noticeTapService';
 import { startPolling } from '@/services/status/pollTimerService';
 import {
   loadRecentRequests,
   loadRequestPage,
   loadRequestWeek,
 } from '@/services/status/requestRecordService';
+import { setStatusNotices } from '@/services/status/statusNoticeService';
 import { loadStoredStatus } from '@/services/status/storedStatusService';
 import { definePagedQuery, defineQuery } from '@/store/records';
 import {
+  appOpened,
   networkChanged,
   poll,
   refresh,
-  rememberReadingOnOpen,
   selectLiveCar,
   selectNetworkUp,
   wakeOnConfirmation,
 } from '@/store/slices/liveSlice';
 import { useCarAccount } from './account';
+import useAction from './common/useAction';
+import useNotificationPermission from './common/useNotificationPermission';
 import usePages from './common/usePages';
-import { useScope } from './garage';
+import { useGarage, useScope } from './garage';
 
 const useStoredStatusQuery = defineQuery('storedStatus', loadStoredStatus, [
   'latest_reading',
@@ -44,13 +49,14 @@ const useRequestsQuery = definePagedQuery('requests', loadRequestPage, [
 /** The query for the shown car's `{reading, state}`. It makes no request to the car. */
 export const useStoredStatus = () => useStoredStatusQuery(useScope());
 
-/** Follows the shown car on every screen, so that moving between screens asks nothing more. */
+/** Polls every followed car on opening, and the shown one from then on, whichever screen is up. */
 export function useCarPolling() {
   const dispatch = useDispatch();
-  const { vehicleId, isDemo } = useScope();
+  const { followed, scope } = useGarage();
   const { linked } = useCarAccount();
   const networkUp = useSelector(selectNetworkUp);
-  const polling = vehicleId !== null && !isDemo && linked && networkUp;
+  const carCount = linked && networkUp ? followed.length : 0;
+  const shownId = followed.find(({ id }) => id === scope.vehicleId)?.id;
 
   useEffect(
     () => onNetworkChange(up => dispatch(networkChanged(up))),
@@ -58,30 +64,30 @@ export function useCarPolling() {
   );
 
   useEffect(() => {
-    if (polling) {
+    if (carCount > 0) {
       return startPolling({
-        onOpen: () => dispatch(rememberReadingOnOpen(vehicleId)),
-        poll: () => dispatch(poll(vehicleId)),
+        onOpen: () => dispatch(appOpened()),
+        poll: () => shownId && dispatch(poll(shownId)),
       });
     }
-  }, [dispatch, vehicleId, polling]);
+  }, [dispatch, shownId, carCount]);
 }
+
+const ALL_WELL = { notice: null, canAsk: true, canWake: true };
 
 /** How the link to a car stands, and what the owner can do with it. */
 export function useLiveCar({ id, isDemo }, nowMs) {
   const dispatch = useDispatch();
-  const { account } = useCarAccount();
+  const { account, linked } = useCarAccount();
   const networkUp = useSelector(selectNetworkUp);
   const { failure, ...live } = useSelector(state => selectLiveCar(state, id));
-  const notice =
-    isDemo || !account
-      ? null
-      : connectionNotice({ networkUp, account, failure, nowMs });
 
   return {
     ...live,
-    notice,
-    canAsk: !notice?.blocksRequests,
+    ...(isDemo || !account
+      ? ALL_WELL
+      : connectionTo(id, { networkUp, account, failure, nowMs })),
+    locationOff: !isDemo && linked && !account.mayLocate,
     refresh: () => dispatch(refresh(id)),
     confirmWake: () => dispatch(wakeOnConfirmation(id)),
   };
@@ -101,4 +107,26 @@ export function useRequestRecord(withChecks) {
     week: useRequestWeekQuery(scope),
     ...usePages(useRequestsQuery({ scope, withChecks })),
   };
+}
+
+/** Whether the silent notices are `on`, or `blocked` by the system though the owner wants them. `turn` is a `useAction`. */
+export function useStatusNotices() {
+  const wanted = useGarage().settings.statusNotices;
+  const { off, refused, ask, openSettings } = useNotificationPermission();
+  return {
+    on: wanted && !off,
+    blocked: refused || (wanted && off),
+    turn: useAction(async on => setStatusNotices(on && (await ask()))),
+    openSettings,
+  };
+}
+
+/** Opens the screen that a tapped notification is about. */
+export function useNoticeTaps() {
+  const linkTo = useLinkTo();
+  useEffect(
+    () =>
+      onNoticeTap(topic => linkTo(topic === 'status' ? '/cockpit' : '/tires')),
+    [linkTo],
+  );
 }

@@ -1,10 +1,7 @@
-import { useLinkTo } from '@react-navigation/native';
-import { useEffect } from 'react';
 import {
   dismissTireAlerts,
   loadOpenTireAlerts,
 } from '@/services/tires/tireAlertService';
-import { onTireNoticeTap } from '@/services/tires/tireNoticeService';
 import { loadTireTrend } from '@/services/tires/tireTrendService';
 import { defineQuery } from '@/store/records';
 import useAction from './common/useAction';
@@ -34,10 +31,4 @@ export function useTireDismissal() {
   const scope = useScope();
   const action = useAction(alerts => dismissTireAlerts(scope, alerts));
   return { ...action, possible: !scope.isDemo };
-}
-
-/** Opens Cabin & Tires when the owner taps a tire notification. */
-export function useTireNoticeTaps() {
-  const linkTo = useLinkTo();
-  useEffect(() => onTireNoticeTap(() => linkTo('/tires')), [linkTo]);
 }

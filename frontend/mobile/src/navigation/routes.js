@@ -1,3 +1,4 @@
+import catchAwake from '@/screens/CatchAwake/routes';
 import charging from '@/screens/Charging/routes';
 import cockpit from '@/screens/Cockpit/routes';
 import expenses from '@/screens/Expenses/routes';
@@ -62,4 +63,5 @@ export const ABOVE_TABS = [
   ...launch,
   ...statement,
   ...plans,
+  ...catchAwake,
 ];

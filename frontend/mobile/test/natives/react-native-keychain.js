@@ -1,6 +1,17 @@
 import { phoneState } from '../phoneState';
 
-export const keychain = phoneState('keychain', () => ({ entries: new Map() }));
+/** `rejects` maps 'get' or 'reset' to the library's error code, such as E_INTERNAL_ERROR for what Android cannot decrypt. */
+export const keychain = phoneState('keychain', () => ({
+  entries: new Map(),
+  rejects: {},
+}));
+
+function rejectIfSet(call) {
+  const code = keychain.rejects[call];
+  if (code) {
+    throw Object.assign(new Error(`The keychain failed: ${code}`), { code });
+  }
+}
 
 export const ACCESSIBLE = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:
@@ -8,8 +19,10 @@ export const ACCESSIBLE = {
 };
 export const STORAGE_TYPE = { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' };
 
-export const getGenericPassword = async ({ service }) =>
-  keychain.entries.get(service) ?? false;
+export async function getGenericPassword({ service }) {
+  rejectIfSet('get');
+  return keychain.entries.get(service) ?? false;
+}
 
 export async function setGenericPassword(
   username,
@@ -20,5 +33,8 @@ export async function setGenericPassword(
   return { service, storage };
 }
 
-export const resetGenericPassword = async ({ service }) =>
+export async function resetGenericPassword({ service }) {
+  rejectIfSet('reset');
   keychain.entries.delete(service);
+  return true;
+}

@@ -13,11 +13,12 @@ const FAILURES = {
 
 /** Every way in which a call can fail. Its text never quotes a request or a reply. */
 export class BrokerFailure extends Error {
-  constructor(code, { message, retryAfterS } = {}) {
+  constructor(code, { message, retryAfterS, upstreamStatus } = {}) {
     const [status, usualMessage] = FAILURES[code];
     super(message ?? usualMessage);
     this.code = code;
     this.status = status;
     this.retryAfterS = retryAfterS;
+    this.upstreamStatus = upstreamStatus;
   }
 }

@@ -17,7 +17,7 @@ export class FailureFilter {
   logger = new Logger('Broker');
 
   catch(error, host) {
-    const { status, code, message, retryAfterS } =
+    const { status, code, message, retryAfterS, upstreamStatus } =
       error instanceof BrokerFailure
         ? error
         : new BrokerFailure(CODE_BY_STATUS[error.status] ?? 'internal');
@@ -32,6 +32,6 @@ export class FailureFilter {
     if (retryAfterS) {
       response.set('Retry-After', String(retryAfterS));
     }
-    response.status(status).json({ error: code, message });
+    response.status(status).json({ error: code, message, upstreamStatus });
   }
 }

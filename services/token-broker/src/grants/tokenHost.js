@@ -63,6 +63,7 @@ function failureOf({ status, headers, fields: { error } }) {
   }
   return new BrokerFailure('upstream_down', {
     message: `The car maker answered ${status}.`,
+    upstreamStatus: status,
   });
 }
 

@@ -15,8 +15,10 @@ export default function useNotificationPermission() {
   }, []);
 
   async function ask() {
-    setAllowed(await askToNotify());
+    const answer = await askToNotify();
+    setAllowed(answer);
     setAsked(true);
+    return answer;
   }
 
   const off = allowed === false;

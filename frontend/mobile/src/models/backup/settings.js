@@ -32,7 +32,7 @@ const settingsSchema = object({
   withoutCar: boolean().required(),
 });
 
-/** The settings that travel in a backup: all but the demo's. */
+/** The settings that travel in a backup: all but the demo's, and the notices that each phone has to allow. */
 export const portableSettings = settings =>
   Object.fromEntries(
     Object.keys(settingsSchema.fields).map(name => [name, settings[name]]),

@@ -14,5 +14,7 @@ export function defaultSettings(locale) {
     demoVehicleId: null,
     // The owner chose to use the toolkit and the HUD before connecting a car.
     withoutCar: false,
+    // Silent notices when a car is awake or its charge should be done.
+    statusNotices: false,
   };
 }

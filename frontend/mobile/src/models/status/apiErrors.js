@@ -27,6 +27,12 @@ export const API_ERRORS = {
     message: `The sign-in has expired or was withdrawn. ${STORED}`,
     remedy: 'signIn',
   },
+  renewalRefused: {
+    title: 'Reconnect your car account',
+    message: `The car service keeps refusing to renew the sign-in. ${STORED}`,
+    remedy: 'signIn',
+    retryMs: 15 * MINUTE_MS,
+  },
   signedOut: {
     title: 'Signed out',
     message: `Connect your car account to get new readings. ${STORED}`,

@@ -1,5 +1,5 @@
-import { formatMoment } from '@/utils/time';
 import { API_ERRORS, isOutage } from './apiErrors';
+import { describeWait, waitEndsAtMs } from './rateLimit';
 
 const offline = (message, remedy) => ({
   tone: 'warning',
@@ -10,33 +10,29 @@ const offline = (message, remedy) => ({
   blocksRequests: true,
 });
 
-/** The one thing to say about the link to the car, or null when all is well. */
-export function connectionNotice({ networkUp, account, failure, nowMs }) {
-  if (!networkUp) {
-    return offline('This phone has no connection.');
-  }
-  if (account.status !== 'linked') {
-    return {
-      ...API_ERRORS[account.status],
-      tone: 'warning',
-      icon: 'link-variant-off',
-      blocksRequests: true,
-    };
-  }
-  if (account.waitingUntilMs > nowMs) {
-    return {
-      tone: 'warning',
-      icon: 'timer-sand',
-      title: API_ERRORS.rateLimited.title,
-      message: `The car service asked the app to wait until ${formatMoment(account.waitingUntilMs, nowMs)}.`,
-      blocksRequests: true,
-    };
-  }
-  // These three are told from storage above, for as long as they hold.
-  if (
-    !failure ||
-    ['reconnect', 'signedOut', 'rateLimited'].includes(failure.kind)
-  ) {
+/** The notice for the first of `calls` that a 429 still binds, or null. */
+function waitNotice(waits, calls, nowMs) {
+  const call = calls.find(one => waitEndsAtMs(waits, one, nowMs) !== null);
+  return call
+    ? {
+        tone: 'warning',
+        icon: 'timer-sand',
+        title: API_ERRORS.rateLimited.title,
+        message: describeWait(
+          call.kind,
+          waitEndsAtMs(waits, call, nowMs),
+          nowMs,
+        ),
+        blocksRequests: !['data', 'wake'].includes(call.kind),
+      }
+    : null;
+}
+
+// These are told from what is stored, for as long as they hold.
+const STORED_FAILURES = ['reconnect', 'signedOut', 'rateLimited'];
+
+function failureNotice(failure) {
+  if (!failure || STORED_FAILURES.includes(failure.kind)) {
     return null;
   }
   if (isOutage(failure.kind)) {
@@ -53,6 +49,47 @@ export function connectionNotice({ networkUp, account, failure, nowMs }) {
     message: failure.message,
     remedy,
   };
+}
+
+function disconnectedNotice(networkUp, { status }) {
+  if (!networkUp) {
+    return offline('This phone has no connection.');
+  }
+  return status === 'linked'
+    ? null
+    : {
+        ...API_ERRORS[status],
+        tone: 'warning',
+        icon: 'link-variant-off',
+        blocksRequests: true,
+      };
+}
+
+/** The one `notice` to give about the link to a car, or null when all is well, and what the owner can still do. */
+export function connectionTo(
+  vehicleId,
+  { networkUp, account, failure, nowMs },
+) {
+  const waiting = waitNotice(
+    account.waits,
+    [
+      { kind: 'state', vehicleId },
+      { kind: 'data', vehicleId },
+      // A wait for new tokens matters only once a poll has run into it.
+      ...(failure?.kind === 'rateLimited' ? [{ kind: 'token' }] : []),
+      { kind: 'wake', vehicleId },
+    ],
+    nowMs,
+  );
+  const notices = [
+    disconnectedNotice(networkUp, account),
+    waiting?.blocksRequests && waiting,
+    failureNotice(failure),
+    waiting,
+  ];
+  const notice = notices.find(Boolean) ?? null;
+  const canAsk = !notice?.blocksRequests;
+  return { notice, canAsk, canWake: canAsk && waiting === null };
 }
 
 /** Whether a failure is still worth showing after a later poll that went well. */

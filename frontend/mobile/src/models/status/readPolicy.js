@@ -1,33 +1,31 @@
 import { isEarlySOrX } from '@/models/garage/vin';
 import { MINUTE_MS } from '@/utils/time';
-import { isCharging, isDriving } from './reading';
+import { TIME_TO_SLEEP_MS } from './readPace';
 
 // The state request is free and never reaches the car. A data request is billed and restarts its sleep timer.
 export const CHECK_EVERY_MS = MINUTE_MS;
 
-const WAIT_MIN = {
-  driving: 1,
-  occupied: 1,
-  fastCharging: 5,
-  climate: 5,
-  charging: 15,
-  updating: 15,
-  sentry: 25,
-  // Longer than any car needs to fall asleep.
-  idle: 25,
-  failed: 5,
-};
-const LONGEST_WAIT_MS = 120 * MINUTE_MS;
-
+const STALE_ON_OPENING_MS = 5 * MINUTE_MS;
 // An early S or X shows online for up to 3 minutes an hour without being awake; a read would wake it.
 const EARLY_CAR_SETTLE_MS = 4 * MINUTE_MS;
-const UNBROKEN_POLLING_MS = 2.5 * CHECK_EVERY_MS;
+// Spans a missed background check, but not the hour between two of those spells.
+const LONGEST_GAP_IN_RUN_MS = 40 * MINUTE_MS;
+
+/** An opening cuts the wait short. Once that has found the car unused, the next one leaves it time to sleep. */
+const waitOnOpeningMs = ({ waitMs, quietMs }) =>
+  Math.min(
+    waitMs,
+    quietMs >= STALE_ON_OPENING_MS ? TIME_TO_SLEEP_MS : STALE_ON_OPENING_MS,
+  );
+
+/** Whether a request's cause is a tap of the owner's. The others are 'opening' the app, leaving it 'open' and 'background'. */
+export const isAskedFor = cause => cause === 'refresh' || cause === 'wake';
 
 /**
  * Whether to ask for data, straight after a state check. If not, `readAtMs` says when and `reason` why.
- * `state` comes from `stateAfterCheck`, and `pace` from `paceAfterReading` or `paceAfterFailure`.
+ * `state` comes from `stateAfterCheck`, and `pace` from readPace.js.
  */
-export function readPolicy({ vin, state, pace, nowMs, prompted = false }) {
+export function readPolicy({ vin, state, pace, nowMs, cause = 'open' }) {
   if (state?.carState !== 'online') {
     return { read: false, readAtMs: null, reason: 'resting' };
   }
@@ -35,7 +33,8 @@ export function readPolicy({ vin, state, pace, nowMs, prompted = false }) {
   // A pace dated in the future means that the phone's clock was set back.
   const paced = pace !== null && pace.askedAtMs <= nowMs;
   if (paced && !(state.restedAtMs > pace.askedAtMs)) {
-    waits.push({ readAtMs: pace.askedAtMs + pace.waitMs, reason: pace.reason });
+    const waitMs = cause === 'opening' ? waitOnOpeningMs(pace) : pace.waitMs;
+    waits.push({ readAtMs: pace.askedAtMs + waitMs, reason: pace.reason });
   }
   if (isEarlySOrX(vin) && !(paced && pace.askedAtMs >= state.sinceMs)) {
     waits.push({
@@ -44,7 +43,7 @@ export function readPolicy({ vin, state, pace, nowMs, prompted = false }) {
     });
   }
   const wait = waits.find(({ readAtMs }) => readAtMs > nowMs);
-  return wait && !prompted
+  return wait && !isAskedFor(cause)
     ? { read: false, ...wait }
     : { read: true, readAtMs: nowMs, reason: 'due' };
 }
@@ -55,7 +54,7 @@ export function stateAfterCheck(previous, carState, nowMs) {
   const unbroken =
     previous?.carState === carState &&
     gapMs >= 0 &&
-    gapMs <= UNBROKEN_POLLING_MS;
+    gapMs <= LONGEST_GAP_IN_RUN_MS;
   const restedBefore =
     previous?.restedAtMs <= nowMs ? previous.restedAtMs : null;
   return {
@@ -64,50 +63,4 @@ export function stateAfterCheck(previous, carState, nowMs) {
     sinceMs: unbroken ? previous.sinceMs : nowMs,
     restedAtMs: carState === 'online' ? restedBefore : nowMs,
   };
-}
-
-/** What keeps the car awake in a reading, most telling first. */
-export const activitiesOf = reading =>
-  Object.entries({
-    driving: isDriving(reading),
-    occupied: reading.userPresent,
-    fastCharging: isCharging(reading) && reading.fastCharger,
-    climate: reading.climateOn,
-    charging: isCharging(reading) && !reading.fastCharger,
-    updating: reading.updating,
-    sentry: reading.sentryOn,
-  })
-    .filter(([, active]) => active)
-    .map(([activity]) => activity);
-
-function paceFor(reason, askedAtMs, repeatOf) {
-  const waitMs =
-    repeatOf?.reason === reason
-      ? Math.min(2 * repeatOf.waitMs, LONGEST_WAIT_MS)
-      : WAIT_MIN[reason] * MINUTE_MS;
-  return { askedAtMs, waitMs, reason };
-}
-
-const SIGNS_OF_USE = ['odometerKm', 'locked', 'chargingState'];
-
-export function paceAfterReading({ pace, state, previous, reading, nowMs }) {
-  const [reason = 'idle'] = activitiesOf(reading);
-  const stillIdle =
-    reason === 'idle' &&
-    !(state.restedAtMs > pace?.askedAtMs) &&
-    SIGNS_OF_USE.every(field =>
-      [null, previous?.[field]].includes(reading[field]),
-    );
-  const next = paceFor(reason, nowMs, stillIdle ? pace : null);
-  if (isCharging(reading) && reading.minutesToLimit > 0) {
-    // A read just as the charge ends gets its total and costs the car no sleep.
-    next.waitMs = Math.min(next.waitMs, reading.minutesToLimit * MINUTE_MS);
-  }
-  return next;
-}
-
-/** A parked car that does not answer is probably dozing off. One that was moving has only lost its signal. */
-export function paceAfterFailure({ pace, kind, nowMs }) {
-  const dozing = kind === 'carSilent' && pace?.reason !== 'driving';
-  return paceFor(dozing ? 'idle' : 'failed', nowMs, pace);
 }

@@ -68,3 +68,17 @@ export const isDriving = ({ gear }) =>
 
 export const isCharging = ({ chargingState }) =>
   chargingState === 'Charging' || chargingState === 'Starting';
+
+/** What keeps the car awake in a reading, most telling first. */
+export const activitiesOf = reading =>
+  Object.entries({
+    driving: isDriving(reading),
+    occupied: reading.userPresent,
+    fastCharging: isCharging(reading) && reading.fastCharger,
+    climate: reading.climateOn,
+    charging: isCharging(reading) && !reading.fastCharger,
+    updating: reading.updating,
+    sentry: reading.sentryOn,
+  })
+    .filter(([, active]) => active)
+    .map(([activity]) => activity);

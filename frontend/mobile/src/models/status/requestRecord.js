@@ -7,6 +7,14 @@ export const RECORD_DAYS = 7;
 // As often as the system lets the background check run. Every time zone's midnight starts a slot.
 export const SLOT_MS = 15 * MINUTE_MS;
 
+/** The results of a wake that may have reached the car. With any other but 'withheld', the service refused it. */
+export const WAKE_MAY_HAVE_ARRIVED = [
+  'sent',
+  'unanswered',
+  'unreachable',
+  'carSilent',
+];
+
 const stateSeenIn = slot =>
   (slot?.online && 'online') || (slot?.resting && 'asleep') || 'unchecked';
 
@@ -31,6 +39,7 @@ export function summarizeSpan(slots, fromMs, toMs) {
     checks: sum(within, slot => slot.checks),
     readings: sum(within, slot => slot.readings),
     wakes: sum(within, slot => slot.wakes),
+    refusedWakes: sum(within, slot => slot.refusedWakes),
   };
 }
 
@@ -39,6 +48,7 @@ export const countOrNone = (count, noun) =>
 
 const KINDS = { state: 'State check', data: 'Reading', wake: 'Wake' };
 const CAUSES = {
+  opening: 'you opened the app',
   open: 'the app was open',
   refresh: 'you tapped Refresh',
   wake: 'you confirmed a wake',

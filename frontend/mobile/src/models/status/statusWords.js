@@ -1,8 +1,8 @@
 import { capitalize, formatNumber, joined } from '@/utils/text';
 import { formatMoment, MINUTE_MS } from '@/utils/time';
 import { formatDistance } from '@/utils/units';
-import { isCharging, isDriving } from './reading';
-import { activitiesOf, CHECK_EVERY_MS, readPolicy } from './readPolicy';
+import { activitiesOf, isCharging, isDriving } from './reading';
+import { CHECK_EVERY_MS, readPolicy } from './readPolicy';
 
 const CHARGE_WORDS = {
   Disconnected: 'Not plugged in',

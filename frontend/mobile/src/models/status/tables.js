@@ -87,6 +87,9 @@ export const readPaceTable = describeTable('read_pace', {
     askedAtMs: column.time({ required: true }),
     waitMs: column.integer({ required: true }),
     reason: column.text({ required: true }),
+    quietMs: column.integer(),
+    // The time on the reply, by the car's clock.
+    carTimeMs: column.time(),
   },
 });
 
@@ -96,7 +99,7 @@ export const carRequestTable = describeTable('car_request', {
     atMs: column.time({ required: true }),
     // 'state', 'data' or 'wake'.
     kind: column.text({ required: true }),
-    // 'open', 'refresh', 'wake' or 'background'.
+    // 'opening', 'open', 'refresh', 'wake' or 'background'.
     cause: column.text({ required: true }),
     // The car's state, 'read' or 'sent' for the three kinds; else a kind of API error, or 'unanswered'.
     result: column.text({ required: true }),

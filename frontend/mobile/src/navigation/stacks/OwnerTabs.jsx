@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts } from '@/config/theme';
-import { useTireNoticeTaps } from '@/hooks/tires';
+import { useNoticeTaps } from '@/hooks/status';
 import { TABS } from '../routes';
 import { screensFor, Stack, stackProps } from './stackParts';
 
@@ -43,7 +43,7 @@ const tabs = TABS.map(({ name, title, icon, routes }) => {
 export default function OwnerTabs() {
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
-  useTireNoticeTaps();
+  useNoticeTaps();
 
   return (
     <Tab.Navigator

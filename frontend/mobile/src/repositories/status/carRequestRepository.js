@@ -1,7 +1,12 @@
+import { WAKE_MAY_HAVE_ARRIVED } from '@/models/status/requestRecord';
 import { carRequestTable } from '@/models/status/tables';
 import { repositoryOf } from '@/repositories/core/repository';
+import { DAY_MS } from '@/utils/time';
 
 const table = repositoryOf(carRequestTable);
+
+const DAY = `atMs / ${DAY_MS}`;
+const ARRIVED = WAKE_MAY_HAVE_ARRIVED.map(result => `'${result}'`).join();
 
 export const carRequestRepository = {
   ...table,
@@ -13,11 +18,20 @@ export const carRequestRepository = {
       [result, vehicleId, atMs, kind, cause],
     ),
 
-  // Naming the cars lets the index find the rows.
-  removeBefore: atMs =>
+  /** Keeps the days on which the newest requests were made. It goes by their order, so that a wrong clock cannot age them. */
+  keepNewestDays: days =>
     table.statement(
-      'DELETE FROM car_request WHERE vehicleId IN (SELECT id FROM vehicle) AND atMs < ?',
-      [atMs],
+      `DELETE FROM car_request WHERE ${DAY} NOT IN
+         (SELECT ${DAY} FROM car_request GROUP BY 1 ORDER BY MAX(rowid) DESC LIMIT ?)`,
+      [days],
+    ),
+
+  newest: (db, { vehicleId, kind, cause, afterMs, untilMs }) =>
+    db.first(
+      `SELECT atMs, result FROM car_request
+       WHERE vehicleId = ? AND atMs > ? AND atMs <= ? AND kind = ? AND cause = ?
+       ORDER BY atMs DESC LIMIT 1`,
+      [vehicleId, afterMs, untilMs, kind, cause],
     ),
 
   /** What was asked and seen in each slot of `slotMs` that holds a request. */
@@ -28,7 +42,8 @@ export const carRequestRepository = {
          SUM(result IN ('asleep', 'offline')) AS resting,
          SUM(kind = 'state') AS checks,
          SUM(result = 'read') AS readings,
-         SUM(kind = 'wake' AND result <> 'withheld') AS wakes
+         SUM(kind = 'wake' AND result IN (${ARRIVED})) AS wakes,
+         SUM(kind = 'wake' AND result NOT IN (${ARRIVED}, 'withheld')) AS refusedWakes
        FROM car_request WHERE vehicleId = ? AND atMs >= ? GROUP BY 1 ORDER BY 1`,
       [slotMs, vehicleId, sinceMs],
     ),

@@ -18,6 +18,12 @@ export default function Settings({ navigation }) {
     <Page>
       <GroupHeading>Vehicles</GroupHeading>
       <VehicleRows />
+      <LinkRow
+        icon="bell-outline"
+        title="Catch it awake"
+        description="Notifications, and opening from Bluetooth"
+        onPress={open('CatchAwake')}
+      />
 
       <GroupHeading>Display</GroupHeading>
       <LinkRow

@@ -27,5 +27,7 @@ export async function signIn() {
 
 export const listAccountCars = () =>
   withFreshTokens(() =>
-    withinRateLimit(async () => fetchCars(await loadAccess())),
+    withinRateLimit({ kind: 'list' }, async () =>
+      fetchCars(await loadAccess()),
+    ),
   );

@@ -1,45 +1,58 @@
+import { Mutex } from 'async-mutex';
 import { clock } from '@/device/clock';
 import { readValue, writeValue } from '@/device/keyValue';
 import { apiError } from '@/models/status/apiErrors';
-import { formatMoment, MINUTE_MS } from '@/utils/time';
+import {
+  describeWait,
+  runningWaits,
+  waitEndsAtMs,
+} from '@/models/status/rateLimit';
 import { accountChanged } from './accountService';
 
 const KEY = 'backOff';
-const SHORTEST_WAIT_MS = MINUTE_MS;
+const lock = new Mutex();
 
-async function startWaiting(waitMs) {
-  await writeValue(KEY, { fromMs: clock.now(), waitMs });
+async function store(waits) {
+  await writeValue(KEY, waits);
   accountChanged.emit();
+  return waits;
 }
 
-/** When the wait that a 429 asked for ends, or null. It is stored, so it binds restarts and background work. */
-export async function waitingUntilMs() {
-  const { fromMs, waitMs } = (await readValue(KEY)) ?? { fromMs: 0, waitMs: 0 };
-  if (clock.now() < fromMs) {
-    // The clock was set back, which must not stretch the wait.
-    await startWaiting(waitMs);
-    return clock.now() + waitMs;
-  }
-  return clock.now() < fromMs + waitMs ? fromMs + waitMs : null;
+async function readWaits() {
+  // The first release stored a single wait.
+  const waits = runningWaits([await readValue(KEY)].flat(), clock.now());
+  const nowMs = clock.now();
+  // A clock that was set back must not stretch a wait.
+  return waits.some(({ fromMs }) => fromMs > nowMs)
+    ? store(
+        waits.map(wait => ({ ...wait, fromMs: Math.min(wait.fromMs, nowMs) })),
+      )
+    : waits;
 }
 
-async function refuseWhileWaiting() {
-  const untilMs = await waitingUntilMs();
-  if (untilMs !== null) {
+/** The waits that 429s have asked for. They are stored, so they bind restarts and background work. */
+export const loadWaits = () => lock.runExclusive(readWaits);
+
+const addWait = wait =>
+  lock.runExclusive(async () => store([...(await readWaits()), wait]));
+
+export async function refuseWhileWaiting(call) {
+  const endMs = waitEndsAtMs(await loadWaits(), call, clock.now());
+  if (endMs !== null) {
     throw apiError('rateLimited', {
-      message: `The car service asked the app to wait until ${formatMoment(untilMs, clock.now())}.`,
+      message: describeWait(call.kind, endMs, clock.now()),
     });
   }
 }
 
-/** Makes a request unless a 429 still binds, and starts a wait if it meets one. */
-export async function withinRateLimit(request) {
-  await refuseWhileWaiting();
+/** Makes the `request` for a call unless a 429 still binds it, and starts a wait if it meets one. */
+export async function withinRateLimit(call, request) {
+  await refuseWhileWaiting(call);
   try {
     return await request();
   } catch (error) {
     if (error.kind === 'rateLimited') {
-      await startWaiting(Math.max(SHORTEST_WAIT_MS, error.waitMs));
+      await addWait({ ...call, fromMs: clock.now(), waitMs: error.waitMs });
     }
     throw error;
   }

@@ -5,31 +5,61 @@ import { clock } from '@/device/clock';
 import { isForeground } from '@/device/foreground';
 import { apiError } from '@/models/status/apiErrors';
 import { MINUTE_MS } from '@/utils/time';
-import { amendAccount, loadAccess, settleRenewal } from './accountService';
+import { amendAccount, loadAccess, saveRenewal } from './accountService';
 import { withinRateLimit } from './rateLimitService';
 
-// A refresh token works once, so renewals take turns.
-const renewal = new Mutex();
+// Background checks stop when the token expires, so an opening gives them its whole life again.
+const AGEING_AFTER_MS = 15 * MINUTE_MS;
+// A refusal that gives no reason may be a passing fault, but not this many in a row.
+const REFUSALS_BEFORE_RECONNECT = 3;
 
-async function askForNewPair(access) {
+// A refresh token works once, so renewals take turns.
+const lock = new Mutex();
+
+async function countRefusal({ refusedRenewals = 0 }) {
+  if (refusedRenewals + 1 >= REFUSALS_BEFORE_RECONNECT) {
+    throw apiError('renewalRefused');
+  }
+  await amendAccount({ refusedRenewals: refusedRenewals + 1 });
+}
+
+/** `{tokens, mayLocate}`, or null if the sign-in has ended. */
+async function askForRenewal(access) {
   if (!isForeground()) {
     throw apiError('withheld');
   }
-  return refreshTokens(access).catch(error =>
-    error.kind === 'reconnect' ? null : Promise.reject(error),
-  );
+  try {
+    return await refreshTokens(access);
+  } catch (error) {
+    if (error.kind === 'reconnect') {
+      return null;
+    }
+    if (error.refusedWithoutReason) {
+      await countRefusal(access);
+    }
+    throw error;
+  }
 }
 
 const renew = stale =>
-  renewal.runExclusive(async () => {
-    const access = await loadAccess();
-    if (access.accessToken === stale.accessToken) {
-      await settleRenewal(
-        access.refreshToken,
-        await withinRateLimit(() => askForNewPair(access)),
-      );
-    }
-  });
+  lock.runExclusive(() =>
+    withinRateLimit({ kind: 'token' }, async () => {
+      const access = await loadAccess();
+      if (access.accessToken === stale.accessToken) {
+        await saveRenewal(access.refreshToken, await askForRenewal(access));
+      }
+    }),
+  );
+
+/** Leaves expired tokens alone: the call that needed them has just tried. */
+export async function renewAgeingTokens() {
+  const access = await loadAccess();
+  const { issuedAtMs = 0, expiresAtMs } = access;
+  const nowMs = clock.now();
+  if (nowMs < expiresAtMs && Math.abs(nowMs - issuedAtMs) >= AGEING_AFTER_MS) {
+    await renew(access);
+  }
+}
 
 /** Runs `call` once the tokens are fresh, and once more if a renewal or another region can cure its failure. */
 export async function withFreshTokens(call) {

@@ -2,14 +2,17 @@ import { Mutex } from 'async-mutex';
 import { fetchReading } from '@/api/carData';
 import { clock } from '@/device/clock';
 import { isForeground } from '@/device/foreground';
+import { correctForSlowClock } from '@/models/status/readingOrder';
 import {
   paceAfterFailure,
   paceAfterReading,
-  readPolicy,
-} from '@/models/status/readPolicy';
+  paceWhileAsking,
+} from '@/models/status/readPace';
+import { readPolicy } from '@/models/status/readPolicy';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { readPaceRepository } from '@/repositories/status/readPaceRepository';
-import { amendAccount, loadAccount } from '@/services/account/accountService';
+import { amendAccount } from '@/services/account/accountService';
+import { refuseWhileWaiting } from '@/services/account/rateLimitService';
 import { withFreshTokens } from '@/services/account/tokenRenewalService';
 import { SECOND_MS } from '@/utils/time';
 import { saveReading } from './readingService';
@@ -19,14 +22,14 @@ import { loadStoredStatus } from './storedStatusService';
 
 const ONLINE_LASTS_MS = 30 * SECOND_MS;
 
-const turns = new Map();
+const locks = new Map();
 
 /** One poll of a car at a time, so that two causes never make two reads. */
 export function withCarLock(vehicleId, work) {
-  if (!turns.has(vehicleId)) {
-    turns.set(vehicleId, new Mutex());
+  if (!locks.has(vehicleId)) {
+    locks.set(vehicleId, new Mutex());
   }
-  return turns.get(vehicleId).runExclusive(work);
+  return locks.get(vehicleId).runExclusive(work);
 }
 
 async function requestReading(vehicleId, state, cause) {
@@ -38,7 +41,7 @@ async function requestReading(vehicleId, state, cause) {
   try {
     return await withFreshTokens(request);
   } catch (error) {
-    if (error.kind !== 'missingScope' || !(await loadAccount()).mayLocate) {
+    if (!error.locationRefused) {
       throw error;
     }
     // The owner has withdrawn the position since signing in; the rest is still allowed.
@@ -52,50 +55,52 @@ function failReading(error) {
   throw Object.assign(error, { whileReading: true });
 }
 
-/** Reads a car whose `state` was just checked, if the policy agrees. Resolves to whether it did. */
-export async function readIfDue(vehicleId, state, cause) {
+const savePace = (vehicleId, pace) =>
+  db.commit(
+    ifCarIsKept(vehicleId, [readPaceRepository.save({ vehicleId, ...pace })]),
+  );
+
+/** Reads a car whose `state` was just checked, if the policy agrees, and calls `onRead` as it starts. Resolves to whether it did. */
+export async function readIfDue(vehicleId, state, cause, onRead) {
   const { pace, reading: previous } = await loadStoredStatus({
     vehicleId,
     isDemo: false,
   });
   const nowMs = clock.now();
-  const { read } = readPolicy({
-    vin: vehicleId,
-    state,
-    pace,
-    nowMs,
-    prompted: cause !== 'open',
-  });
-  if (!read || !isForeground()) {
+  const facts = { vin: vehicleId, state, pace, previous, nowMs, cause };
+  if (!readPolicy(facts).read || !isForeground()) {
     return false;
   }
-  const keepPace = next =>
-    db.commit(
-      ifCarIsKept(vehicleId, [readPaceRepository.save({ vehicleId, ...next })]),
-    );
+  await refuseWhileWaiting({ kind: 'data', vehicleId });
 
-  // Until it is answered the read counts as failed, so quitting in mid-request earns no second one.
-  await keepPace(paceAfterFailure({ pace, nowMs }));
+  onRead?.();
+  await savePace(vehicleId, paceWhileAsking(facts));
   const reading = await requestReading(vehicleId, state, cause).catch(
     async error => {
-      await keepPace(paceAfterFailure({ pace, nowMs, kind: error.kind }));
+      await savePace(
+        vehicleId,
+        paceAfterFailure({ ...facts, kind: error.kind }),
+      );
       failReading(error);
     },
   );
-  await saveReading(reading).catch(failReading);
-  await keepPace(paceAfterReading({ pace, state, previous, reading, nowMs }));
+  await saveReading(correctForSlowClock(reading, facts)).catch(failReading);
+  await savePace(vehicleId, {
+    ...paceAfterReading({ ...facts, reading }),
+    carTimeMs: reading.takenAtMs,
+  });
   return true;
 }
 
 export const checkStateWithRenewal = (vehicleId, cause) =>
   withFreshTokens(() => checkState(vehicleId, cause));
 
-/** Checks the state, then reads if that is due. `cause` is 'open', or 'refresh' for the owner's tap. */
-export const pollCar = (vehicleId, cause) =>
+/** Checks the state, then reads if that is due. `cause` is 'opening', 'open' for the timer, or 'refresh'. */
+export const pollCar = (vehicleId, cause, onRead) =>
   withCarLock(vehicleId, async () => {
     const state = await checkStateWithRenewal(vehicleId, cause);
     return {
       carState: state.carState,
-      read: await readIfDue(vehicleId, state, cause),
+      read: await readIfDue(vehicleId, state, cause, onRead),
     };
   });

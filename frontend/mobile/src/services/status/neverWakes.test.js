@@ -18,8 +18,8 @@ import {
 } from '@test/carCloud';
 import { givenOwner, givenPaidPlan } from '@test/fixtures';
 import { sqliteDisk } from '@test/sqliteModule';
+import { runBackgroundCheck } from './backgroundCheckService';
 import { pollCar } from './carPollService';
-import { checkStateInBackground } from './stateCheckService';
 import { wakeConfirmedCar } from './wakeService';
 
 const PROFILES = [MODEL_Y, OLD_MODEL_S];
@@ -101,7 +101,7 @@ const STEPS = {
     world.confirmations[world.shown]++;
     return wakeConfirmedCar(world.shown);
   },
-  backgroundTask: checkStateInBackground,
+  backgroundTask: runBackgroundCheck,
   appState: (world, state) => setAppState(state),
   carState: (world, state) => world.cloud.cars[world.shown].setState(state),
   fault: (world, fault) => world.faults.push(fault),

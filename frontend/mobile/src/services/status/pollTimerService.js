@@ -1,38 +1,41 @@
 import { isForeground, onForegroundChange } from '@/device/foreground';
 import { API_ERRORS } from '@/models/status/apiErrors';
 import { CHECK_EVERY_MS } from '@/models/status/readPolicy';
+import { logError } from '@/utils/errors';
 
 /**
- * While the app is in front, runs `onOpen` once and then `poll` about every minute.
+ * Each time that the app comes to the front, runs `onOpen`, and then `poll` about every minute while it stays there.
  * `poll` resolves to the kind of error that it met, if any. Returns the function that stops.
  */
 export function startPolling({ onOpen, poll }) {
-  let stopRounds = () => {};
+  let stopTimer = () => {};
 
-  function follow(inFront) {
-    stopRounds();
+  function restart(inFront) {
+    stopTimer();
     if (!inFront) {
       return;
     }
     let timer = null;
     let stopped = false;
-    stopRounds = () => {
+    stopTimer = () => {
       stopped = true;
       clearTimeout(timer);
     };
-    async function round() {
-      const kind = stopped ? null : await poll();
+    function pollLater(errorKind) {
       if (!stopped) {
-        timer = setTimeout(round, API_ERRORS[kind]?.retryMs ?? CHECK_EVERY_MS);
+        timer = setTimeout(
+          async () => pollLater(await poll()),
+          API_ERRORS[errorKind]?.retryMs ?? CHECK_EVERY_MS,
+        );
       }
     }
-    onOpen().then(round);
+    onOpen().catch(logError).then(pollLater);
   }
 
-  follow(isForeground());
-  const stopListening = onForegroundChange(follow);
+  restart(isForeground());
+  const stopListening = onForegroundChange(restart);
   return () => {
     stopListening();
-    stopRounds();
+    stopTimer();
   };
 }

@@ -1,4 +1,6 @@
+import { clock } from '@/device/clock';
 import { mergeLatest } from '@/models/status/latestReading';
+import { replacesLatest } from '@/models/status/readingOrder';
 import {
   SNAPSHOT_SPACING_MS,
   withEstimates,
@@ -11,11 +13,12 @@ import { ledgerWrites } from '@/services/ledger/ledgerService';
 import { tireAlertWrites } from '@/services/tires/tireAlertService';
 
 async function snapshotWrites(reading) {
-  const recent = await snapshotRepository.page(db, reading.vehicleId, {
+  const nearby = await snapshotRepository.page(db, reading.vehicleId, {
     sinceMs: reading.takenAtMs - SNAPSHOT_SPACING_MS + 1,
+    beforeMs: reading.takenAtMs + SNAPSHOT_SPACING_MS,
     limit: 1,
   });
-  return recent.length === 0 ? [snapshotRepository.save(reading)] : [];
+  return nearby.length === 0 ? [snapshotRepository.save(reading)] : [];
 }
 
 /** Stores a reading and all that follows from it in one batch. One that is not the newest changes nothing. */
@@ -26,7 +29,7 @@ export const saveReading = reported =>
       vehicleRepository.byId(db, vehicleId),
       latestReadingRepository.forVehicle(db, vehicleId),
     ]);
-    if (!vehicle || reported.takenAtMs <= previous?.takenAtMs) {
+    if (!vehicle || !replacesLatest(reported, previous, clock.now())) {
       return [];
     }
     const reading = withEstimates(reported);

@@ -5,11 +5,13 @@ import {
   SLOT_MS,
   summarizeSpan,
 } from '@/models/status/requestRecord';
-import { databaseFor } from '@/repositories/core/database';
+import { databaseFor, ownerDatabase } from '@/repositories/core/database';
 import { carRequestRepository } from '@/repositories/status/carRequestRepository';
 import { DAY_MS } from '@/utils/time';
 
 const PAGE_SIZE = 60;
+// The days shown, and some to spare for those that a wrong clock adds.
+const KEPT_DAYS = RECORD_DAYS + 3;
 
 const midnight = daysAgo =>
   dayjs(clock.now()).subtract(daysAgo, 'day').startOf('day').valueOf();
@@ -53,3 +55,6 @@ export async function loadRequestPage({ scope, withChecks }, before) {
     nextCursor: items.length === PAGE_SIZE ? items.at(-1) : null,
   };
 }
+
+export const forgetOldRequests = () =>
+  ownerDatabase.commit(() => [carRequestRepository.keepNewestDays(KEPT_DAYS)]);

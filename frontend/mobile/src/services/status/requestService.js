@@ -1,12 +1,10 @@
 import { clock } from '@/device/clock';
 import { apiError } from '@/models/status/apiErrors';
-import { RECORD_DAYS } from '@/models/status/requestRecord';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
 import { carRequestRepository } from '@/repositories/status/carRequestRepository';
 import { loadAccess } from '@/services/account/accountService';
 import { withinRateLimit } from '@/services/account/rateLimitService';
-import { DAY_MS } from '@/utils/time';
 
 const RESULTS = { data: 'read', wake: 'sent' };
 
@@ -20,14 +18,13 @@ export const ifCarIsKept = (vehicleId, statements) => async () => {
 
 /** The one way to ask about a car. A request is on record before it leaves, so the record can miss none. */
 export const makeRequest = ({ vehicleId, kind, cause }, call) =>
-  withinRateLimit(async () => {
+  withinRateLimit({ kind, vehicleId }, async () => {
     const request = { vehicleId, kind, cause, atMs: clock.now() };
     const record = result =>
       db.commit(() => [carRequestRepository.answer(request, result)]);
 
     await db.commit(
       ifCarIsKept(vehicleId, [
-        carRequestRepository.removeBefore(request.atMs - RECORD_DAYS * DAY_MS),
         carRequestRepository.save({ ...request, result: 'unanswered' }),
       ]),
     );

@@ -3,8 +3,6 @@ import { clock } from '@/device/clock';
 import { stateAfterCheck } from '@/models/status/readPolicy';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { carStateRepository } from '@/repositories/status/carStateRepository';
-import { loadAccess } from '@/services/account/accountService';
-import { loadGarage } from '@/services/garage/garageService';
 import { ifCarIsKept, makeRequest } from './requestService';
 
 /** Asks whether a car is online and stores the answer. It never makes a reading look newer. */
@@ -24,23 +22,4 @@ export async function checkState(vehicleId, cause) {
     ifCarIsKept(vehicleId, [carStateRepository.save({ vehicleId, ...state })]),
   );
   return state;
-}
-
-/** All that background work may ask. With an expired token it waits for the owner to open the app. */
-export async function checkStateInBackground() {
-  try {
-    const { vehicle } = await loadGarage();
-    if (
-      vehicle &&
-      !vehicle.isDemo &&
-      (await loadAccess()).expiresAtMs > clock.now()
-    ) {
-      await checkState(vehicle.id, 'background');
-    }
-  } catch (error) {
-    // Nobody is there to tell of a known error; a request that failed is in the record.
-    if (!error.kind) {
-      throw error;
-    }
-  }
 }

@@ -1,3 +1,4 @@
+import { eraseLeftoverTokens } from '@/services/account/accountService';
 import { resumeRestore } from '@/services/backup/restoreSettleService';
 import { freshenDemo } from '@/services/demo/demoService';
 import { UserFacingError } from '@/utils/errors';
@@ -5,6 +6,7 @@ import { checkForLostDatabase } from './recoveryService';
 
 /** Comes before every screen, so that none shows half of a restore or an old demo. */
 export async function prepareStorage() {
+  await eraseLeftoverTokens();
   if (await checkForLostDatabase()) {
     throw new UserFacingError('Your records are missing.', { kind: 'lost' });
   }

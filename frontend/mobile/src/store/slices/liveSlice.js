@@ -1,13 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { clock } from '@/device/clock';
 import { outlasts } from '@/models/status/connectionNotice';
+import { isAskedFor } from '@/models/status/readPolicy';
 import { pollCar } from '@/services/status/carPollService';
+import { pollOnOpening } from '@/services/status/openingService';
 import { loadStoredStatus } from '@/services/status/storedStatusService';
-import { wakeConfirmedCar } from '@/services/status/wakeService';
+import {
+  resumeWake,
+  unfinishedWakeAtMs,
+  wakeConfirmedCar,
+} from '@/services/status/wakeService';
 import { explain } from '@/utils/errors';
 
 // `busy` is the owner's running action; `readingOnOpen` is the reading that was stored when they arrived.
 const NOT_POLLED = {
   busy: null,
+  isReading: false,
+  wakeStartedAtMs: null,
   failure: null,
   foundResting: false,
   readingOnOpen: null,
@@ -21,7 +30,7 @@ export const liveSlice = createSlice({
     networkChanged(state, { payload }) {
       state.networkUp = payload;
     },
-    noted(state, { payload: { vehicleId, ...changes } }) {
+    carChanged(state, { payload: { vehicleId, ...changes } }) {
       state.cars[vehicleId] = {
         ...NOT_POLLED,
         ...state.cars[vehicleId],
@@ -35,34 +44,36 @@ export const liveSlice = createSlice({
   },
 });
 
-const { noted } = liveSlice.actions;
+const { carChanged } = liveSlice.actions;
 export const { networkChanged } = liveSlice.actions;
 export const { selectNetworkUp, selectLiveCar } = liveSlice.selectors;
-
-export const rememberReadingOnOpen = vehicleId => async dispatch => {
-  const { reading } = await loadStoredStatus({ vehicleId, isDemo: false });
-  dispatch(noted({ vehicleId, readingOnOpen: reading }));
-};
 
 // Nobody asked, so there is nothing to explain.
 const SILENT_UNLESS_ASKED = ['carSilent', 'withheld'];
 
-/** A thunk creator whose thunk resolves to the kind of error that it met, if any. */
-const thunkFor =
-  (cause, pollOnce) => vehicleId => async (dispatch, getState) => {
+/** Runs `pollOnce(onRead)`, and shows its progress and its outcome. Resolves to the kind of error that it met, if any. */
+const showPoll =
+  ({ vehicleId, cause, wakeStartedAtMs = null }, pollOnce) =>
+  async (dispatch, getState) => {
     const car = () => selectLiveCar(getState(), vehicleId);
-    const note = changes => dispatch(noted({ vehicleId, ...changes }));
-    const asked = cause !== 'open';
-    if (car().busy) {
+    const show = changes => dispatch(carChanged({ vehicleId, ...changes }));
+    const asked = isAskedFor(cause);
+    // An opening waits its turn, since the running action may date from hours ago.
+    if (car().busy && cause !== 'opening') {
       return null;
     }
     if (asked) {
-      note({ busy: cause, failure: null, foundResting: false });
+      show({
+        busy: cause,
+        wakeStartedAtMs,
+        failure: null,
+        foundResting: false,
+      });
     }
     try {
-      const outcome = await pollOnce(vehicleId, cause);
+      const outcome = await pollOnce(() => show({ isReading: true }));
       const { failure } = car();
-      note({
+      show({
         failure: failure && outlasts(failure, outcome) ? failure : null,
         foundResting: cause === 'refresh' && outcome.carState !== 'online',
       });
@@ -71,15 +82,42 @@ const thunkFor =
       const { kind, whileReading } = error;
       const message = explain(error);
       const silent = !asked && SILENT_UNLESS_ASKED.includes(kind);
-      note({ failure: silent ? null : { kind, message, whileReading } });
+      show({ failure: silent ? null : { kind, message, whileReading } });
       return kind;
     } finally {
-      if (asked) {
-        note({ busy: null });
-      }
+      show({
+        isReading: false,
+        ...(asked && { busy: null, wakeStartedAtMs: null }),
+      });
     }
   };
 
-export const poll = thunkFor('open', pollCar);
-export const refresh = thunkFor('refresh', pollCar);
-export const wakeOnConfirmation = thunkFor('wake', wakeConfirmedCar);
+const pollFor = cause => vehicleId =>
+  showPoll({ vehicleId, cause }, onRead => pollCar(vehicleId, cause, onRead));
+
+export const poll = pollFor('open');
+export const refresh = pollFor('refresh');
+
+export const wakeOnConfirmation = vehicleId =>
+  showPoll({ vehicleId, cause: 'wake', wakeStartedAtMs: clock.now() }, onRead =>
+    wakeConfirmedCar(vehicleId, onRead),
+  );
+
+const resumeWaking = (vehicleId, sentAtMs) =>
+  showPoll({ vehicleId, cause: 'wake', wakeStartedAtMs: sentAtMs }, onRead =>
+    resumeWake(vehicleId, sentAtMs, onRead),
+  );
+
+export const appOpened = () => dispatch =>
+  pollOnOpening(async vehicleId => {
+    const [{ reading }, wakeSentAtMs] = await Promise.all([
+      loadStoredStatus({ vehicleId, isDemo: false }),
+      unfinishedWakeAtMs(vehicleId),
+    ]);
+    dispatch(carChanged({ vehicleId, readingOnOpen: reading }));
+    await dispatch(
+      wakeSentAtMs === null
+        ? pollFor('opening')(vehicleId)
+        : resumeWaking(vehicleId, wakeSentAtMs),
+    );
+  });

@@ -6,15 +6,19 @@ export const AuthorizationStatus = {
   DENIED: 0,
   AUTHORIZED: 1,
 };
-export const AndroidImportance = { HIGH: 4 };
+export const AndroidImportance = { LOW: 2, HIGH: 4 };
 export const EventType = { PRESS: 1 };
 
-/** `status` is what the system holds now; `answer` is what the owner will say when asked. */
+/**
+ * `status` is what the system holds now; `answer` is what the owner will say when asked.
+ * `shown` lists all that were ever shown, and `onShow` those still there, by id.
+ */
 export const notifications = phoneState('notifications', () => ({
   status: AuthorizationStatus.NOT_DETERMINED,
   answer: AuthorizationStatus.AUTHORIZED,
-  channelIds: new Set(),
+  channels: new Map(),
   shown: [],
+  onShow: new Map(),
   failure: null,
   initial: null,
 }));
@@ -43,8 +47,11 @@ export default {
     return settings();
   },
 
-  async createChannel({ id }) {
-    notifications.channelIds.add(id);
+  // A channel's importance is fixed when it is first made.
+  async createChannel(channel) {
+    if (!notifications.channels.has(channel.id)) {
+      notifications.channels.set(channel.id, channel);
+    }
   },
 
   async displayNotification(notification) {
@@ -53,10 +60,18 @@ export default {
     }
     if (
       notifications.status === AuthorizationStatus.AUTHORIZED &&
-      notifications.channelIds.has(notification.android.channelId)
+      notifications.channels.has(notification.android.channelId)
     ) {
       notifications.shown.push(notification);
+      notifications.onShow.set(notification.id, notification);
     }
+  },
+
+  async cancelDisplayedNotification(id) {
+    if (typeof id !== 'string') {
+      throw new Error("'notificationId' expected a string value.");
+    }
+    notifications.onShow.delete(id);
   },
 
   getInitialNotification: async () => notifications.initial,

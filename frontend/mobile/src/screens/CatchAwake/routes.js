@@ -1,0 +1,8 @@
+export default [
+  {
+    name: 'CatchAwake',
+    path: 'catch-awake',
+    title: 'Catch it awake',
+    load: () => import('./CatchAwake'),
+  },
+];
