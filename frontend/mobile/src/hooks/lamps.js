@@ -8,7 +8,7 @@ import { logError } from '@/utils/errors';
  */
 export function useLampScan({ onFound, onFailure }) {
   const [takeFrame, setTakeFrame] = useState(null);
-  const [isUnsure, setUnsure] = useState(false);
+  const [lookalikeIds, setLookalikeIds] = useState(null);
 
   useEffect(() => {
     if (!takeFrame) {
@@ -16,7 +16,7 @@ export function useLampScan({ onFound, onFailure }) {
     }
     const scan = new AbortController();
     const { signal } = scan;
-    scanForLamp(takeFrame, { signal, onUnsure: () => setUnsure(true) }).then(
+    scanForLamp(takeFrame, { signal, onUnsure: setLookalikeIds }).then(
       verdict => verdict && onFound(verdict),
       error => {
         if (!signal.aborted) {
@@ -29,5 +29,9 @@ export function useLampScan({ onFound, onFailure }) {
   }, [takeFrame, onFound, onFailure]);
 
   const start = useCallback(taker => setTakeFrame(() => taker), []);
-  return { start, isUnsure };
+  return {
+    start,
+    isUnsure: lookalikeIds !== null,
+    lookalikeIds: lookalikeIds ?? [],
+  };
 }

@@ -3,7 +3,7 @@ import { GlobalFonts } from '@napi-rs/canvas';
 import { paintedCanvas, paintIcon } from '@test/lampPictures';
 import { withoutCaptions } from './captions';
 import { locateLamp } from './locateLamp';
-import { modelInputFor } from './modelInput';
+import { symbolIn } from './modelInput';
 
 const SIDE = 200;
 
@@ -31,8 +31,8 @@ test.each([
   ['over it', { 45: 'High beam headlights' }],
   ['in two lines', { 162: 'High beam headlights', 184: 'are switched on' }],
 ])('the model sees the same symbol with words %s', (_, lines) => {
-  expect(modelInputFor(captioned(mdiCarLightHigh, lines))).toEqual(
-    modelInputFor(captioned(mdiCarLightHigh, {})),
+  expect(symbolIn(captioned(mdiCarLightHigh, lines)).input).toEqual(
+    symbolIn(captioned(mdiCarLightHigh, {})).input,
   );
 });
 

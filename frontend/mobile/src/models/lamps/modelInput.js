@@ -1,4 +1,6 @@
+import { chunk } from 'simple-statistics';
 import { withoutCaptions } from './captions';
+import { colorsOf } from './colors';
 import { locateLamp } from './locateLamp';
 import {
   flattened,
@@ -16,6 +18,7 @@ export const INPUT_SHAPE = [1, INPUT_SIDE, INPUT_SIDE, 3];
 
 const MARGIN = 1.1;
 const VIVID_TINT = 110;
+const INK_CONTRAST = 0.3;
 
 // A wide or tall symbol is stretched halfway to a square, which leaves its short side enough pixels.
 function cropAround(box) {
@@ -50,11 +53,31 @@ export function inputAt(picture, { box, ground }) {
   return input.map(value => value / peak);
 }
 
-/** What the model sees of a picture, or null if it is blank. */
-export function modelInputFor(original) {
+function inkOf(picture, { box, ground }) {
+  if (tintOf(...ground) > VIVID_TINT) {
+    return [ground];
+  }
+  const { rgb } = resample(picture, box, INPUT_SIDE, INPUT_SIDE);
+  const pixels = chunk(Array.from(rgb), 3).filter(
+    ([red]) => !Number.isNaN(red),
+  );
+  const contrasts = pixels.map(pixel =>
+    Math.hypot(...pixel.map((value, channel) => value - ground[channel])),
+  );
+  const least = INK_CONTRAST * Math.max(...contrasts);
+  return pixels.filter((_, at) => contrasts[at] >= least);
+}
+
+/** A picture's symbol as `{input, colors}`: what the model sees, and what colours it can be. Null if it is blank. */
+export function symbolIn(original) {
   const picture = flattened(original);
   const found = locateLamp(picture);
   const bare = found && withoutCaptions(picture, found);
   const symbol = bare ? locateLamp(bare) : found;
-  return symbol && inputAt(bare ?? picture, symbol);
+  return (
+    symbol && {
+      input: inputAt(bare ?? picture, symbol),
+      colors: colorsOf(inkOf(bare ?? picture, symbol)),
+    }
+  );
 }

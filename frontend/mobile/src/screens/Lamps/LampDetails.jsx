@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
-import GroupHeading from '@/components/common/GroupHeading';
 import Notice from '@/components/common/Notice';
-import RecordRow from '@/components/common/RecordRow';
 import LampPicture from '@/components/drawings/LampPicture';
 import { space } from '@/config/theme';
 import {
@@ -13,13 +11,13 @@ import {
   inOtherColors,
   SEVERITIES,
 } from '@/models/lamps/catalogue';
+import LampRows from './LampRows';
 
 const TONES = { stop: 'error', check: 'warning', info: 'info' };
 
 /** A lamp's meaning, severity and guide. A scan adds its `confidence` and, as children, its own buttons. */
 export default function LampDetails({ lamp, confidence, children }) {
   const navigation = useNavigation();
-  const twins = inOtherColors(lamp);
   const match = confidence ? ` · ${Math.floor(confidence * 100)}% match` : '';
 
   return (
@@ -45,16 +43,7 @@ export default function LampDetails({ lamp, confidence, children }) {
         Read the guide
       </ActionButton>
       {children}
-      {twins.length > 0 && <GroupHeading>Is yours another color?</GroupHeading>}
-      {twins.map(twin => (
-        <RecordRow
-          key={twin.id}
-          picture={<LampPicture lamp={twin} size={56} />}
-          title={twin.name}
-          notes={[`${COLOR_NAMES[twin.color]} · ${SEVERITIES[twin.severity]}`]}
-          onPress={() => navigation.navigate('Lamp', { lampId: twin.id })}
-        />
-      ))}
+      <LampRows heading="Is yours another color?" lamps={inOtherColors(lamp)} />
       <Caption style={styles.note}>
         {lamp.isInTeslaManuals
           ? ''

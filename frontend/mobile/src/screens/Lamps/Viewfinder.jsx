@@ -5,6 +5,8 @@ import Notice from '@/components/common/Notice';
 import FrameCamera from '@/components/media/FrameCamera';
 import { radius, space } from '@/config/theme';
 import { useLampScan } from '@/hooks/lamps';
+import { lampById } from '@/models/lamps/catalogue';
+import LampRows from './LampRows';
 
 // The viewfinder is square, so the aiming box covers exactly the frame that is read.
 const FRAME = { share: 0.35, side: 224 };
@@ -13,7 +15,7 @@ const SHARE_OF_HEIGHT = 0.42;
 export default function Viewfinder({ onFound, onFailure }) {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
-  const { start, isUnsure } = useLampScan({ onFound, onFailure });
+  const { start, isUnsure, lookalikeIds } = useLampScan({ onFound, onFailure });
   const side = Math.min(width - 2 * space.page, height * SHARE_OF_HEIGHT);
 
   return (
@@ -39,7 +41,11 @@ export default function Viewfinder({ onFound, onFailure }) {
           tone="warning"
           icon="help-circle-outline"
           title="Not sure"
-          message="Still looking. Move closer, avoid glare and keep one whole lamp in the box."
+          message={
+            lookalikeIds.length > 0
+              ? 'Compare it with the lamps below. Another color can mean something else, and any red lamp needs attention now.'
+              : 'Still looking. Move closer, avoid glare and keep one whole lamp in the box.'
+          }
         >
           <ActionButton
             mode="outlined"
@@ -55,6 +61,10 @@ export default function Viewfinder({ onFound, onFailure }) {
           message="Scan only while parked. No picture is saved or sent."
         />
       )}
+      <LampRows
+        heading="Lamps of this shape"
+        lamps={lookalikeIds.map(lampById)}
+      />
     </>
   );
 }

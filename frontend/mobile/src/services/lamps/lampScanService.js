@@ -1,6 +1,6 @@
 import { clock } from '@/device/clock';
 import { loadLampModel } from '@/device/lampModel';
-import { modelInputFor } from '@/models/lamps/modelInput';
+import { symbolIn } from '@/models/lamps/modelInput';
 import {
   agreedVerdict,
   NOTHING_SEEN,
@@ -23,13 +23,15 @@ function lampModel() {
 /** `{lampId, confidence}` for a `{width, height, data}` picture in RGBA. `lampId` is null for "Not sure". */
 export async function classifyLamp(picture) {
   const score = await lampModel();
-  const input = modelInputFor(picture);
-  return input ? verdictOf(await score(input)) : NOTHING_SEEN;
+  const symbol = symbolIn(picture);
+  return symbol
+    ? verdictOf(await score(symbol.input), symbol.colors)
+    : NOTHING_SEEN;
 }
 
 /**
  * Classifies frames until a few in a row agree and resolves to their verdict, or to null once `signal` aborts.
- * It calls `onUnsure` when that takes long, and keeps looking. No frame is kept.
+ * It calls `onUnsure(lookalikeIds)` when that takes long, and keeps looking. No frame is kept.
  */
 export async function scanForLamp(takeFrame, { signal, onUnsure }) {
   let verdicts = [];
@@ -39,7 +41,10 @@ export async function scanForLamp(takeFrame, { signal, onUnsure }) {
       return agreed;
     }
     if (verdicts.length === PATIENCE_FRAMES) {
-      onUnsure();
+      onUnsure(
+        verdicts.findLast(({ lookalikeIds }) => lookalikeIds.length > 0)
+          ?.lookalikeIds ?? [],
+      );
     }
     verdicts = [...verdicts, await classifyLamp(await takeFrame())].slice(
       -PATIENCE_FRAMES,

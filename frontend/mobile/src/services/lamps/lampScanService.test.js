@@ -1,7 +1,11 @@
 import {
+  mdiAlert,
+  mdiArrowLeftBold,
+  mdiBluetooth,
   mdiCarBrakeAlert,
   mdiCarLightHigh,
   mdiCarTireAlert,
+  mdiCoolantTemperature,
   mdiEngine,
   mdiOil,
   mdiSteering,
@@ -29,8 +33,6 @@ describe('one picture', () => {
     ['on a dark screen', {}],
     ['on white', { ground: '#FFFFFF' }],
     ['on nothing', { ground: null }],
-    ['in white on nothing', { ink: '#FFFFFF', ground: null }],
-    ['in black on nothing', { ink: '#000000', ground: null }],
     ['cropped to its edges', { side: 67 }],
     ['24 pixels wide', { side: 24, size: 24 }],
     ['small and off centre', { side: 1200, offset: 300 }],
@@ -57,6 +59,45 @@ describe('one picture', () => {
       });
       expect(await lampIn(iconPicture(icon, { ink }))).toBe(lampId);
       expect(await lampIn(onTile)).toBe(lampId);
+    },
+  );
+
+  test.each([
+    ['a red warning triangle', mdiAlert, { ink: RED }, 'master_warning'],
+    ['a red tire lamp', mdiCarTireAlert, { ink: RED }, 'tire_pressure'],
+    [
+      'a white tire lamp',
+      mdiCarTireAlert,
+      { ink: '#FFFFFF', ground: null },
+      'tire_pressure',
+    ],
+    [
+      'a black tire lamp',
+      mdiCarTireAlert,
+      { ink: '#000000', ground: null },
+      'tire_pressure',
+    ],
+    [
+      'a blue coolant lamp',
+      mdiCoolantTemperature,
+      { ink: BLUE },
+      'coolant_temp',
+    ],
+    ['a grey arrow', mdiArrowLeftBold, { ink: '#9A9A9A' }, 'turn_left'],
+  ])(
+    'is not sure of %s, and offers the lamp of that shape',
+    async (_, icon, look, lampId) => {
+      expect(await classifyLamp(iconPicture(icon, look))).toMatchObject({
+        lampId: null,
+        lookalikeIds: [lampId],
+      });
+    },
+  );
+
+  test.each([BLUE, '#9A9A9A', '#FFFFFF'])(
+    'is not sure of a Bluetooth sign in %s',
+    async ink => {
+      expect(await lampIn(iconPicture(mdiBluetooth, { ink }))).toBeNull();
     },
   );
 
