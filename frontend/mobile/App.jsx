@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import Glyph from '@/components/common/Glyph';
+import DoubleTapGuard from '@/components/layout/DoubleTapGuard';
 import { darkTheme, lightTheme } from '@/config/theme';
 import { FoldProvider } from '@/device/fold';
 import Shell from '@/navigation/Shell';
@@ -20,14 +21,16 @@ export default function App() {
     <GestureHandlerRootView>
       <Provider store={store}>
         <SafeAreaProvider>
-          <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-            <StatusBar
-              barStyle={theme.dark ? 'light-content' : 'dark-content'}
-            />
-            <FoldProvider>
-              <Shell />
-            </FoldProvider>
-          </PaperProvider>
+          <DoubleTapGuard>
+            <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+              <StatusBar
+                barStyle={theme.dark ? 'light-content' : 'dark-content'}
+              />
+              <FoldProvider>
+                <Shell />
+              </FoldProvider>
+            </PaperProvider>
+          </DoubleTapGuard>
         </SafeAreaProvider>
       </Provider>
     </GestureHandlerRootView>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Loaded from '@/components/common/Loaded';
 import Spinner from '@/components/common/Spinner';
+import { screenChanged } from '@/components/layout/DoubleTapGuard';
 import { useStartup } from '@/hooks/storage';
 import ResetValuesDialog from '@/screens/Recovery/ResetValuesDialog';
 import { linking } from './linking';
@@ -30,6 +31,7 @@ export default function Shell() {
             <NavigationContainer
               theme={theme}
               linking={linking}
+              onStateChange={screenChanged.emit}
               fallback={<Spinner />}
             >
               {screens}

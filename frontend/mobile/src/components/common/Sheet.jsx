@@ -1,5 +1,7 @@
+import { useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { screenChanged } from '@/components/layout/DoubleTapGuard';
 import { space } from '@/config/theme';
 
 /** The app's dialog: a title, content that scrolls, and buttons that wrap. */
@@ -10,6 +12,13 @@ export default function Sheet({
   actions,
   children,
 }) {
+  useLayoutEffect(() => {
+    if (visible) {
+      screenChanged.emit();
+      return screenChanged.emit;
+    }
+  }, [visible]);
+
   if (!visible) {
     return null;
   }
