@@ -39,7 +39,7 @@ function redLinesOf(pdf) {
     .map(([, , line]) => line.normalize('NFKC'));
 }
 
-test('acceptance check 8: Inspection PDF', async ({ page }, testInfo) => {
+async function startChecking(page) {
   await page.addInitScript(() => {
     window.print = () => {
       window.parent.printedHtml = window.frameElement.srcdoc;
@@ -50,6 +50,10 @@ test('acceptance check 8: Inspection PDF', async ({ page }, testInfo) => {
   await page.getByLabel('Car', { exact: true }).fill('White Model Y');
   await button(page, 'Save details').click();
   await button(page, 'Start checking').click();
+}
+
+test('acceptance check 8: Inspection PDF', async ({ page }, testInfo) => {
+  await startChecking(page);
   await button(item(page, 2), 'Add note').click();
   await page.getByRole('textbox', { name: 'Note' }).fill(NOTE);
   await item(page, 2).getByRole('radio', { name: 'Fail' }).click();
@@ -57,7 +61,7 @@ test('acceptance check 8: Inspection PDF', async ({ page }, testInfo) => {
   await choosePhoto(page, 2, Buffer.from('not a picture'));
   await expect(page.getByText('could not be read as a picture')).toBeVisible();
   await choosePhoto(page, 2, createCanvas(4000, 3000).toBuffer('image/jpeg'));
-  await expect(page.getByAltText('Photo of item 2')).toBeAttached();
+  await expect(button(page, 'Photo of item 2')).toBeAttached();
 
   await button(page, 'Back').click();
   await expect(page).toHaveURL(/inspections\/[\w-]+$/);
@@ -82,6 +86,44 @@ test('acceptance check 8: Inspection PDF', async ({ page }, testInfo) => {
     ...failed,
   ]);
   expect(run('pdfimages', '-list', pdf)).toMatch(/image +1280 +960/);
+});
+
+test('the second tap of a double tap does not land on the next screen', async ({
+  page,
+}) => {
+  await startChecking(page);
+  const { x, y, width, height } = await button(page, 'Back').boundingBox();
+  await button(page, 'Back').hover();
+  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 40 });
+
+  await button(page, 'Start checking').click();
+  for (let section = 1; section < 13; section++) {
+    await expect(page.getByText(`Section ${section} of 13`)).toBeVisible();
+    await button(page, /^Next: /).dblclick({ delay: 40 });
+  }
+  await button(page, 'Review and export').click();
+  await expect(page.getByText('0 of 136 checked').last()).toBeVisible();
+});
+
+test('a failed item’s row leads to the item, and its long note starts on the first page', async ({
+  page,
+}, testInfo) => {
+  await startChecking(page);
+  await item(page, 8).getByRole('radio', { name: 'Fail' }).click();
+  await button(item(page, 8), 'Add note').click();
+  await page
+    .getByRole('textbox', { name: 'Note' })
+    .fill('A scuff\n'.repeat(120));
+  await button(page, 'Back').click();
+  const pdf = testInfo.outputPath('report.pdf');
+  await exportPdf(page, pdf);
+  expect(
+    run('pdftotext', '-l', '1', pdf, '-').match(/A scu/g).length,
+  ).toBeGreaterThan(30);
+
+  await page.bringToFront();
+  await button(page, /^8\. /).click();
+  await expect(item(page, 8)).toBeInViewport();
 });
 
 test('acceptance check 9: Offline', async ({ page, context }) => {

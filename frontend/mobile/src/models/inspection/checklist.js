@@ -8,6 +8,10 @@ export const STATUS_LABELS = { pass: 'Pass', fail: 'Fail', na: 'N/A' };
 
 const BLANK_MARK = { status: null, note: null, photoName: null };
 
+/** A note or a photo says that something is amiss, so only these may be passed in one go. */
+export const isUntouched = ({ status, note, photoName }) =>
+  !status && !note && !photoName;
+
 /** Counts marks by status. An item without one is unchecked, and never counts as passed. */
 export function tallyOf(marks, total = ITEM_COUNT) {
   const count = wanted =>

@@ -1,8 +1,10 @@
 import { object, string } from 'yup';
 import { UserFacingError } from '@/utils/errors';
+import { formatNumber } from '@/utils/text';
 
 const MAX_NAME_LENGTH = 60;
-const MAX_NOTE_LENGTH = 2000;
+export const MAX_NOTE_LENGTH = 20_000;
+export const NOTE_IS_FULL = `A note holds at most ${formatNumber(MAX_NOTE_LENGTH)} characters.`;
 const VIN_END_LENGTH = 6;
 
 /** Sharp enough to show a paint chip on paper, and small enough to mail a report with dozens. */
@@ -39,10 +41,7 @@ export const suggestedDetails = vehicle =>
 export const noteSchema = string()
   .nullable()
   .transform(typed => typed.trim() || null)
-  .max(
-    MAX_NOTE_LENGTH,
-    `A note holds ${MAX_NOTE_LENGTH} characters. Shorten this one to save it.`,
-  );
+  .max(MAX_NOTE_LENGTH, NOTE_IS_FULL);
 
 const EXTENSION_BY_START = { '/9j/': 'jpg', iVBO: 'png' };
 

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import dayjs from 'dayjs';
 import Mustache from 'mustache';
 import { countOf } from '@/utils/text';
@@ -5,12 +6,23 @@ import { formatDate } from '@/utils/time';
 import { STATUS_LABELS } from './checklist';
 import { ITEM_ROW, REPORT_PAGE } from './reportTemplate';
 
+const CHARACTERS_PER_LINE = 90;
+// A row is kept on one page, unless that could leave much of the page before it empty.
+const MOST_UNBROKEN_LINES = 10;
+
+const printedLinesOf = note =>
+  sum(
+    (note ?? '').split('\n'),
+    line => 1 + Math.floor(line.length / CHARACTERS_PER_LINE),
+  );
+
 function rowOf(item, photoUris) {
   const photoUri = photoUris.get(item.photoName);
   return {
     ...item,
     statusClass: item.status ?? 'unchecked',
     statusLabel: STATUS_LABELS[item.status] ?? 'Not checked',
+    isLong: printedLinesOf(item.note) > MOST_UNBROKEN_LINES,
     photoUri,
     photoRemark: item.photoName && !photoUri && 'The photo’s file is missing.',
   };

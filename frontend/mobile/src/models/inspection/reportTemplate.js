@@ -11,6 +11,7 @@ h2 { margin: 7mm 0 2mm; font-size: 13pt; page-break-after: avoid; }
 p { margin: 0; }
 table { width: 100%; border-collapse: collapse; }
 tr { page-break-inside: avoid; }
+tr.long { page-break-inside: auto; }
 img { display: block; max-width: 70mm; max-height: 45mm; margin: 1.5mm 0 1mm; }
 .car { font-size: 12pt; font-weight: bold; }
 .quiet, .unchecked .status, .number { color: ${colors.onSurfaceVariant}; }
@@ -32,7 +33,7 @@ img { display: block; max-width: 70mm; max-height: 45mm; margin: 1.5mm 0 1mm; }
 footer { margin-top: 5mm; font-size: 8pt; }`;
 
 export const ITEM_ROW = `
-<tr class="{{statusClass}}">
+<tr class="{{statusClass}}{{#isLong}} long{{/isLong}}">
   <td class="number">{{itemNo}}</td>
   <td>
     <p class="text">{{text}}</p>

@@ -37,8 +37,8 @@ export default function Inspection({ navigation, route }) {
   const { reportId } = route.params;
   const { query, exportPdf, remove } = useInspection(reportId);
 
-  const openSection = sectionId =>
-    navigation.navigate('InspectionSection', { reportId, sectionId });
+  const openSection = (sectionId, itemNo) =>
+    navigation.navigate('InspectionSection', { reportId, sectionId, itemNo });
 
   return (
     <LoadedReport query={query}>
@@ -64,7 +64,7 @@ export default function Inspection({ navigation, route }) {
               icon="alert-circle-outline"
               title={`${itemNo}. ${text}`}
               notes={[note]}
-              onPress={() => openSection(sectionId)}
+              onPress={() => openSection(sectionId, itemNo)}
             />
           ))}
 

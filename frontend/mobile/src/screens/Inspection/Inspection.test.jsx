@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { pdfPrinter } from 'react-native-html-to-pdf';
 import { permissions } from 'react-native-permissions';
 import { shareSheet } from 'react-native-share';
+import { photoStore } from '@/device/photoStore';
 import { enterDemo, leaveDemo } from '@/services/demo/demoService';
 import { startInspection } from '@/services/inspection/inspectionService';
 import { givenOwner } from '@test/fixtures';
@@ -50,7 +51,9 @@ test('resumes after a restart with its marks, note and photo', async () => {
   await user.press(card.getByText('Add photo'));
   await user.press(await button('Take photo'));
   await card.findByLabelText('Photo of item 2');
-  await user.press(await button('Pass the 8 unchecked'));
+  await user.press(await button('Pass the 7 unchecked'));
+  await screen.findByText('7 of 8 checked');
+  await mark(user, 2, 'Pass');
   await screen.findByText('8 of 8 checked');
   screen.unmount();
 
@@ -61,6 +64,22 @@ test('resumes after a restart with its marks, note and photo', async () => {
   await user.press(await screen.findByText('Papers and identity'));
   expect(await screen.findByLabelText('Photo of item 2')).toBeVisible();
   expect(screen.getByDisplayValue('Torn')).toBeVisible();
+});
+
+test('enlarges a photo, and asks before deleting it', async () => {
+  const { user } = await openNewReport('/sections/charging');
+  const card = await item(118);
+  await user.press(card.getByText('Add photo'));
+  await user.press(await button('Take photo'));
+  await user.press(await button('Photo of item 118'));
+  await user.press(await button('Close the photo'));
+
+  await user.press(card.getByText('Change photo'));
+  await user.press(await button('Delete photo'));
+  expect(await screen.findByText('Delete this photo?')).toBeOnTheScreen();
+  expect(await photoStore.list()).toHaveLength(1);
+  await user.press(await button('Delete'));
+  expect(await card.findByText('Add photo')).toBeVisible();
 });
 
 test('takes a mark back on a second tap', async () => {

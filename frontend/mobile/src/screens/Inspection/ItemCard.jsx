@@ -7,12 +7,13 @@ import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
 import NoteInput from '@/components/forms/NoteInput';
 import { useInspectionItem } from '@/hooks/inspection';
+import { MAX_NOTE_LENGTH, NOTE_IS_FULL } from '@/models/inspection/inputs';
 import ItemPhoto from './ItemPhoto';
 import PhotoButton from './PhotoButton';
 import StatusChoice from './StatusChoice';
 import styles from './styles';
 
-function ItemCard({ reportId, item }) {
+function ItemCard({ reportId, item, onLayout }) {
   const { colors } = useTheme();
   const { mark, writeNote, photo } = useInspectionItem(reportId, item);
   // What is typed stays here, so that a slow or failed save never takes it back.
@@ -21,6 +22,7 @@ function ItemCard({ reportId, item }) {
 
   return (
     <Panel
+      onLayout={onLayout}
       role="group"
       aria-label={`Item ${item.itemNo}`}
       style={
@@ -41,12 +43,16 @@ function ItemCard({ reportId, item }) {
         <NoteInput
           label="Note"
           autoFocus={typedNote === ''}
+          maxLength={MAX_NOTE_LENGTH}
           value={note}
           onChangeText={typed => {
             setTypedNote(typed);
             writeNote.run(typed);
           }}
         />
+      )}
+      {note?.length >= MAX_NOTE_LENGTH && (
+        <Notice tone="warning" message={NOTE_IS_FULL} />
       )}
       {writeNote.error && (
         <Notice tone="error" message={writeNote.error}>

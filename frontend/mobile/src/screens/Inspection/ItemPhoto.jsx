@@ -1,21 +1,16 @@
-import { Image } from 'react-native';
+import { View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import FailureNotice from '@/components/common/FailureNotice';
 import Loaded from '@/components/common/Loaded';
 import Notice from '@/components/common/Notice';
+import EnlargeablePhoto from './EnlargeablePhoto';
 import styles from './styles';
 
 /** An item's photo, and whatever stood in the way of one. */
 export default function ItemPhoto({ item, photo }) {
   const renderPhoto = uri =>
     uri ? (
-      <Image
-        accessible
-        accessibilityLabel={`Photo of item ${item.itemNo}`}
-        source={{ uri }}
-        resizeMode="contain"
-        style={styles.photo}
-      />
+      <EnlargeablePhoto uri={uri} label={`Photo of item ${item.itemNo}`} />
     ) : (
       <Notice tone="warning" message="This photo’s file is missing." />
     );
@@ -23,7 +18,9 @@ export default function ItemPhoto({ item, photo }) {
   return (
     <>
       {item.photoName ? (
-        <Loaded query={photo.query}>{renderPhoto}</Loaded>
+        <View style={styles.photo}>
+          <Loaded query={photo.query}>{renderPhoto}</Loaded>
+        </View>
       ) : null}
       <FailureNotice error={photo.attach.error ?? photo.remove.error} />
       {photo.cameraDenied && (

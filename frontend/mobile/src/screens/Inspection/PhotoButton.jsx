@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import ActionButton from '@/components/common/ActionButton';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
 import Sheet from '@/components/common/Sheet';
 
 export default function PhotoButton({ item, photo: { attach, remove } }) {
   const [choosing, setChoosing] = useState(false);
+  const [deleting, setDeleting] = useState(false);
   const close = () => setChoosing(false);
-  const closeAndRun = (action, source) => () => {
+  const attachFrom = source => () => {
     close();
-    action.run(source);
+    attach.run(source);
   };
 
   return (
@@ -30,16 +32,13 @@ export default function PhotoButton({ item, photo: { attach, remove } }) {
           </ActionButton>
         }
       >
-        <ActionButton
-          icon="camera-outline"
-          onPress={closeAndRun(attach, 'camera')}
-        >
+        <ActionButton icon="camera-outline" onPress={attachFrom('camera')}>
           Take photo
         </ActionButton>
         <ActionButton
           mode="outlined"
           icon="image-outline"
-          onPress={closeAndRun(attach, 'library')}
+          onPress={attachFrom('library')}
         >
           Choose from library
         </ActionButton>
@@ -48,12 +47,27 @@ export default function PhotoButton({ item, photo: { attach, remove } }) {
             mode="outlined"
             destructive
             icon="delete-outline"
-            onPress={closeAndRun(remove)}
+            onPress={() => {
+              close();
+              setDeleting(true);
+            }}
           >
             Delete photo
           </ActionButton>
         ) : null}
       </Sheet>
+      <ConfirmDialog
+        destructive
+        visible={deleting}
+        title="Delete this photo?"
+        message="This cannot be undone."
+        confirmLabel="Delete"
+        onConfirm={() => {
+          setDeleting(false);
+          remove.run();
+        }}
+        onCancel={() => setDeleting(false)}
+      />
     </>
   );
 }

@@ -5,5 +5,5 @@ export default StyleSheet.create({
   card: { paddingBottom: space.gap },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
   choice: { flexGrow: 1 },
-  photo: { height: 200 },
+  photo: { minHeight: 200 },
 });

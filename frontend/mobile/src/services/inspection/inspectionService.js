@@ -2,7 +2,12 @@ import { group } from 'd3-array';
 import { v4 as uuid } from 'uuid';
 import { clock } from '@/device/clock';
 import { photoStore } from '@/device/photoStore';
-import { checklistWith, itemsOf, tallyOf } from '@/models/inspection/checklist';
+import {
+  checklistWith,
+  isUntouched,
+  itemsOf,
+  tallyOf,
+} from '@/models/inspection/checklist';
 import { detailsSchema, noteSchema } from '@/models/inspection/inputs';
 // An inspection is the owner's even while the demo is shown.
 import { ownerDatabase as db } from '@/repositories/core/database';
@@ -82,9 +87,9 @@ export const deleteInspection = reportId =>
     ];
   });
 
-/** Changes any of an item's `status`, `note` and `photoName`. A photo that it replaces is deleted. */
-export const markItem = ({ reportId, itemNo }, changes) =>
+const changeItem = ({ reportId, itemNo }, takeChanges) =>
   db.commit(async (_, afterCommit) => {
+    const changes = takeChanges();
     const report = await requireInspection(reportId);
     const before = itemsOf(report).find(item => item.itemNo === itemNo);
     const after = { ...storedItem(reportId, before), ...changes };
@@ -94,15 +99,30 @@ export const markItem = ({ reportId, itemNo }, changes) =>
     return [inspectionItemRepository.save(after)];
   });
 
-export const saveNote = async (itemKey, typed) =>
-  markItem(itemKey, { note: noteSchema.validateSync(typed) });
+/** Changes any of an item's `status`, `note` and `photoName`. A photo that it replaces is deleted. */
+export const markItem = (itemKey, changes) =>
+  changeItem(itemKey, () => changes);
 
-/** Passes the items of a section that have no status yet. */
+const waitingNotes = new Map();
+
+/** A save that still waits its turn takes the newer text, so fast typing never holds up a mark. */
+export async function saveNote(itemKey, typed) {
+  const key = `${itemKey.reportId}/${itemKey.itemNo}`;
+  const waiting = waitingNotes.get(key) ?? {};
+  waiting.note = noteSchema.validateSync(typed);
+  waitingNotes.set(key, waiting);
+  waiting.saved ??= changeItem(itemKey, () => {
+    waitingNotes.delete(key);
+    return { note: waiting.note };
+  });
+  return waiting.saved;
+}
+
 export const passUnchecked = (reportId, sectionId) =>
   db.commit(async () =>
     inspectionItemRepository.saveAll(
       itemsOf(await requireInspection(reportId))
-        .filter(item => item.sectionId === sectionId && item.status === null)
+        .filter(item => item.sectionId === sectionId && isUntouched(item))
         .map(item => storedItem(reportId, { ...item, status: 'pass' })),
     ),
   );
