@@ -56,16 +56,19 @@ function box(type, body) {
   return Buffer.concat([header, body]);
 }
 
-/** An MP4 file's boxes, with the index last and no pictures. */
-function hollowClip(durationS) {
+/** An MP4 file's boxes, with no pictures. The car writes the index last. */
+function hollowClip(durationS, { indexFirst = false } = {}) {
   const movieHeader = Buffer.alloc(100);
   movieHeader.writeUInt32BE(1000, 12);
   movieHeader.writeUInt32BE(durationS * 1000, 16);
+  const body = [
+    box('mdat', Buffer.alloc(2000)),
+    box('moov', box('mvhd', movieHeader)),
+  ];
   return Buffer.concat([
     box('ftyp', Buffer.from('mp42\0\0\0\0mp42isom')),
     box('free', Buffer.alloc(0)),
-    box('mdat', Buffer.alloc(2000)),
-    box('moov', box('mvhd', movieHeader)),
+    ...(indexFirst ? body.reverse() : body),
   ]);
 }
 

@@ -46,13 +46,15 @@ function forwardReader(file) {
 
 /**
  * `{durationS}` from an MP4 file's index, or `{fault}`: 'empty', 'encrypted' or 'damaged'.
- * The index is written last, so a recording that was cut off has none.
+ * A file that was cut off lacks its index or its pictures, or ends in the middle of either.
  */
 export async function readClipHeader(file) {
   if (file.sizeBytes === 0) {
     return { fault: 'empty' };
   }
   const boxAt = forwardReader(file);
+  const ends = {};
+  let durationS = null;
   for (
     let at = 0, count = 0;
     at + BOX_START_BYTES <= file.sizeBytes && count < MOST_BOXES;
@@ -62,11 +64,17 @@ export async function readClipHeader(file) {
     if (at === 0 && isEncrypted(box)) {
       return { fault: 'encrypted' };
     }
-    if (typeOf(box) === 'mvhd') {
-      return { durationS: durationIn(box) };
+    const type = typeOf(box);
+    ends[type] = at + sizeOf(box);
+    if (type === 'mvhd') {
+      durationS = durationIn(box);
     }
-    // Step into the index, and over everything else.
-    at += typeOf(box) === 'moov' ? 8 : sizeOf(box);
+    // Step into the index as far as its header, and over everything else.
+    at = { moov: at + 8, mvhd: ends.moov }[type] ?? ends[type];
   }
-  return { fault: 'damaged' };
+  const isWhole =
+    durationS !== null &&
+    ends.moov <= file.sizeBytes &&
+    ends.mdat <= file.sizeBytes;
+  return isWhole ? { durationS } : { fault: 'damaged' };
 }

@@ -1,23 +1,26 @@
-import { MINUTE_MS } from '@/utils/time';
+import { sort } from 'd3-array';
+import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 import { readFolderPath } from './names';
 
 // A saved event has about eleven. The limit keeps hours of loose footage quick to open and fine to seek in.
 const MOST_SEGMENTS = 15;
 const LONGEST_STEP_MS = 2 * MINUTE_MS;
+// The cameras of one minute may name their files a second or two apart.
+const CAMERA_SKEW_MS = 2 * SECOND_MS;
 
 /** `{startMs, files}` in time order, with a file for each camera. Of two copies, the larger is the whole one. */
 function segmentsOf(clips) {
-  const byStart = new Map();
-  for (const { startMs, camera, file } of clips) {
-    const files = byStart.get(startMs) ?? {};
+  const segments = [];
+  for (const { startMs, camera, file } of sort(clips, clip => clip.startMs)) {
+    if (!(startMs - segments.at(-1)?.startMs <= CAMERA_SKEW_MS)) {
+      segments.push({ startMs, files: {} });
+    }
+    const { files } = segments.at(-1);
     if (!files[camera] || file.sizeBytes > files[camera].sizeBytes) {
       files[camera] = file;
     }
-    byStart.set(startMs, files);
   }
-  return [...byStart]
-    .map(([startMs, files]) => ({ startMs, files }))
-    .sort((a, b) => a.startMs - b.startMs);
+  return segments;
 }
 
 function unbrokenRuns(segments) {

@@ -1,4 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +43,12 @@ const tabs = TABS.map(({ name, title, icon, routes }) => {
   );
 });
 
+function renderTabBar(props) {
+  const { state, descriptors } = props;
+  const { hidesTabs } = descriptors[state.routes[state.index].key].options;
+  return hidesTabs ? null : <BottomTabBar {...props} />;
+}
+
 export default function OwnerTabs() {
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -47,6 +56,7 @@ export default function OwnerTabs() {
 
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         sceneStyle: { paddingLeft: left, paddingRight: right },

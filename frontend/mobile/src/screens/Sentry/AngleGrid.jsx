@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AngleTile from './AngleTile';
 
@@ -21,18 +20,18 @@ const STRIP_BELOW = {
   large: frame(0, 0, 1, 3 / 4),
   small: THIRDS.map(left => frame(left, 3 / 4, 1 / 3, 1 / 4)),
 };
-const STRIP_BESIDE = {
-  aspectRatio: 16 / 9,
-  large: frame(0, 0, 3 / 4, 1),
-  small: THIRDS.map(top => frame(3 / 4, top, 1 / 4, 1 / 3)),
+// The other three play on underneath, and so stay in step.
+const ALONE = {
+  ...STRIP_BELOW,
+  aspectRatio: 4 / 3,
+  large: { ...frame(0, 0, 1, 1), zIndex: 1 },
 };
 
-function layoutFor(enlarged, { width, height }) {
+function layoutFor(enlarged, alone) {
   if (enlarged === null) {
     return TWO_BY_TWO;
   }
-  const { aspectRatio, large, small } =
-    width / height > 4 / 3 ? STRIP_BESIDE : STRIP_BELOW;
+  const { aspectRatio, large, small } = alone ? ALONE : STRIP_BELOW;
   return {
     aspectRatio,
     frames: [...small.slice(0, enlarged), large, ...small.slice(enlarged)],
@@ -40,9 +39,16 @@ function layoutFor(enlarged, { width, height }) {
 }
 
 /** Four angles, any of which a tap enlarges. Tiles only move, so no video reloads. */
-export default function AngleGrid({ cameras, playback, rate, room }) {
-  const [enlarged, setEnlarged] = useState(null);
-  const { aspectRatio, frames } = layoutFor(enlarged, room);
+export default function AngleGrid({
+  cameras,
+  playback,
+  rate,
+  room,
+  enlarged,
+  alone,
+  onEnlarge,
+}) {
+  const { aspectRatio, frames } = layoutFor(enlarged, alone);
   const width = Math.min(room.width, room.height * aspectRatio);
 
   return (
@@ -54,7 +60,7 @@ export default function AngleGrid({ cameras, playback, rate, room }) {
           playback={playback}
           rate={rate}
           enlarged={slot === enlarged}
-          onPress={() => setEnlarged(slot === enlarged ? null : slot)}
+          onPress={() => onEnlarge(slot === enlarged ? null : slot)}
           style={frames[slot]}
         />
       ))}
