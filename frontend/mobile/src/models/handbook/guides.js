@@ -30,6 +30,7 @@ export const SECTIONS = [
 /**
  * `{id, title, summary, appliesTo, keywords, body, related}`. A block of the body is a
  * 'paragraph' or 'warning' with `text`, or numbered 'steps' or 'points' with `lines`.
+ * Its `guideId` names a guide that the reader needs at that point.
  */
 export const GUIDES = SECTIONS.flatMap(({ guides }) => guides);
 

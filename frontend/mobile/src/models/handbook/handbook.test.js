@@ -83,6 +83,20 @@ describe('search', () => {
     expect(idsFor('tire')).not.toContain('vehicle-fire');
   });
 
+  test('lists only the guides that answer, not all that mention a car', () => {
+    const ids = idsFor('car is dead');
+    expect(ids.slice(0, 5)).toEqual(
+      expect.arrayContaining([
+        'hood-without-power',
+        'jump-starting',
+        'low-voltage-battery',
+        'out-of-charge',
+      ]),
+    );
+    expect(ids.length).toBeLessThan(10);
+    expect(idsFor('car').length).toBeGreaterThan(100);
+  });
+
   test('tells nothing typed from nothing found', () => {
     expect(searchGuides('  how do I ')).toBeNull();
     expect(searchGuides('zzzzqq')).toEqual([]);

@@ -6,6 +6,7 @@ import { formsOf, joinsOf, splitsOf, swapsOf, wordsOf } from './searchWords';
 export const MAX_QUERY_LENGTH = 100;
 
 const FIELD_WEIGHTS = { title: 2, subject: 3, summary: 1.5, body: 1 };
+const COMMON_SHARE = 0.4;
 
 let builtIndex = null;
 
@@ -60,5 +61,17 @@ export function searchGuides(typed) {
       readingsOf(word).find(reading => index.search(reading).length > 0) ?? [],
   );
   const queries = [...readings, ...joinsOf(words).map(stem)];
-  return index.search({ queries }).map(({ id }) => guideById(id));
+  // A word such as "car" helps to rank, but finds nothing by itself beside a more telling one.
+  const telling = queries.filter(
+    query => index.search(query).length < COMMON_SHARE * GUIDES.length,
+  );
+  const answering = new Set(
+    index.search({ queries: telling }).map(({ id }) => id),
+  );
+  return index
+    .search(
+      { queries },
+      { filter: ({ id }) => answering.size === 0 || answering.has(id) },
+    )
+    .map(({ id }) => guideById(id));
 }

@@ -59,7 +59,12 @@ export default function Guide({ route }) {
       </Text>
       {guide.body.map((block, index) => {
         const Block = BLOCKS[block.kind];
-        return <Block key={index} {...block} />;
+        return (
+          <View key={index} style={styles.group}>
+            <Block {...block} />
+            {block.guideId && <GuideRow guide={guideById(block.guideId)} />}
+          </View>
+        );
       })}
       <View style={styles.group}>
         <GroupHeading>Related guides</GroupHeading>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { guideById } from '@/models/handbook/guides';
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { button, openApp } from '@test/openApp';
 
@@ -28,4 +29,11 @@ test('offers its index for a link to no guide', async () => {
   const user = await openApp('handbook/no-such-guide');
   await user.press(await button('Open the handbook'));
   expect(await screen.findByText('Warning lamps')).toBeVisible();
+});
+
+test('the jump-start guide links to opening a dead car’s hood at that step, as well as at its end', async () => {
+  await openApp('handbook/jump-starting');
+  expect(
+    await screen.findAllByText(guideById('hood-without-power').title),
+  ).toHaveLength(2);
 });
