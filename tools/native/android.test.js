@@ -109,6 +109,41 @@ test('each permission that the app asks for is declared, and each that a library
   expect(permissions.map(shortName)).toEqual(expect.arrayContaining(brought));
 });
 
+test('the foreground service that Notifee’s archive asks for is removed', () => {
+  expect(permissions).toContainEqual({
+    name: 'android.permission.FOREGROUND_SERVICE',
+    node: 'remove',
+  });
+});
+
+test('a library that has its own names for the SDK versions gets the app’s', () => {
+  const wanted = Object.keys(dependencies)
+    .map(library => `../../node_modules/${library}/android/build.gradle`)
+    .filter(file => fs.existsSync(inApp(file)))
+    .flatMap(file =>
+      captures(read(file), /safeExtGet\(['"](\w+_\w+SdkVersion)/g),
+    );
+
+  expect(wanted).toContain('SafX_compileSdkVersion');
+  expect(captures(read('android/build.gradle'), /(\w+) =/g)).toEqual(
+    expect.arrayContaining(wanted),
+  );
+});
+
+test('the HTTP client sends each call that reaches the car once at most', () => {
+  const calls = captures(
+    read('src/api/carData.js') + read('src/api/carWake.js'),
+    /\$\{vin}\/(\w+)/g,
+  );
+
+  expect(read(`${KOTLIN}/SendOnce.kt`)).toContain(
+    `setOf("${calls.join('", "')}")`,
+  );
+  expect(read(`${KOTLIN}/MainApplication.kt`)).toContain(
+    'addNetworkInterceptor(SendOnce)',
+  );
+});
+
 test('nothing goes to the cloud backup or to a new phone', () => {
   const rules = parser.parse(
     read(

@@ -192,3 +192,12 @@ test('each permission that the app asks for has its handler and its explanation'
     );
   }
 });
+
+test('the permissions that only the libraries’ code mentions are explained too, as the App Store demands', () => {
+  expect(plistOf(phone)).toMatchObject({
+    NSMicrophoneUsageDescription: expect.stringContaining('no sound'),
+    NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining(
+      'only while it is open',
+    ),
+  });
+});
