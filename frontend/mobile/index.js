@@ -5,11 +5,13 @@ import { AppRegistry } from 'react-native';
 import { schedulePeriodicRefresh } from '@/background/periodicRefresh';
 import { keepGlancePublished } from '@/background/publishing';
 import { answerWidgets } from '@/background/widgets';
+import { listenForEarlyLink } from '@/navigation/openingLink';
 import { startLog } from '@/services/log/logService';
 import App from './App';
 import app from './app.json';
 
 startLog();
+listenForEarlyLink();
 AppRegistry.registerComponent(app.name, () => App);
 schedulePeriodicRefresh();
 answerWidgets();
