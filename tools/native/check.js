@@ -5,6 +5,7 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { promisify } = require('node:util');
+const { serveDebugBuild } = require('./debugBuild');
 
 const APP = path.join(__dirname, '../../frontend/mobile');
 const MODULES = path.join(__dirname, '../../node_modules');
@@ -40,6 +41,7 @@ const megabytes = file => `${(fs.statSync(file).size / 1e6).toFixed(1)} MB`;
 async function compile(platform) {
   const bundle = path.join(scratch, `${platform}.js`);
   const bytecode = path.join(scratch, `${platform}.hbc`);
+  const assets = path.join(scratch, `${platform}-assets`);
   await reactNative('bundle', {
     platform,
     dev: false,
@@ -47,12 +49,19 @@ async function compile(platform) {
     minify: false,
     'entry-file': 'index.js',
     'bundle-output': bundle,
-    'assets-dest': path.join(scratch, `${platform}-assets`),
+    'assets-dest': assets,
     'max-workers': Math.ceil(os.availableParallelism() / PLATFORMS.length),
   });
   assert.ok(
     !fs.readFileSync(bundle, 'utf8').includes('127.0.0.1:4310'),
     'A release bundle must not know the local stand-in.',
+  );
+  assert.deepEqual(
+    fs
+      .readdirSync(assets, { recursive: true })
+      .filter(file => /materialdesignicons\.ttf$/i.test(file)),
+    [],
+    'The native projects already ship the icon font.',
   );
   await run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
   return `${megabytes(bundle)} of JavaScript, ${megabytes(bytecode)} of bytecode`;
@@ -103,8 +112,9 @@ async function report(step, platform) {
   }
 }
 
-Promise.all(
-  PLATFORMS.flatMap(platform =>
+Promise.all([
+  report(serveDebugBuild, 'android'),
+  ...PLATFORMS.flatMap(platform =>
     [compile, autolink, codegen].map(step => report(step, platform)),
   ),
-).then(() => fs.rmSync(scratch, { recursive: true }));
+]).then(() => fs.rmSync(scratch, { recursive: true }));
