@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { applyPrices, PRICE_OPTIONS, readArguments } from './readings/options';
 import { replayReplies } from './readings/replay';
 
 const MAX_MEGABYTES = 256;
@@ -16,10 +17,14 @@ function readReplies(file) {
   }
 }
 
-async function main(files) {
+async function main(argv) {
+  const { values, positionals: files } = readArguments(argv, PRICE_OPTIONS);
   if (files.length !== 1) {
-    throw new Error('Usage: npm run -s replay:readings -- FILE');
+    throw new Error(
+      'Usage: npm run -s replay:readings -- FILE [--home LAT,LNG,PRICE] [--away-price PRICE]',
+    );
   }
+  await applyPrices(values);
   const replies = readReplies(
     path.resolve(process.env.INIT_CWD ?? '', files[0]),
   );

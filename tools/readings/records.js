@@ -17,7 +17,7 @@ function asDates(value) {
 
 const withDates = record =>
   mapEntries(record, (key, value) =>
-    /(At|From)Ms$/.test(key)
+    /(At|From|Start|End)Ms$/.test(key)
       ? [key.slice(0, -2), asDates(value)]
       : [key, value],
   );

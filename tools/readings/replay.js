@@ -1,15 +1,9 @@
 import { readingFromReply, replyTimeMs } from '@/api/readingFromReply';
 import { clock } from '@/device/clock';
 import { modelOf, yearOf } from '@/models/garage/vin';
-import { ownerDatabase as db } from '@/repositories/core/database';
-import { chargeSessionRepository } from '@/repositories/ledger/chargeSessionRepository';
-import { tripRepository } from '@/repositories/ledger/tripRepository';
-import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
-import { snapshotRepository } from '@/repositories/status/snapshotRepository';
-import { tireAlertRepository } from '@/repositories/tires/tireAlertRepository';
 import { addVehicles } from '@/services/garage/garageService';
 import { saveReading } from '@/services/status/readingService';
-import { asChargeSession, asSnapshot, asTireAlert, asTrip } from './records';
+import { reportOf } from './report';
 
 function onlyVin(replies) {
   const vins = [
@@ -58,22 +52,9 @@ export async function replayReplies(entries, onSkip) {
     }
   }
 
-  const latest = await latestReadingRepository.forVehicle(db, vin);
-  if (!latest) {
+  const report = await reportOf(vin);
+  if (!report.latest) {
     throw new Error('The file holds no vehicle_data reply.');
   }
-  const snapshots = await snapshotRepository.page(db, vin, {
-    limit: replies.length,
-  });
-  return {
-    latest: asSnapshot(latest),
-    snapshots: snapshots.reverse().map(asSnapshot),
-    tireAlerts: (await tireAlertRepository.forVehicle(db, vin)).map(
-      asTireAlert,
-    ),
-    trips: (await tripRepository.forVehicle(db, vin)).map(asTrip),
-    chargeSessions: (await chargeSessionRepository.forVehicle(db, vin)).map(
-      asChargeSession,
-    ),
-  };
+  return report;
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { photoStore } from '@/device/photoStore';
+import { cursorOf, enterReading, openBook } from '@/models/ledger/fold';
 import { mergeLatest } from '@/models/status/latestReading';
 import { perWheel, WHEELS } from '@/models/status/reading';
 import { BACKED_UP_TABLES } from '@/models/storage/tables';
@@ -28,6 +29,12 @@ const observation = fc.record({
     ]),
   ),
 });
+
+function chargingCursorAt(atMs) {
+  const book = openBook({ vehicleId: VIN, geofences: [] });
+  enterReading(book, aReading(atMs));
+  return cursorOf(book).charging;
+}
 
 const BY_TYPE = {
   TEXT: text,
@@ -70,6 +77,10 @@ const BY_NAME = [
   [/\.date$/, time.map(ms => new Date(ms).toISOString().slice(0, 10))],
   [/\.category$/, anyOf('charging', 'tires', 'other')],
   [/^ledger_mark\.(odometer|counter)$/, json(observation)],
+  [/^ledger_mark\.charging$/, json(time.map(chargingCursorAt))],
+  [/\.recorded\w+Ms$/, time],
+  [/\.basis$/, anyOf('counter', 'partial', 'balance')],
+  [/\.placedBy$/, anyOf('owner', 'guess')],
   [
     /\.samples$/,
     json(
@@ -91,7 +102,8 @@ function rowsOf({ name: table, columns }) {
     const value =
       BY_NAME.find(([pattern]) => pattern.test(`${table}.${name}`))?.[1] ??
       BY_TYPE[sqlType];
-    return [name, required ? value : fc.option(value)];
+    // A cursor without `charging` is of version 1, and a restore would balance its history.
+    return [name, required || name === 'charging' ? value : fc.option(value)];
   });
   const [one, other] = BOTH_OR_NEITHER[table] ?? [];
   return fc.array(

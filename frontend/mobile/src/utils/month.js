@@ -16,3 +16,5 @@ export const monthPeriod = month => ({
   fromMs: dayjs(month).valueOf(),
   untilMs: dayjs(shiftMonth(month, 1)).valueOf(),
 });
+
+export const ALL_TIME = { fromMs: -1, untilMs: Number.MAX_SAFE_INTEGER - 1 };

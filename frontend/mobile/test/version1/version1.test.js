@@ -5,6 +5,7 @@ import { cachePath } from '@/device/files';
 import { ownerDatabase } from '@/repositories/core/database';
 import { loadHoldings } from '@/services/backup/backupService';
 import { loadStoredStatus } from '@/services/status/storedStatusService';
+import { prepareStorage } from '@/services/storage/startupService';
 import { ownerData, restoreFrom } from '../backups';
 import { ownerScope } from '../fixtures';
 import { PHOTO } from '../ownerHistory';
@@ -22,6 +23,7 @@ async function openOldDatabase() {
   sqliteDisk.folder = cachePath('');
   // This drops the database in memory, and opens the one in the folder.
   await ownerDatabase.erase();
+  await prepareStorage();
 }
 
 test('a version-1 database migrates to the schema of a new one, with its records', async () => {

@@ -1,8 +1,8 @@
 import useAction from '@/hooks/common/useAction';
-import usePages from '@/hooks/common/usePages';
 import { useScope } from '@/hooks/garage';
 import {
   addSession,
+  confirmPlace,
   deleteSession,
   editSession,
   findRecordedTwin,
@@ -11,16 +11,16 @@ import {
   loadStationRanking,
 } from '@/services/ledger/chargeLogService';
 import {
-  countUnpricedInside,
+  countPriceable,
   deleteGeofence,
   loadGeofences,
   loadUnplacedSessions,
   locatePhone,
   saveGeofence,
 } from '@/services/ledger/geofenceService';
-import { definePagedQuery, defineQuery } from '@/store/records';
+import { defineQuery } from '@/store/records';
 
-const useSessionsQuery = definePagedQuery('sessions', loadSessionPage, [
+const useSessionsQuery = defineQuery('sessions', loadSessionPage, [
   'charge_session',
   'entitlement',
 ]);
@@ -37,9 +37,16 @@ const useUnplacedSessionsQuery = defineQuery(
   ['charge_session'],
 );
 
-/** `{query, items, totals, locked}`. */
-export const useSessions = month =>
-  usePages(useSessionsQuery({ scope: useScope(), month }));
+/** `{query, items, totals, locked, confirmPlace}`. */
+export function useSessions(month) {
+  const scope = useScope();
+  const query = useSessionsQuery({ scope, month });
+  return {
+    ...query.currentData,
+    query,
+    confirmPlace: geofence => confirmPlace(scope, month, geofence),
+  };
+}
 
 export const useStationRanking = () => useStationRankingQuery(useScope());
 
@@ -49,7 +56,7 @@ export function useSession(id) {
   return {
     query: useSessionQuery({ scope, id }),
     findTwin: values => findRecordedTwin(scope, values),
-    add: (values, replacedId) => addSession(scope, values, replacedId),
+    add: values => addSession(scope, values),
     edit: form => editSession(scope, id, form),
     remove: () => deleteSession(scope, id),
   };
@@ -59,7 +66,7 @@ export function useGeofences() {
   const scope = useScope();
   return {
     query: useGeofencesQuery(scope),
-    countUnpricedInside: geofence => countUnpricedInside(scope, geofence),
+    countPriceable: geofence => countPriceable(scope, geofence),
     save: (geofence, options) => saveGeofence(scope, geofence, options),
     remove: id => deleteGeofence(scope, id),
   };

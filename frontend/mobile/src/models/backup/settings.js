@@ -12,6 +12,9 @@ const comparison = object({
   gasPricePerL: amount.required(),
   compareLPer100km: amount.positive().required(),
   premiumMinor: amount.nullable(),
+  premiums: object().test(premiums =>
+    Object.values(premiums ?? {}).every(fits(amount.nullable())),
+  ),
   currency,
 });
 
@@ -27,6 +30,7 @@ const settingsSchema = object({
   statement: lazy(statement =>
     statement?.currency === undefined ? object().required() : comparison,
   ),
+  awayPrice: object({ pricePerKwh: amount.required(), currency }).nullable(),
   activeVehicleId: string().nullable().defined(),
   vehiclePinned: boolean().required(),
   withoutCar: boolean().required(),

@@ -1,7 +1,7 @@
-import { number, object } from 'yup';
 import { column } from '@/models/storage/columns';
 import { describeTable } from '@/models/storage/describeTable';
-import { between, isNumber, nullOr } from '@/models/storage/valueChecks';
+import { between } from '@/models/storage/valueChecks';
+import { chargingCursor, odometerCursor } from './cursorSchemas';
 import { EXPENSE_CATEGORIES } from './expenses/expense';
 import { SOURCES } from './trips/origin';
 
@@ -12,6 +12,10 @@ const carAndTimes = {
   vehicleId: column.car(),
   startAtMs: column.time({ csv: 'start', required: true }),
   endAtMs: column.time({ csv: 'end', required: true }),
+};
+const recordedTimes = {
+  recordedStartMs: column.time({ csv: false }),
+  recordedEndMs: column.time({ csv: false }),
 };
 
 export const tripTable = describeTable('trip', {
@@ -33,6 +37,9 @@ export const tripTable = describeTable('trip', {
     source,
     edited,
     id,
+    ...recordedTimes,
+    statedKm: column.distance({ csv: false }),
+    statedKwh: column.decimal({ csv: false }),
   },
 });
 
@@ -40,6 +47,7 @@ export const chargeSessionTable = describeTable('charge_session', {
   csv: 'charge_sessions',
   counted: 'sessions',
   order: ['vehicleId', 'startAtMs', 'id'],
+  listedIf: 'kwh > 0',
   columns: {
     ...carAndTimes,
     kwh: column.decimal({ csv: 'energy_kwh', required: true }),
@@ -59,6 +67,14 @@ export const chargeSessionTable = describeTable('charge_session', {
     costEdited: column.flag({ csv: 'cost_edited', required: true }),
     geofenceId: column.text({ csv: 'geofence_id' }),
     id,
+    ...recordedTimes,
+    recordedKwh: column.decimal({ csv: false }),
+    statedKwh: column.decimal({ csv: false }),
+    separate: column.flag({ csv: false }),
+    basis: column.choice(['counter', 'partial', 'balance'], {
+      csv: 'energy_basis',
+    }),
+    placedBy: column.choice(['owner', 'guess'], { csv: 'placed_by' }),
   },
 });
 
@@ -99,24 +115,15 @@ export const expenseTable = describeTable('expense', {
   },
 });
 
-const figure = nullOr(isNumber);
-const observation = object({
-  atMs: number().required(),
-  odometerKm: figure,
-  rangeKm: figure,
-  lat: figure,
-  lng: figure,
-});
-
-/** How far a car's odometer and charge counter have been turned into trips and sessions. */
+/** How far a car's readings have been turned into trips and sessions. */
 export const ledgerCursorTable = describeTable('ledger_mark', {
   columns: {
     vehicleId: column.car(),
     kwhPerRangeKm: column.decimal(),
-    odometer: column.json(observation),
-    counter: column.json(
-      observation.shape({ countedKwh: number().required() }),
-    ),
+    odometer: column.json(odometerCursor),
+    // Version 1 wrote this in place of `charging`.
+    counter: column.text(),
+    charging: column.json(chargingCursor),
   },
 });
 

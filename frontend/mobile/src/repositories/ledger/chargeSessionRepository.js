@@ -1,41 +1,25 @@
 import { chargeSessionTable } from '@/models/ledger/tables';
-import { ledgerRepositoryOf } from './ledgerRepository';
+import { timedRepositoryOf } from './timedRepository';
 
-const table = ledgerRepositoryOf(chargeSessionTable, 'startAtMs');
+const table = timedRepositoryOf(chargeSessionTable);
 
 export const chargeSessionRepository = {
   ...table,
 
-  /** Ends included, as a session may be an instant. The plus keeps SQLite on the index of end times. */
-  overlapping: (db, { vehicleId, startAtMs, endAtMs }) =>
-    table.where(
-      db,
-      'vehicleId = ? AND endAtMs >= ? AND +startAtMs <= CAST(? AS INTEGER)',
-      [vehicleId, startAtMs, endAtMs],
-    ),
-
-  pageBetween: (db, vehicleId, { fromMs, untilMs }, cursor) =>
-    table.page(db, vehicleId, {
-      cursor,
-      matching: { 'startAtMs >= ?': fromMs, 'startAtMs < ?': untilMs },
-    }),
+  bills: (db, vehicleId) =>
+    table.where(db, "vehicleId = ? AND source = 'billed'", [vehicleId]),
 
   /** Every car's sessions that have a position but no site type, newest first. */
   unplaced: (db, limit = -1) =>
     table.where(
       db,
-      "siteType = 'unknown' AND lat IS NOT NULL ORDER BY startAtMs DESC LIMIT ?",
+      "siteType = 'unknown' AND lat IS NOT NULL AND kwh > 0 ORDER BY startAtMs DESC LIMIT ?",
       [limit],
     ),
 
-  /** `{siteType, source, edited, currency, count, kwh, minor}` for the sessions that start in a period. */
-  sumsBetween: (db, vehicleId, { fromMs, untilMs }) =>
-    db.query(
-      `SELECT siteType, source, edited, currency, COUNT(*) AS count, SUM(kwh) AS kwh, SUM(costMinor) AS minor
-       FROM charge_session WHERE vehicleId = ? AND startAtMs >= ? AND startAtMs < ?
-       GROUP BY siteType, source, edited, currency`,
-      [vehicleId, fromMs, untilMs],
-    ),
+  /** Every car's sessions that belong to this geofence or to none. */
+  inOrOutside: (db, geofenceId) =>
+    table.where(db, 'geofenceId = ? OR geofenceId IS NULL', [geofenceId]),
 
   relabelFor: ({ id, name, type }) =>
     table.statement(

@@ -1,24 +1,17 @@
 import { tripTable } from '@/models/ledger/tables';
-import { ledgerRepositoryOf } from './ledgerRepository';
+import { timedRepositoryOf } from './timedRepository';
 
-const table = ledgerRepositoryOf(tripTable, 'startAtMs');
+const table = timedRepositoryOf(tripTable);
 
 export const tripRepository = {
   ...table,
 
-  /** Listed or not. The plus keeps SQLite on the index of end times, where recent trips are a short range. */
-  overlapping: (db, { vehicleId, startAtMs, endAtMs }) =>
-    table.where(
+  /** Only what it takes to add up a period's distance. */
+  distancesReaching: (db, vehicleId, period) =>
+    table.reaching(
       db,
-      'vehicleId = ? AND endAtMs > ? AND +startAtMs < CAST(? AS INTEGER)',
-      [vehicleId, startAtMs, endAtMs],
-    ),
-
-  /** `{source, edited, distanceKm}` for the trips that start in a period. */
-  sumsBetween: (db, vehicleId, { fromMs, untilMs }) =>
-    db.query(
-      `SELECT source, edited, SUM(distanceKm) AS distanceKm FROM trip
-       WHERE vehicleId = ? AND startAtMs >= ? AND startAtMs < ? GROUP BY source, edited`,
-      [vehicleId, fromMs, untilMs],
+      vehicleId,
+      period,
+      'source, startAtMs, endAtMs, recordedStartMs, recordedEndMs, distanceKm',
     ),
 };

@@ -28,9 +28,16 @@ const TYPES = ['home', 'public'].map(value => ({ value, ...SITES[value] }));
 
 const pricingOffer = (count, geofence) => ({
   title: `Price ${countOf(count, 'earlier session')}?`,
-  message: `${countOf(count, 'unpriced session lies', 'unpriced sessions lie')} inside this place. The tariff is ${formatTariff(geofence)}.`,
+  message: `${countOf(count, 'unpriced session seems', 'unpriced sessions seem')} to belong to this place. The tariff is ${formatTariff(geofence)}.`,
   no: 'Leave unpriced',
   yes: 'Apply tariff',
+});
+
+const repricingOffer = (count, before, after) => ({
+  title: `Reprice ${countOf(count, 'earlier session')}?`,
+  message: `${countOf(count, 'session was', 'sessions were')} priced at ${formatTariff(before)}. If that was wrong, reprice at ${formatTariff(after)}. Costs that you entered stay as they are.`,
+  no: 'Only from now on',
+  yes: 'Reprice',
 });
 
 function GeofenceMap({ form, others }) {
@@ -68,10 +75,18 @@ function PlaceFields({ id, geofences, session, actions }) {
 
   async function save({ values, ask }) {
     const geofence = { ...stored, ...values };
-    const count = await actions.countUnpricedInside(geofence);
+    const { unpriced, atOldTariff } = await actions.countPriceable(geofence);
     const priceSessions =
-      count > 0 && (await ask(pricingOffer(count, geofence)));
-    return priceSessions !== null && actions.save(geofence, { priceSessions });
+      unpriced > 0 && (await ask(pricingOffer(unpriced, geofence)));
+    if (priceSessions === null) {
+      return false;
+    }
+    const reprice =
+      atOldTariff > 0 &&
+      (await ask(repricingOffer(atOldTariff, stored, geofence)));
+    return (
+      reprice !== null && actions.save(geofence, { priceSessions, reprice })
+    );
   }
 
   return (
@@ -93,12 +108,7 @@ function PlaceFields({ id, geofences, session, actions }) {
         options={TYPES}
       />
       <TextField control={control} name="name" label="Name" />
-      <MoneyField
-        control={control}
-        name="pricePerKwh"
-        label="Price per kWh"
-        hint={stored && 'Past sessions keep their cost.'}
-      />
+      <MoneyField control={control} name="pricePerKwh" label="Price per kWh" />
       <GeofenceMap
         form={form}
         others={geofences.filter(geofence => geofence !== stored)}

@@ -80,7 +80,10 @@ function SessionFields({ session, geofences, actions }) {
   async function add({ values, ask }) {
     const twin = await actions.findTwin(values);
     const replaces = twin !== null && (await ask(twinQuestion(twin)));
-    return replaces !== null && actions.add(values, replaces ? twin.id : null);
+    return (
+      replaces !== null &&
+      actions.add({ ...values, separate: twin !== null && !replaces })
+    );
   }
 
   return (

@@ -3,7 +3,8 @@ import { pickFile } from '@/device/filePicker';
 import { photoStore } from '@/device/photoStore';
 import { restoreRepository } from '@/repositories/backup/restoreRepository';
 import { ownerDatabase, spareDatabase } from '@/repositories/core/database';
-import { withOutcome } from '@/utils/errors';
+import { balanceOldHistory } from '@/services/ledger/rederiveService';
+import { logError, withOutcome } from '@/utils/errors';
 import { startStep } from '@/utils/progress';
 import {
   keepSettingsWaiting,
@@ -36,6 +37,7 @@ async function replaceIfConfirmed(db, picked, onProgress, confirm) {
   if (db !== ownerDatabase) {
     await ownerDatabase.setAside(db);
   }
+  await balanceOldHistory().catch(logError);
   return true;
 }
 

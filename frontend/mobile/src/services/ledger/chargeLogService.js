@@ -1,7 +1,15 @@
 import { v7 as newId } from 'uuid';
+import { matchClaim } from '@/models/ledger/charging/overlaps';
+import { rankStations } from '@/models/ledger/charging/ranking';
 import { reviseSession } from '@/models/ledger/charging/reviseSession';
-import { isSameCharge, newSession } from '@/models/ledger/charging/session';
-import { chargingTotals, rankStations } from '@/models/ledger/charging/totals';
+import {
+  isPlaceInDoubt,
+  moveTo,
+  newSession,
+  withStatedKwh,
+} from '@/models/ledger/charging/session';
+import { chargingTotals } from '@/models/ledger/charging/totals';
+import { shareIn } from '@/models/ledger/trips/origin';
 import { databaseFor } from '@/repositories/core/database';
 import { chargeSessionRepository as sessions } from '@/repositories/ledger/chargeSessionRepository';
 import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
@@ -10,23 +18,29 @@ import { allowanceIn } from '@/services/garage/garageService';
 import { loadSettings } from '@/services/settings/settingsService';
 import { monthPeriod } from '@/utils/month';
 import { findRecord, isMonthLocked, requireRecord } from './ledgerAccess';
+import { sessionsAround, sessionWrites } from './sessionWriteService';
 
-/** A page of a month's sessions. The first also has the month's `totals`, unless the plan has `locked` the month. */
-export async function loadSessionPage({ scope, month }, cursor) {
+/** The sessions that count in a period, whole or in part, newest first. */
+export const loadSessionsIn = async (scope, period) =>
+  (await sessions.reaching(databaseFor(scope), scope.vehicleId, period)).filter(
+    session => shareIn(session, period) > 0,
+  );
+
+/** A month's sessions as `items`, and their `totals`, unless the plan has `locked` the month. */
+export async function loadSessionPage({ scope, month }) {
   if (await isMonthLocked(scope, month)) {
-    return { items: [], nextCursor: null, locked: true };
+    return { items: [], locked: true };
   }
-  const db = databaseFor(scope);
   const period = monthPeriod(month);
-  return {
-    ...(await sessions.pageBetween(db, scope.vehicleId, period, cursor)),
-    totals: cursor
-      ? null
-      : chargingTotals(await sessions.sumsBetween(db, scope.vehicleId, period)),
-  };
+  const items = await loadSessionsIn(scope, period);
+  return { items, totals: chargingTotals(items, period) };
 }
 
-export const loadSession = ({ scope, id }) => findRecord(sessions, scope, id);
+/** Null for a session that is gone, or that another stands in for. */
+export async function loadSession({ scope, id }) {
+  const session = await findRecord(sessions, scope, id);
+  return session?.kwh > 0 ? session : null;
+}
 
 /** Null on a plan without the ranking. */
 export async function loadStationRanking(scope) {
@@ -42,42 +56,72 @@ export async function loadStationRanking(scope) {
   return rankStations(lines, geofences, currency);
 }
 
-const typedSession = async (db, { vehicleId }, values) =>
+const typedSession = async (
+  db,
+  { vehicleId },
+  { separate = false, ...values },
+) =>
   reviseSession(
-    newSession({ id: newId(), vehicleId, source: 'manual' }),
+    newSession({
+      id: newId(),
+      vehicleId,
+      source: 'manual',
+      kwh: values.kwh,
+      separate,
+    }),
     { values, changes: values },
     await geofenceRepository.all(db),
   );
 
-/** The session from the car that a form for a new one seems to describe again, or null. */
-export async function findRecordedTwin(scope, values) {
-  const db = databaseFor(scope);
-  const typed = await typedSession(db, scope, values);
-  const nearby = await sessions.overlapping(db, typed);
-  return (
-    nearby.find(
-      other => other.source !== 'manual' && isSameCharge(other, typed),
-    ) ?? null
-  );
+async function twinOf(db, typed) {
+  const around = await sessionsAround(db, [typed]);
+  return matchClaim(
+    typed,
+    around.filter(({ source }) => source !== 'manual'),
+  ).twin;
 }
 
-export const addSession = (scope, values, replacedId) =>
-  databaseFor(scope).commit(async db => [
-    ...(replacedId ? [sessions.remove(replacedId)] : []),
-    sessions.save(await typedSession(db, scope, values)),
-  ]);
+/** The session from the car or a bill that a form for a new one seems to describe again, or null. */
+export async function findRecordedTwin(scope, values) {
+  const db = databaseFor(scope);
+  return twinOf(db, await typedSession(db, scope, values));
+}
+
+/** Gives the new session's id. It stands in for its twin from the car, unless `values` say that it is `separate`. */
+export async function addSession(scope, values) {
+  const db = databaseFor(scope);
+  const typed = await typedSession(db, scope, values);
+  await db.commit(() => sessionWrites(db, { added: [typed] }));
+  return typed.id;
+}
 
 /** `form` is `{values, changes}`. */
 export const editSession = (scope, id, form) =>
-  databaseFor(scope).commit(async db => [
-    sessions.save(
-      reviseSession(
-        await requireRecord(sessions, scope, id),
-        form,
-        await geofenceRepository.all(db),
-      ),
-    ),
-  ]);
+  databaseFor(scope).commit(async db => {
+    const session = await requireRecord(sessions, scope, id);
+    return sessionWrites(db, {
+      before: [session],
+      added: [reviseSession(session, form, await geofenceRepository.all(db))],
+    });
+  });
 
 export const deleteSession = (scope, id) =>
-  databaseFor(scope).commit(() => [sessions.remove(id)]);
+  databaseFor(scope).commit(async db => {
+    const session = await requireRecord(sessions, scope, id);
+    return sessionWrites(
+      db,
+      session.source === 'manual'
+        ? { removed: [session] }
+        : { added: [withStatedKwh(session, 0)] },
+    );
+  });
+
+/** The owner's word that a month's sessions of uncertain place were all at one geofence. */
+export const confirmPlace = (scope, month, geofence) =>
+  databaseFor(scope).commit(async db =>
+    sessionWrites(db, {
+      added: (await loadSessionsIn(scope, monthPeriod(month)))
+        .filter(isPlaceInDoubt)
+        .map(session => ({ ...moveTo(session, geofence), placedBy: 'owner' })),
+    }),
+  );

@@ -1,11 +1,13 @@
 import { v4 as newId } from 'uuid';
 import { currentPosition } from '@/device/location';
 import { requestPermission } from '@/device/permissions';
-import { assignTo, geofenceAt } from '@/models/ledger/charging/session';
+import { sessionsAffected } from '@/models/ledger/charging/geofenceSessions';
+import { assignTo } from '@/models/ledger/charging/session';
 import { databaseFor } from '@/repositories/core/database';
 import { chargeSessionRepository as sessions } from '@/repositories/ledger/chargeSessionRepository';
 import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
 import { UserFacingError } from '@/utils/errors';
+import { sessionWrites } from './sessionWriteService';
 
 const MOST_POINTS_ON_MAP = 50;
 
@@ -16,36 +18,47 @@ export const loadGeofences = scope =>
 export const loadUnplacedSessions = scope =>
   sessions.unplaced(databaseFor(scope), MOST_POINTS_ON_MAP);
 
-async function unplacedInside(db, geofence) {
-  const others = (await geofenceRepository.all(db)).filter(
-    ({ id }) => id !== geofence.id,
-  );
-  const geofences = [geofence, ...others];
-  return (await sessions.unplaced(db)).filter(
-    session => geofenceAt(session, geofences) === geofence,
-  );
+async function affectedBy(db, geofence) {
+  const [stored, geofences] = await Promise.all([
+    sessions.inOrOutside(db, geofence.id),
+    geofenceRepository.all(db),
+  ]);
+  return sessionsAffected(geofence, geofences, stored);
 }
 
-/** How many unpriced sessions a geofence would hold, were it saved. */
-export async function countUnpricedInside(scope, geofence) {
-  const inside = await unplacedInside(databaseFor(scope), geofence);
-  return inside.filter(session => session.costMinor === null).length;
+const withId = fields => ({ ...fields, id: fields.id ?? newId() });
+
+/** How many sessions a geofence could price, were it saved: `unpriced` ones, and those still `atOldTariff`. */
+export async function countPriceable(scope, fields) {
+  const affected = await affectedBy(databaseFor(scope), withId(fields));
+  const listed = some => some.filter(({ kwh }) => kwh > 0).length;
+  return {
+    unpriced: listed(affected.unpriced),
+    atOldTariff: listed(affected.atOldTariff),
+  };
 }
 
 /**
- * Saves a geofence, and takes in the sessions of unknown place inside it; the unpriced ones only with `priceSessions`.
- * A session that has a cost keeps it.
+ * Saves a geofence, and takes in the sessions that belong to it; the unpriced ones only with `priceSessions`. A session
+ * that has a cost keeps it, unless it follows the geofence's old tariff and the owner wants to `reprice`.
  */
-export const saveGeofence = (scope, fields, { priceSessions = false } = {}) =>
+export const saveGeofence = (scope, fields, { priceSessions, reprice } = {}) =>
   databaseFor(scope).commit(async db => {
-    const geofence = { ...fields, id: fields.id ?? newId() };
-    const taken = (await unplacedInside(db, geofence)).filter(
-      session => priceSessions || session.costMinor !== null,
-    );
+    const geofence = withId(fields);
+    const { priced, unpriced, atOldTariff } = await affectedBy(db, geofence);
+    const taken = [
+      ...priced,
+      ...(priceSessions ? unpriced : []),
+      ...(reprice
+        ? atOldTariff.map(session => ({ ...session, costMinor: null }))
+        : []),
+    ];
     return [
       geofenceRepository.save(geofence),
+      ...(await sessionWrites(db, {
+        added: taken.map(session => assignTo(session, geofence)),
+      })),
       sessions.relabelFor(geofence),
-      ...sessions.saveAll(taken.map(session => assignTo(session, geofence))),
     ];
   });
 

@@ -1,65 +1,45 @@
-import { v4 as newId } from 'uuid';
-import { measureKwhPerRangeKm } from '@/models/history/capacity';
-import { followCounter } from '@/models/ledger/charging/fromReadings';
-import { isSameCharge, priceSession } from '@/models/ledger/charging/session';
-import { followOdometer } from '@/models/ledger/trips/fromReadings';
+import { priceSession } from '@/models/ledger/charging/session';
+import { cursorOf, enterReading, openBook } from '@/models/ledger/fold';
 import { chargeSessionRepository } from '@/repositories/ledger/chargeSessionRepository';
 import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
 import { ledgerCursorRepository } from '@/repositories/ledger/ledgerCursorRepository';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
+import { sessionWrites } from './sessionWriteService';
 import { tripWrites } from './tripWriteService';
 
-const NO_CURSORS = { kwhPerRangeKm: null, odometer: null, counter: null };
-
-async function sessionWrites(db, found, isNew) {
-  const session = priceSession(found, await geofenceRepository.all(db));
-  const nearby = isNew
-    ? await chargeSessionRepository.overlapping(db, session)
-    : [];
-  const typedAlready = nearby.some(
-    other => other.source === 'manual' && isSameCharge(other, session),
-  );
-  return typedAlready ? [] : [chargeSessionRepository.save(session)];
-}
+const changedIn = (records, stored) =>
+  [...records.values()].filter(record => record !== stored);
 
 /** The statements that record what the car drove and charged up to its newest reading. */
 export async function ledgerWrites(db, reading) {
   const { vehicleId } = reading;
-  const cursors =
-    (await ledgerCursorRepository.forVehicle(db, vehicleId)) ?? NO_CURSORS;
-  const kwhPerRangeKm = measureKwhPerRangeKm(reading) ?? cursors.kwhPerRangeKm;
+  const cursor = await ledgerCursorRepository.forVehicle(db, vehicleId);
+  if (cursor?.charging === null) {
+    // A history from version 1 is about to be balanced, and this reading with it.
+    return [];
+  }
   const stored = (repository, id) => (id ? repository.byId(db, id) : null);
-
-  const lastSession = await stored(
-    chargeSessionRepository,
-    cursors.counter?.sessionId,
-  );
-  const {
-    cursor: counter,
-    session,
-    addedKwh,
-  } = followCounter(cursors.counter, reading, {
-    lastSession,
-    kwhPerRangeKm,
-    identity: { id: newId(), vehicleId },
+  const [geofences, openTrip, openSession] = await Promise.all([
+    geofenceRepository.all(db),
+    stored(tripRepository, cursor?.odometer?.tripId),
+    stored(chargeSessionRepository, cursor?.charging.plugIn.sessionId),
+  ]);
+  const book = openBook({
+    vehicleId,
+    geofences,
+    cursor,
+    openTrip,
+    openSession,
   });
-  const { cursor: odometer, trip } = followOdometer(cursors.odometer, reading, {
-    openTrip: await stored(tripRepository, cursors.odometer?.tripId),
-    addedKwh,
-    kwhPerRangeKm,
-    identity: { id: newId(), vehicleId },
-  });
+  enterReading(book, reading);
 
   return [
-    ledgerCursorRepository.save({
-      vehicleId,
-      kwhPerRangeKm,
-      odometer,
-      counter,
-    }),
-    ...(session
-      ? await sessionWrites(db, session, session.id !== lastSession?.id)
-      : []),
-    ...(trip ? await tripWrites(db, { added: [trip] }) : []),
+    ledgerCursorRepository.save(cursorOf(book)),
+    ...(await tripWrites(db, { added: changedIn(book.trips, openTrip) })),
+    ...(await sessionWrites(db, {
+      added: changedIn(book.sessions, openSession).map(session =>
+        priceSession(session, geofences),
+      ),
+    })),
   ];
 }

@@ -12,6 +12,7 @@ import {
 } from '@test/fixtures';
 import { loadSessionPage, loadStationRanking } from './chargeLogService';
 import { saveExpense } from './expenseService';
+import { saveAwayPrice } from './priceService';
 import { loadStatement, saveComparison } from './statementService';
 import { addTrip } from './tripService';
 
@@ -44,8 +45,11 @@ describe('totals', () => {
     expect(
       (await loadSessionPage({ scope, month }, null)).totals,
     ).toMatchObject({ kwh: 45, costs, unpricedCount: 1, unpricedKwh: 5 });
+    expect((await loadStatement({ scope, month })).versus).toBeNull();
+
+    await saveAwayPrice({ pricePerKwh: 0.4, currency: 'USD' });
     expect((await loadStatement({ scope, month })).versus).toMatchObject({
-      savingsMinor: 0,
+      savingsMinor: -200,
       leftOut: costs,
     });
   });

@@ -185,10 +185,10 @@ describe('a HUD drive', () => {
     expect(await summary()).toEqual(['hud 40']);
   });
 
-  test('yields to readings of the same drive, and does not return when that trip is deleted', async () => {
+  test('is one trip with the readings of the same drive, and neither returns when it is deleted', async () => {
     await watchDrive();
     await hudDrive(1, 11, 10.3);
-    expect(await summary()).toEqual(['readings 10']);
+    expect(await summary()).toEqual(['hud 10']);
 
     await deleteTrip(ownerScope, (await trips())[0].id);
     expect(await trips()).toEqual([]);

@@ -56,7 +56,9 @@ describe.each([
         [],
       );
 
-      const logged = await sessions();
+      const logged = (await sessions()).filter(
+        ({ basis }) => basis !== 'balance',
+      );
       const origins = logged.map(({ endAtMs }) =>
         plugIns.findLast(({ startAtMs }) => startAtMs <= endAtMs),
       );

@@ -2,13 +2,18 @@ import { min, sum } from 'd3-array';
 import { clock } from '@/device/clock';
 import { chargingTotals } from '@/models/ledger/charging/totals';
 import { ENERGY_CATEGORY } from '@/models/ledger/expenses/expense';
-import { sampleComparison } from '@/models/ledger/statement/comparison';
+import {
+  comparisonFor,
+  sampleComparison,
+  withComparison,
+} from '@/models/ledger/statement/comparison';
 import {
   compareWithGasoline,
   lacksCharging,
   paybackOf,
+  priceRemainder,
 } from '@/models/ledger/statement/savings';
-import { isEstimate } from '@/models/ledger/trips/origin';
+import { shareIn } from '@/models/ledger/trips/origin';
 import { databaseFor } from '@/repositories/core/database';
 import { chargeSessionRepository } from '@/repositories/ledger/chargeSessionRepository';
 import { expenseRepository } from '@/repositories/ledger/expenseRepository';
@@ -22,21 +27,34 @@ import {
 } from '@/services/settings/settingsService';
 import { subtotals } from '@/utils/money';
 import { monthPeriod } from '@/utils/month';
+import { loadSessionsIn } from './chargeLogService';
 import { isMonthLocked } from './ledgerAccess';
+import { loadUsualPrices } from './priceService';
 
 const isForEnergy = line => line.heading === ENERGY_CATEGORY;
 
-/** Null until the owner has entered one, and again after a change of currency. */
+/** Null until the owner has entered one. */
 export async function loadComparison(scope) {
   if (scope.isDemo) {
     const [home] = await geofenceRepository.all(databaseFor(scope));
     return sampleComparison(home);
   }
-  const { statement, currency } = await loadSettings();
-  return statement.currency === currency ? statement : null;
+  return comparisonFor((await loadSettings()).statement, scope.vehicleId);
 }
 
-async function loadPayback(db, vehicleId, comparison) {
+/** The premium is that of one car, if a scope is given. The rest is shared. */
+export async function saveComparison(comparison, scope) {
+  const { statement } = await loadSettings();
+  await saveSettings({
+    statement: scope
+      ? withComparison(statement, comparison, scope.vehicleId)
+      : comparison,
+  });
+}
+
+async function loadPayback(scope, comparison, price) {
+  const db = databaseFor(scope);
+  const { vehicleId } = scope;
   const [trips, sessions, expenses, ...firstTimes] = await Promise.all([
     ledgerTotalRepository.of(db, vehicleId, tripRepository),
     ledgerTotalRepository.of(db, vehicleId, chargeSessionRepository),
@@ -44,66 +62,82 @@ async function loadPayback(db, vehicleId, comparison) {
     tripRepository.firstDate(db, vehicleId),
     chargeSessionRepository.firstDate(db, vehicleId),
   ]);
-  const nowMs = clock.now();
-  const [distanceKm, chargedKwh] = [trips, sessions].map(lines =>
-    sum(lines, line => line.quantity),
+  const remainder = priceRemainder(
+    sum(sessions, line => (line.currency === null ? line.quantity : 0)),
+    price,
   );
-  const { savingsMinor, leftOut } = compareWithGasoline(
-    distanceKm,
-    [...sessions, ...expenses.filter(isForEnergy)],
+  const versus = compareWithGasoline(
+    sum(trips, line => line.quantity),
+    [...sessions, ...expenses.filter(isForEnergy), remainder],
     comparison,
   );
+  const nowMs = clock.now();
   return {
+    ...versus,
     ...paybackOf({
       ...comparison,
-      savingsMinor,
+      ...versus,
       recordedMs: nowMs - min([...firstTimes, nowMs]),
     }),
-    savingsMinor,
-    leftOut,
-    lacksCharging: lacksCharging(distanceKm, chargedKwh),
-    unpricedCount: sum(sessions, line =>
-      line.currency === null ? line.count : 0,
-    ),
+    needsPrice: remainder.needsPrice,
   };
 }
 
 /**
- * A month's figures, or null if the plan locks the month. `versus` is null until the owner has entered a
- * `comparison`, and `payback` also on a plan without it.
+ * What a car drove and charged in a period. `remainder` is the unpriced energy at the owner's usual price, and
+ * `evCosts` includes it.
+ */
+export async function loadPeriodTotals(scope, period) {
+  const [trips, sessions, prices] = await Promise.all([
+    tripRepository.distancesReaching(
+      databaseFor(scope),
+      scope.vehicleId,
+      period,
+    ),
+    loadSessionsIn(scope, period),
+    loadUsualPrices(scope),
+  ]);
+  const charging = chargingTotals(sessions, period);
+  const remainder = priceRemainder(charging.unpricedKwh, prices.away);
+  return {
+    distanceKm: sum(trips, trip => trip.distanceKm * shareIn(trip, period)),
+    charging,
+    prices,
+    remainder,
+    evCosts: subtotals([...charging.costs, remainder]),
+  };
+}
+
+/**
+ * A month's figures, or null if the plan locks the month. `versus` is null until the owner has entered a `comparison`,
+ * and while there is no price for the remainder. `payback` is null without a comparison, or on a plan without it.
  */
 export async function loadStatement({ scope, month }) {
   if (await isMonthLocked(scope, month)) {
     return null;
   }
-  const db = databaseFor(scope);
-  const { vehicleId } = scope;
-  const period = monthPeriod(month);
-  const [trips, sessions, expenses, comparison, allowance] = await Promise.all([
-    tripRepository.sumsBetween(db, vehicleId, period),
-    chargeSessionRepository.sumsBetween(db, vehicleId, period),
-    expenseRepository.sumsIn(db, vehicleId, month),
+  const [totals, expenses, comparison, allowance] = await Promise.all([
+    loadPeriodTotals(scope, monthPeriod(month)),
+    expenseRepository.sumsIn(databaseFor(scope), scope.vehicleId, month),
     loadComparison(scope),
     allowanceIn(scope),
   ]);
-  const distanceKm = sum(trips, line => line.distanceKm);
-  const charging = chargingTotals(sessions);
+  const { distanceKm, charging, prices, remainder } = totals;
   const energyExpenses = subtotals(expenses.filter(isForEnergy));
-  const evCosts = subtotals([...sessions, ...energyExpenses]);
+  const evCosts = subtotals([...totals.evCosts, ...energyExpenses]);
   return {
-    distanceKm,
-    estimatedKm: sum(trips.filter(isEstimate), line => line.distanceKm),
-    charging,
+    ...totals,
     lacksCharging: lacksCharging(distanceKm, charging.kwh),
     energyExpenses,
     evCosts,
     comparison,
-    versus: comparison && compareWithGasoline(distanceKm, evCosts, comparison),
+    versus:
+      comparison && !remainder.needsPrice
+        ? compareWithGasoline(distanceKm, evCosts, comparison)
+        : null,
     payback:
       comparison && allowance.payback
-        ? await loadPayback(db, vehicleId, comparison)
+        ? await loadPayback(scope, comparison, prices.away)
         : null,
   };
 }
-
-export const saveComparison = statement => saveSettings({ statement });

@@ -1,29 +1,13 @@
-import { max, min } from 'd3-array';
-import { settleOverlaps } from '@/models/ledger/trips/overlaps';
+import { settleTrips } from '@/models/ledger/trips/overlaps';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
+import { recordsAfter } from './settleService';
 
-/** The stored trips that share time with these, directly or through one another. */
-async function tripsAround(db, trips, knownCount = 0) {
-  const found = await tripRepository.overlapping(db, {
-    vehicleId: trips[0].vehicleId,
-    startAtMs: min(trips, trip => trip.startAtMs),
-    endAtMs: max(trips, trip => trip.endAtMs),
-  });
-  return found.length === knownCount
-    ? found
-    : tripsAround(db, [...trips, ...found], found.length);
-}
+/** The trips that a change `{removed, added, before}` affects, as it would leave them. */
+export const settledTrips = async (db, change) =>
+  settleTrips(await recordsAfter(db, tripRepository, change));
 
-/** The statements that remove and add trips, with no kilometre counted twice afterwards. */
-export async function tripWrites(db, { removed = [], added = [] }) {
-  const nearby = await Promise.all(
-    [...removed, ...added].map(trip => tripsAround(db, [trip])),
-  );
-  const trips = new Map(nearby.flat().map(trip => [trip.id, trip]));
-  removed.forEach(({ id }) => trips.delete(id));
-  added.forEach(trip => trips.set(trip.id, trip));
-  return [
-    ...removed.map(({ id }) => tripRepository.remove(id)),
-    ...tripRepository.saveAll(settleOverlaps([...trips.values()])),
-  ];
-}
+/** The statements that make such a change, with no kilometre counted twice afterwards. */
+export const tripWrites = async (db, change) => [
+  ...(change.removed ?? []).map(({ id }) => tripRepository.remove(id)),
+  ...tripRepository.saveAll(await settledTrips(db, change)),
+];

@@ -1,7 +1,8 @@
 import { eraseLeftoverTokens } from '@/services/account/accountService';
 import { resumeRestore } from '@/services/backup/restoreSettleService';
 import { freshenDemo } from '@/services/demo/demoService';
-import { UserFacingError } from '@/utils/errors';
+import { balanceOldHistory } from '@/services/ledger/rederiveService';
+import { logError, UserFacingError } from '@/utils/errors';
 import { checkForLostDatabase } from './recoveryService';
 
 /** Comes before every screen, so that none shows half of a restore or an old demo. */
@@ -11,5 +12,6 @@ export async function prepareStorage() {
     throw new UserFacingError('Your records are missing.', { kind: 'lost' });
   }
   await resumeRestore();
+  await balanceOldHistory().catch(logError);
   await freshenDemo();
 }

@@ -1,153 +1,210 @@
-import { PLUGGED_IN } from '@/models/status/reading';
-import { HOUR_MS } from '@/utils/time';
+// Turns readings into sessions. The counter speaks for the plug-in that it belongs to, and the balance for the rest.
+// These functions change the `book` that they are given; see ../fold.js.
 import {
-  countChanged,
-  countFromRange,
-  includesEarlierCount,
-  isAnotherPlugIn,
-  moved,
-  stayedPut,
-} from './plugIn';
-import { newSession } from './session';
+  derivedId,
+  recordedEnd,
+  recordedStart,
+} from '@/models/ledger/recorded';
+import { HOUR_MS } from '@/utils/time';
+import { closeStretch, stretchTo, unexplainedKm } from './balance';
+import { spentDrivingKm } from './consumption';
+import { moved, observe, stayedPut } from './observation';
+import { placeCharges, placeOf } from './placing';
+import { counterRestarted, countRose, newPlugIn } from './plugIn';
+import { newSession, placedAt, withRecorded } from './session';
+import { noteDriving } from './whereabouts';
 
-const SMALLEST_SESSION_KWH = 0.1;
 // No current has flowed yet, so the counter may still be that of the plug-in before.
 const BEFORE_CURRENT = ['NoPower', 'Starting'];
-
-const observationOf = (reading, cursor) => ({
-  atMs: reading.takenAtMs,
-  countedKwh: reading.energyAddedKwh,
-  pluggedIn: PLUGGED_IN.includes(reading.chargingState),
-  charging: reading.chargingState === 'Charging',
-  hasCharged: ['Charging', 'Complete'].includes(reading.chargingState),
-  // Whether the plug-in that `countedKwh` belongs to is known to be over.
-  ended: reading.chargingState === 'Disconnected',
-  chargerKw: reading.chargerKw,
-  odometerKm: reading.odometerKm,
-  rangeKm: reading.rangeKm,
-  lat: reading.lat,
-  lng: reading.lng,
-  sessionId: cursor?.sessionId ?? null,
-});
-
-const isCleared = seen => seen.countedKwh < SMALLEST_SESSION_KWH;
-const hasLeft = (cursor, seen) => seen.ended || moved(cursor, seen);
+// The range of a charging car wavers by less.
+const LEAST_UNCOUNTED_KWH = 0.5;
 
 const msToAdd = (kwh, { charging, chargerKw }) =>
   charging && chargerKw > 0 ? Math.round((kwh / chargerKw) * HOUR_MS) : null;
 
-/** The observations that were made where the car charged. */
-function madeAtCharger(cursor, seen, { shownSocPct, chargeLimitPct }) {
-  if (stayedPut(cursor, seen)) {
-    return [seen, cursor];
-  }
-  const stillFull = chargeLimitPct !== null && shownSocPct === chargeLimitPct;
-  const wasWaiting = cursor.pluggedIn && cursor.ended;
-  return seen.pluggedIn
-    ? [seen]
-    : [wasWaiting && cursor, stillFull && seen].filter(Boolean);
+function addSession(book, kind, seen, fields) {
+  const { vehicleId } = book;
+  const id = derivedId(vehicleId, kind, seen.atMs);
+  book.sessions.set(id, newSession({ ...fields, id, vehicleId }));
+  return id;
 }
 
-function openSession(cursor, seen, reading, identity) {
-  const place = madeAtCharger(cursor ?? seen, seen, reading).find(
-    ({ lat }) => lat !== null,
-  );
-  const sinceMs =
-    seen.atMs - (msToAdd(seen.countedKwh, seen) ?? (cursor ? Infinity : 0));
-  return newSession({
-    ...identity,
-    startAtMs: Math.max(sinceMs, cursor?.atMs ?? 0),
+const basisOf = (plugIn, seen, fromBalance) => {
+  if (seen.charging && !plugIn.ended) {
+    return 'partial';
+  }
+  return fromBalance ? 'balance' : 'counter';
+};
+
+function openSession(book, last, seen, kwh, details) {
+  const sinceMs = seen.atMs - (msToAdd(kwh, seen) ?? (last ? Infinity : 0));
+  book.plugIn.creditedKwh += kwh;
+  book.plugIn.sessionId = addSession(book, 'charge', seen, {
+    startAtMs: Math.max(sinceMs, last?.atMs ?? 0),
     endAtMs: seen.atMs,
-    kwh: seen.countedKwh,
-    ...(place && { lat: place.lat, lng: place.lng }),
-    fastCharger: seen.pluggedIn ? reading.fastCharger : null,
+    kwh,
     source: seen.charging ? 'readings' : 'gap',
+    ...details,
   });
 }
 
-function extendSession(session, cursor, seen, reading) {
-  const addedKwh = seen.countedKwh - session.kwh;
-  const place =
-    seen.pluggedIn && !moved(cursor, seen) && session.lat === null
-      ? reading
-      : session;
-  return {
-    ...session,
-    kwh: seen.countedKwh,
-    endAtMs: seen.charging
-      ? seen.atMs
-      : Math.min(
-          seen.atMs,
-          cursor.atMs + (msToAdd(addedKwh, cursor) ?? Infinity),
-        ),
-    lat: place.lat,
-    lng: place.lng,
-  };
+/** Adds to the session of the plug-in that the car was last seen on, which may be nothing but the news that it is over. */
+function extendSession(book, last, seen, kwh, fromBalance) {
+  const { plugIn, sessions } = book;
+  const session = sessions.get(plugIn.sessionId);
+  const basis = basisOf(plugIn, seen, fromBalance);
+  const atCharger = plugIn.ended ? last : seen;
+  if (!session) {
+    if (kwh > 0) {
+      openSession(book, last, seen, kwh, {
+        basis,
+        ...placeOf(atCharger, book.geofences),
+      });
+    }
+    return;
+  }
+  const doneAtMs =
+    kwh > 0
+      ? last.atMs + (msToAdd(kwh, last) ?? Infinity)
+      : recordedEnd(session);
+  plugIn.creditedKwh += kwh;
+  sessions.set(
+    session.id,
+    withRecorded(session, {
+      startAtMs: recordedStart(session),
+      endAtMs: basis === 'partial' ? seen.atMs : Math.min(seen.atMs, doneAtMs),
+      kwh: session.recordedKwh + kwh,
+      basis,
+      ...(session.lat === null &&
+        atCharger.lat !== null &&
+        placedAt(session, atCharger)),
+    }),
+  );
 }
-
-const nothingAdded = cursor => ({ cursor, session: null, addedKwh: 0 });
-
-const pluggedInAnew = (cursor, seen, reading, identity) => ({
-  cursor: { ...seen, sessionId: identity.id },
-  session: openSession(cursor, seen, reading, identity),
-  addedKwh: seen.countedKwh,
-});
 
 /** A count that is not of the present plug-in is of a charge at an unknown time and place before the app's. */
-const startCounting = (seen, reading, identity) =>
-  seen.pluggedIn &&
-  !isCleared(seen) &&
-  !BEFORE_CURRENT.includes(reading.chargingState)
-    ? pluggedInAnew(null, seen, reading, identity)
-    : nothingAdded({ ...seen, ended: true });
-
-/** A counter at 0 ends the plug-in. If nothing else does, the count `mayReturn`. */
-const clearCount = (cursor, seen) =>
-  nothingAdded({
-    ...seen,
-    countedKwh: cursor.countedKwh,
-    ended: true,
-    mayReturn: (cursor.mayReturn || !cursor.ended) && !hasLeft(cursor, seen),
+function startCounting(book, seen) {
+  const isPresent = seen.pluggedIn && !BEFORE_CURRENT.includes(seen.state);
+  book.plugIn = newPlugIn({
+    countedKwh: seen.countKwh ?? 0,
+    ended: !isPresent,
   });
-
-function advanceCount(cursor, seen, reading, context) {
-  const { lastSession, kwhPerRangeKm, identity } = context;
-  const returned =
-    cursor.mayReturn &&
-    stayedPut(cursor, seen) &&
-    includesEarlierCount(cursor, seen, kwhPerRangeKm);
-  const ended = cursor.ended && !returned;
-  if (isAnotherPlugIn({ ...cursor, ended }, seen, kwhPerRangeKm)) {
-    return pluggedInAnew(cursor, seen, reading, identity);
+  if (isPresent && seen.countKwh !== null) {
+    openSession(book, null, seen, seen.countKwh, {
+      basis: basisOf(book.plugIn, seen, false),
+      ...placeOf(seen, book.geofences),
+    });
   }
-  if (ended || !countChanged(cursor, seen)) {
-    return nothingAdded({ ...seen, ended: ended || hasLeft(cursor, seen) });
-  }
-  const grows =
-    lastSession && !lastSession.edited && seen.countedKwh > lastSession.kwh;
-  return {
-    cursor: seen,
-    session: grows ? extendSession(lastSession, cursor, seen, reading) : null,
-    addedKwh: Math.max(0, seen.countedKwh - cursor.countedKwh),
-  };
+  closeStretch(book.balance, seen);
+  return 0;
 }
 
 /**
- * Turns the charge counter's advance since `cursor` into a session, or adds it to `lastSession`, the stored one that
- * `cursor.sessionId` names. Gives `{cursor, session, addedKwh}`; the session is null when there is none to save.
+ * Shares what the battery gained between the plug-in that was known (`earlierKwh`) and one that has begun since
+ * (`latestKwh`). Each gets its count. One that was seen charging and has no count gets what the balance shows.
  */
-export function followCounter(cursor, reading, context) {
-  if (reading.energyAddedKwh === null) {
-    return nothingAdded(cursor);
+function shareGain(book, last, seen, gainedKwh) {
+  const { plugIn, kwhPerKm } = book;
+  const wasRunning = last.charging && !plugIn.ended;
+  const dueKwh = wasRunning ? last.roomKm * kwhPerKm : 0;
+  const restarted = counterRestarted(plugIn, last, seen, gainedKwh, dueKwh);
+  const left = plugIn.ended || moved(last, seen);
+  const shares = {
+    isNew: restarted || (left && seen.charging),
+    counted: restarted,
+    earlierKwh: 0,
+    latestKwh: restarted ? seen.countKwh : 0,
+    fromBalance: false,
+  };
+  const uncountedKwh = gainedKwh - shares.latestKwh;
+  if (!restarted && !plugIn.ended && countRose(plugIn, seen)) {
+    shares.counted = true;
+    shares.earlierKwh = Math.max(0, seen.countKwh - plugIn.creditedKwh);
+  } else if (uncountedKwh > LEAST_UNCOUNTED_KWH && wasRunning) {
+    const mayBeOthers = (left || restarted) && last.roomKm !== null;
+    shares.fromBalance = true;
+    shares.earlierKwh = Math.min(uncountedKwh, mayBeOthers ? dueKwh : Infinity);
+  } else if (
+    uncountedKwh > LEAST_UNCOUNTED_KWH &&
+    !restarted &&
+    seen.charging &&
+    stayedPut(last, seen)
+  ) {
+    shares[shares.isNew ? 'latestKwh' : 'earlierKwh'] = uncountedKwh;
   }
-  const seen = observationOf(reading, cursor);
-  if (!cursor) {
-    return startCounting(seen, reading, context.identity);
+  return shares;
+}
+
+function advance(book, last, seen) {
+  const { plugIn, balance, kwhPerKm } = book;
+  const stretch = stretchTo(balance, seen);
+  const gainedKwh = stretch && unexplainedKm(balance, stretch) * kwhPerKm;
+  const { isNew, counted, earlierKwh, latestKwh, fromBalance } = shareGain(
+    book,
+    last,
+    seen,
+    gainedKwh,
+  );
+
+  const wasRunning = last.charging && !plugIn.ended;
+  plugIn.ended ||= isNew || seen.state === 'Disconnected' || moved(last, seen);
+  if (earlierKwh > 0 || (wasRunning && (stretch || seen.countKwh !== null))) {
+    const isAhead =
+      plugIn.creditedKwh > plugIn.countedKwh + LEAST_UNCOUNTED_KWH;
+    extendSession(
+      book,
+      last,
+      seen,
+      earlierKwh,
+      fromBalance || (isAhead && earlierKwh === 0),
+    );
   }
-  const countedKwh = isCleared(seen)
-    ? countFromRange(cursor, seen, context.kwhPerRangeKm)
-    : seen.countedKwh;
-  return countedKwh === null
-    ? clearCount(cursor, seen)
-    : advanceCount(cursor, { ...seen, countedKwh }, reading, context);
+  if (isNew) {
+    book.plugIn = newPlugIn();
+  }
+  book.plugIn.countedKwh = seen.countKwh ?? book.plugIn.countedKwh;
+
+  const creditedKwh = earlierKwh + latestKwh;
+  balance.creditedKm += creditedKwh / kwhPerKm;
+  // Without a count, a minute's charging is too little to tell. It adds up until it is enough.
+  if (wasRunning && seen.charging && !isNew && !counted && creditedKwh === 0) {
+    return 0;
+  }
+  const drivenKm = stretch
+    ? spentDrivingKm(balance.consumption, stretch.load)
+    : 0;
+  noteDriving(book.habit, drivenKm, seen.atMs - last.atMs);
+  const unseen = closeStretch(balance, seen);
+  if (!unseen && latestKwh === 0) {
+    return earlierKwh;
+  }
+  const unseenKwh = unseen ? unexplainedKm(balance, unseen) * kwhPerKm : 0;
+  const { place, estimates } = placeCharges(book, last, seen, {
+    earlierKwh,
+    latestKwh,
+    unseenKwh,
+    drivenKm,
+  });
+  estimates.forEach((estimate, index) =>
+    addSession(book, `estimate${index + 1}`, seen, {
+      ...estimate,
+      startAtMs: unseen.startAtMs,
+      endAtMs: seen.atMs,
+      source: 'gap',
+      basis: 'balance',
+    }),
+  );
+  if (latestKwh > 0) {
+    const basis = basisOf(book.plugIn, seen, false);
+    openSession(book, last, seen, latestKwh, { basis, ...place });
+  }
+  return creditedKwh + unseenKwh;
+}
+
+/** Enters a reading's charging in the book, and gives the kWh that it added. */
+export function followCharging(book, reading) {
+  const { lastSeen } = book;
+  const seen = observe(reading, lastSeen);
+  book.lastSeen = seen;
+  return lastSeen ? advance(book, lastSeen, seen) : startCounting(book, seen);
 }

@@ -1,15 +1,19 @@
 import { least } from 'd3-array';
+import { recordedTimes } from '@/models/ledger/recorded';
 import { metresBetween } from '@/utils/geo';
 import { toMinor } from '@/utils/money';
 
-// A bill is higher than the car's count by the charging losses, and typed figures are rounded.
-const SAME_CHARGE = { kwhShare: 0.25, metres: 1000 };
+export const roundKwh = kwh => Math.round(kwh * 1000) / 1000;
 
 /**
  * A whole, unpriced session from at least `{id, vehicleId, startAtMs, endAtMs, kwh, source}`.
- *
- * `source` is 'readings' (seen charging), 'gap' (estimated from the charge counter, some time between its start and
- * end) or 'manual'. Readings leave the energy and times of an `edited` one alone, and tariffs a `costEdited` one.
+ * - `source`: 'readings' (seen charging), 'gap' (some time between its start and end), 'manual' or 'billed'
+ * - `basis`, for the car's: 'counter', 'partial' (last seen still charging) or 'balance' (estimated from the range)
+ * - `recordedKwh`: what the source measured; `statedKwh`: what the owner put in its place; `kwh`: what counts once
+ *   overlaps with other sessions are settled
+ * - `placedBy`: 'owner', 'guess' (probably at home), or null where its position decides
+ * - `separate`: the owner says that it is not the car's session of the same time
+ * - `costEdited`: its cost does not follow a tariff
  */
 export const newSession = fields => ({
   costMinor: null,
@@ -23,7 +27,74 @@ export const newSession = fields => ({
   fastCharger: null,
   edited: false,
   costEdited: false,
+  separate: false,
+  basis: null,
+  placedBy: null,
+  statedKwh: null,
+  recordedStartMs: null,
+  recordedEndMs: null,
   ...fields,
+  recordedKwh: roundKwh(fields.kwh),
+});
+
+/** A session's energy before others take their share of it. Version 1 stored only `kwh`. */
+export const wholeKwh = ({ statedKwh, recordedKwh, kwh }) =>
+  statedKwh ?? recordedKwh ?? kwh;
+
+/** Whether a session is the balance's estimate for a window, which may hold several charges. */
+export const isPooled = ({ source, basis }) =>
+  source === 'gap' && basis === 'balance';
+
+/** Whether a session's energy is an estimate, or only what it had reached when last seen. */
+export const isApproximate = ({ basis, statedKwh }) =>
+  statedKwh === null && (basis === 'balance' || basis === 'partial');
+
+/** Whether nothing but a guess says where a session was. */
+export const isPlaceInDoubt = session =>
+  session.placedBy === 'guess' ||
+  (session.placedBy === null &&
+    session.stationName === null &&
+    session.lat === null &&
+    !session.fastCharger &&
+    !session.costEdited);
+
+export const isSameName = (one, other) =>
+  one?.toLowerCase() === other?.toLowerCase();
+
+/** A session with what the car now says of it, behind whatever the owner has edited. */
+export const withRecorded = (
+  session,
+  { startAtMs, endAtMs, kwh, ...fields },
+) => ({
+  ...session,
+  ...fields,
+  ...recordedTimes(session, startAtMs, endAtMs),
+  recordedKwh: roundKwh(kwh),
+});
+
+/** The owner speaks of the energy on show, not of what others cover. At 0 it is deleted, and cannot come back. */
+export const withStatedKwh = (session, kwh) => ({
+  ...session,
+  kwh,
+  recordedKwh: session.recordedKwh ?? session.kwh,
+  statedKwh: roundKwh(kwh + wholeKwh(session) - session.kwh),
+});
+
+/** The fields that take a session out of its place, and off that place's tariff. */
+export const unplaced = ({ costEdited }) => ({
+  geofenceId: null,
+  siteType: 'unknown',
+  stationName: null,
+  placedBy: null,
+  pricePerKwh: null,
+  ...(!costEdited && { costMinor: null, currency: null }),
+});
+
+/** The fields that give a session its position, which ends any guessing. */
+export const placedAt = (session, { lat, lng }) => ({
+  ...(session.placedBy === 'guess' && unplaced(session)),
+  lat,
+  lng,
 });
 
 /** The geofence that holds a `{lat, lng}`. Of several, the one with the nearest centre. */
@@ -36,7 +107,7 @@ export function geofenceAt(point, geofences) {
 }
 
 /** Works the cost out from the tariff that the session was given, which later tariff changes do not touch. */
-const atOwnTariff = session =>
+export const atOwnTariff = session =>
   session.costEdited || session.pricePerKwh === null
     ? session
     : {
@@ -53,21 +124,18 @@ export const assignTo = (session, { id, type, name, pricePerKwh, currency }) =>
     ...(session.costMinor === null && { pricePerKwh, currency }),
   });
 
-/** Classifies and prices a session by its position. Outside every geofence it stays as it is. */
+/** A session that is already there keeps its tariff. */
+export const moveTo = (session, geofence) =>
+  session.geofenceId === geofence.id
+    ? session
+    : assignTo({ ...session, ...unplaced(session) }, geofence);
+
+/** Classifies and prices a session by the geofence that it names, or else by its position. */
 export function priceSession(session, geofences) {
+  const { geofenceId, placedBy } = session;
   const geofence =
-    session.geofenceId === null && geofenceAt(session, geofences);
+    geofenceId === null
+      ? placedBy !== 'owner' && geofenceAt(session, geofences)
+      : geofences.find(({ id }) => id === geofenceId);
   return geofence ? assignTo(session, geofence) : atOwnTariff(session);
 }
-
-const knownToDiffer = (one, other) =>
-  one !== null && other !== null && one !== other;
-
-/** Whether two sessions that share time look like two records of one charge. */
-export const isSameCharge = (one, other) =>
-  Math.abs(one.kwh - other.kwh) <=
-    Math.max(one.kwh, other.kwh) * SAME_CHARGE.kwhShare &&
-  !knownToDiffer(one.geofenceId, other.geofenceId) &&
-  (one.lat === null ||
-    other.lat === null ||
-    metresBetween(one, other) <= SAME_CHARGE.metres);

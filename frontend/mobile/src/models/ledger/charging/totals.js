@@ -1,80 +1,51 @@
-import { greatest, groups, sort, sum } from 'd3-array';
-import { isEstimate } from '@/models/ledger/trips/origin';
-import { fromMinor, subtotals } from '@/utils/money';
+import { sum } from 'd3-array';
+import { shareBefore, shareIn } from '@/models/ledger/trips/origin';
+import { subtotals } from '@/utils/money';
+import { isApproximate } from './session';
 
 const SITE_TYPES = ['home', 'public', 'unknown'];
 
-const countIn = lines => sum(lines, line => line.count);
-const kwhIn = lines => sum(lines, line => line.kwh);
-
-function totalOf(lines) {
-  const unpriced = lines.filter(line => line.currency === null);
+/** What a session counts for in a period. Its costs in all periods add up to the cent. */
+export function partIn(session, period) {
+  const minorBefore = ms =>
+    Math.round(session.costMinor * shareBefore(session, ms));
   return {
-    count: countIn(lines),
-    kwh: kwhIn(lines),
-    costs: subtotals(lines),
-    estimatedKwh: kwhIn(lines.filter(isEstimate)),
-    unpricedCount: countIn(unpriced),
+    ...session,
+    kwh: session.kwh * shareIn(session, period),
+    minor: minorBefore(period.untilMs) - minorBefore(period.fromMs),
+  };
+}
+
+const kwhIn = parts => sum(parts, part => part.kwh);
+
+function totalOf(parts) {
+  const unpriced = parts.filter(part => part.currency === null);
+  return {
+    count: parts.length,
+    kwh: kwhIn(parts),
+    costs: subtotals(parts),
+    unpricedCount: unpriced.length,
     unpricedKwh: kwhIn(unpriced),
-  };
-}
-
-/** A month's total from its summed sessions, and the same for each site type. */
-export const chargingTotals = lines => ({
-  ...totalOf(lines),
-  sites: SITE_TYPES.map(siteType => ({
-    siteType,
-    ...totalOf(lines.filter(line => line.siteType === siteType)),
-  })),
-});
-
-// Each cost was rounded to the cent, so a fourth decimal would be noise.
-const averagePrice = ({ minor, currency, quantity }) =>
-  Number((fromMinor(minor, currency) / quantity).toFixed(3));
-
-function stationOf(lines, geofences) {
-  const [{ heading }] = lines;
-  const geofence = geofences.find(({ id }) => id === heading);
-  // Unpriced energy is not free energy, and currencies are never mixed: the average is of the main one.
-  const priced = greatest(
-    subtotals(lines).map(cost => ({
-      ...cost,
-      quantity: sum(lines, line =>
-        line.currency === cost.currency ? line.quantity : 0,
+    // The energy whose amount, place or price is not known for sure.
+    estimatedKwh: kwhIn(
+      parts.filter(
+        part =>
+          part.currency === null ||
+          (!part.costEdited &&
+            (isApproximate(part) || part.placedBy === 'guess')),
       ),
-    })),
-    cost => cost.quantity,
-  );
-  return {
-    id: heading,
-    name: geofence?.name ?? heading,
-    siteType: geofence?.type ?? 'unknown',
-    count: countIn(lines),
-    kwh: sum(lines, line => line.quantity),
-    currency: priced?.currency ?? null,
-    pricePerKwh: priced ? averagePrice(priced) : null,
+    ),
   };
 }
 
-/** Stations `{byCost, byUse, unnamedCount}` from a car's all-time session sums. Prices rank within their currency. */
-export function rankStations(lines, geofences, usualCurrency) {
-  const named = lines.filter(line => line.heading !== '');
-  const stations = groups(named, line => line.heading.toLowerCase()).map(
-    ([, own]) => stationOf(own, geofences),
-  );
-  const byUse = sort(
-    stations,
-    station => -station.count,
-    station => -station.kwh,
-  );
+/** The total of a period's sessions, and the same for each site type. */
+export function chargingTotals(sessions, period) {
+  const parts = sessions.map(session => partIn(session, period));
   return {
-    byUse,
-    byCost: sort(
-      byUse,
-      station => station.currency === null,
-      station => (station.currency === usualCurrency ? '' : station.currency),
-      station => station.pricePerKwh,
-    ),
-    unnamedCount: countIn(lines) - countIn(named),
+    ...totalOf(parts),
+    sites: SITE_TYPES.map(siteType => ({
+      siteType,
+      ...totalOf(parts.filter(part => part.siteType === siteType)),
+    })),
   };
 }

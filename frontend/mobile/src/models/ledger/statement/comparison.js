@@ -52,6 +52,23 @@ export const sampleComparison = ({ pricePerKwh, currency }) => ({
   currency,
 });
 
+/** A car's comparison from the stored settings, or null. Version 1 kept one premium for all cars. */
+export function comparisonFor({ premiums = {}, ...shared }, vehicleId) {
+  const premiumMinor =
+    vehicleId in premiums ? premiums[vehicleId] : (shared.premiumMinor ?? null);
+  return shared.currency ? { ...shared, premiumMinor } : null;
+}
+
+/** The stored settings with a car's comparison. Other cars keep their premiums, if the currency stays. */
+export function withComparison(stored, { premiumMinor, ...shared }, vehicleId) {
+  const kept = stored.currency === shared.currency ? stored : {};
+  return {
+    ...kept,
+    ...shared,
+    premiums: { ...kept.premiums, [vehicleId]: premiumMinor },
+  };
+}
+
 export function comparisonSchema(settings) {
   const fuel = fuelUnitsFor(settings);
   return object({
@@ -74,29 +91,34 @@ export function comparisonSchema(settings) {
 export function comparisonValues(comparison, settings) {
   const { currency } = settings;
   const fuel = fuelUnitsFor(settings);
+  // Amounts are never converted, so a new currency needs its own.
+  const priced = comparison?.currency === currency ? comparison : null;
   return {
     gasPrice: toTypedPrice(
-      comparison && comparison.gasPricePerL * fuel.litres,
+      priced && priced.gasPricePerL * fuel.litres,
       currency,
     ),
     economy: toTypedNumber(
       comparison && fuel.flipEconomy(comparison.compareLPer100km),
       2,
     ),
-    premium: toTypedAmount(comparison && comparison.premiumMinor, currency),
+    premium: toTypedAmount(priced && priced.premiumMinor, currency),
     currency,
   };
 }
 
-export function comparisonFrom(
-  { gasPrice, economy, premium, currency },
-  settings,
-) {
+/** The part of a comparison that these fields of its form give. */
+export function comparisonFrom({ gasPrice, economy, premium }, settings) {
+  const { currency } = settings;
   const fuel = fuelUnitsFor(settings);
   return {
-    gasPricePerL: gasPrice / fuel.litres,
-    compareLPer100km: fuel.flipEconomy(economy),
-    premiumMinor: premium === null ? null : toMinor(premium, currency),
+    ...(gasPrice !== undefined && { gasPricePerL: gasPrice / fuel.litres }),
+    ...(economy !== undefined && {
+      compareLPer100km: fuel.flipEconomy(economy),
+    }),
+    ...(premium !== undefined && {
+      premiumMinor: premium === null ? null : toMinor(premium, currency),
+    }),
     currency,
   };
 }

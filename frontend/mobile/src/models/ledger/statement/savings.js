@@ -7,9 +7,20 @@ const AVERAGE_MONTH_MS = (365.25 / 12) * DAY_MS;
 const LEAST_KWH_PER_KM = 0.11;
 const FULLEST_BATTERY_KWH = 125;
 
-/** Whether charges must have gone unrecorded: the car keeps count only of its last one. */
+/** Whether charges must be missing, as when trips were typed that no reading bears out. */
 export const lacksCharging = (distanceKm, chargedKwh) =>
   distanceKm * LEAST_KWH_PER_KM > chargedKwh + FULLEST_BATTERY_KWH;
+
+/** Unpriced energy as an amount `{kwh, minor, currency}` at a price `{pricePerKwh, currency}`, which may be null. */
+export const priceRemainder = (kwh, price) =>
+  kwh > 0 && price
+    ? {
+        ...price,
+        kwh,
+        minor: toMinor(kwh * price.pricePerKwh, price.currency),
+        needsPrice: false,
+      }
+    : { kwh, minor: null, currency: null, needsPrice: kwh > 0 };
 
 /**
  * What a distance cost in energy (`{currency, minor}` amounts) against what it would have in gasoline.

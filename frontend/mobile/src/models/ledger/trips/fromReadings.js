@@ -1,3 +1,8 @@
+import {
+  derivedId,
+  recordedStart,
+  recordedTimes,
+} from '@/models/ledger/recorded';
 import { isDriving } from '@/models/status/reading';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 import { newTrip } from './trip';
@@ -8,12 +13,15 @@ const SHORTEST_TRIP_KM = 0.05;
 const ONE_DRIVE = { kmh: 30, longestStopMs: 15 * MINUTE_MS, withinMs: HOUR_MS };
 // A short way between a drive's reading and a distant one is just leaving or finding a parking space.
 const PARKING = { km: 1, kmh: 20 };
+// Where the gear is unknown, a shorter standstill is traffic.
+const LONGEST_HALT_MS = 5 * MINUTE_MS;
 const GREATEST_LEAP = { km: 1000, kmh: 250 };
 // Beyond these multiples of the rated consumption, the range also moved for another reason, such as an unseen charge.
 const BELIEVABLE_USE = { least: 0.5, most: 2.5 };
 const LEAST_MEASURED_SHARE = 0.5;
 
-function canFollow(earlier, later) {
+/** Whether a car can have got from one odometer reading to the other. */
+export function canFollow(earlier, later) {
   const km = later.odometerKm - earlier.odometerKm;
   const hours = (later.atMs - earlier.atMs) / HOUR_MS;
   return (
@@ -41,28 +49,21 @@ const observationOf = reading => ({
 
 const kmSinceRangeOf = (from, km) => (from.kmSinceRange ?? 0) + km;
 
-/** An observation with what its reply lacked worked out from the one before. */
-function completed(seen, from) {
-  const odometerKm = Math.max(seen.odometerKm, from.odometerKm);
-  const km = odometerKm - from.odometerKm;
+/** Works out what an observation's reply lacked from the one before. */
+function complete(seen, from) {
+  seen.odometerKm = Math.max(seen.odometerKm, from.odometerKm);
+  const km = seen.odometerKm - from.odometerKm;
   const hasMoved = km >= SHORTEST_TRIP_KM;
-  return {
-    ...seen,
-    odometerKm,
-    driving: seen.driving ?? (hasMoved && fitsOneDrive(from, seen)),
-    ...(seen.lat === null && !hasMoved && { lat: from.lat, lng: from.lng }),
-    ...(seen.rangeKm === null && {
-      rangeKm: from.rangeKm,
-      kmSinceRange: kmSinceRangeOf(from, km),
-    }),
-  };
+  seen.driving ??= hasMoved && fitsOneDrive(from, seen);
+  if (seen.lat === null && !hasMoved) {
+    seen.lat = from.lat;
+    seen.lng = from.lng;
+  }
+  if (seen.rangeKm === null) {
+    seen.rangeKm = from.rangeKm;
+    seen.kmSinceRange = kmSinceRangeOf(from, km);
+  }
 }
-
-/** A cursor with the range that charging has added since. */
-const recharged = (cursor, { addedKwh, kwhPerRangeKm }) =>
-  cursor.rangeKm === null || kwhPerRangeKm === null
-    ? cursor
-    : { ...cursor, rangeKm: cursor.rangeKm + addedKwh / kwhPerRangeKm };
 
 /** When the car covered the way between two observations, and whether that was seen or is only a window. */
 function timeLeg(from, to, km) {
@@ -87,24 +88,26 @@ function timeLeg(from, to, km) {
 }
 
 /** `use` is the rated range spent over `km`, which may be only a part of the trip. */
-function energyOf({ distanceKm, source }, use, kwhPerRangeKm) {
+function energyOf({ recordedKm, source }, use, kwhPerRangeKm) {
   const rate = use.rangeKm / use.km;
   const believable =
     source === 'gap'
       ? rate >= BELIEVABLE_USE.least && rate <= BELIEVABLE_USE.most
       : rate > 0;
-  return believable && use.km >= distanceKm * LEAST_MEASURED_SHARE
-    ? distanceKm * rate * kwhPerRangeKm
+  return believable && use.km >= recordedKm * LEAST_MEASURED_SHARE
+    ? recordedKm * rate * kwhPerRangeKm
     : null;
 }
 
-function extendTrip(from, to, { openTrip, kwhPerRangeKm, identity }) {
+/** Enters the way between two observations in the book, as a trip or as more of `openTrip`. */
+function enterLeg(book, from, to, openTrip) {
+  const { vehicleId, kwhPerRangeKm } = book;
   const km = to.odometerKm - from.odometerKm;
   const { mostlyParked, ...leg } = timeLeg(from, to, km);
-  const begun =
-    leg.source === 'readings' && !openTrip?.edited ? openTrip : null;
+  const begun = leg.source === 'readings' ? openTrip : null;
   if (!begun && km < SHORTEST_TRIP_KM) {
-    return { cursor: { ...to, odometerKm: from.odometerKm }, trip: null };
+    to.odometerKm = from.odometerKm;
+    return;
   }
 
   const use = begun ? { ...from.use } : { km: 0, rangeKm: 0 };
@@ -116,44 +119,60 @@ function extendTrip(from, to, { openTrip, kwhPerRangeKm, identity }) {
     use.km += kmSinceRangeOf(from, km);
     use.rangeKm += from.rangeKm - to.rangeKm;
   }
-  const route = {
-    ...(begun ?? {
-      ...identity,
-      ...leg,
-      startLat: from.lat,
-      startLng: from.lng,
-    }),
-    endAtMs: leg.endAtMs,
-    endLat: to.lat,
-    endLng: to.lng,
-    distanceKm: (begun?.recordedKm ?? 0) + km,
-  };
-  const goesOn =
-    to.driving && leg.source === 'readings' && leg.endAtMs === to.atMs;
-  return {
-    cursor: goesOn ? { ...to, tripId: route.id, use } : to,
-    trip: newTrip({ ...route, energyKwh: energyOf(route, use, kwhPerRangeKm) }),
-  };
+  const trip = begun
+    ? { ...begun }
+    : newTrip({
+        ...leg,
+        id: derivedId(vehicleId, 'trip', to.atMs),
+        vehicleId,
+        distanceKm: 0,
+        startLat: from.lat,
+        startLng: from.lng,
+      });
+  Object.assign(trip, recordedTimes(trip, recordedStart(trip), leg.endAtMs));
+  trip.endLat = to.lat;
+  trip.endLng = to.lng;
+  trip.recordedKm += km;
+  trip.recordedKwh = energyOf(trip, use, kwhPerRangeKm);
+  book.trips.set(trip.id, trip);
+  if (to.driving && leg.source === 'readings' && leg.endAtMs === to.atMs) {
+    Object.assign(to, { tripId: trip.id, use });
+  }
 }
 
 /**
- * Turns the odometer's advance since `cursor` into a trip, or adds it to `openTrip`, the stored one that `cursor.tripId`
- * names. Gives `{cursor, trip}`: where the count now stands, and the trip to save or null.
+ * Enters the odometer's advance since the last reading in the book (see ../fold.js). `chargedKm` is the range that
+ * charging has added meanwhile.
  */
-export function followOdometer(cursor, reading, context) {
-  const seen = observationOf(reading);
-  if (!cursor) {
-    return { cursor: seen.odometerKm ? seen : null, trip: null };
+export function followOdometer(book, reading, chargedKm) {
+  const last = book.odometer;
+  if (last && last.rangeKm !== null) {
+    last.rangeKm += chargedKm;
   }
-  const last = recharged(cursor, context);
+  const seen = observationOf(reading);
   if (!seen.odometerKm) {
-    return { cursor: last, trip: null };
+    return;
+  }
+  if (!last) {
+    book.odometer = seen;
+    return;
   }
   // An odometer that leaps or runs back is doubted, until the next reading bears it out.
-  const from = [last, last.doubted].find(
-    earlier => earlier && canFollow(earlier, seen),
-  );
-  return from
-    ? extendTrip(from, completed(seen, from), context)
-    : { cursor: { ...last, doubted: seen }, trip: null };
+  const from = canFollow(last, seen) ? last : last.doubted;
+  if (!from || !canFollow(from, seen)) {
+    last.doubted = seen;
+    return;
+  }
+  const trip = book.trips.get(from.tripId);
+  const openTrip = trip?.statedKm === null ? trip : null;
+  const isHalted =
+    openTrip &&
+    seen.driving === null &&
+    seen.odometerKm - from.odometerKm < SHORTEST_TRIP_KM &&
+    seen.atMs - from.atMs < LONGEST_HALT_MS;
+  if (!isHalted) {
+    complete(seen, from);
+    enterLeg(book, from, seen, openTrip);
+    book.odometer = seen;
+  }
 }

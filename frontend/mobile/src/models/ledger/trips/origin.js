@@ -7,12 +7,28 @@ const LABELS = {
   hud: 'HUD drive',
   gap: 'Estimated',
   manual: 'Added by hand',
+  billed: 'From a bill',
 };
 
 export const SOURCES = Object.keys(LABELS);
 
 /** Whether a trip or session was worked out across a gap in the readings, so that its times are only a window. */
-export const isEstimate = ({ source, edited }) => source === 'gap' && !edited;
+export const isEstimate = ({ source, recordedStartMs, recordedEndMs }) =>
+  source === 'gap' && !recordedStartMs && !recordedEndMs;
+
+/** How much of a record lies before a time. An estimate is spread over its window; any other goes by its start. */
+export function shareBefore(record, ms) {
+  const { startAtMs, endAtMs } = record;
+  if (startAtMs >= ms) {
+    return 0;
+  }
+  return isEstimate(record) && endAtMs > ms
+    ? (ms - startAtMs) / (endAtMs - startAtMs)
+    : 1;
+}
+
+export const shareIn = (record, { fromMs, untilMs }) =>
+  shareBefore(record, untilMs) - shareBefore(record, fromMs);
 
 export const originLabel = ({ source, edited }) =>
   edited && source !== 'manual' ? 'Edited' : LABELS[source];

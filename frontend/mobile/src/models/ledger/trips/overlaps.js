@@ -1,29 +1,21 @@
-import { greatest, sort, sum } from 'd3-array';
+import { greatest, max, min, sort, sum } from 'd3-array';
+import { recordedEnd, recordedStart, sharedMs } from '@/models/ledger/recorded';
+import { kwhOver, wholeKm } from './trip';
 
-// GPS and the odometer never agree exactly. A difference within either bound is error, not another trip.
-const GPS_ERROR_SHARE = 0.15;
-const GPS_ERROR_KM = 0.5;
+// GPS and the odometer never agree exactly. A difference within these bounds is error, not another trip.
+const GPS_ERROR = { km: 0.5, mostShare: 0.15, usualShare: 0.05 };
 const ROUNDING_KM = 1e-6;
 
-const isGpsError = (differenceKm, ofKm) =>
-  differenceKm < ofKm &&
-  differenceKm <= Math.max(GPS_ERROR_KM, ofKm * GPS_ERROR_SHARE);
-
-const sharedMs = (one, other) =>
-  Math.min(one.endAtMs, other.endAtMs) -
-  Math.max(one.startAtMs, other.startAtMs);
-
-const kwhOver = (km, { recordedKm, recordedKwh }) =>
-  recordedKwh === null ? null : recordedKwh * (km / recordedKm);
+const gpsErrorKm = km => Math.max(GPS_ERROR.km, km * GPS_ERROR.mostShare);
 
 const claimsOf = trips =>
   trips.map(trip => ({ trip, openKm: trip.distanceKm, taken: [] }));
 
 function take(claim, giver, wantedKm) {
-  const km = Math.min(wantedKm, claim.openKm, giver.distanceKm);
+  const km = Math.min(wantedKm, giver.distanceKm);
   if (km > 0) {
     giver.distanceKm -= km;
-    claim.openKm -= km;
+    claim.openKm = Math.max(0, claim.openKm - km);
     claim.taken.push({ giver, km });
   }
 }
@@ -38,98 +30,117 @@ function deduct(claims, givers) {
     ([, overlapped]) => overlapped.length,
   );
   for (const [claim, overlapped] of dealings) {
-    const { trip } = claim;
-    const kmPerMs = trip.distanceKm / (trip.endAtMs - trip.startAtMs);
-    overlapped.forEach(giver =>
-      take(claim, giver, kmPerMs * sharedMs(giver, trip)),
-    );
+    for (const giver of overlapped) {
+      // An estimate's own pace is unknown.
+      const paced = giver.source === 'gap' ? claim.trip : giver;
+      const share = sharedMs(giver, claim.trip) / sharedMs(paced, paced);
+      take(claim, giver, Math.min(claim.openKm, wholeKm(paced) * share));
+    }
   }
   for (const [claim, overlapped] of dealings) {
-    overlapped.forEach(giver => take(claim, giver, Infinity));
+    overlapped.forEach(giver => take(claim, giver, claim.openKm));
+  }
+}
+
+/** A HUD drive takes in the rest of a drive that the car was read on, and what only GPS error leaves of an estimate. */
+function takeInRemainders(hudClaims, odometerTrips) {
+  for (const trip of odometerTrips) {
+    const claim = greatest(hudClaims, each => sharedMs(each.trip, trip));
+    if (!claim || sharedMs(claim.trip, trip) <= 0) {
+      continue;
+    }
+    const errorKm = Math.max(
+      gpsErrorKm(wholeKm(trip)),
+      wholeKm(claim.trip) * GPS_ERROR.usualShare,
+    );
+    if (trip.source === 'readings' || trip.distanceKm <= errorKm) {
+      take(claim, trip, Infinity);
+    }
   }
 }
 
 /** Where a HUD drive and the odometer nearly agree, the odometer is right, and the drive gets the energy that goes with it. */
-function trustOdometer(hudClaims, gaps) {
-  for (const gap of gaps.filter(each =>
-    isGpsError(each.distanceKm, each.recordedKm),
-  )) {
-    const takers = hudClaims.filter(({ taken }) =>
-      taken.some(({ giver }) => giver === gap),
-    );
-    const longest = greatest(takers, ({ trip }) => trip.distanceKm);
-    if (longest) {
-      longest.trip.distanceKm += gap.distanceKm;
-      longest.openKm += gap.distanceKm;
-      take(longest, gap, Infinity);
+function trustOdometer({ trip, openKm, taken }) {
+  const takenKm = sum(taken, ({ km }) => km);
+  const isCovered = takenKm > 0 && openKm <= gpsErrorKm(wholeKm(trip));
+  const energies = taken.map(({ giver, km }) => kwhOver(km, giver));
+  if (trip.statedKm === null) {
+    trip.distanceKm = takenKm + (isCovered ? 0 : openKm);
+  }
+  trip.energyKwh =
+    trip.statedKwh ??
+    (isCovered && !energies.includes(null) ? sum(energies) : trip.recordedKwh);
+}
+
+/** A HUD drive that was switched on or off along the way lasts as long as the car's readings of it. */
+function coverReadings({ trip, taken }, hudDrives) {
+  const parts = [
+    trip,
+    ...taken
+      .map(({ giver }) => giver)
+      .filter(
+        giver =>
+          giver.source === 'readings' &&
+          hudDrives.every(
+            drive => drive === trip || sharedMs(drive, giver) <= 0,
+          ),
+      ),
+  ];
+  Object.assign(trip, {
+    recordedStartMs: recordedStart(trip),
+    recordedEndMs: recordedEnd(trip),
+    startAtMs: min(parts, recordedStart),
+    endAtMs: max(parts, recordedEnd),
+  });
+}
+
+function settle(recorded) {
+  const trips = sort(recorded, recordedStart, trip => trip.id).map(trip => ({
+    ...trip,
+    distanceKm: wholeKm(trip),
+  }));
+  const standing = source =>
+    trips.filter(trip => trip.source === source && trip.distanceKm > 0);
+  const typed = standing('manual');
+  const odometerTrips = [...standing('readings'), ...standing('gap')];
+
+  deduct(claimsOf(typed), odometerTrips);
+  deduct(claimsOf(typed), standing('hud'));
+  const hudDrives = standing('hud');
+  const hudClaims = claimsOf(hudDrives);
+  deduct(hudClaims, odometerTrips);
+  takeInRemainders(hudClaims, odometerTrips);
+
+  for (const trip of trips) {
+    trip.distanceKm = trip.distanceKm < ROUNDING_KM ? 0 : trip.distanceKm;
+    trip.energyKwh = kwhOver(trip.distanceKm, trip);
+  }
+  for (const claim of hudClaims) {
+    trustOdometer(claim);
+    if (!claim.trip.edited) {
+      coverReadings(claim, hudDrives);
     }
   }
-  for (const { trip, openKm, taken } of hudClaims) {
-    if (isGpsError(openKm, trip.recordedKm)) {
-      const energies = taken.map(({ giver, km }) => kwhOver(km, giver));
-      trip.distanceKm = sum(taken, ({ km }) => km);
-      trip.energyKwh = energies.includes(null) ? null : sum(energies);
-    }
-  }
+  return { trips, hudClaims };
 }
 
 /**
  * Makes each kilometre count once among trips that may describe the same driving. What the owner typed stands; then
- * come the car's readings, the HUD, and last the estimates. It starts from what each source recorded, so removing a
- * trip gives its kilometres back.
+ * comes the HUD, and last the odometer. It starts from what each source recorded, so removing a trip gives its
+ * kilometres back.
  */
-export function settleOverlaps(recorded) {
-  const trips = sort(
-    recorded,
-    trip => trip.startAtMs,
-    trip => trip.id,
-  ).map(trip => ({
-    ...trip,
-    distanceKm: trip.recordedKm,
-    energyKwh: trip.recordedKwh,
-  }));
-  const [readings, hudDrives, gaps] = ['readings', 'hud', 'gap'].map(source =>
-    trips.filter(trip => trip.source === source && !trip.edited),
-  );
-  // An odometer trip that the owner edited neither gives nor takes.
-  const typed = trips.filter(
-    ({ source, edited }) => source === 'manual' || (source === 'hud' && edited),
-  );
-
-  deduct(claimsOf(typed), [...readings, ...gaps]);
-  deduct(claimsOf([...typed, ...readings]), hudDrives);
-  const hudClaims = claimsOf(hudDrives);
-  deduct(hudClaims, gaps);
-  trustOdometer(hudClaims, gaps);
-
-  for (const trip of [...readings, ...gaps]) {
-    trip.distanceKm = trip.distanceKm < ROUNDING_KM ? 0 : trip.distanceKm;
-    trip.energyKwh = kwhOver(trip.distanceKm, trip);
-  }
-  return trips;
-}
+export const settleTrips = recorded => settle(recorded).trips;
 
 /**
- * `{removed, added}`: what goes with an odometer trip that the owner edits or deletes, and what stays. The owner acts
- * on the kilometres on show, so HUD drives lose their hidden copy of those, and any that others cover are kept.
+ * The odometer's trips, less what goes with a HUD drive that the owner deletes. Readings along the way show that it was
+ * this car's drive; with none it may have been another's, and the odometer's kilometres count again.
  */
-export function withdrawal(trip, overlapping, id) {
-  const copies = overlapping.filter(
-    ({ source }) => source === 'hud' && trip.source === 'readings',
-  );
-  const coveredKm = ['readings', 'gap'].includes(trip.source)
-    ? trip.recordedKm - trip.distanceKm
-    : 0;
-  return {
-    removed: [trip, ...copies],
-    added: [
-      {
-        ...trip,
-        id,
-        recordedKm: coveredKm,
-        recordedKwh: kwhOver(coveredKm, trip),
-      },
-      ...copies.map(drive => ({ ...drive, recordedKm: drive.distanceKm })),
-    ].filter(({ recordedKm }) => recordedKm > ROUNDING_KM),
-  };
+export function deletedWithDrive(id, recorded) {
+  const { taken = [] } =
+    settle(recorded).hudClaims.find(({ trip }) => trip.id === id) ?? {};
+  if (!taken.some(({ giver }) => giver.source === 'readings')) {
+    return [];
+  }
+  taken.forEach(({ giver, km }) => (giver.statedKm = wholeKm(giver) - km));
+  return taken.map(({ giver }) => giver);
 }

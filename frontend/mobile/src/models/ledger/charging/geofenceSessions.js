@@ -1,0 +1,39 @@
+import { geofenceAt, isSameName } from './session';
+
+/**
+ * What saving a geofence means for `sessions`. It takes in those with no place yet that lie inside it, bear its name or
+ * were probably at home, `priced` or `unpriced`. Others are `atOldTariff`, if the save changes that.
+ */
+export function sessionsAffected(geofence, storedGeofences, sessions) {
+  const before = storedGeofences.find(({ id }) => id === geofence.id);
+  const geofences = [
+    geofence,
+    ...storedGeofences.filter(other => other !== before),
+  ];
+  // An owner who said "elsewhere" meant the places that there were.
+  const liesInside = session =>
+    !(before && session.placedBy === 'owner') &&
+    geofenceAt(session, geofences) === geofence;
+  const taken = sessions.filter(
+    session =>
+      session.geofenceId === null &&
+      (liesInside(session) ||
+        isSameName(session.stationName, geofence.name) ||
+        (session.placedBy === 'guess' && geofence.type === 'home')),
+  );
+  const hasOldTariff = ({ pricePerKwh, currency }) =>
+    pricePerKwh === before.pricePerKwh && currency === before.currency;
+  return {
+    priced: taken.filter(session => session.costMinor !== null),
+    unpriced: taken.filter(session => session.costMinor === null),
+    atOldTariff:
+      before && !hasOldTariff(geofence)
+        ? sessions.filter(
+            session =>
+              session.geofenceId === geofence.id &&
+              !session.costEdited &&
+              hasOldTariff(session),
+          )
+        : [],
+  };
+}

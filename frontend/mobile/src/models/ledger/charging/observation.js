@@ -1,0 +1,46 @@
+export const SMALLEST_SESSION_KWH = 0.1;
+const MOVED_KM = 0.1;
+
+/** What a reading says about charging. Where it lacks the charging state or the weather, those of `last` stand. */
+export function observe(reading, last) {
+  const { socPct, shownSocPct, chargeLimitPct, energyAddedKwh } = reading;
+  const state = reading.chargingState ?? last?.state ?? null;
+  const rangeKm = reading.rangeKm || null;
+  const kmPerPct = rangeKm && socPct ? rangeKm / socPct : 0;
+  const levelPct = shownSocPct ?? socPct;
+  return {
+    atMs: reading.takenAtMs,
+    state,
+    pluggedIn: state !== null && state !== 'Disconnected',
+    charging: state === 'Charging',
+    hasCharged: state === 'Charging' || state === 'Complete',
+    // A counter that is missing, cleared or stuck near 0 says nothing.
+    countKwh: energyAddedKwh >= SMALLEST_SESSION_KWH ? energyAddedKwh : null,
+    chargerKw: reading.chargerKw,
+    fastCharger: reading.fastCharger,
+    odometerKm: reading.odometerKm || null,
+    rangeKm,
+    // What still fits under the charge limit.
+    roomKm:
+      kmPerPct && chargeLimitPct
+        ? Math.max(0, chargeLimitPct - levelPct) * kmPerPct
+        : null,
+    // What a cold pack keeps out of its range.
+    heldBackKm: Math.max(0, levelPct - socPct) * kmPerPct,
+    outsideC: reading.outsideC ?? last?.outsideC ?? null,
+    sentryOn: reading.sentryOn === true,
+    lat: reading.lat,
+    lng: reading.lng,
+  };
+}
+
+const haveOdometers = (earlier, later) =>
+  earlier.odometerKm !== null && later.odometerKm !== null;
+
+export const moved = (earlier, later) =>
+  haveOdometers(earlier, later) &&
+  later.odometerKm - earlier.odometerKm > MOVED_KM;
+
+/** Without both odometers, a car has neither moved nor stayed put. */
+export const stayedPut = (earlier, later) =>
+  haveOdometers(earlier, later) && !moved(earlier, later);

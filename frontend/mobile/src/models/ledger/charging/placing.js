@@ -1,0 +1,102 @@
+import { stayedPut } from './observation';
+import { geofenceAt } from './session';
+import {
+  chargedAwayKm,
+  homeNear,
+  leftHomeFull,
+  mayBeAtHome,
+  noteCharge,
+} from './whereabouts';
+
+// An estimate is not split for less.
+const SMALLEST_PART_KWH = 5;
+
+/** It takes no position, since the car was not seen there. */
+const probablyAtHome = (seen, geofences) => ({
+  placedBy: 'guess',
+  geofenceId: homeNear(seen, geofences)?.id ?? null,
+});
+
+/** The place of a charge where the car was seen. With no position, a slow charger is probably the one at home. */
+export function placeOf(seen, geofences) {
+  const { lat, lng, pluggedIn } = seen;
+  const fastCharger = pluggedIn ? seen.fastCharger : null;
+  return {
+    lat,
+    lng,
+    fastCharger,
+    ...(lat === null && !fastCharger && probablyAtHome(seen, geofences)),
+  };
+}
+
+/** The observation that was made where the car last charged, or null. */
+function madeAtCharger(last, seen, unseenKwh, geofences) {
+  if (stayedPut(last, seen)) {
+    return { ...seen, lat: seen.lat ?? last.lat, lng: seen.lng ?? last.lng };
+  }
+  const stillFull =
+    seen.roomKm === 0 &&
+    (geofenceAt(seen, geofences) ||
+      !homeNear(seen, geofences) ||
+      !leftHomeFull(seen, geofences));
+  if (seen.pluggedIn || stillFull) {
+    return seen;
+  }
+  const wasWaiting = last.pluggedIn && !last.hasCharged;
+  return wasWaiting && unseenKwh === 0 ? last : null;
+}
+
+function splitEstimate(kwh, awayKwh, atHome) {
+  const homeKwh = kwh - awayKwh;
+  if (Math.min(homeKwh, awayKwh) >= SMALLEST_PART_KWH) {
+    return [{ kwh: homeKwh, ...atHome }, { kwh: awayKwh }];
+  }
+  return kwh > 0 ? [{ kwh, ...(homeKwh > awayKwh && atHome) }] : [];
+}
+
+/**
+ * Where the charging between two observations took place. Gives the `place` of the plug-in that added `latestKwh`, and
+ * the `estimates`, each `{kwh, ...place}`, that make up `unseenKwh`. `earlierKwh` was added where the car was last seen.
+ */
+export function placeCharges(book, last, seen, charges) {
+  const { geofences, habit, kwhPerKm } = book;
+  const { earlierKwh, latestKwh, unseenKwh, drivenKm } = charges;
+  const charger = madeAtCharger(last, seen, unseenKwh, geofences);
+  if (stayedPut(last, seen)) {
+    const place = placeOf(charger, geofences);
+    noteCharge(habit, mayBeAtHome(charger, geofences));
+    return { place, estimates: splitEstimate(unseenKwh, 0, place) };
+  }
+
+  const ifAway = (kwh, where) =>
+    where && !mayBeAtHome(where, geofences) ? kwh : 0;
+  const seenAwayKwh = ifAway(earlierKwh, last) + ifAway(latestKwh, charger);
+  const unplacedKwh = charger ? 0 : latestKwh;
+  const awayKwh =
+    kwhPerKm *
+    chargedAwayKm(earlierKwh > 0 ? { ...last, roomKm: 0 } : last, seen, {
+      chargedKm: (unseenKwh + unplacedKwh) / kwhPerKm,
+      drivenKm: drivenKm - seenAwayKwh / kwhPerKm,
+      habit,
+      geofences,
+    });
+  const endedAtHome = leftHomeFull(seen, geofences);
+  const latestWasAway =
+    awayKwh > unplacedKwh / 2 + (endedAtHome ? unseenKwh : 0);
+  if (charger && latestKwh > 0) {
+    noteCharge(habit, mayBeAtHome(charger, geofences));
+  } else if (endedAtHome || latestWasAway) {
+    noteCharge(habit, endedAtHome);
+  }
+
+  const atHome = probablyAtHome(seen, geofences);
+  const guess = latestWasAway ? {} : atHome;
+  return {
+    place: charger ? placeOf(charger, geofences) : guess,
+    estimates: splitEstimate(
+      unseenKwh,
+      awayKwh - (latestWasAway ? unplacedKwh : 0),
+      atHome,
+    ),
+  };
+}
