@@ -14,7 +14,7 @@ const FORECAST_MS = 14 * DAY_MS;
 const FRESH_MS = 20 * MINUTE_MS;
 const FRESH_WITHIN_PCT = 5;
 
-// A screen's clock ticks once a minute. Checks later than this were dated by a wrong clock.
+// A screen's clock ticks once a minute. Anything later than this was dated by a wrong clock.
 const CLOCK_LAG_MS = 2 * MINUTE_MS;
 
 const byCharge = (charge, nowMs) => ({
@@ -80,7 +80,10 @@ export function outlookAt(facts, atMs) {
   const movedPct = Math.round(levelPct - reading.socPct);
   const socPct = levelPct === null ? null : reading.socPct + movedPct;
 
-  const doubt = doubtAbout({ reading, charge, checks, atHome }, nowMs);
+  const doubt =
+    measuredAtMs > atMs + CLOCK_LAG_MS
+      ? { reason: 'clockChanged' }
+      : doubtAbout({ reading, charge, checks, atHome }, nowMs);
   const fresh =
     nowMs - measuredAtMs < FRESH_MS && Math.abs(movedPct) < FRESH_WITHIN_PCT;
   return {

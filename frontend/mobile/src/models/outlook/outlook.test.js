@@ -300,6 +300,12 @@ describe('doubt', () => {
     expect(seen(guarding, 'Mon 20:00', checks).doubt.reason).toBe('unchecked');
   });
 
+  test('follows from a reading that is dated in the future', () => {
+    expect(seen(read('Thu 08:00'), 'Mon 08:00').doubt.reason).toBe(
+      'clockChanged',
+    );
+  });
+
   test('goes by the age of the level, when the newest reply lacked one', () => {
     const reading = mergeLatest(
       atWork.reading,

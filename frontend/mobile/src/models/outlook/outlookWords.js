@@ -52,6 +52,8 @@ const DOUBTS = {
     times > 1
       ? `${name} was seen awake ${times} times since.`
       : `${name} was seen awake ${when(atMs, nowMs)}.`,
+  clockChanged: () =>
+    'The phone’s clock has changed, so this reading’s age is unknown.',
   unchecked: ({ uncheckedMs }, name) =>
     `${name} went unchecked for ${howLong(uncheckedMs)}.`,
 };
