@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
-import { ALERT_BADGES, WHEEL_NAMES } from '@/models/tires/tireWords';
+import { badgeOf, WHEEL_NAMES } from '@/models/tires/tireWords';
 import { capitalize } from '@/utils/text';
 import { formatPressure, pressureFigure } from '@/utils/units';
 
@@ -18,7 +18,7 @@ export default function TirePressure({
   large,
 }) {
   const { colors } = useTheme();
-  const badges = alerts.map(({ kind }) => ALERT_BADGES[kind]);
+  const badges = alerts.map(badgeOf);
   const label = [
     capitalize(WHEEL_NAMES[wheel]),
     psi === null ? 'unknown' : formatPressure(psi, units),

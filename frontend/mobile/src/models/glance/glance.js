@@ -6,7 +6,7 @@ import { API_ERRORS } from '@/models/status/apiErrors';
 import { knownAtMs } from '@/models/status/latestReading';
 import { rangeToShowKm, WHEELS } from '@/models/status/reading';
 import { describeCharge } from '@/models/status/statusWords';
-import { ALERT_BADGES, WHEEL_NAMES } from '@/models/tires/tireWords';
+import { badgeOf, WHEEL_NAMES } from '@/models/tires/tireWords';
 import { capitalize, UNKNOWN } from '@/utils/text';
 import { formatClock, formatDayAndMonth } from '@/utils/time';
 import {
@@ -55,9 +55,7 @@ const tireFacts = (reading, alerts, units) =>
     fact(reading, wheel, {
       label: capitalize(WHEEL_NAMES[wheel]),
       value: formatPressure(reading.tirePsi[wheel], units),
-      badges: alerts
-        .filter(alert => alert.wheel === wheel)
-        .map(({ kind }) => ALERT_BADGES[kind]),
+      badges: alerts.filter(alert => alert.wheel === wheel).map(badgeOf),
     }),
   );
 

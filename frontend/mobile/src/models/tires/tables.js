@@ -21,5 +21,7 @@ export const tireAlertTable = describeTable('tire_alert', {
       requiredWith: 'resolvedAtMs',
     }),
     id: column.text({ csv: 'id', required: true }),
+    // What counted as low for that wheel. Null in a leak's row, and where it was always 38 psi.
+    limitPsi: column.pressure({ csv: false }),
   },
 });

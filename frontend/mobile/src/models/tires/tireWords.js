@@ -1,9 +1,16 @@
-import { difference, min } from 'd3-array';
+import { difference, max, min } from 'd3-array';
 import { WHEELS } from '@/models/status/reading';
-import { countOf, joined } from '@/utils/text';
-import { DAY_MS, formatAge } from '@/utils/time';
+import { capitalize, countOf, joined } from '@/utils/text';
+import {
+  DAY_MS,
+  formatAge,
+  formatDuration,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@/utils/time';
 import { formatPressure } from '@/utils/units';
-import { LOW_PSI } from './tireAlerts';
+import { isPuncture } from './leakRule';
+import { limitPassedPsi } from './lowEpisode';
 
 export const WHEEL_NAMES = {
   fl: 'front left',
@@ -12,7 +19,13 @@ export const WHEEL_NAMES = {
   rr: 'rear right',
 };
 
-export const ALERT_BADGES = { slowLeak: 'slow leak', low: 'low' };
+/** A puncture is stored as a leak, and told by how fast the air went. */
+export function badgeOf(alert) {
+  if (alert.kind === 'low') {
+    return 'low';
+  }
+  return isPuncture(alert) ? 'puncture' : 'slow leak';
+}
 
 function nameWheels(alerts) {
   if (alerts.length === WHEELS.length) {
@@ -21,21 +34,36 @@ function nameWheels(alerts) {
   return joined(alerts.map(({ wheel }) => WHEEL_NAMES[wheel]));
 }
 
+function formatRoughDuration(ms) {
+  if (ms >= DAY_MS) {
+    return countOf(Math.round(ms / DAY_MS), 'day');
+  }
+  const unitMs = ms < HOUR_MS ? MINUTE_MS : HOUR_MS;
+  return formatDuration(Math.max(1, Math.round(ms / unitMs)) * unitMs);
+}
+
 function describeLeak(alert, alsoLow, units) {
-  const days = Math.round(alert.lostOverMs / DAY_MS);
-  const span = days === 0 ? 'under a day' : countOf(days, 'day');
+  const advice = isPuncture(alert)
+    ? 'Stop somewhere safe and look at it before you drive on.'
+    : 'Check it for a nail or a leaking valve.';
   return {
     alerts: [alert, ...alsoLow],
-    title: `Slow leak${alsoLow.length > 0 ? ' and low pressure' : ''}, ${WHEEL_NAMES[alert.wheel]}`,
-    message: `Down ${formatPressure(alert.lostPsi, units)} in ${span} against the other tires. Check it for a nail or a leaking valve.`,
+    title: `${capitalize(badgeOf(alert))}${alsoLow.length > 0 ? ' and low pressure' : ''}, ${WHEEL_NAMES[alert.wheel]}`,
+    message: `Down ${formatPressure(alert.lostPsi, units)} in ${formatRoughDuration(alert.lostOverMs)} against the other tires. ${advice}`,
   };
 }
 
-const describeLow = (alerts, units) => ({
-  alerts,
-  title: `Low pressure, ${nameWheels(alerts)}`,
-  message: `Fell below ${formatPressure(LOW_PSI, units)}. Add air while the tires are cold.`,
-});
+function describeLow(alerts, units) {
+  const limitsPsi = alerts.map(limitPassedPsi);
+  const cause = limitsPsi.includes(null)
+    ? 'The car shows its own pressure warning.'
+    : `Fell below ${formatPressure(max(limitsPsi), units)}.`;
+  return {
+    alerts,
+    title: `Low pressure, ${nameWheels(alerts)}`,
+    message: `${cause} Add air while the tires are cold.`,
+  };
+}
 
 /** `{title, message, alerts}` for each leaking tire, and one for all other low tires: a cold night lowers them together. */
 export function describeAlerts(alerts, units) {

@@ -21,12 +21,13 @@ export const tireAlertRepository = {
       [vehicleId],
     ),
 
-  /** The newest alert of each wheel and kind. */
+  /** Of each wheel and kind, the open alert, or else the last to have ended. */
   newest: (db, vehicleId) =>
     table.select(
       db,
       `SELECT tire_alert.* FROM (
-         SELECT id, MAX(detectedAtMs) FROM tire_alert WHERE vehicleId = ? GROUP BY wheel, kind
+         SELECT id, MAX(COALESCE(resolvedAtMs, ${Number.MAX_SAFE_INTEGER}))
+         FROM tire_alert WHERE vehicleId = ? GROUP BY wheel, kind
        ) JOIN tire_alert USING (id)`,
       [vehicleId],
     ),

@@ -13,21 +13,24 @@ const meanOf = wheel => `AVG(NULLIF(${wheel}Psi, 0)) AS ${wheel}`;
 const TIRE_COLUMNS = eachWheel(wheel => `${wheel}Psi, ${seenAtOf(wheel)}`);
 const BUCKET = 'takenAtMs / CAST(? AS INTEGER)';
 const IN_SPAN = 'FROM snapshot WHERE vehicleId = ? AND takenAtMs >= ?';
+const BEFORE_SPAN = 'FROM snapshot WHERE vehicleId = ? AND takenAtMs < ?';
+
+const newestFew = rows => `SELECT * FROM (
+  SELECT takenAtMs, ${TIRE_COLUMNS} ${rows} ORDER BY takenAtMs DESC LIMIT ${OUTLINE_NEWEST_COUNT}
+)`;
 
 export const tirePressureRepository = {
   /**
-   * Enough of the readings since `sinceMs` to judge a leak, oldest first: the first of every six hours
-   * and the newest few. They are real rows, since an average would spread an odd value over its neighbours.
+   * Enough of the readings since `sinceMs` to judge a leak, oldest first: the first of every six hours,
+   * the newest few, and the last few before. They are real rows, since an average would spread an odd value over its neighbours.
    */
   async outline(db, vehicleId, sinceMs) {
+    const span = [vehicleId, sinceMs];
     const rows = await db.query(
       `SELECT MIN(takenAtMs) AS atMs, ${TIRE_COLUMNS} ${IN_SPAN}
        GROUP BY ${BUCKET}, ${eachWheel(isKnown)}
-       UNION SELECT * FROM (
-         SELECT takenAtMs, ${TIRE_COLUMNS} ${IN_SPAN}
-         ORDER BY takenAtMs DESC LIMIT ${OUTLINE_NEWEST_COUNT}
-       ) ORDER BY atMs`,
-      [vehicleId, sinceMs, OUTLINE_BUCKET_MS, vehicleId, sinceMs],
+       UNION ${newestFew(IN_SPAN)} UNION ${newestFew(BEFORE_SPAN)} ORDER BY atMs`,
+      [...span, OUTLINE_BUCKET_MS, ...span, ...span],
     );
     return rows.map(row => ({
       takenAtMs: row.atMs,

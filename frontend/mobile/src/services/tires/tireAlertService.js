@@ -1,6 +1,8 @@
+import { mergeLatest } from '@/models/status/latestReading';
 import { LEAK_WINDOW_MS } from '@/models/tires/leakRule';
 import { reviewTires } from '@/models/tires/tireAlerts';
 import { databaseFor } from '@/repositories/core/database';
+import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
 import { tireAlertRepository } from '@/repositories/tires/tireAlertRepository';
 import { tirePressureRepository } from '@/repositories/tires/tirePressureRepository';
 import { logError } from '@/utils/errors';
@@ -8,16 +10,25 @@ import { notifyOfTireAlerts } from './tireNoticeService';
 
 /** The alert writes that follow from a reading not yet stored. Call `announce` once they are committed. */
 export async function tireAlertWrites(db, vehicle, reading) {
-  const [earlier, alerts] = await Promise.all([
+  const [outline, alerts, previous] = await Promise.all([
     tirePressureRepository.outline(
       db,
       vehicle.id,
       reading.takenAtMs - LEAK_WINDOW_MS,
     ),
     tireAlertRepository.newest(db, vehicle.id),
+    latestReadingRepository.forVehicle(db, vehicle.id),
   ]);
+  // A reply that lacks the recommended pressures must not move the limit for low.
+  const { recommendedFrontPsi, recommendedRearPsi } = mergeLatest(
+    previous,
+    reading,
+  );
   const { raised, changed, withdrawn } = reviewTires(
-    [...earlier, reading],
+    [
+      ...outline.filter(({ takenAtMs }) => takenAtMs < reading.takenAtMs),
+      { ...reading, recommendedFrontPsi, recommendedRearPsi },
+    ],
     alerts,
   );
   return {

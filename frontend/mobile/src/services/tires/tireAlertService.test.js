@@ -1,144 +1,27 @@
-import fc from 'fast-check';
 import { perWheel, WHEELS } from '@/models/status/reading';
-import { ownerDatabase } from '@/repositories/core/database';
-import { snapshotRepository } from '@/repositories/status/snapshotRepository';
-import { tireAlertRepository } from '@/repositories/tires/tireAlertRepository';
-import { tirePressureRepository } from '@/repositories/tires/tirePressureRepository';
-import { saveReading } from '@/services/status/readingService';
+import { seededRandom } from '@/utils/random';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
-import { aReading, givenOwner, ownerScope, VIN } from '@test/fixtures';
 import {
   AuthorizationStatus,
   notifications,
 } from '@test/natives/@notifee/react-native';
 import { sqliteDisk } from '@test/sqliteModule';
-import { inSensorSteps, liveThroughWeek, WEEK_START_MS } from '@test/tireWeeks';
-import { dismissTireAlerts, loadOpenTireAlerts } from './tireAlertService';
+import {
+  all,
+  dismissAll,
+  everRaised,
+  LEAKING_WEEK,
+  names,
+  nowMs,
+  open,
+  read,
+  startOver,
+} from '@test/tireSteps';
+import { inSensorSteps } from '@test/tireWeeks';
 
-const LEAKING_WEEK = [42, 41.6, 41.2, 40.7, 40.3, 39.9, 39.5];
-
-let nowMs;
-
-async function startOver() {
-  nowMs = WEEK_START_MS;
-  await ownerDatabase.erase();
-  await givenOwner();
-}
 beforeEach(startOver);
 
-/** Saves a reading for each entry: the front left's pressure, or those of the wheels not at 42. */
-async function read(pressures, { everyMs = DAY_MS, ...changes } = {}) {
-  for (const psi of pressures) {
-    nowMs += everyMs;
-    const tirePsi = {
-      ...all(42),
-      ...(typeof psi === 'number' ? { fl: psi } : psi),
-    };
-    await saveReading(aReading(nowMs, { tirePsi, ...changes }));
-  }
-  await new Promise(setImmediate);
-}
-
-const all = psi => perWheel(() => psi);
-const steps = (count, valueAt) =>
-  Array.from({ length: count }, (_, index) => valueAt(index / (count - 1)));
-const names = alerts => alerts.map(({ wheel, kind }) => `${wheel} ${kind}`);
-const open = () => loadOpenTireAlerts(ownerScope);
-const everRaised = async () =>
-  names(await tireAlertRepository.forVehicle(ownerDatabase, VIN));
-const dismissAll = async () => dismissTireAlerts(ownerScope, await open());
-
-describe('a slow leak', () => {
-  test('2.5 psi in six days is found however it is sampled', () =>
-    fc.assert(
-      fc.asyncProperty(
-        fc.constantFrom(...WHEELS),
-        fc.uniqueArray(fc.integer({ min: 1, max: 143 }), {
-          maxLength: 40,
-          size: 'max',
-        }),
-        fc.integer({ min: 4100, max: 4600 }),
-        fc.boolean(),
-        async (wheel, hours, centiPsi, dated) => {
-          await startOver();
-          for (const hour of [0, ...hours.sort((a, b) => a - b), 144]) {
-            const atMs = WEEK_START_MS + hour * HOUR_MS;
-            const lostPsi = each => (each === wheel ? (2.5 * hour) / 144 : 0);
-            await saveReading(
-              aReading(atMs, {
-                tirePsi: perWheel(each =>
-                  inSensorSteps(centiPsi / 100 - lostPsi(each)),
-                ),
-                tireSeenAtMs: all(dated ? atMs - 2 * MINUTE_MS : null),
-              }),
-            );
-          }
-          expect(await everRaised()).toEqual([`${wheel} slowLeak`]);
-          expect(await open()).toHaveLength(1);
-        },
-      ),
-      { seed: 4, numRuns: 60 },
-    ));
-
-  test.each([
-    ['two snapshots six days apart', [42, 39.5], 6 * DAY_MS],
-    [
-      'exactly 2 psi in 7 days while the others move 0.5',
-      [42.3, { fl: 40.3, fr: 41.5, rl: 42.5 }],
-      7 * DAY_MS,
-    ],
-    ['an uneven fall', [42, 41.6, 41.2, 39.5], DAY_MS],
-    ['a sudden loss', [42, 42, 39], HOUR_MS],
-    ['a loss after the very first reading', [45, 42, 42, 42], DAY_MS],
-    ['a sudden loss that a second reading confirms', [42, 42, 39, 39], HOUR_MS],
-    [
-      'a nail in a cold week',
-      steps(7, share => ({ ...all(43 - 1.5 * share), fl: 43 - 4 * share })),
-      DAY_MS,
-    ],
-    [
-      'a nail late in a warming week',
-      [42, 42, 42, 42, 42, { ...all(43), fl: 41.8 }, { ...all(44), fl: 41.6 }],
-      DAY_MS,
-    ],
-    [
-      'a car with one dead sensor',
-      LEAKING_WEEK.map(fl => ({ fl, rr: null })),
-      DAY_MS,
-    ],
-  ])('is raised by %s', async (_, pressures, everyMs) => {
-    await read(pressures, { everyMs });
-    expect(await everRaised()).toEqual(['fl slowLeak']);
-  });
-
-  test.each([
-    ['a cold week', steps(7, share => all(42 - 3 * share))],
-    [
-      'sun on one side',
-      [42, 42, { fl: 43.5, rl: 43.5 }, 42, { fr: 43.5, rr: 43.5 }],
-    ],
-    [
-      'one low reading in changing weather',
-      [42, 42, { ...all(41), fl: 38.5 }, all(41)],
-    ],
-    ['one high reading', [42, 42, 45, 42, 42]],
-    ['1.9 psi in a week', steps(8, share => 42 - 1.9 * share)],
-    ['2.5 psi in a fortnight', steps(15, share => 42 - 2.5 * share)],
-    [
-      'two small losses with a top-up between',
-      [42, 41.2, 40.4, 42, 41.2, 40.4],
-    ],
-    ['topping up the other three', [all(39.5), all(39.5), 39.5, 39.5, 39.5]],
-    [
-      'sensors with nothing to say',
-      [42, { fl: null }, all(0), all(0), all(null), 42],
-    ],
-  ])('is not raised by %s', async (_, pressures) => {
-    await read(pressures);
-    expect(await everRaised()).toEqual([]);
-    expect(notifications.shown).toEqual([]);
-  });
-
+describe('a leak’s episode', () => {
   test('one low value stands while the parked car repeats it, and is withdrawn when the sensor takes it back', async () => {
     await read(Array(7).fill(42));
     const parked = { everyMs: 7 * HOUR_MS, tireSeenAtMs: all(nowMs + HOUR_MS) };
@@ -207,42 +90,52 @@ describe('a slow leak', () => {
     expect(await everRaised()).toEqual(['fl slowLeak']);
   });
 
-  test('is judged from a few dozen rows of a week of 2,000 snapshots', async () => {
-    const week = steps(2000, share =>
-      aReading(nowMs - Math.round((1 - share) * 6.9 * DAY_MS), {
-        tirePsi: { ...all(42), fl: inSensorSteps(42 - 2.5 * share) },
-      }),
-    );
-    await ownerDatabase.commit(() => snapshotRepository.saveAll(week));
-    await read([39.5], { everyMs: MINUTE_MS });
-
+  test.each([
+    [
+      'to less than it held when warm',
+      [all(45), { ...all(45), fl: 42.6 }, 39.2],
+    ],
+    ['with no cold reading before it', [all(45), { ...all(45), fl: 42.6 }]],
+    ['of a tire that started above the others', [45, 42.6, 40.5, 39]],
+  ])('ends with a top-up %s', async (_, pressures) => {
+    await read(pressures, { everyMs: 2 * DAY_MS });
+    expect(names(await open())).toEqual(['fl slowLeak']);
+    for (const everyMs of [HOUR_MS, HOUR_MS, DAY_MS]) {
+      await read([42], { everyMs });
+      expect(await open()).toEqual([]);
+    }
     expect(await everRaised()).toEqual(['fl slowLeak']);
-    const rows = await tirePressureRepository.outline(ownerDatabase, VIN, 0);
-    expect(rows.length).toBeLessThan(36);
   });
 
-  test.each([
-    { leakPsi: 0, leastFound: 0 },
-    { leakPsi: 3, leastFound: 57 },
-  ])(
-    'of $leakPsi psi in 60 simulated weeks: $leastFound or more found, and no false alarm beyond the plain rule’s',
-    async ({ leakPsi, leastFound }) => {
-      let found = 0;
-      const seeds = fc.sample(fc.noBias(fc.nat(99_999)), {
-        seed: 7,
-        numRuns: 60,
-      });
-      for (const seed of seeds) {
-        const week = await liveThroughWeek(seed, leakPsi);
-        const leaking = leakPsi > 0 ? week.leakingWheel : null;
-        found += Number(week.alertedWheels.includes(leaking));
-        expect([leaking, ...week.plainWheels]).toEqual(
-          expect.arrayContaining(week.alertedWheels),
-        );
+  test('a line fitted across a refill does not end the next one', async () => {
+    const week = [45, 43.5, 42, 40.5, 39, 45, 44.3, 43.6, 42.9, 43.2];
+    await read(week.map(fl => ({ ...all(45), fl })));
+    expect(await everRaised()).toEqual(['fl slowLeak', 'fl slowLeak']);
+    expect(names(await open())).toEqual(['fl slowLeak']);
+  });
+
+  test('the alert of a refilled tire that leaks again stays open', async () => {
+    for (let seed = 0; seed < 15; seed++) {
+      await startOver();
+      const random = seededRandom(seed);
+      for (const readings of [9 + (seed % 5), 12]) {
+        let lostPsi = 0;
+        for (let index = 0; index < readings; index++) {
+          const everyMs = Math.round(random.between(4, 12) * HOUR_MS);
+          lostPsi += index && (1.5 * everyMs) / DAY_MS;
+          const warmPsi = 45 + random.between(0, 2);
+          const sensed = wheel =>
+            inSensorSteps(
+              random.normal(warmPsi - (wheel === 'fl' ? lostPsi : 0), 0.15),
+            );
+          await read([perWheel(sensed)], { everyMs });
+        }
       }
-      expect(found).toBeGreaterThanOrEqual(leastFound);
-    },
-  );
+      const leaks = alerts => alerts.filter(name => name.endsWith('slowLeak'));
+      expect(leaks(await everRaised())).toEqual(['fl slowLeak', 'fl slowLeak']);
+      expect(leaks(names(await open()))).toEqual(['fl slowLeak']);
+    }
+  });
 });
 
 describe('low pressure', () => {
@@ -252,6 +145,42 @@ describe('low pressure', () => {
     await read([{ ...all(38), rr: 37.9 }]);
     expect(names(await open())).toEqual(['rr low']);
   });
+
+  test('is raised below 90% of what the car recommends for that axle, also when a reply lacks it', async () => {
+    await read([{ fl: 46, fr: 46 }], {
+      recommendedFrontPsi: 50,
+      recommendedRearPsi: 42,
+    });
+    await read(
+      [
+        { fl: 38.8, fr: 45 },
+        { fl: 44, fr: 45 },
+      ],
+      { everyMs: 60 * DAY_MS },
+    );
+    expect(names(await open())).toEqual(['fl low']);
+    expect(notifications.shown).toMatchObject([
+      { body: expect.stringContaining('Fell below 45.0 psi') },
+    ]);
+
+    await read([all(50)]);
+    expect(await open()).toEqual([]);
+  });
+
+  test.each([42, null])(
+    'follows the car’s own warning with a pressure of %s',
+    async psi => {
+      await read([all(psi)], { warnedWheels: ['rr'] });
+      await read([all(psi)], { warnedWheels: null });
+      expect(names(await open())).toEqual(['rr low']);
+      expect(notifications.shown).toMatchObject([
+        { body: expect.stringContaining('its own pressure warning') },
+      ]);
+
+      await read([all(psi)], { warnedWheels: [] });
+      expect(await open()).toEqual([]);
+    },
+  );
 
   test('a tire hovering at the line is one episode', async () => {
     await read([37.7, 38.1, 37.7, 38.4, 37.7, { fl: null }]);

@@ -1,0 +1,1 @@
+export default ['ALTER TABLE tire_alert ADD COLUMN limitPsi REAL'];
