@@ -37,6 +37,7 @@ const SCREENS = {
     'plans',
     'export',
     'about',
+    'catch-awake',
     'log',
   ],
 };

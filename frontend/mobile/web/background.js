@@ -1,4 +1,4 @@
-import { runPeriodically } from '@/device/backgroundFetch.web';
+import { runPeriodically } from '@/device/backgroundFetch';
 import { runBackgroundCheck } from '@/services/status/backgroundCheckService';
 
 runPeriodically(runBackgroundCheck);

@@ -1,5 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { onNetworkChange } from '@/device/network';
 import { connectionTo } from '@/models/status/connectionNotice';
@@ -16,6 +16,7 @@ import { loadStoredStatus } from '@/services/status/storedStatusService';
 import { definePagedQuery, defineQuery } from '@/store/records';
 import {
   appOpened,
+  carShown,
   networkChanged,
   poll,
   refresh,
@@ -56,7 +57,9 @@ export function useCarPolling() {
   const { linked } = useCarAccount();
   const networkUp = useSelector(selectNetworkUp);
   const carCount = linked && networkUp ? followed.length : 0;
-  const shownId = followed.find(({ id }) => id === scope.vehicleId)?.id;
+  const shownId = carCount > 0 ? scope.vehicleId : null;
+  const isFollowed = followed.some(({ id }) => id === shownId);
+  const shown = useRef({ id: null });
 
   useEffect(
     () => onNetworkChange(up => dispatch(networkChanged(up))),
@@ -64,13 +67,22 @@ export function useCarPolling() {
   );
 
   useEffect(() => {
+    const switched = shown.current.id !== null && shown.current.id !== shownId;
+    shown.current = { id: shownId, isFollowed };
+    if (switched && isFollowed) {
+      dispatch(carShown(shownId));
+    }
+  }, [dispatch, shownId, isFollowed]);
+
+  useEffect(() => {
     if (carCount > 0) {
       return startPolling({
         onOpen: () => dispatch(appOpened()),
-        poll: () => shownId && dispatch(poll(shownId)),
+        poll: () =>
+          shown.current.isFollowed && dispatch(poll(shown.current.id)),
       });
     }
-  }, [dispatch, shownId, carCount]);
+  }, [dispatch, carCount]);
 }
 
 const ALL_WELL = { notice: null, canAsk: true, canWake: true };

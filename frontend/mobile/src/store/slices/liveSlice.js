@@ -96,6 +96,7 @@ const pollFor = cause => vehicleId =>
   showPoll({ vehicleId, cause }, onRead => pollCar(vehicleId, cause, onRead));
 
 export const poll = pollFor('open');
+export const carShown = pollFor('opening');
 export const refresh = pollFor('refresh');
 
 export const wakeOnConfirmation = vehicleId =>
@@ -117,7 +118,7 @@ export const appOpened = () => dispatch =>
     dispatch(carChanged({ vehicleId, readingOnOpen: reading }));
     await dispatch(
       wakeSentAtMs === null
-        ? pollFor('opening')(vehicleId)
+        ? carShown(vehicleId)
         : resumeWaking(vehicleId, wakeSentAtMs),
     );
   });
