@@ -23,7 +23,7 @@ const app = {
   setupFilesAfterEnv: ['./frontend/mobile/test/freshPhone.js'],
 };
 const assets = {
-  '\\.(ttf|png|tflite)$': './frontend/mobile/test/assetTransform.js',
+  '\\.(ttf|png|tflite|wav)$': './frontend/mobile/test/assetTransform.js',
 };
 
 module.exports = {

@@ -4,6 +4,7 @@ const EFFECTS = {
   nudge: 'impactMedium',
   thump: 'impactHeavy',
   success: 'notificationSuccess',
+  warning: 'notificationWarning',
   failure: 'notificationError',
 };
 

@@ -30,24 +30,12 @@ const EXPLANATIONS = {
   },
 };
 
-/**
- * Mounts `children` once precise location is allowed. Until then it says why `feature` needs it
- * and offers the way there, between `header` and `otherActions`.
- */
-export default function LocationGate({
+function Explanation({
+  permission: { verdict, ask, openSettings },
   feature,
   header,
   otherActions,
-  children,
 }) {
-  const { verdict, ask, openSettings } = usePermission('location');
-  if (verdict === 'granted') {
-    return children;
-  }
-  if (verdict === null) {
-    return <Spinner />;
-  }
-
   const { icon, title, advice } = EXPLANATIONS[verdict];
   return (
     <>
@@ -72,5 +60,27 @@ export default function LocationGate({
         <FailureNotice error={ask.error ?? openSettings.error} />
       </Page>
     </>
+  );
+}
+
+/** For location that is switched off while in use, which Android's permission does not show. */
+export function LocationOff(explanation) {
+  const permission = { ...usePermission('location'), verdict: 'unavailable' };
+  return <Explanation permission={permission} {...explanation} />;
+}
+
+/**
+ * Mounts `children` once precise location is allowed. Until then it says why `feature` needs it
+ * and offers the way there, between `header` and `otherActions`.
+ */
+export default function LocationGate({ children, ...explanation }) {
+  const permission = usePermission('location');
+  if (permission.verdict === null) {
+    return <Spinner />;
+  }
+  return permission.verdict === 'granted' ? (
+    children
+  ) : (
+    <Explanation permission={permission} {...explanation} />
   );
 }

@@ -1,7 +1,15 @@
 import { useState } from 'react';
+import { playHaptic } from '@/device/haptics';
 import useAction from '@/hooks/common/useAction';
 import { useGarage } from '@/hooks/garage';
-import { cycleChoice, resolveChoices, stepWarning } from '@/models/hud/choices';
+import {
+  chooseFigure,
+  cycleChoice,
+  resolveChoices,
+  stepWarning,
+  warnAt,
+  withChanges,
+} from '@/models/hud/choices';
 import { saveSettings } from '@/services/settings/settingsService';
 
 /** The HUD's remembered choices. A change shows at once and is stored behind it. */
@@ -12,7 +20,7 @@ export default function useHudChoices() {
   const choices = resolveChoices(stored, settings.units);
 
   function change(changes) {
-    const hud = { ...stored, ...changes };
+    const hud = withChanges(stored, changes, settings.units);
     setStored(hud);
     saving.run({ hud });
   }
@@ -23,5 +31,10 @@ export default function useHudChoices() {
     chooseTheme: themeId => change({ themeId }),
     cycle: (name, direction) => change(cycleChoice(choices, name, direction)),
     stepWarning: direction => change(stepWarning(choices, direction)),
+    chooseFigure: (slot, id) => change(chooseFigure(choices, slot, id)),
+    warnAt(speed) {
+      playHaptic('nudge');
+      change(warnAt(choices, speed));
+    },
   };
 }

@@ -8,8 +8,22 @@ import { startSpeedFeed } from '@/services/hud/speedFeedService';
 import { SECOND_MS } from '@/utils/time';
 
 // The part of a readout that cannot wait for the next second.
-const gistOf = ({ status, speed, tooFast, unitLabel, holdsTrip }) =>
-  [status, speed === null, tooFast, unitLabel, holdsTrip].join();
+const gistOf = ({
+  status,
+  speed,
+  tooFast,
+  hasPassedWarning,
+  unitLabel,
+  holdsTrip,
+}) =>
+  [
+    status,
+    speed === null,
+    tooFast,
+    hasPassedWarning,
+    unitLabel,
+    holdsTrip,
+  ].join();
 
 /**
  * Runs the sensors while the screen is on show. Every sample goes to the shared value `gauge`;

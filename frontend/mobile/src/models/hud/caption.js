@@ -5,10 +5,13 @@ const DOUBTS = {
 };
 
 function remarkOn(
-  { status, speed, tooFast },
+  { status, speed, isEstimate, tooFast },
   { unit, warns, warnAbove },
   isDemo,
 ) {
+  if (isEstimate) {
+    return { remark: `${DOUBTS.lost} · estimated`, tone: 'caution' };
+  }
   if (tooFast && warns) {
     const over = `Over ${warnAbove} ${unit.label}`;
     return { remark: isDemo ? `${over} · Demo` : over, tone: 'alarm' };
@@ -22,7 +25,8 @@ function remarkOn(
 /** The line under the numerals: the unit and any `remark`, whose `tone` is 'caution' or 'alarm'. */
 export function captionFor(gauge, choices, isDemo) {
   const { remark, tone } = remarkOn(gauge, choices, isDemo);
-  const needsUnit = gauge.speed !== null && tone !== 'alarm';
+  const needsUnit =
+    gauge.speed !== null && !gauge.isEstimate && tone !== 'alarm';
   const text = [needsUnit && choices.unit.label, remark]
     .filter(Boolean)
     .join(' · ');

@@ -6,4 +6,7 @@ export const SPEED_UNITS = {
   mi: { distance: 'mi', label: 'mph', fullScale: 120 },
 };
 
+/** The share of the dial that a speed in `unit` takes. */
+export const sweepOf = (unit, speed) => Math.min(1, speed / unit.fullScale);
+
 export const speedIn = (unit, speedMps) => fromKm(speedMps * KMH_PER_MPS, unit);

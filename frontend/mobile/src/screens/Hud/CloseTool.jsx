@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { space } from '@/config/theme';
 import { trayStyle } from './styles';
 import Tool from './Tool';
 
@@ -13,3 +15,10 @@ export default function CloseTool({ style }) {
     />
   );
 }
+
+/** Close alone, above a page that has no other controls. */
+export const CloseHeader = () => <CloseTool style={styles.alone} />;
+
+const styles = StyleSheet.create({
+  alone: { alignSelf: 'flex-start', margin: space.gap },
+});

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { HUD_INKS } from '@/components/drawings/hud/inks';
+import { GROUND } from '@/components/drawings/hud/inks';
 import { space } from '@/config/theme';
 import { DRIFT_PX } from '@/models/hud/drift';
 import CloseTool from './CloseTool';
@@ -57,7 +57,7 @@ export default function Controls({
 const styles = StyleSheet.create({
   layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   book: { left: '50%' },
-  bar: { padding: space.gap, backgroundColor: HUD_INKS.ground },
+  bar: { padding: space.gap, backgroundColor: GROUND },
   themes: { flexDirection: 'row', justifyContent: 'center', gap: space.gap },
   leading: { justifyContent: 'flex-start' },
   clearing: { flex: 1, marginVertical: DRIFT_PX, pointerEvents: 'none' },

@@ -1,26 +1,23 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { HUD_INKS } from '@/components/drawings/hud/inks';
 import { space } from '@/config/theme';
-import useNow from '@/hooks/common/useNow';
-import { useGarage } from '@/hooks/garage';
 import { DRIFT_PX, driftAt } from '@/models/hud/drift';
 import Fading from './Fading';
-import { CarFigures, DriveFigures } from './Figures';
+import { DriveRow, StatusRow } from './FigureRows';
 import Instrument from './Instrument';
 
 const HINGE_CLEARANCE = 32;
-const ROOMY_FROM = 600;
+const SMALL_FIGURES = { most: 4, leastWidth: 84 };
+const STATUS_ROW_WIDTH = 330;
 
-/** Everything that the driver reads. It mirrors, dims and drifts as one; the controls do not. */
+/** Everything that the driver reads. It mirrors and drifts as one; the controls do not. */
 export default function Face({
   shape,
   controlsVisible,
   clearing,
+  nowMs,
   ...instrument
 }) {
-  const { theme, choices, feed } = instrument;
-  const { scope } = useGarage();
-  const nowMs = useNow();
+  const { theme, choices, feed, figures } = instrument;
   const drift = driftAt(nowMs);
   const transform = [
     { translateX: drift.x },
@@ -28,17 +25,15 @@ export default function Face({
     { scaleX: choices.mirrored ? -1 : 1 },
   ];
   const arranged = ARRANGEMENTS[shape];
-  const { width, height } = useWindowDimensions();
-  const figures = {
-    theme,
-    unit: choices.unit,
-    nowMs,
-    large: Math.min(width, height) >= ROOMY_FROM,
-    inPairs: shape === 'book',
-  };
+  const { width } = useWindowDimensions();
+  const rowWidth = width - (shape === 'landscape' ? STATUS_ROW_WIDTH : 0);
+  const count = Math.min(
+    SMALL_FIGURES.most,
+    Math.floor(rowWidth / SMALL_FIGURES.leastWidth),
+  );
   // Without a half of their own, the controls take the figures' place.
   const figuresVisible = arranged.hinged || !controlsVisible;
-  const car = <CarFigures {...figures} isDemoCar={scope.isDemo} />;
+  const status = <StatusRow figures={figures} theme={theme} />;
 
   return (
     <View
@@ -50,32 +45,32 @@ export default function Face({
         { transform },
       ]}
     >
-      {shape === 'portrait' && <Fading visible={figuresVisible}>{car}</Fading>}
+      {shape === 'portrait' && (
+        <Fading visible={figuresVisible}>{status}</Fading>
+      )}
       <Instrument
         {...instrument}
         clearing={arranged.hinged ? null : clearing}
       />
       <Fading visible={figuresVisible} style={arranged.figures}>
-        {shape !== 'portrait' && car}
-        <DriveFigures {...figures} feed={feed} style={arranged.drive} />
-      </Fading>
-      {choices.brightness < 1 && (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.shade,
-            { opacity: 1 - choices.brightness },
-          ]}
+        {shape !== 'portrait' && status}
+        <DriveRow
+          figures={figures}
+          count={count}
+          gauge={feed.gauge}
+          theme={theme}
+          inPairs={shape === 'book'}
+          style={arranged.drive}
         />
-      )}
+      </Fading>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   face: { flex: 1, margin: DRIFT_PX, pointerEvents: 'none' },
-  shade: { backgroundColor: HUD_INKS.ground },
   strip: { flexDirection: 'row', justifyContent: 'space-between' },
+  stripOnTop: { flexDirection: 'column-reverse' },
   stripEnd: { flex: 1, maxWidth: 480 },
   hinged: { gap: HINGE_CLEARANCE },
   sideBySide: { flexDirection: 'row' },
@@ -88,7 +83,11 @@ const styles = StyleSheet.create({
 
 const ARRANGEMENTS = {
   portrait: {},
-  landscape: { figures: styles.strip, drive: styles.stripEnd },
+  landscape: {
+    face: styles.stripOnTop,
+    figures: styles.strip,
+    drive: styles.stripEnd,
+  },
   tabletop: {
     hinged: true,
     face: styles.hinged,

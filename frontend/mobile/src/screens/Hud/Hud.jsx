@@ -1,28 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import LocationGate from '@/components/common/LocationGate';
-import { HUD_THEMES } from '@/components/drawings/hud/themes';
-import { space } from '@/config/theme';
 import useHudChoices from '@/hooks/hud/useHudChoices';
-import CloseTool from './CloseTool';
+import { CloseHeader } from './CloseTool';
 import LiveHud from './LiveHud';
 import { DemoSwitch } from './Offers';
-import { controlsTheme } from './styles';
+import useHudTheme from './useHudTheme';
 
 export default function Hud({ navigation, route }) {
   const focused = useIsFocused();
   const choices = useHudChoices();
-  const theme = HUD_THEMES[choices.themeId];
-  const paperTheme = useMemo(() => controlsTheme(theme), [theme]);
+  const { paperTheme } = useHudTheme(choices.themeId, 'day');
   const playing = [true, 'true', '1'].includes(route.params?.demo);
   const demo = {
     playing,
     toggle: () => navigation.setParams({ demo: playing ? undefined : true }),
   };
-  const hud = <LiveHud theme={theme} choices={choices} demo={demo} />;
+  const hud = <LiveHud choices={choices} demo={demo} />;
 
   return (
     <ThemeProvider theme={paperTheme}>
@@ -33,7 +29,7 @@ export default function Hud({ navigation, route }) {
         ) : (
           <LocationGate
             feature="The HUD"
-            header={<CloseTool style={styles.close} />}
+            header={<CloseHeader />}
             otherActions={<DemoSwitch demo={demo} />}
           >
             {hud}
@@ -46,5 +42,4 @@ export default function Hud({ navigation, route }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  close: { alignSelf: 'flex-start', margin: space.gap },
 });

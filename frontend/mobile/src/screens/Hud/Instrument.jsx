@@ -5,11 +5,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import HudCanvas from '@/components/drawings/hud/HudCanvas';
-import { HUD_INKS } from '@/components/drawings/hud/inks';
 import { fitLayout } from '@/components/drawings/hud/themes';
 import { captionFor } from '@/models/hud/caption';
 import { DRIFT_PX } from '@/models/hud/drift';
 import { duckInto } from '@/models/hud/duck';
+import LargeFigure from './LargeFigure';
 
 function spokenReading(readout, caption, theme) {
   const { speed, unitLabel } = readout;
@@ -19,12 +19,19 @@ function spokenReading(readout, caption, theme) {
     .join(', ');
 }
 
-/** The drawn theme, with its caption as text in the place that the theme leaves for it. */
-export default function Instrument({ theme, choices, feed, isDemo, clearing }) {
+/** The drawn theme, with its caption and large figures as text in the places that it leaves for them. */
+export default function Instrument({
+  theme,
+  choices,
+  feed,
+  figures,
+  isDemo,
+  clearing,
+}) {
   const [size, setSize] = useState({ y: 0, ...useWindowDimensions() });
   const { layout, scale } = fitLayout(theme, size);
   const caption = captionFor(feed.readout, choices, isDemo);
-  const noticeInk = HUD_INKS[caption.tone];
+  const noticeInk = theme.inks[caption.tone];
   const [x, y] = layout.caption.centre;
   const captionStyle = {
     color: noticeInk ?? theme.inks.accent,
@@ -51,21 +58,23 @@ export default function Instrument({ theme, choices, feed, isDemo, clearing }) {
   }
 
   return (
-    <Animated.View
-      accessible
-      role="img"
-      aria-label={spokenReading(feed.readout, caption, theme)}
-      onLayout={measure}
-      style={[styles.instrument, duck]}
-    >
+    <Animated.View onLayout={measure} style={[styles.instrument, duck]}>
       <HudCanvas
         theme={theme}
         size={size}
         unit={choices.unit}
         gauge={feed.gauge}
+        warnAbove={choices.warnAbove}
+        leftShare={figures.large[0].share}
+        rightShare={figures.large[1].share}
         noticeInk={noticeInk}
       />
-      <View style={[StyleSheet.absoluteFill, styles.centred]}>
+      <View
+        accessible
+        role="img"
+        aria-label={spokenReading(feed.readout, caption, theme)}
+        style={[StyleSheet.absoluteFill, styles.centred]}
+      >
         <Text
           allowFontScaling={false}
           style={[styles.caption, captionStyle, theme.captionStyle]}
@@ -73,6 +82,16 @@ export default function Instrument({ theme, choices, feed, isDemo, clearing }) {
           {caption.text}
         </Text>
       </View>
+      {figures.large.map((figure, index) => (
+        <LargeFigure
+          key={index}
+          figure={figure}
+          theme={theme}
+          slots={layout.slots}
+          index={index}
+          scale={scale}
+        />
+      ))}
     </Animated.View>
   );
 }

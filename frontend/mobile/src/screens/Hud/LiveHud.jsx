@@ -1,15 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import EmptyState from '@/components/common/EmptyState';
+import { ThemeProvider } from 'react-native-paper';
+import { LocationOff } from '@/components/common/LocationGate';
+import Chime from '@/components/media/Chime';
+import useNow from '@/hooks/common/useNow';
 import usePosture from '@/hooks/common/usePosture';
 import useScreenAwake from '@/hooks/common/useScreenAwake';
+import useHudCar from '@/hooks/hud/useHudCar';
 import useHudFeed from '@/hooks/hud/useHudFeed';
+import useWarningCue from '@/hooks/hud/useWarningCue';
+import { arrangeFigures } from '@/models/hud/figures/arrange';
+import { demoCarOn } from '@/models/hud/figures/demoCar';
+import { CloseHeader } from './CloseTool';
 import Controls from './Controls';
 import Face from './Face';
 import KeepDriveSheet from './KeepDriveSheet';
-import Offers, { isWaiting } from './Offers';
+import Offers, { DemoSwitch, isWaiting } from './Offers';
 import TouchSurface from './TouchSurface';
 import useFadingControls from './useFadingControls';
+import useHudTheme from './useHudTheme';
+import usePalette from './usePalette';
 
 function useShape() {
   const posture = usePosture();
@@ -20,40 +30,21 @@ function useShape() {
   return width > height ? 'landscape' : 'portrait';
 }
 
-const LocationOff = () => (
-  <View style={[styles.hud, styles.untouchable]}>
-    <EmptyState
-      icon="crosshairs-off"
-      title="Location is off"
-      message="Turn on location in the phone’s settings, and the speed will appear."
-    />
-  </View>
-);
-
-export default function LiveHud({ theme, choices, demo }) {
+function FaceWithControls({ demo, ...face }) {
+  const { choices, feed } = face;
   const shape = useShape();
-  const feed = useHudFeed(demo.playing, choices);
   const controls = useFadingControls();
   const [clearing, setClearing] = useState(null);
-  const { status } = feed.readout;
-  useScreenAwake();
-
   return (
-    <View style={styles.hud}>
-      <TouchSurface controls={controls} choices={choices} />
-      {status === 'locationOff' ? (
-        <LocationOff />
-      ) : (
-        <Face
-          shape={shape}
-          theme={theme}
-          choices={choices}
-          feed={feed}
-          isDemo={demo.playing}
-          controlsVisible={controls.visible}
-          clearing={controls.visible || isWaiting(status) ? clearing : null}
-        />
-      )}
+    <>
+      <TouchSurface controls={controls} choices={choices} gauge={feed.gauge} />
+      <Face
+        {...face}
+        shape={shape}
+        isDemo={demo.playing}
+        controlsVisible={controls.visible}
+        clearing={controls.visible || isWaiting(feed.readout) ? clearing : null}
+      />
       <Controls
         shape={shape}
         controls={controls}
@@ -61,12 +52,48 @@ export default function LiveHud({ theme, choices, demo }) {
         onClearing={setClearing}
       >
         <Offers
-          status={status}
+          readout={feed.readout}
           demo={demo}
           saveError={choices.saveError}
           controlsVisible={controls.visible}
         />
       </Controls>
+    </>
+  );
+}
+
+export default function LiveHud({ choices, demo }) {
+  const feed = useHudFeed(demo.playing, choices);
+  const { readout } = feed;
+  const nowMs = useNow();
+  const ownCar = useHudCar(readout.drive);
+  const car = demo.playing ? demoCarOn(readout.drive, nowMs) : ownCar;
+  const palette = usePalette(choices, readout, car, nowMs);
+  const { theme, paperTheme } = useHudTheme(choices.themeId, palette);
+  useWarningCue(readout);
+  useScreenAwake();
+
+  return (
+    <View style={styles.hud}>
+      <ThemeProvider theme={paperTheme}>
+        {readout.status === 'locationOff' ? (
+          <LocationOff
+            feature="The HUD"
+            header={<CloseHeader />}
+            otherActions={isWaiting(readout) && <DemoSwitch demo={demo} />}
+          />
+        ) : (
+          <FaceWithControls
+            theme={theme}
+            choices={choices}
+            feed={feed}
+            figures={arrangeFigures(readout, car, choices, nowMs)}
+            nowMs={nowMs}
+            demo={demo}
+          />
+        )}
+      </ThemeProvider>
+      {readout.hasPassedWarning && choices.chimes && <Chime />}
       <KeepDriveSheet feed={feed} unit={choices.unit} />
     </View>
   );
@@ -74,5 +101,4 @@ export default function LiveHud({ theme, choices, demo }) {
 
 const styles = StyleSheet.create({
   hud: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import Notice from '@/components/common/Notice';
-import { HUD_INKS } from '@/components/drawings/hud/inks';
+import { GROUND } from '@/components/drawings/hud/inks';
 import { useGarage } from '@/hooks/garage';
 
 export function DemoSwitch({ demo: { playing, toggle } }) {
@@ -18,16 +18,21 @@ export function DemoSwitch({ demo: { playing, toggle } }) {
 }
 
 /** While there is nothing to show yet, the demo drive stays on offer after the controls fade. */
-export const isWaiting = status =>
-  status === 'searching' || status === 'locationOff';
+export const isWaiting = ({ status, drive }) =>
+  drive.startAtMs === null &&
+  (status === 'searching' || status === 'locationOff');
 
 /** The way into and out of the demo drive, and word of a choice that could not be stored. */
-export default function Offers({ status, demo, saveError, controlsVisible }) {
+export default function Offers({ readout, demo, saveError, controlsVisible }) {
   const { scope } = useGarage();
-  const browsing = demo.playing || scope.isDemo || status === 'lost';
+  // The demo would end a real drive.
+  const browsing =
+    demo.playing ||
+    (readout.drive.startAtMs === null &&
+      (scope.isDemo || readout.status === 'lost'));
   return (
     <>
-      {(isWaiting(status) || (browsing && controlsVisible)) && (
+      {(isWaiting(readout) || (browsing && controlsVisible)) && (
         <DemoSwitch demo={demo} />
       )}
       {saveError && controlsVisible && (
@@ -40,6 +45,6 @@ export default function Offers({ status, demo, saveError, controlsVisible }) {
 }
 
 const styles = StyleSheet.create({
-  button: { backgroundColor: HUD_INKS.ground },
+  button: { backgroundColor: GROUND },
   failure: { width: 230 },
 });

@@ -31,7 +31,7 @@ export default function Tool({
         <Icon source={icon} size={22} color={ink} />
         {caption && (
           <Text
-            variant="labelMedium"
+            variant="labelSmall"
             maxFontSizeMultiplier={1.2}
             numberOfLines={1}
             style={{ color: ink }}

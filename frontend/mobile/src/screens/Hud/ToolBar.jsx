@@ -1,38 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { space } from '@/config/theme';
+import FigureSheet from './FigureSheet';
 import { trayStyle } from './styles';
 import Tool from './Tool';
+import WarningTools from './WarningTools';
 
-function WarningStepper({ choices: { warnAbove, unit, stepWarning } }) {
-  return (
-    <View style={trayStyle}>
-      <Tool
-        icon="minus"
-        label="Lower the warning"
-        onPress={() => stepWarning(-1)}
-      />
-      <Text
-        variant="titleSmall"
-        maxFontSizeMultiplier={1.2}
-        style={styles.limit}
-      >
-        {`Warn over ${warnAbove} ${unit.label}`}
-      </Text>
-      <Tool
-        icon="plus"
-        label="Raise the warning"
-        onPress={() => stepWarning(1)}
-      />
-    </View>
-  );
-}
+const PALETTES = {
+  auto: { icon: 'theme-light-dark', caption: 'Auto' },
+  night: { icon: 'weather-night', caption: 'Night' },
+  day: { icon: 'white-balance-sunny', caption: 'Day' },
+};
 
 export default function ToolBar({ choices }) {
   const navigation = useNavigation();
   const { unit, mirrored, warns, cycle } = choices;
-  const brightness = `${Math.round(choices.brightness * 100)}%`;
+  const [choosingFigures, setChoosingFigures] = useState(false);
+  const palette = PALETTES[choices.palette];
   const tools = [
     {
       icon: 'speedometer',
@@ -48,10 +33,15 @@ export default function ToolBar({ choices }) {
       onPress: () => cycle('mirrored'),
     },
     {
-      icon: 'brightness-6',
-      label: `Brightness: ${brightness}`,
-      caption: brightness,
-      onPress: () => cycle('brightness'),
+      ...palette,
+      label: `Colours: ${palette.caption}`,
+      onPress: () => cycle('palette'),
+    },
+    {
+      icon: 'view-split-vertical',
+      label: 'Choose the large figures',
+      caption: 'Figures',
+      onPress: () => setChoosingFigures(true),
     },
     {
       icon: 'alert-circle-outline',
@@ -71,11 +61,17 @@ export default function ToolBar({ choices }) {
   return (
     <View style={styles.bar}>
       <View style={[trayStyle, styles.tools]}>
-        {tools.map(tool => (
-          <Tool key={tool.icon} style={styles.tool} {...tool} />
+        {tools.map((tool, index) => (
+          <Tool key={index} style={styles.tool} {...tool} />
         ))}
       </View>
-      {warns && <WarningStepper choices={choices} />}
+      {warns && <WarningTools choices={choices} />}
+      {choosingFigures && (
+        <FigureSheet
+          choices={choices}
+          onDismiss={() => setChoosingFigures(false)}
+        />
+      )}
     </View>
   );
 }
@@ -87,7 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.gap,
   },
-  tools: { width: '100%', maxWidth: 374, gap: 2 },
+  // Narrow enough to share a row with the warning's tools on the smallest phone in landscape.
+  tools: { flexGrow: 1, flexBasis: 300, maxWidth: 400 },
   tool: { flex: 1 },
-  limit: { minWidth: 140, textAlign: 'center' },
 });

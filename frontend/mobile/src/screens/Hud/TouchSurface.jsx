@@ -2,15 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
+  useLongPressGesture,
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { canWarnAt } from '@/models/hud/choices';
 
 const SWIPE_PX = 48;
+const LONG_PRESS_MS = 700;
 const ACTIVATE = [{ name: 'activate' }];
 
-/** The whole display as one target: a tap shows or hides the controls, and a swipe changes the theme. */
-export default function TouchSurface({ controls, choices }) {
+/**
+ * The whole display as one target: a tap shows or hides the controls, a swipe changes the theme,
+ * and a long press sets the warning to the speed on show.
+ */
+export default function TouchSurface({ controls, choices, gauge }) {
   const tap = useTapGesture({
     disableReanimated: true,
     onActivate: controls.toggle,
@@ -24,9 +30,23 @@ export default function TouchSurface({ controls, choices }) {
       }
     },
   });
+  const hold = useLongPressGesture({
+    disableReanimated: true,
+    minDuration: LONG_PRESS_MS,
+    // A finger wanders in a moving car.
+    maxDistance: SWIPE_PX / 2,
+    onActivate() {
+      const { speed } = gauge.get();
+      if (canWarnAt(speed)) {
+        choices.warnAt(speed);
+      } else {
+        controls.reveal();
+      }
+    },
+  });
 
   return (
-    <GestureDetector gesture={useCompetingGestures(swipe, tap)}>
+    <GestureDetector gesture={useCompetingGestures(swipe, hold, tap)}>
       <View
         accessible
         role="button"

@@ -9,6 +9,7 @@ export const controlsTheme = ({ inks }) => ({
     ...darkTheme.colors,
     primary: inks.accent,
     secondary: inks.accent,
+    onSurface: inks.figure,
     onPrimary: '#000000',
   },
 });

@@ -6,6 +6,7 @@ import interLight from '@/assets/fonts/Inter-Light.ttf';
 import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
 import oxanium from '@/assets/fonts/Oxanium-SemiBold.ttf';
 import useHudFrame from '@/hooks/hud/useHudFrame';
+import { sweepOf } from '@/models/hud/speedUnits';
 import bakeSprite from './bakeSprite';
 import { fitLayout } from './themes';
 
@@ -26,21 +27,33 @@ function PosedScene({
   typefaces,
   unit,
   frame,
+  warnAbove,
+  leftShare,
+  rightShare,
   noticeInk,
 }) {
-  const { build, pose, Scene } = theme;
+  const { build, pose, Scene, inks } = theme;
   const { art, rig } = useMemo(
     () =>
       build(layout, {
         typefaces,
         unit,
+        inks,
         bake: layers => bakeSprite(density, layers),
       }),
-    [build, layout, density, typefaces, unit],
+    [build, layout, density, typefaces, unit, inks],
   );
   const posed = useDerivedValue(() => pose(frame.get(), rig));
   return (
-    <Scene art={art} live={name => select(posed, name)} noticeInk={noticeInk} />
+    <Scene
+      art={art}
+      live={name => select(posed, name)}
+      shares={[leftShare, rightShare]}
+      warning={
+        warnAbove && { speed: warnAbove, sweep: sweepOf(unit, warnAbove) }
+      }
+      noticeInk={noticeInk}
+    />
   );
 }
 
@@ -60,7 +73,7 @@ function HudCanvas({ theme, size, gauge, ...rest }) {
       <Group transform={fitted}>
         {typefaces && (
           <PosedScene
-            key={theme.name}
+            key={theme.key}
             theme={theme}
             layout={layout}
             density={scale * PixelRatio.get()}

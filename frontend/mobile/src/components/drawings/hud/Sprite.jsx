@@ -7,7 +7,7 @@ import {
 
 // A sprite that stays where it was baked lies on whole pixels, and is simply copied.
 export const COPIED = { filter: FilterMode.Nearest, mipmap: MipmapMode.None };
-const SMOOTHED = { ...COPIED, filter: FilterMode.Linear };
+export const SMOOTHED = { ...COPIED, filter: FilterMode.Linear };
 const REFLECTED = [{ scaleX: -1 }];
 
 export default function Sprite({ of: { image, rect }, ...rest }) {

@@ -21,6 +21,12 @@ export function polar(radius, degrees) {
 export const times = (count, make) =>
   Array.from({ length: count }, (_, index) => make(index));
 
+/** A point, and its reflection across the middle. */
+export const mirrored = (x, y) => [
+  [x, y],
+  [-x, y],
+];
+
 /** Each outline, and its reflection across the middle. */
 export const bothSides = outlines =>
   outlines.flatMap(points => [points, points.map(([x, y]) => [-x, y])]);
@@ -31,6 +37,14 @@ const pathOf = (outlines, ending) =>
 /** SVG path data from lists of points, left open or closed. */
 export const linesPath = outlines => pathOf(outlines, '');
 export const shapesPath = outlines => pathOf(outlines, 'Z');
+
+/** A bar with round ends, about the middle. */
+export function pillPath(width, height) {
+  const radius = height / 2;
+  const x = width / 2 - radius;
+  const end = `A${radius},${radius} 0 0 1`;
+  return `M${-x},${-radius}H${x}${end} ${x},${radius}H${-x}${end} ${-x},${-radius}Z`;
+}
 
 /** An arc about the middle, in two halves so that it may be a whole circle. */
 export function arcPath(radius, fromDeg = 0, toDeg = 360) {

@@ -1,17 +1,17 @@
-import { HUD_INKS } from './inks';
 import { setCentred } from './lettering';
 
-/** The part of a pose that shows the speed: dashes when it is unknown, red when too fast. */
-export function poseNumerals({ speed, tooFast }, metrics, centre, ink) {
+/** The part of a pose that shows the speed: dashes when unknown, red when too fast, hollow when estimated. */
+export function poseNumerals(gauge, { metrics, centre, inks }) {
   'worklet';
-  if (speed === null) {
-    return {
-      numerals: setCentred(metrics, '– –', centre),
-      numeralInk: HUD_INKS.unknown,
-    };
-  }
+  const { speed, tooFast, isEstimate } = gauge;
+  const known = speed !== null;
+  const numerals = setCentred(metrics, known ? String(speed) : '– –', centre);
+  const speedInk = tooFast ? inks.alarm : inks.numeral;
+  const ink = known ? speedInk : inks.unknown;
   return {
-    numerals: setCentred(metrics, String(speed), centre),
-    numeralInk: tooFast ? HUD_INKS.alarm : ink,
+    numerals,
+    numeralInk: isEstimate ? inks.hollow : ink,
+    outline: isEstimate ? numerals : [],
+    outlineInk: ink,
   };
 }

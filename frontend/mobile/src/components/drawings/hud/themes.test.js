@@ -24,6 +24,9 @@ jest.mock('@shopify/react-native-skia', () => {
 
 const MARGIN = 12;
 const FAINT_GLOW = 24;
+const TEXT_INKS = 'numeral figure accent quiet caution alarm unknown'.split(
+  ' ',
+);
 const unit = SPEED_UNITS.km;
 const typefaces = {};
 
@@ -40,6 +43,7 @@ const build = (theme, layout = theme.layouts[0]) =>
   theme.build(layout, {
     typefaces,
     unit,
+    inks: theme.palettes.day,
     bake: layers => bakeSprite(1, layers),
   });
 
@@ -58,7 +62,7 @@ function frameAt(kmh, { reducedMotion = false, ...rest } = {}) {
 }
 
 /** Draws a pose, and sums its light inside the layout and around it. */
-async function lightOf({ Scene }, layout, art, pose) {
+async function lightOf({ Scene }, layout, art, pose, props) {
   const [width, height] = [
     layout.width + 2 * MARGIN,
     layout.height + 2 * MARGIN,
@@ -67,7 +71,12 @@ async function lightOf({ Scene }, layout, art, pose) {
   const image = await drawOffscreen(
     surface,
     <Group transform={[{ translateX: width / 2 }, { translateY: height / 2 }]}>
-      <Scene art={art} live={name => pose[name]} />
+      <Scene
+        art={art}
+        live={name => pose[name]}
+        shares={[null, null]}
+        {...props}
+      />
     </Group>,
   );
   const pixels = image.readPixels();
@@ -87,6 +96,14 @@ async function lightOf({ Scene }, layout, art, pose) {
   return sums;
 }
 
+/** As WCAG defines it. */
+function contrastOnBlack(ink) {
+  const [red, green, blue] = Skia.Color(ink).map(
+    part => ((part + 0.055) / 1.055) ** 2.4,
+  );
+  return (0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05) / 0.05;
+}
+
 describe.each(THEME_IDS)('%s', id => {
   const theme = HUD_THEMES[id];
 
@@ -99,13 +116,54 @@ describe.each(THEME_IDS)('%s', id => {
         const pose = {
           ...theme.pose(frameAt(kmh), rig),
           numerals: [],
-          spareZeros: [],
         };
         const { inside, outside } = await lightOf(theme, layout, art, pose);
         expect({ kmh, outside }).toEqual({ kmh, outside: 0 });
         expect(inside).toBeGreaterThan(before);
         before = inside;
       }
+    },
+  );
+
+  test.each(theme.layouts)(
+    'fills its meters and marks any warning speed inside $width × $height',
+    async layout => {
+      const { art, rig } = build(theme, layout);
+      const pose = theme.pose(frameAt(0), rig);
+      const lightWith = props => lightOf(theme, layout, art, pose, props);
+      const low = await lightWith({ shares: [0.2, 0] });
+      const high = await lightWith({ shares: [0.2, 1] });
+      expect(high.inside).toBeGreaterThan(low.inside);
+      for (const warning of [
+        { speed: 10, sweep: 0.05 },
+        { speed: 250, sweep: 1 },
+      ]) {
+        const marked = await lightWith({ shares: [0.2, 1], warning });
+        expect(marked.inside).toBeGreaterThan(high.inside);
+        expect(marked.outside).toBe(0);
+      }
+    },
+  );
+
+  test('draws an estimate hollow', () => {
+    const { rig } = build(theme);
+    const [measured, estimated] = [false, true].map(isEstimate =>
+      theme.pose(frameAt(73, { isEstimate }), rig),
+    );
+    expect(measured.numerals).toHaveLength(2);
+    expect(measured.outline).toEqual([]);
+    expect(estimated.outline).toEqual(measured.numerals);
+    expect(contrastOnBlack(estimated.numeralInk)).toBeLessThan(1.5);
+  });
+
+  test.each(TEXT_INKS)(
+    'has its %s ink dimmer by night, and still legible',
+    name => {
+      const { day, night } = theme.palettes;
+      expect(contrastOnBlack(night[name])).toBeLessThan(
+        contrastOnBlack(day[name]),
+      );
+      expect(contrastOnBlack(night[name])).toBeGreaterThanOrEqual(4.5);
     },
   );
 

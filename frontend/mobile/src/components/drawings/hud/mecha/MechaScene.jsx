@@ -1,15 +1,18 @@
 import { Glyphs, Group, Path } from '@shopify/react-native-skia';
+import Meters from '../Meters';
+import SpeedNumerals from '../SpeedNumerals';
 import Sprite, { SpritePair } from '../Sprite';
-import inks from './inks';
+import WarningLine, { uncoveredLegend } from './WarningLine';
 
-export default function MechaScene({ art, live, noticeInk }) {
-  const { tape, smallFont, numeralFont } = art;
+export default function MechaScene({ art, live, shares, warning, noticeInk }) {
+  const { inks, tape, smallFont, numeralFont } = art;
   return (
     <>
       <Sprite of={art.backdrop} blendMode="src" />
       {art.segments.map((segment, index) => (
         <SpritePair key={index} of={segment} opacity={live(`light${index}`)} />
       ))}
+      <Meters of={art.meters} shares={shares} />
       <Sprite of={art.thrust} clip={live('thrustWindow')} />
       <Group clip={tape.window}>
         <Group transform={live('tapeShift')}>
@@ -26,22 +29,18 @@ export default function MechaScene({ art, live, noticeInk }) {
         path={noticeInk ? art.noticePlate : art.unitPlate}
         color={noticeInk ?? inks.accent}
       />
-      <Glyphs font={smallFont} glyphs={art.legend} color={inks.quiet} />
+      <Glyphs
+        font={smallFont}
+        glyphs={uncoveredLegend(art, warning)}
+        color={inks.quiet}
+      />
       <Glyphs
         font={art.headingFont}
         glyphs={live('heading')}
         color={inks.figure}
       />
-      <Glyphs
-        font={numeralFont}
-        glyphs={live('spareZeros')}
-        color={inks.unlit}
-      />
-      <Glyphs
-        font={numeralFont}
-        glyphs={live('numerals')}
-        color={live('numeralInk')}
-      />
+      {warning && <WarningLine art={art} warning={warning} />}
+      <SpeedNumerals font={numeralFont} live={live} />
     </>
   );
 }

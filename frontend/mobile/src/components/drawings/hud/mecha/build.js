@@ -1,8 +1,9 @@
 import { bothSides, shapesPath, times } from '../geometry';
-import { HUD_INKS } from '../inks';
 import { createLettering, setCentred } from '../lettering';
-import { armourLayers, housingLayers, platePath } from './frame';
-import inks from './inks';
+import { buildMeters } from '../Meters';
+import { buildBadge } from '../WarningBadge';
+import { meterLayers } from './bay';
+import { armourLayers, BADGE_PATH, housingLayers, platePath } from './frame';
 import { buildTape } from './tape';
 
 export const SEGMENT_COUNT = 16;
@@ -11,9 +12,9 @@ const FIRST_RED_SEGMENT = 12;
 const SEGMENT_FILL = 0.68;
 const LABELLED_SHARES = [0.25, 0.5, 0.75, 1];
 
-const barSegments = bar =>
+const barSegments = (bar, inks) =>
   times(SEGMENT_COUNT, index => ({
-    ink: index < FIRST_RED_SEGMENT ? inks.accent : HUD_INKS.alarm,
+    ink: index < FIRST_RED_SEGMENT ? inks.accent : inks.alarm,
     outlines: [
       [
         ...bar.edge((index + 1 - SEGMENT_FILL) / SEGMENT_COUNT),
@@ -47,43 +48,51 @@ const litLayers = ({ ink, outlines }) => [
   { path: shapesPath(outlines), ink },
 ];
 
-const setLegend = ({ bar, thrust }, metrics, unit) => [
-  ...LABELLED_SHARES.flatMap(share =>
-    bar
-      .labels(bar.edge(share))
-      .flatMap(at => setCentred(metrics, String(share * unit.fullScale), at)),
-  ),
-  ...setCentred(metrics, 'BRAKE', [-thrust.halfWidth - 30, thrust.y]),
-  ...setCentred(metrics, 'ACCEL', [thrust.halfWidth + 30, thrust.y]),
-];
+/** The scale's figures and the thrust bar's words, each as its `glyphs` and where they are `at`. */
+const setLegend = ({ bar, thrust }, metrics, unit) =>
+  [
+    ...LABELLED_SHARES.flatMap(share =>
+      bar
+        .labels(bar.edge(share))
+        .map(at => [String(share * unit.fullScale), at]),
+    ),
+    ['BRAKE', [-thrust.halfWidth - 30, thrust.y]],
+    ['ACCEL', [thrust.halfWidth + 30, thrust.y]],
+  ].map(([text, at]) => ({ at, glyphs: setCentred(metrics, text, at) }));
 
-export default function buildMecha(layout, { typefaces, unit, bake }) {
+export default function buildMecha(layout, kit) {
+  const { typefaces, unit, inks, bake } = kit;
   const numerals = createLettering(typefaces, 'angular', layout.numerals.size);
   const heading = createLettering(typefaces, 'angular', 21, 0.05);
   const small = createLettering(typefaces, 'angular', 13, 0.05);
-  const segments = barSegments(layout.bar);
+  const segments = barSegments(layout.bar, inks);
   const cells = thrustCells(layout.thrust);
   return {
     art: {
+      inks,
+      bar: layout.bar,
       numeralFont: numerals.font,
       headingFont: heading.font,
       smallFont: small.font,
       backdrop: bake([
-        ...armourLayers(layout.armour),
-        ...housingLayers(layout.housing),
+        ...armourLayers(layout.armour, inks),
+        ...housingLayers(layout.housing, inks),
         ...segments.map(unlitLayer),
         unlitLayer({ ink: inks.accent, outlines: cells }),
       ]),
       segments: segments.map(segment => bake(litLayers(segment))),
       thrust: bake([{ path: shapesPath(bothSides(cells)), ink: inks.figure }]),
-      tape: buildTape(layout.tape, bake),
+      tape: buildTape(layout.tape, kit),
       unitPlate: platePath(layout.caption, 4.4),
       noticePlate: platePath(layout.caption, 12),
       legend: setLegend(layout, small.metrics, unit),
+      meters: buildMeters(layout, meterLayers, kit),
+      badge: buildBadge(BADGE_PATH, 'angular', kit),
     },
     rig: {
       metrics: numerals.metrics,
       centre: layout.numerals.centre,
+      inks,
       thrust: layout.thrust,
       tape: {
         y: layout.tape.y,

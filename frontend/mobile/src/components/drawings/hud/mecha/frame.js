@@ -1,5 +1,4 @@
 import { bothSides, linesPath, shapesPath, times } from '../geometry';
-import inks from './inks';
 
 const CHAMFER = 26;
 
@@ -12,7 +11,7 @@ const corner = (x, y, inward, reachX, reachY) => [
 ];
 
 /** The box around the numerals, with a lit clamp on each corner. */
-export function housingLayers({ halfWidth, top, bottom }) {
+export function housingLayers({ halfWidth, top, bottom }, inks) {
   const corners = (reachX, reachY) => [
     corner(halfWidth, top, 1, reachX, reachY),
     corner(halfWidth, bottom, -1, reachX, reachY).reverse(),
@@ -27,7 +26,7 @@ export function housingLayers({ halfWidth, top, bottom }) {
 }
 
 /** The outer frame: four brackets, each with a stud and ending in hazard stripes. */
-export function armourLayers({ x, y, reachX, reachY }) {
+export function armourLayers({ x, y, reachX, reachY }, inks) {
   const atEachCorner = outlinesFor =>
     bothSides([1, -1].flatMap(inward => outlinesFor(-inward * y, inward)));
   const brackets = atEachCorner((edge, inward) => [
@@ -51,6 +50,8 @@ export function armourLayers({ x, y, reachX, reachY }) {
     { path: shapesPath(trim), ink: inks.line },
   ];
 }
+
+export const BADGE_PATH = 'M-17,-12H17L23,0L17,12H-17L-23,0Z';
 
 /** The plate on which the caption stands. */
 export function platePath({ centre: [, y], size }, widthEm) {

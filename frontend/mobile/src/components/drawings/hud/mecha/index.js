@@ -1,16 +1,18 @@
-import { HUD_INKS } from '../inks';
+import { GROUND } from '../inks';
 import build from './build';
-import inks from './inks';
 import layouts from './layouts';
 import Scene from './MechaScene';
+import palettes from './palettes';
 import pose from './pose';
 
 export default {
   name: 'Mecha',
   fontFamily: 'Oxanium-SemiBold',
-  inks,
+  // Oxanium's digits stand this much higher in their line than Inter's.
+  fontRiseEm: 0.1,
+  palettes,
   // The caption stands on a lit plate.
-  captionStyle: { color: HUD_INKS.ground, textTransform: 'uppercase' },
+  captionStyle: { color: GROUND, textTransform: 'uppercase' },
   layouts,
   build,
   pose,

@@ -1,7 +1,6 @@
 import { onCompass } from '@/utils/angles';
 import { linesPath, shapesPath, times } from '../geometry';
 import { setCentred } from '../lettering';
-import inks from './inks';
 
 const PX_PER_DEGREE = 3;
 const TICK_DEG = 5;
@@ -10,7 +9,7 @@ const LABELS_EACH_SIDE = 4;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
 // The ticks repeat from label to label, so a strip little wider than the window serves every heading.
-export function buildTape({ y, halfWidth }, bake) {
+export function buildTape({ y, halfWidth }, { inks, bake }) {
   const reachDeg = (LABELS_EACH_SIDE + 1) * LABEL_DEG;
   const ticks = times((2 * reachDeg) / TICK_DEG + 1, index => {
     const degrees = index * TICK_DEG - reachDeg;

@@ -5,11 +5,15 @@ import {
   Points,
   Vertices,
 } from '@shopify/react-native-skia';
+import { polar } from '../geometry';
+import Meters from '../Meters';
+import SpeedNumerals from '../SpeedNumerals';
 import Sprite, { COPIED } from '../Sprite';
-import inks from './inks';
-import { TRAIL_STRETCHES } from './trail';
+import WarningBadge from '../WarningBadge';
+import { degreesAt } from './dial';
 
-export default function ScopeScene({ art, live }) {
+export default function ScopeScene({ art, live, shares, warning }) {
+  const { inks } = art;
   const [translateX, translateY] = art.dialCentre;
   return (
     <>
@@ -29,7 +33,7 @@ export default function ScopeScene({ art, live }) {
           opacity={live('needleLight')}
           transform={live('needleTurn')}
         />
-        {TRAIL_STRETCHES.map(({ name, width, ink }) => (
+        {art.trail.map(({ name, width, ink }) => (
           <Points
             key={name}
             mode="points"
@@ -42,18 +46,23 @@ export default function ScopeScene({ art, live }) {
         <Sprite of={art.peak} transform={live('peakPlace')} />
         <Sprite of={art.dot} transform={live('dotPlace')} />
         <Glyphs font={art.scaleFont} glyphs={art.scale} color={inks.quiet} />
+        {warning && (
+          <WarningBadge
+            of={art.badge}
+            scale={art.badgeScale}
+            speed={warning.speed}
+            at={polar(art.badgeRadius, degreesAt(warning.sweep))}
+          />
+        )}
       </Group>
+      <Meters of={art.meters} shares={shares} />
       <Glyphs font={art.nameFont} glyphs={art.names} color={inks.quiet} />
       <Glyphs
         font={art.figureFont}
         glyphs={live('figures')}
         color={inks.accent}
       />
-      <Glyphs
-        font={art.numeralFont}
-        glyphs={live('numerals')}
-        color={live('numeralInk')}
-      />
+      <SpeedNumerals font={art.numeralFont} live={live} />
     </>
   );
 }

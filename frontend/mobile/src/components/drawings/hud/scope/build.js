@@ -1,21 +1,25 @@
-import { polar, times } from '../geometry';
+import { pillPath, polar, times } from '../geometry';
 import { createLettering, setCentred } from '../lettering';
+import { buildMeters } from '../Meters';
+import { buildBadge } from '../WarningBadge';
 import {
   degreesAt,
-  DOT_LAYERS,
+  dotLayers,
   FULL_SCALE_G,
   litRingLayers,
   needleLayers,
-  PEAK_LAYERS,
+  peakLayers,
   RADII,
   ringLayers,
   scopeLayers,
 } from './dial';
-import inks from './inks';
+import { meterLayers } from './meter';
+import { trailStretches } from './trail';
 
 const SPEED_PER_LABEL = 20;
 // Room for the dot and the peak mark, which hard braking puts on the scope's rim.
 const RIM_CLEARANCE = 19;
+const FULL_BADGE_FROM_RADIUS = 130;
 const FIGURE_NAMES = ['FORWARD', 'LATERAL', 'PEAK'];
 
 const setScale = (metrics, radius, steps) =>
@@ -38,41 +42,49 @@ const figureCentres = ({ centre: [x, y], pitch, stacked }) =>
     stacked ? [x, y + offset] : [x + offset, y],
   );
 
-export default function buildScope(layout, { typefaces, unit, bake }) {
-  const { dial, figures } = layout;
+export default function buildScope(layout, kit) {
+  const { typefaces, unit, inks, bake } = kit;
+  const { dial, forces } = layout;
   const { radius } = dial;
   const letter = (size, trackingEm) =>
     createLettering(typefaces, 'strong', size, trackingEm);
   const numerals = letter(layout.numerals.size, -0.03);
-  const figure = letter(figures.size);
+  const figure = letter(forces.size);
   const name = letter(11, 0.12);
   const scale = letter(Math.max(9, radius * 0.07), -0.02);
   const steps = unit.fullScale / SPEED_PER_LABEL;
-  const centres = figureCentres(figures);
+  const centres = figureCentres(forces);
 
   return {
     art: {
+      inks,
+      badgeRadius: radius * RADII.badge,
+      badgeScale: Math.min(1, radius / FULL_BADGE_FROM_RADIUS),
       dialCentre: dial.centre,
       numeralFont: numerals.font,
       figureFont: figure.font,
       nameFont: name.font,
       scaleFont: scale.font,
       backdrop: bake([
-        ...scopeLayers(radius),
+        ...scopeLayers(radius, inks),
         ...ringLayers(radius, steps, { ink: inks.unlit }),
       ]),
-      litRing: bake(litRingLayers(radius, steps)),
-      needle: bake(needleLayers(radius)),
-      dot: bake(DOT_LAYERS),
-      peak: bake(PEAK_LAYERS),
+      litRing: bake(litRingLayers(radius, steps, inks)),
+      needle: bake(needleLayers(radius, inks)),
+      dot: bake(dotLayers(inks)),
+      peak: bake(peakLayers(inks)),
+      trail: trailStretches(inks),
+      meters: buildMeters(layout, meterLayers, kit),
+      badge: buildBadge(pillPath(42, 24), 'strong', kit),
       scale: setScale(scale.metrics, radius, steps),
       names: centres.flatMap(([x, y], index) =>
-        setCentred(name.metrics, FIGURE_NAMES[index], [x, y + figures.size]),
+        setCentred(name.metrics, FIGURE_NAMES[index], [x, y + forces.size]),
       ),
     },
     rig: {
       metrics: numerals.metrics,
       centre: layout.numerals.centre,
+      inks,
       figureMetrics: figure.metrics,
       figureCentres: centres,
       radius,

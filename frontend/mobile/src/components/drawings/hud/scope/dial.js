@@ -1,12 +1,18 @@
 import { arcPath, linesPath, polar, shapesPath, times } from '../geometry';
-import inks from './inks';
+import { GROUND } from '../inks';
 
 export const FULL_SCALE_G = 0.75;
 const RING_COUNT = 3;
 const TICK_COUNT = 60;
 
 /** Radii, as shares of the dial's. */
-export const RADII = { scope: 0.66, labels: 0.765, ticks: 0.86, rim: 0.975 };
+export const RADII = {
+  scope: 0.66,
+  labels: 0.765,
+  ticks: 0.86,
+  badge: 0.95,
+  rim: 0.975,
+};
 
 /** Where a share of the speed scale lies on the ring. */
 export function degreesAt(share) {
@@ -32,7 +38,7 @@ export function ringLayers(radius, steps, look) {
   ];
 }
 
-export function litRingLayers(radius, steps) {
+export function litRingLayers(radius, steps, inks) {
   const gradient = {
     inks: [inks.deep, inks.accent, inks.figure],
     along: spoke(-1.2 * radius, 1.7 * radius, 65),
@@ -44,7 +50,7 @@ export function litRingLayers(radius, steps) {
 }
 
 /** The scope's glass, with a ring every quarter g. */
-export function scopeLayers(dialRadius) {
+export function scopeLayers(dialRadius, inks) {
   const radius = dialRadius * RADII.scope;
   const rings = times(RING_COUNT, index =>
     arcPath((radius * (index + 1)) / RING_COUNT),
@@ -52,14 +58,14 @@ export function scopeLayers(dialRadius) {
   const marks = times(24, index =>
     spoke(index % 6 === 0 ? 0 : radius - 5, radius, index * 15),
   );
-  const glass = { radius, inks: ['black', '#01080C', '#051C28'] };
+  const glass = { radius, inks: [GROUND, GROUND, inks.hollow] };
   return [
     { path: arcPath(radius), gradient: glass },
     { path: rings.join('') + linesPath(marks), ink: inks.line, stroke: 1.2 },
   ];
 }
 
-export function needleLayers(radius) {
+export function needleLayers(radius, inks) {
   const [outer, inner] = [-radius - 4, -radius * RADII.ticks];
   const path = shapesPath([
     [
@@ -71,16 +77,16 @@ export function needleLayers(radius) {
   ]);
   return [
     { path, ink: inks.accent, stroke: 4, glow: 5 },
-    { path, ink: 'white' },
+    { path, ink: inks.numeral },
   ];
 }
 
-export const DOT_LAYERS = [
+export const dotLayers = inks => [
   { path: arcPath(12), ink: inks.accent, glow: 7, opacity: 0.85 },
-  { path: arcPath(7), ink: 'white' },
+  { path: arcPath(7), ink: inks.numeral },
 ];
 
-export const PEAK_LAYERS = [
+export const peakLayers = inks => [
   {
     path: shapesPath([times(4, index => polar(6, index * 90))]),
     ink: inks.figure,

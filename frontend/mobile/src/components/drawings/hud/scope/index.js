@@ -1,14 +1,15 @@
 import { totalG } from '@/models/hud/speed/forces';
 import build from './build';
-import inks from './inks';
 import layouts from './layouts';
+import palettes from './palettes';
 import pose from './pose';
 import Scene from './ScopeScene';
 
 export default {
   name: 'G-Scope',
   fontFamily: 'Inter-Medium',
-  inks,
+  fontRiseEm: 0,
+  palettes,
   describe: ({ heldForce, peakForce }) =>
     `${totalG(heldForce).toFixed(2)} g, peak ${totalG(peakForce).toFixed(2)} g`,
   layouts,

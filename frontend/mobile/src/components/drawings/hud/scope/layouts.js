@@ -1,27 +1,39 @@
-// `figures` is the middle of the row of g-forces, and the distance between its three columns.
+import { mirrored } from '../geometry';
+
+// `forces` is the middle of the row of g-forces, and the distance between its three columns.
 export default [
   {
     width: 800,
     height: 320,
-    numerals: { centre: [188, -62], size: 192 },
-    caption: { centre: [188, 36], size: 24 },
-    dial: { centre: [-204, 22], radius: 166 },
-    figures: { centre: [188, 96], pitch: 124, size: 27 },
+    numerals: { centre: [222, -72], size: 178 },
+    caption: { centre: [222, 20], size: 23 },
+    slots: {
+      centres: [
+        [136, 124],
+        [312, 124],
+      ],
+      width: 150,
+      size: 54,
+    },
+    dial: { centre: [-224, 22], radius: 164 },
+    forces: { centre: [-4, 2], pitch: 70, size: 20, stacked: true },
   },
   {
     width: 400,
-    height: 380,
-    numerals: { centre: [0, -124], size: 142 },
-    caption: { centre: [0, -50], size: 20 },
-    dial: { centre: [-68, 89], radius: 115 },
-    figures: { centre: [128, 72], pitch: 62, size: 22, stacked: true },
+    height: 400,
+    numerals: { centre: [0, -148], size: 126 },
+    caption: { centre: [0, -86], size: 18 },
+    slots: { centres: mirrored(-100, 170), width: 156, size: 42 },
+    dial: { centre: [-70, 28], radius: 94 },
+    forces: { centre: [112, 10], pitch: 50, size: 19, stacked: true },
   },
   {
     width: 390,
-    height: 640,
-    numerals: { centre: [0, -232], size: 184 },
-    caption: { centre: [0, -136], size: 24 },
-    dial: { centre: [0, 88], radius: 178 },
-    figures: { centre: [0, 272], pitch: 120, size: 26 },
+    height: 690,
+    numerals: { centre: [0, -270], size: 180 },
+    caption: { centre: [0, -180], size: 24 },
+    slots: { centres: mirrored(-97, 304), width: 160, size: 58 },
+    dial: { centre: [0, 22], radius: 168 },
+    forces: { centre: [0, 184], pitch: 116, size: 21 },
   },
 ];

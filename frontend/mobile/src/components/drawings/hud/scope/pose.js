@@ -58,7 +58,7 @@ export default function poseScope(frame, rig) {
     totalG(peakForce),
   ];
   return {
-    ...poseNumerals(gauge, rig.metrics, rig.centre, '#FFFFFF'),
+    ...poseNumerals(gauge, rig),
     figures: forces.flatMap((g, index) =>
       setForce(g, rig.figureMetrics, rig.figureCentres[index]),
     ),

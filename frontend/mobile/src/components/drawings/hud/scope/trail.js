@@ -8,14 +8,15 @@ const DOT_SPACING = 2;
 const MOST_DOTS_A_STEP = 12;
 
 /** Oldest first. Each stretch is thinner and darker than the next. */
-export const TRAIL_STRETCHES = times(STRETCH_COUNT, index => {
-  const age = index / (STRETCH_COUNT - 1);
-  return {
-    name: `trail${index}`,
-    width: 8.5 - index / 2,
-    ink: `hsl(${mix(190, 216, age)}, 90%, ${mix(64, 18, age)}%)`,
-  };
-}).reverse();
+export const trailStretches = ({ trailLightness: { newest, oldest } }) =>
+  times(STRETCH_COUNT, index => {
+    const age = index / (STRETCH_COUNT - 1);
+    return {
+      name: `trail${index}`,
+      width: 8.5 - index / 2,
+      ink: `hsl(${mix(190, 216, age)}, 90%, ${mix(newest, oldest, age)}%)`,
+    };
+  }).reverse();
 
 // Off this grid, rounding makes a dot very slightly oval, and Skia then draws it the slow way.
 function onGrid(value) {

@@ -1,12 +1,14 @@
 import build from './build';
 import layouts from './layouts';
+import palettes from './palettes';
 import pose from './pose';
 import Scene from './WingScene';
 
 export default {
   name: 'Wing',
-  fontFamily: 'Inter-Regular',
-  inks: { accent: '#86E3BC', figure: '#E4F5EC', quiet: '#869A90' },
+  fontFamily: 'Inter-Medium',
+  fontRiseEm: 0,
+  palettes,
   layouts,
   build,
   pose,

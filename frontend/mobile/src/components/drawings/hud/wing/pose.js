@@ -9,11 +9,17 @@ const UNKNOWN_LIGHT = 0.1;
 const STILL_LIFT = 0.8;
 const RIPPLE = { radians: 0.014, periodMs: 3200, lagPerFeather: 0.45 };
 
+/** The share of the wing that is lit at a share of the speed scale. */
+export function spreadAt(sweep) {
+  'worklet';
+  return saturate(sweep / FULL_SWEEP) ** EAGERNESS;
+}
+
 export default function poseWing(frame, rig) {
   'worklet';
   const { gauge, flourish } = frame;
-  const pose = poseNumerals(gauge, rig.metrics, rig.centre, '#FFFFFF');
-  const spread = saturate(frame.sweep / FULL_SWEEP) ** EAGERNESS;
+  const pose = poseNumerals(gauge, rig);
+  const spread = spreadAt(frame.sweep);
   const lift = mix(STILL_LIFT, spread, flourish);
   const inset = flourish * saturate(3 - frame.digitSpan) * rig.twoDigitInset;
   const phase = (2 * Math.PI * frame.timeMs) / RIPPLE.periodMs;
