@@ -58,7 +58,7 @@ test('plays real clips offline and in step, across segments and past bad files',
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
   await chooseFolder(page, drive);
-  await button(page, /^Sentry event, 18:42/).click();
+  await button(page, /^Sentry event, 6:42\sPM/).click();
   await untilInStepPast(page, 0.5, 4);
   expect(await ofVideos(page, 'videoWidth')).toEqual([160, 160, 160, 160]);
 
@@ -137,7 +137,7 @@ test('lists 5,000 clips, drawing the screen as it reads them', async ({
   await rows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 50_000);
-    await expect(page.getByText('Wed 1 Jan 2025')).toBeVisible({
+    await expect(page.getByText('Wed, Jan 1, 2025')).toBeVisible({
       timeout: 1000,
     });
   }).toPass();

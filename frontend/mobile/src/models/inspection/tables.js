@@ -7,20 +7,20 @@ import { isPhotoName } from '@/models/storage/valueChecks';
 export const inspectionReportTable = describeTable('inspection_report', {
   counted: 'inspections',
   columns: {
-    carName: column.text({ csv: 'car', required: true }),
-    vinEnd: column.text({ csv: 'vin_end' }),
-    createdAtMs: column.time({ csv: 'created', required: true }),
-    id: column.text({ csv: 'report_id', required: true }),
+    carName: column.text({ required: true }),
+    vinEnd: column.text(),
+    createdAtMs: column.time({ required: true }),
+    id: column.text({ required: true }),
   },
 });
 
 export const inspectionItemTable = describeTable('inspection_item', {
   alsoCounted: { photos: 'photoName IS NOT NULL' },
   columns: {
-    reportId: column.text({ csv: false, required: true }),
-    itemNo: column.integer({ csv: 'item_no', required: true }),
-    status: column.text({ csv: 'status' }),
-    note: column.text({ csv: 'note' }),
-    photoName: column.text({ csv: 'photo', isValid: isPhotoName }),
+    reportId: column.text({ required: true }),
+    itemNo: column.integer({ required: true }),
+    status: column.text(),
+    note: column.text(),
+    photoName: column.text({ isValid: isPhotoName }),
   },
 });

@@ -19,6 +19,7 @@ export const SNAPSHOT_FIELDS = {
   // What the car's own screen says: rated range, or ideal where the owner chose that.
   shownRangeKm: column.distance({
     csv: 'shown_range',
+    since: 2,
     lasting,
     possible: RANGE_KM,
   }),

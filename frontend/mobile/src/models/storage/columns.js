@@ -12,6 +12,7 @@ import {
 /**
  * A kind of column: its SQL type, which stored values are valid, and the `format` of its CSV cell. It takes:
  * - `csv`: its heading, less the unit that the format adds, or false to leave it out
+ * - `since`: the schema version that added it. Newer columns come last in a CSV file, so that the others keep their places
  * - `required`, or `requiredWith` the name of another column
  */
 const kind = (sqlType, isValid, format, codec) => options => ({
@@ -24,12 +25,12 @@ const kind = (sqlType, isValid, format, codec) => options => ({
 });
 
 export const column = {
-  text: kind('TEXT', isText, 'plain'),
-  choice: (choices, options) => kind('TEXT', oneOf(choices), 'plain')(options),
-  day: kind('TEXT', isDay, 'plain'),
-  currency: kind('TEXT', value => isText(value) && isCurrency(value), 'plain'),
+  text: kind('TEXT', isText, 'text'),
+  choice: (choices, options) => kind('TEXT', oneOf(choices), 'text')(options),
+  day: kind('TEXT', isDay, 'text'),
+  currency: kind('TEXT', value => isText(value) && isCurrency(value), 'text'),
   json: (schema, options) =>
-    kind('TEXT', holdsJson(schema), 'plain', {
+    kind('TEXT', holdsJson(schema), 'text', {
       encode: JSON.stringify,
       decode: JSON.parse,
     })(options),
@@ -38,7 +39,7 @@ export const column = {
   car: () =>
     kind('TEXT', isText, 'car')({ csv: 'car', required: true, namesCar: true }),
 
-  integer: kind('INTEGER', isNumber, 'plain'),
+  integer: kind('INTEGER', isNumber, 'integer'),
   flag: kind('INTEGER', isNumber, 'flag', { encode: Number, decode: Boolean }),
   time: kind('INTEGER', isTime, 'time'),
   /** Minor units of the row's `currency`. */

@@ -53,13 +53,19 @@ export const moveRowsOfCar = (fromId, toId) =>
     ),
   );
 
-/** Hands `take` the rows that meet a `condition`, a page at a time. SQLite reads one page ahead meanwhile, and no further. */
-export async function eachPage(db, table, take, condition = '1') {
+/** Hands `take` a table's rows a page at a time. SQLite reads one page ahead meanwhile, and no further. */
+export async function eachPage(
+  db,
+  table,
+  take,
+  { select = Object.keys(table.columns), where = '1' } = {},
+) {
   const order = table.order ?? ['rowid'];
-  const select = `SELECT ${table.order ? '*' : 'rowid AS rowid, *'} FROM ${table.name} WHERE ${condition}`;
+  const named = table.order ?? ['rowid AS rowid'];
+  const rowsWanted = `SELECT ${[...new Set([...named, ...select])]} FROM ${table.name} WHERE ${where}`;
   const pageAfter = last =>
     db.query(
-      `${select} ${last ? `AND (${order}) > (${order.map(() => '?')})` : ''} ORDER BY ${order} LIMIT ${PAGE_ROWS}`,
+      `${rowsWanted} ${last ? `AND (${order}) > (${order.map(() => '?')})` : ''} ORDER BY ${order} LIMIT ${PAGE_ROWS}`,
       last ? order.map(column => last[column]) : [],
     );
 

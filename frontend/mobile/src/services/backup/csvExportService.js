@@ -1,11 +1,14 @@
 import { removeFile, writeInPieces } from '@/device/files';
 import { shareFiles } from '@/device/share';
-import { cellMakers } from '@/models/backup/csv/cells';
-import { comparisonFile, inspectionsFile } from '@/models/backup/csv/csvFiles';
+import {
+  comparisonColumns,
+  inspectionColumns,
+} from '@/models/backup/csv/csvFiles';
 import { csvHeader, csvLines } from '@/models/backup/csv/csvText';
 import { itemsOf } from '@/models/inspection/checklist';
 import { inspectionReportTable } from '@/models/inspection/tables';
 import { TABLES } from '@/models/storage/tables';
+import { csvFileOf } from '@/repositories/backup/csvRepository';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { countRows, eachPage } from '@/repositories/core/wholeTables';
 import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
@@ -17,14 +20,16 @@ import { csvFolder } from './sharedCopyService';
 
 const EXPORTED_TABLES = TABLES.filter(({ csv }) => csv);
 
+const fileOf = (name, columns) => ({
+  name,
+  headings: Object.keys(columns),
+  cells: Object.values(columns),
+});
+
 // `eachPage` hands `take` the file's records a page at a time.
-const FILES = [
-  ...EXPORTED_TABLES.map(table => ({
-    ...table,
-    eachPage: take => eachPage(db, table, take, table.listedIf),
-  })),
+const OTHER_FILES = [
   {
-    ...inspectionsFile,
+    ...fileOf('inspections', inspectionColumns),
     eachPage: take =>
       eachPage(db, inspectionReportTable, async reports => {
         for (const report of reports) {
@@ -34,7 +39,7 @@ const FILES = [
       }),
   },
   {
-    ...comparisonFile,
+    ...fileOf('statement_settings', comparisonColumns),
     async eachPage(take) {
       const { statement } = await loadSettings();
       await take(statement.currency ? [statement] : []);
@@ -52,13 +57,15 @@ async function writeCsvFiles(folder, onProgress) {
     await countRows(db, EXPORTED_TABLES),
   );
   const paths = [];
-  for (const file of FILES) {
-    const columns = cellMakers(file.columns, { units, carNames });
-    const path = `${folder}/${file.csv}.csv`;
+  const tableFiles = EXPORTED_TABLES.map(table =>
+    csvFileOf(db, table, { units, carNames }),
+  );
+  for (const file of [...tableFiles, ...OTHER_FILES]) {
+    const path = `${folder}/${file.name}.csv`;
     await writeInPieces(path, async append => {
-      await append(csvHeader(columns));
+      await append(csvHeader(file.headings));
       await file.eachPage(async records => {
-        await append(csvLines(columns, records));
+        await append(csvLines(file.cells, records));
         advance(records.length);
       });
     });

@@ -1,30 +1,24 @@
-// The two CSV files that are not simply a table.
-import {
-  inspectionItemTable,
-  inspectionReportTable,
-} from '@/models/inspection/tables';
-import { column } from '@/models/storage/columns';
+// The columns of the two CSV files that are not simply a table.
+import { PRICE_DECIMALS } from '@/utils/money';
+import { moneyCell, textCell } from './csvText';
 
-const { id, ...report } = inspectionReportTable.columns;
-const { itemNo, ...item } = inspectionItemTable.columns;
-
-export const inspectionsFile = {
-  csv: 'inspections',
-  columns: {
-    ...report,
-    itemNo,
-    text: column.text({ csv: 'item' }),
-    ...item,
-    id,
-  },
+export const inspectionColumns = {
+  car: textCell('carName'),
+  vin_end: textCell('vinEnd'),
+  created_utc: ({ createdAtMs }) => new Date(createdAtMs).toISOString(),
+  item_no: ({ itemNo }) => itemNo,
+  item: textCell('text'),
+  status: textCell('status'),
+  note: textCell('note'),
+  photo: textCell('photoName'),
+  report_id: textCell('id'),
 };
 
-export const comparisonFile = {
-  csv: 'statement_settings',
-  columns: {
-    gasPricePerL: column.price({ csv: 'gasoline_price_per_l' }),
-    compareLPer100km: column.decimal({ csv: 'comparison_l_per_100km' }),
-    premiumMinor: column.money({ csv: 'price_premium' }),
-    currency: column.currency({ csv: 'currency' }),
-  },
+export const comparisonColumns = {
+  gasoline_price_per_l: ({ gasPricePerL }) =>
+    Number(gasPricePerL.toFixed(PRICE_DECIMALS)),
+  comparison_l_per_100km: ({ compareLPer100km }) =>
+    Number(compareLPer100km.toFixed(3)),
+  price_premium: moneyCell('premiumMinor'),
+  currency: textCell('currency'),
 };

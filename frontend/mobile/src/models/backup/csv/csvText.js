@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { fromMinor } from '@/utils/money';
 
 // Without it, Excel reads UTF-8 as the system's old code page.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -11,15 +12,30 @@ const ESCAPING = {
 };
 
 /** Any value as a cell that a spreadsheet neither splits nor runs. */
-export const escaped = value => Papa.unparse([[value]], ESCAPING);
+const escaped = value => Papa.unparse([[value]], ESCAPING);
 
-/** `columns` maps each heading to the function that gives its finished cell for a record. */
-export const csvHeader = columns =>
-  BYTE_ORDER_MARK + Papa.unparse([Object.keys(columns)]) + NEWLINE;
+/** Gives the function that makes a field's cell. Most text repeats from row to row, so it remembers the last. */
+export function textCell(field, wordsFor = value => value) {
+  let value = null;
+  let cell = '';
+  return record => {
+    if (record[field] !== value) {
+      value = record[field];
+      cell = escaped(wordsFor(value));
+    }
+    return cell;
+  };
+}
 
-export function csvLines(columns, records) {
-  const cells = Object.values(columns);
-  return records
+export const moneyCell =
+  field =>
+  ({ [field]: minor = null, currency }) =>
+    minor === null ? '' : fromMinor(minor, currency);
+
+export const csvHeader = headings =>
+  BYTE_ORDER_MARK + Papa.unparse([headings]) + NEWLINE;
+
+export const csvLines = (cells, records) =>
+  records
     .map(record => cells.map(cellOf => cellOf(record)).join(',') + NEWLINE)
     .join('');
-}
