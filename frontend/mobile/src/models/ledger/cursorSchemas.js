@@ -18,7 +18,16 @@ export const odometerCursor = observation;
 export const chargingCursor = object({
   lastSeen: observation.required(),
   plugIn: object(numbers('countedKwh', 'creditedKwh')).required(),
-  habit: object(numbers('drivenKm', 'days', 'home', 'away')).required(),
+  habit: object(
+    numbers(
+      'drivenKm',
+      'roomKm',
+      'days',
+      'sentryAtHome',
+      'sentryAway',
+      'homeOdds',
+    ),
+  ).required(),
   balance: object({
     ...numbers('creditedKm', 'recoverableKm'),
     anchor: observation.nullable(),

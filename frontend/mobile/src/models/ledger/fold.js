@@ -2,18 +2,23 @@
 import { measureKwhPerRangeKm } from '@/models/history/capacity';
 import { openBalance } from './charging/balance';
 import { followCharging } from './charging/fromReadings';
-import { newHabit } from './charging/whereabouts';
+import { chargesAtHome, newHabit } from './charging/habit';
+import { isPooled, roundKwh, unplaced } from './charging/session';
 import { followOdometer } from './trips/fromReadings';
 
 // By the VIN's letter for the model. These stand in until a charge has shown the car's own rating.
 const USUAL_KWH_PER_KM = { 3: 0.142, S: 0.175, X: 0.195, C: 0.23, other: 0.15 };
+
+export const usualKwhPerKm = vin =>
+  USUAL_KWH_PER_KM[vin[3]] ?? USUAL_KWH_PER_KM.other;
 
 const byId = records =>
   new Map(records.filter(Boolean).map(record => [record.id, record]));
 
 /**
  * What readings are entered in. It goes on from a stored `cursor`, if any, and the `openTrip` and `openSession` that
- * the cursor names. Its `trips` and `sessions` map ids to all that the readings have begun or added to.
+ * the cursor names. Its `trips` and `sessions` map ids to all that the readings have begun or added to. Where they
+ * show earlier estimates to be wrong, `corrections` lists the functions that have put the book's sessions right.
  */
 export const openBook = ({
   vehicleId,
@@ -25,7 +30,7 @@ export const openBook = ({
   vehicleId,
   geofences,
   kwhPerRangeKm: cursor?.kwhPerRangeKm ?? null,
-  kwhPerKm: USUAL_KWH_PER_KM[vehicleId[3]] ?? USUAL_KWH_PER_KM.other,
+  kwhPerKm: usualKwhPerKm(vehicleId),
   odometer: cursor?.odometer ?? null,
   lastSeen: null,
   plugIn: null,
@@ -34,6 +39,7 @@ export const openBook = ({
   ...cursor?.charging,
   trips: byId([openTrip]),
   sessions: byId([openSession]),
+  corrections: [],
 });
 
 export const cursorOf = book => {
@@ -58,12 +64,42 @@ function rewind({ odometer, lastSeen, balance }, beforeMs) {
   balance.carried = null;
 }
 
+function correct(book, correction) {
+  book.corrections.push(correction);
+  book.sessions.forEach((session, id) =>
+    book.sessions.set(id, correction(session)),
+  );
+}
+
+const scaledBy = factor => session =>
+  isPooled(session)
+    ? { ...session, recordedKwh: roundKwh(session.recordedKwh * factor) }
+    : session;
+
+const withoutGuess = session =>
+  session.placedBy === 'guess' ? { ...session, ...unplaced(session) } : session;
+
+function rateCar(book, measured) {
+  if (measured && book.kwhPerRangeKm === null) {
+    correct(book, scaledBy(measured / book.kwhPerKm));
+  }
+  book.kwhPerRangeKm = measured ?? book.kwhPerRangeKm;
+  book.kwhPerKm = book.kwhPerRangeKm ?? book.kwhPerKm;
+}
+
 export function enterReading(book, reading) {
   if (reading.takenAtMs <= book.lastSeen?.atMs) {
     rewind(book, reading.takenAtMs);
   }
-  book.kwhPerRangeKm = measureKwhPerRangeKm(reading) ?? book.kwhPerRangeKm;
-  book.kwhPerKm = book.kwhPerRangeKm ?? book.kwhPerKm;
+  rateCar(book, measureKwhPerRangeKm(reading));
+  const wasHomeHabit = chargesAtHome(book.habit);
   const chargedKwh = followCharging(book, reading);
   followOdometer(book, reading, chargedKwh / book.kwhPerKm);
+  if (
+    wasHomeHabit &&
+    !chargesAtHome(book.habit) &&
+    !book.habit.hasHomeCharger
+  ) {
+    correct(book, withoutGuess);
+  }
 }

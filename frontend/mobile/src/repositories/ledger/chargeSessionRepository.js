@@ -6,6 +6,14 @@ const table = timedRepositoryOf(chargeSessionTable);
 export const chargeSessionRepository = {
   ...table,
 
+  /** Those whose energy or place was worked out, not seen. */
+  estimates: (db, vehicleId) =>
+    table.where(
+      db,
+      "vehicleId = ? AND (basis = 'balance' OR placedBy = 'guess')",
+      [vehicleId],
+    ),
+
   bills: (db, vehicleId) =>
     table.where(db, "vehicleId = ? AND source = 'billed'", [vehicleId]),
 

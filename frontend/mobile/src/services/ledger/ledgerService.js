@@ -10,6 +10,18 @@ import { tripWrites } from './tripWriteService';
 const changedIn = (records, stored) =>
   [...records.values()].filter(record => record !== stored);
 
+async function correctedEstimates(db, { vehicleId, corrections, sessions }) {
+  const estimates =
+    corrections.length > 0
+      ? await chargeSessionRepository.estimates(db, vehicleId)
+      : [];
+  return estimates
+    .filter(({ id }) => !sessions.has(id))
+    .map(session =>
+      corrections.reduce((result, correct) => correct(result), session),
+    );
+}
+
 /** The statements that record what the car drove and charged up to its newest reading. */
 export async function ledgerWrites(db, reading) {
   const { vehicleId } = reading;
@@ -32,14 +44,16 @@ export async function ledgerWrites(db, reading) {
     openSession,
   });
   enterReading(book, reading);
+  const sessions = [
+    ...changedIn(book.sessions, openSession),
+    ...(await correctedEstimates(db, book)),
+  ];
 
   return [
     ledgerCursorRepository.save(cursorOf(book)),
     ...(await tripWrites(db, { added: changedIn(book.trips, openTrip) })),
     ...(await sessionWrites(db, {
-      added: changedIn(book.sessions, openSession).map(session =>
-        priceSession(session, geofences),
-      ),
+      added: sessions.map(session => priceSession(session, geofences)),
     })),
   ];
 }

@@ -10,12 +10,25 @@ import {
   uncertaintyKm,
   USUAL_CONSUMPTION,
 } from './consumption';
+import { usualSentryShare } from './habit';
 import { moved } from './observation';
 
-// A resting pack can find this much range again.
-const NOISE = { km: 20, deviations: 2.5 };
+// What is left unexplained proves a charge beyond `km` of range, which a resting pack can find again, and beyond a
+// `share` of the expected use, which a gentle driver can save. Below `cleanShare` it is taken for no charge at all.
+// Where one of several nights is known to have had a charge, it takes less to believe that another had.
+const NOISE = { km: 20, share: 0.25, cleanShare: 0.25, deviations: 2.5 };
+const NOISE_BESIDE_CHARGE = {
+  km: 10,
+  share: 0.2,
+  cleanShare: 0.05,
+  deviations: 1,
+};
+// The shortest gaps with room for another night's charge, beside one that is running or over.
+const ROOM_FOR_ANOTHER_MS = { running: 12 * HOUR_MS, over: 30 * HOUR_MS };
 // A stretch teaches once it is long enough. While it might hide a small charge it waits for more, but not for ever.
 const LESSON_KM = { least: 30, most: 500 };
+// Of a car on the move, two readings tell whether Sentry was on for about this long.
+const SEEN_HOURS = 4;
 
 /**
  * - `anchor`: the last observation that had both range and odometer
@@ -32,7 +45,7 @@ export const openBalance = () => ({
 });
 
 /** What the car did from the anchor to an observation, or null if they cannot be compared. */
-export function stretchTo({ anchor, creditedKm, recoverableKm }, seen) {
+export function stretchTo({ anchor, creditedKm, recoverableKm }, seen, habit) {
   const hasOdometer = seen.odometerKm !== null;
   if (
     !anchor ||
@@ -44,17 +57,22 @@ export function stretchTo({ anchor, creditedKm, recoverableKm }, seen) {
   const onMains =
     !moved(anchor, seen) &&
     (anchor.charging || (anchor.pluggedIn && seen.pluggedIn));
+  const hours = (seen.atMs - anchor.atMs) / HOUR_MS;
+  const seenShare = moved(anchor, seen) ? Math.min(1, SEEN_HOURS / hours) : 1;
   return {
     startAtMs: anchor.atMs,
     endAtMs: seen.atMs,
+    isBesideCharge: false,
     load: loadOf({
       km: hasOdometer ? Math.max(0, seen.odometerKm - anchor.odometerKm) : 0,
       outsideC:
         anchor.outsideC === null
           ? seen.outsideC
           : (anchor.outsideC + seen.outsideC) / 2,
-      hours: onMains ? 0 : (seen.atMs - anchor.atMs) / HOUR_MS,
-      sentryShare: (anchor.sentryOn + seen.sentryOn) / 2,
+      hours: onMains ? 0 : hours,
+      sentryShare:
+        (seenShare * (anchor.sentryOn + seen.sentryOn)) / 2 +
+        (1 - seenShare) * usualSentryShare(habit),
     }),
     gainedKm: seen.rangeKm - anchor.rangeKm,
     creditedKm,
@@ -66,25 +84,32 @@ export function stretchTo({ anchor, creditedKm, recoverableKm }, seen) {
 export const unexplainedKm = ({ consumption }, stretch) =>
   stretch.gainedKm + spentKm(consumption, stretch.load) - stretch.creditedKm;
 
+const noiseOf = ({ isBesideCharge }) =>
+  isBesideCharge ? NOISE_BESIDE_CHARGE : NOISE;
+
 function provesCharge(balance, stretch) {
   const { consumption } = balance;
   const { load, creditedKm, recoverableKm } = stretch;
   const km = unexplainedKm(balance, stretch) - recoverableKm;
-  if (km <= NOISE.km) {
+  const noise = noiseOf(stretch);
+  if (km <= noise.km) {
     return false;
   }
-  // Drain alone proves nothing: Sentry may have been off all the while.
-  const drainKm =
-    spentKm(consumption, load) - spentDrivingKm(consumption, load);
+  const expectedKm = spentKm(consumption, load);
+  const drainKm = expectedKm - spentDrivingKm(consumption, load);
+  const deviationKm = uncertaintyKm(consumption, load);
   return (
-    km + creditedKm - drainKm > NOISE.km &&
-    km > NOISE.deviations * uncertaintyKm(consumption, load)
+    // Drain alone proves nothing: Sentry may have been off all the while.
+    km + creditedKm - drainKm > noise.km &&
+    (km > NOISE.deviations * deviationKm ||
+      km > Math.max(noise.deviations * deviationKm, expectedKm * noise.share))
   );
 }
 
 const joined = (earlier, later) => ({
   startAtMs: Math.min(earlier.startAtMs, later.startAtMs),
   endAtMs: later.endAtMs,
+  isBesideCharge: earlier.isBesideCharge || later.isBesideCharge,
   load: earlier.load.map((amount, index) => amount + later.load[index]),
   gainedKm: earlier.gainedKm + later.gainedKm,
   creditedKm: earlier.creditedKm + later.creditedKm,
@@ -96,10 +121,9 @@ function carry(balance, stretch) {
   const { load, startAtMs, endAtMs, creditedKm, gainedKm } = stretch;
   const expectedKm = spentKm(consumption, load);
   const teaches =
-    expectedKm > LESSON_KM.most ||
-    (expectedKm > LESSON_KM.least &&
-      unexplainedKm(balance, stretch) < uncertaintyKm(consumption, load));
-  balance.carried = teaches ? null : stretch;
+    expectedKm > LESSON_KM.least &&
+    unexplainedKm(balance, stretch) < expectedKm * noiseOf(stretch).cleanShare;
+  balance.carried = teaches || expectedKm > LESSON_KM.most ? null : stretch;
   if (teaches) {
     const days = (endAtMs - startAtMs) / DAY_MS;
     balance.consumption = learn(consumption, load, creditedKm - gainedKm, days);
@@ -119,18 +143,26 @@ function judge(balance, stretch) {
   return null;
 }
 
-/** Moves the balance on to an observation. Gives the stretch in which that proves an unseen charge, or null. */
-export function closeStretch(balance, seen) {
+/** Moves the balance on to an observation, over the stretch to it. Gives the stretch that proves an unseen charge, or null. */
+export function closeStretch(balance, seen, stretch) {
   if (seen.rangeKm === null || seen.odometerKm === null) {
     return null;
   }
-  const stretch = stretchTo(balance, seen);
-  const stood = stretch && !moved(balance.anchor, seen) && !seen.charging;
-  balance.recoverableKm = Math.max(
-    seen.heldBackKm,
-    stood ? balance.recoverableKm - unexplainedKm(balance, stretch) : 0,
-  );
+  const { anchor, creditedKm, recoverableKm } = balance;
   balance.anchor = seen;
   balance.creditedKm = 0;
-  return stretch && judge(balance, stretch);
+  balance.recoverableKm = seen.heldBackKm;
+  if (!stretch) {
+    return null;
+  }
+  stretch.creditedKm = creditedKm;
+  stretch.isBesideCharge =
+    creditedKm > 0 &&
+    seen.atMs - anchor.atMs >
+      ROOM_FOR_ANOTHER_MS[seen.charging ? 'running' : 'over'];
+  if (!moved(anchor, seen) && !seen.charging) {
+    const lostKm = recoverableKm - unexplainedKm(balance, stretch);
+    balance.recoverableKm = Math.max(seen.heldBackKm, lostKm);
+  }
+  return judge(balance, stretch);
 }

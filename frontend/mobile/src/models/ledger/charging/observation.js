@@ -8,10 +8,11 @@ export function observe(reading, last) {
   const rangeKm = reading.rangeKm || null;
   const kmPerPct = rangeKm && socPct ? rangeKm / socPct : 0;
   const levelPct = shownSocPct ?? socPct;
+  const pluggedIn = state !== null && state !== 'Disconnected';
   return {
     atMs: reading.takenAtMs,
     state,
-    pluggedIn: state !== null && state !== 'Disconnected',
+    pluggedIn,
     charging: state === 'Charging',
     hasCharged: state === 'Charging' || state === 'Complete',
     // A counter that is missing, cleared or stuck near 0 says nothing.
@@ -28,7 +29,8 @@ export function observe(reading, last) {
     // What a cold pack keeps out of its range.
     heldBackKm: Math.max(0, levelPct - socPct) * kmPerPct,
     outsideC: reading.outsideC ?? last?.outsideC ?? null,
-    sentryOn: reading.sentryOn === true,
+    // On a cable, Sentry draws from the wall.
+    sentryOn: reading.sentryOn === true && !pluggedIn,
     lat: reading.lat,
     lng: reading.lng,
   };

@@ -1,3 +1,4 @@
+import { noteSign } from './habit';
 import { stayedPut } from './observation';
 import { geofenceAt } from './session';
 import {
@@ -5,7 +6,7 @@ import {
   homeNear,
   leftHomeFull,
   mayBeAtHome,
-  noteCharge,
+  signOfHabit,
 } from './whereabouts';
 
 // An estimate is not split for less.
@@ -30,7 +31,7 @@ export function placeOf(seen, geofences) {
 }
 
 /** The observation that was made where the car last charged, or null. */
-function madeAtCharger(last, seen, unseenKwh, geofences) {
+function madeAtCharger({ last, seen, geofences }, unseenKwh) {
   if (stayedPut(last, seen)) {
     return { ...seen, lat: seen.lat ?? last.lat, lng: seen.lng ?? last.lng };
   }
@@ -55,16 +56,19 @@ function splitEstimate(kwh, awayKwh, atHome) {
 }
 
 /**
- * Where the charging between two observations took place. Gives the `place` of the plug-in that added `latestKwh`, and
+ * Where the charging in a gap (see whereabouts.js) took place. Gives the `place` of the plug-in that added `latestKwh`, and
  * the `estimates`, each `{kwh, ...place}`, that make up `unseenKwh`. `earlierKwh` was added where the car was last seen.
  */
-export function placeCharges(book, last, seen, charges) {
-  const { geofences, habit, kwhPerKm } = book;
-  const { earlierKwh, latestKwh, unseenKwh, drivenKm } = charges;
-  const charger = madeAtCharger(last, seen, unseenKwh, geofences);
+export function placeCharges(
+  gap,
+  { earlierKwh, latestKwh, unseenKwh },
+  kwhPerKm,
+) {
+  const { last, seen, habit, geofences } = gap;
+  noteSign(habit, signOfHabit(gap));
+  const charger = madeAtCharger(gap, unseenKwh);
   if (stayedPut(last, seen)) {
     const place = placeOf(charger, geofences);
-    noteCharge(habit, mayBeAtHome(charger, geofences));
     return { place, estimates: splitEstimate(unseenKwh, 0, place) };
   }
 
@@ -72,23 +76,19 @@ export function placeCharges(book, last, seen, charges) {
     where && !mayBeAtHome(where, geofences) ? kwh : 0;
   const seenAwayKwh = ifAway(earlierKwh, last) + ifAway(latestKwh, charger);
   const unplacedKwh = charger ? 0 : latestKwh;
+  const rest = {
+    ...gap,
+    last:
+      earlierKwh > 0
+        ? { ...last, roomKm: 0, rangeKm: last.rangeKm + earlierKwh / kwhPerKm }
+        : last,
+    drivenKm: gap.drivenKm - seenAwayKwh / kwhPerKm,
+  };
   const awayKwh =
-    kwhPerKm *
-    chargedAwayKm(earlierKwh > 0 ? { ...last, roomKm: 0 } : last, seen, {
-      chargedKm: (unseenKwh + unplacedKwh) / kwhPerKm,
-      drivenKm: drivenKm - seenAwayKwh / kwhPerKm,
-      habit,
-      geofences,
-    });
-  const endedAtHome = leftHomeFull(seen, geofences);
+    chargedAwayKm(rest, (unseenKwh + unplacedKwh) / kwhPerKm) * kwhPerKm;
+  // The counter holds the last charge. If that looks like one at home, the others were away first.
   const latestWasAway =
-    awayKwh > unplacedKwh / 2 + (endedAtHome ? unseenKwh : 0);
-  if (charger && latestKwh > 0) {
-    noteCharge(habit, mayBeAtHome(charger, geofences));
-  } else if (endedAtHome || latestWasAway) {
-    noteCharge(habit, endedAtHome);
-  }
-
+    awayKwh > unplacedKwh / 2 + (leftHomeFull(seen, geofences) ? unseenKwh : 0);
   const atHome = probablyAtHome(seen, geofences);
   const guess = latestWasAway ? {} : atHome;
   return {

@@ -1,33 +1,37 @@
 // The car has one charge counter. It restarts at plug-in, adds up over pauses, sags while the car stands, and mostly
 // keeps its value after unplugging. The energy balance tells which plug-in a count belongs to.
-import { moved } from './observation';
+import { moved, stayedPut } from './observation';
 
 const SAME_COUNT_KWH = 0.005;
 const SAG_KWH = 1;
+// An unchanged count is of a second charge only if the balance agrees this closely.
 const REPEAT_SHARE = 0.2;
+// The range of a charging car wavers by less.
+const LEAST_UNCOUNTED_KWH = 0.5;
 
 /**
  * The car's last known plug-in.
  * - `countedKwh`: what the counter last showed
- * - `creditedKwh`: what its session, `sessionId`, has been given, from the counter or the balance
+ * - `creditedKwh`: what its session, `sessionId`, has been given, from the counter or, if it `isUncounted`, the balance
  * - `ended`: whether the car has been unplugged since
  */
 export const newPlugIn = fields => ({
   countedKwh: 0,
   creditedKwh: 0,
+  isUncounted: false,
   ended: false,
   sessionId: null,
   ...fields,
 });
 
-export const countRose = (plugIn, { countKwh }) =>
+const countRose = (plugIn, { countKwh }) =>
   countKwh - plugIn.countedKwh > SAME_COUNT_KWH;
 
 /**
  * Whether the count in `seen` is of a later plug-in. `gainedKwh` is what the balance says went into the battery since
  * the observation `last`, or null; `dueKwh` is what the earlier plug-in still had to add.
  */
-export function counterRestarted(plugIn, last, seen, gainedKwh, dueKwh) {
+function counterRestarted(plugIn, last, seen, gainedKwh, dueKwh) {
   const { countKwh } = seen;
   if (countKwh === null) {
     return false;
@@ -41,7 +45,13 @@ export function counterRestarted(plugIn, last, seen, gainedKwh, dueKwh) {
       Math.abs(gainedKwh - countKwh) < countKwh * REPEAT_SHARE
     );
   }
-  if ((left && seen.hasCharged) || (plugIn.ended && riseKwh > SAG_KWH)) {
+  const isFirstCount =
+    !last.charging && plugIn.countedKwh + plugIn.creditedKwh === 0;
+  if (
+    isFirstCount ||
+    (left && seen.hasCharged) ||
+    (plugIn.ended && riseKwh > SAG_KWH)
+  ) {
     return true;
   }
   if (gainedKwh === null || (last.charging && !left)) {
@@ -51,4 +61,32 @@ export function counterRestarted(plugIn, last, seen, gainedKwh, dueKwh) {
     (left || Math.abs(riseKwh) > SAG_KWH || gainedKwh > SAG_KWH) &&
     Math.abs(gainedKwh - dueKwh - countKwh) < Math.abs(gainedKwh - riseKwh)
   );
+}
+
+/**
+ * Shares what the battery gained between the plug-in that was known (`earlierKwh`) and one that `isNew` since
+ * (`latestKwh`). Each gets its count. One that was seen charging but `isUncounted` gets what the balance shows.
+ */
+export function shareGain({ plugIn, kwhPerKm }, last, seen, gainedKwh) {
+  const wasRunning = last.charging && !plugIn.ended;
+  const dueKwh = wasRunning ? last.roomKm * kwhPerKm : 0;
+  const left = plugIn.ended || moved(last, seen);
+  const restarted = counterRestarted(plugIn, last, seen, gainedKwh, dueKwh);
+  const isNew = restarted || (left && seen.charging);
+  const latestKwh = restarted ? seen.countKwh : 0;
+  const shares = { isNew, earlierKwh: 0, latestKwh, isUncounted: false };
+
+  const restKwh = gainedKwh - latestKwh;
+  if (!restarted && !plugIn.ended && countRose(plugIn, seen)) {
+    shares.earlierKwh = Math.max(0, seen.countKwh - plugIn.creditedKwh);
+  } else if (restKwh > LEAST_UNCOUNTED_KWH) {
+    shares.isUncounted = true;
+    if (wasRunning) {
+      const mayBeOthers = (left || restarted) && last.roomKm !== null;
+      shares.earlierKwh = Math.min(restKwh, mayBeOthers ? dueKwh : Infinity);
+    } else if (!restarted && seen.charging && stayedPut(last, seen)) {
+      shares[isNew ? 'latestKwh' : 'earlierKwh'] = restKwh;
+    }
+  }
+  return shares;
 }

@@ -1,41 +1,22 @@
-// How much of a charge that nobody saw was probably at home.
+// Whether a charge between two observations was probably at home. A `gap` is `{last, seen, drivenKm, habit, geofences}`,
+// where `drivenKm` is the range spent driving.
 import { least } from 'd3-array';
 import dayjs from 'dayjs';
 import { metresBetween } from '@/utils/geo';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
+import { chargesAtHome, homeChargeKm, usualDayKm, usualRoomKm } from './habit';
+import { stayedPut } from './observation';
 
 const NIGHT = { hour: 3, surelyWithinMs: 14 * HOUR_MS };
+const FASTEST_KMH = 130;
+// Nobody seeks out a charger for less who has one at home.
+const TOP_UP_KM = 100;
 // From further away, a car does not come home for the night.
 const FAR_KM = 150;
 // Rated range for each kilometre as the crow flies, and what a morning's parking takes besides.
 const FROM_HOME = { rangeKmPerKm: 2, slackKm: 15 };
-// Of a battery charged to its limit, what is left on coming home from a long way.
-const ARRIVAL_SHARE = 0.35;
-const HABIT = {
-  memoryDays: 60,
-  memoryCharges: 20,
-  leastAway: 3,
-  homeShare: 0.2,
-};
-
-/** Fading sums: the range spent driving over so many days, and the charges known to be at home and away. */
-export const newHabit = () => ({ drivenKm: 150, days: 3, home: 0, away: 0 });
-
-export function noteDriving(habit, drivenKm, elapsedMs) {
-  const days = elapsedMs / DAY_MS;
-  const kept = HABIT.memoryDays / (HABIT.memoryDays + days);
-  habit.drivenKm = habit.drivenKm * kept + drivenKm;
-  habit.days = habit.days * kept + days;
-}
-
-export function noteCharge(habit, atHome) {
-  const kept = 1 - 1 / HABIT.memoryCharges;
-  habit.home = habit.home * kept + (atHome ? 1 : 0);
-  habit.away = habit.away * kept + (atHome ? 0 : 1);
-}
-
-const chargesAway = ({ home, away }) =>
-  away > HABIT.leastAway && home < (home + away) * HABIT.homeShare;
+// Of a battery charged to its limit: what a driver keeps in hand, and what a stop on the road adds beyond the need.
+const SHARE = { reserve: 0.2, extra: 0.35 };
 
 /** The owner's home nearest to a point, which may have no position. Undefined without one. */
 export const homeNear = (point, geofences) =>
@@ -59,6 +40,7 @@ export const mayBeAtHome = (seen, geofences) =>
 export function leftHomeFull(seen, geofences) {
   const km = kmFromHome(seen, geofences);
   return (
+    !seen.pluggedIn &&
     seen.roomKm !== null &&
     km < FAR_KM &&
     seen.roomKm >= km - FROM_HOME.slackKm / 2 &&
@@ -66,7 +48,7 @@ export function leftHomeFull(seen, geofences) {
   );
 }
 
-function spansNight(last, seen) {
+function spansNight({ last, seen }) {
   const nightOf = ({ atMs }) => dayjs(atMs).subtract(NIGHT.hour, 'hour');
   return (
     seen.atMs - last.atMs >= NIGHT.surelyWithinMs ||
@@ -75,7 +57,7 @@ function spansNight(last, seen) {
 }
 
 /** What one battery cannot have covered, if all driving beyond the habit was a single journey. */
-function chargedOnTheRoadKm(last, seen, { drivenKm, habit, geofences }) {
+function chargedOnTheRoadKm({ last, seen, drivenKm, habit, geofences }) {
   const [setOutFar, endedFar] = [last, seen].map(
     end => kmFromHome(end, geofences) > FAR_KM,
   );
@@ -83,31 +65,75 @@ function chargedOnTheRoadKm(last, seen, { drivenKm, habit, geofences }) {
     return Infinity;
   }
   const otherDays = Math.max(0, (seen.atMs - last.atMs) / DAY_MS - 1);
-  const journeyKm = drivenKm - (otherDays * habit.drivenKm) / habit.days;
+  const journeyKm = drivenKm - otherDays * usualDayKm(habit);
   const limitKm = Math.max(
-    ...[last, seen].map(end => end.rangeKm + end.roomKm),
+    last.rangeKm + last.roomKm,
+    seen.rangeKm + seen.roomKm,
   );
-  return (
-    journeyKm -
-    (setOutFar ? last.rangeKm : limitKm) +
-    (endedFar ? seen.rangeKm : limitKm * ARRIVAL_SHARE)
+  const startKm = setOutFar
+    ? last.rangeKm
+    : limitKm - (last.pluggedIn ? 0 : (last.roomKm + usualRoomKm(habit)) / 2);
+  if (endedFar) {
+    return journeyKm - startKm + seen.rangeKm;
+  }
+  const shortKm = journeyKm - startKm + limitKm * SHARE.reserve;
+  return shortKm > 0 ? shortKm + limitKm * SHARE.extra : 0;
+}
+
+/** The most range that the owner's own charger can have added. */
+function couldChargeAtHomeKm(gap) {
+  const { last, seen, drivenKm, habit, geofences } = gap;
+  const parkedHours =
+    (seen.atMs - last.atMs) / HOUR_MS - drivenKm / FASTEST_KMH;
+  const beforeLeavingKm = mayBeAtHome(last, geofences)
+    ? (last.roomKm ?? Infinity)
+    : 0;
+  const onReturningKm =
+    habit.hasHomeCharger && mayBeAtHome(seen, geofences) ? TOP_UP_KM : 0;
+  return Math.min(
+    homeChargeKm(habit, parkedHours),
+    spansNight(gap) || leftHomeFull(seen, geofences)
+      ? Infinity
+      : Math.max(beforeLeavingKm, onReturningKm),
   );
 }
 
-/**
- * Of the `chargedKm` of range that went into the battery between two observations, the part that was probably not
- * charged at home. `drivenKm` is the range spent driving in that time.
- */
-export function chargedAwayKm(last, seen, facts) {
-  const { chargedKm, habit, geofences } = facts;
-  const usuallyAtHome = !chargesAway(habit);
-  const beforeLeavingKm =
-    mayBeAtHome(last, geofences) && (usuallyAtHome || last.pluggedIn)
-      ? (last.roomKm ?? Infinity)
-      : 0;
-  const awayKm =
-    leftHomeFull(seen, geofences) || (usuallyAtHome && spansNight(last, seen))
-      ? chargedOnTheRoadKm(last, seen, facts)
-      : chargedKm - beforeLeavingKm;
-  return Math.max(0, Math.min(chargedKm, awayKm));
+/** What a gap with a charge in it says of where the owner usually charges. A long journey says nothing. */
+export function signOfHabit(gap) {
+  const { last, seen, habit, geofences } = gap;
+  const isAtCharger = seen.pluggedIn || stayedPut(last, seen);
+  if (isAtCharger && mayBeAtHome(seen, geofences)) {
+    return 'pluggedInAtHome';
+  }
+  const isOnJourney =
+    kmFromHome(seen, geofences) > FAR_KM ||
+    (gap.drivenKm > FAR_KM && chargedOnTheRoadKm(gap) > 0);
+  if (isAtCharger) {
+    return isOnJourney ? 'none' : 'pluggedInNearby';
+  }
+  if (!spansNight(gap)) {
+    return isOnJourney || couldChargeAtHomeKm(gap) > 0
+      ? 'none'
+      : 'chargedByDay';
+  }
+  const wasFullToday = ({ roomKm }) =>
+    roomKm <= usualDayKm(habit) + FROM_HOME.slackKm;
+  const wasHomeLastNight =
+    mayBeAtHome(last, geofences) && seen.atMs - last.atMs < DAY_MS;
+  return wasFullToday(seen) && (wasFullToday(last) || wasHomeLastNight)
+    ? 'fullOvernight'
+    : 'ranLow';
+}
+
+/** Of the `chargedKm` of range that went into the battery in a gap, the part that was probably not charged at home. */
+export function chargedAwayKm(gap, chargedKm) {
+  if (!chargesAtHome(gap.habit)) {
+    return chargedKm;
+  }
+  const beyondHomeKm = chargedKm - couldChargeAtHomeKm(gap);
+  const awayKm = Math.max(
+    chargedOnTheRoadKm(gap),
+    beyondHomeKm > FROM_HOME.slackKm ? beyondHomeKm + TOP_UP_KM : 0,
+  );
+  return Math.min(chargedKm, awayKm);
 }
