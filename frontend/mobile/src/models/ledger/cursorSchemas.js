@@ -32,7 +32,13 @@ export const chargingCursor = object({
     ...numbers('creditedKm', 'recoverableKm'),
     anchor: observation.nullable(),
     carried: object({
-      ...numbers('startAtMs', 'gainedKm', 'creditedKm', 'recoverableKm'),
+      ...numbers(
+        'startAtMs',
+        'gainedKm',
+        'excusedKm',
+        'creditedKm',
+        'recoverableKm',
+      ),
       load: terms,
     }).nullable(),
     consumption: object({

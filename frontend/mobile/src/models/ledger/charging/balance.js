@@ -1,22 +1,20 @@
 // The one rule for charging that nobody saw: what went into the battery between two readings is the change in its
 // level, plus what driving and parking took. All of it is reckoned in kilometres of rated range.
-import { canFollow } from '@/models/ledger/trips/fromReadings';
-import { DAY_MS, HOUR_MS } from '@/utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 import {
   learn,
-  loadOf,
   spentDrivingKm,
   spentKm,
   uncertaintyKm,
   USUAL_CONSUMPTION,
 } from './consumption';
-import { usualSentryShare } from './habit';
 import { moved } from './observation';
+import { joined, unexplainedKm } from './stretch';
 
 // What is left unexplained proves a charge beyond `km` of range, which a resting pack can find again, and beyond a
 // `share` of the expected use, which a gentle driver can save. Below `cleanShare` it is taken for no charge at all.
 // Where one of several nights is known to have had a charge, it takes less to believe that another had.
-const NOISE = { km: 20, share: 0.25, cleanShare: 0.25, deviations: 2.5 };
+const NOISE = { km: 20, share: 0.3, cleanShare: 0.25, deviations: 2.5 };
 const NOISE_BESIDE_CHARGE = {
   km: 10,
   share: 0.2,
@@ -25,10 +23,11 @@ const NOISE_BESIDE_CHARGE = {
 };
 // The shortest gaps with room for another night's charge, beside one that is running or over.
 const ROOM_FOR_ANOTHER_MS = { running: 12 * HOUR_MS, over: 30 * HOUR_MS };
+// Between readings this close, or under a counter that holds its value, only more than this is a charge. Less is a
+// descent or gentle driving, however much of it adds up.
+const WATCHED = { withinMs: 20 * MINUTE_MS, km: 40, share: 0.6 };
 // A stretch teaches once it is long enough. While it might hide a small charge it waits for more, but not for ever.
 const LESSON_KM = { least: 30, most: 500 };
-// Of a car on the move, two readings tell whether Sentry was on for about this long.
-const SEEN_HOURS = 4;
 
 /**
  * - `anchor`: the last observation that had both range and odometer
@@ -43,46 +42,6 @@ export const openBalance = () => ({
   carried: null,
   consumption: USUAL_CONSUMPTION,
 });
-
-/** What the car did from the anchor to an observation, or null if they cannot be compared. */
-export function stretchTo({ anchor, creditedKm, recoverableKm }, seen, habit) {
-  const hasOdometer = seen.odometerKm !== null;
-  if (
-    !anchor ||
-    seen.rangeKm === null ||
-    (hasOdometer && !canFollow(anchor, seen))
-  ) {
-    return null;
-  }
-  const onMains =
-    !moved(anchor, seen) &&
-    (anchor.charging || (anchor.pluggedIn && seen.pluggedIn));
-  const hours = (seen.atMs - anchor.atMs) / HOUR_MS;
-  const seenShare = moved(anchor, seen) ? Math.min(1, SEEN_HOURS / hours) : 1;
-  return {
-    startAtMs: anchor.atMs,
-    endAtMs: seen.atMs,
-    isBesideCharge: false,
-    load: loadOf({
-      km: hasOdometer ? Math.max(0, seen.odometerKm - anchor.odometerKm) : 0,
-      outsideC:
-        anchor.outsideC === null
-          ? seen.outsideC
-          : (anchor.outsideC + seen.outsideC) / 2,
-      hours: onMains ? 0 : hours,
-      sentryShare:
-        (seenShare * (anchor.sentryOn + seen.sentryOn)) / 2 +
-        (1 - seenShare) * usualSentryShare(habit),
-    }),
-    gainedKm: seen.rangeKm - anchor.rangeKm,
-    creditedKm,
-    recoverableKm,
-  };
-}
-
-/** What was charged in a stretch that no session holds. */
-export const unexplainedKm = ({ consumption }, stretch) =>
-  stretch.gainedKm + spentKm(consumption, stretch.load) - stretch.creditedKm;
 
 const noiseOf = ({ isBesideCharge }) =>
   isBesideCharge ? NOISE_BESIDE_CHARGE : NOISE;
@@ -105,16 +64,6 @@ function provesCharge(balance, stretch) {
       km > Math.max(noise.deviations * deviationKm, expectedKm * noise.share))
   );
 }
-
-const joined = (earlier, later) => ({
-  startAtMs: Math.min(earlier.startAtMs, later.startAtMs),
-  endAtMs: later.endAtMs,
-  isBesideCharge: earlier.isBesideCharge || later.isBesideCharge,
-  load: earlier.load.map((amount, index) => amount + later.load[index]),
-  gainedKm: earlier.gainedKm + later.gainedKm,
-  creditedKm: earlier.creditedKm + later.creditedKm,
-  recoverableKm: earlier.recoverableKm,
-});
 
 function carry(balance, stretch) {
   const { consumption } = balance;
@@ -143,6 +92,10 @@ function judge(balance, stretch) {
   return null;
 }
 
+const isWatched = (anchor, seen) =>
+  seen.atMs - anchor.atMs <= WATCHED.withinMs ||
+  (seen.countKwh !== null && seen.countKwh === anchor.countKwh);
+
 /** Moves the balance on to an observation, over the stretch to it. Gives the stretch that proves an unseen charge, or null. */
 export function closeStretch(balance, seen, stretch) {
   if (seen.rangeKm === null || seen.odometerKm === null) {
@@ -163,6 +116,12 @@ export function closeStretch(balance, seen, stretch) {
   if (!moved(anchor, seen) && !seen.charging) {
     const lostKm = recoverableKm - unexplainedKm(balance, stretch);
     balance.recoverableKm = Math.max(seen.heldBackKm, lostKm);
+  }
+  if (isWatched(anchor, seen)) {
+    const km = unexplainedKm(balance, stretch);
+    const expectedKm = spentKm(balance.consumption, stretch.load);
+    stretch.excusedKm =
+      km > Math.max(WATCHED.km, expectedKm * WATCHED.share) ? 0 : km;
   }
   return judge(balance, stretch);
 }

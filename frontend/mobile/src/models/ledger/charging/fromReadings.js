@@ -1,13 +1,14 @@
 // Turns readings into sessions. The counter speaks for the plug-in that it belongs to, and the balance for the rest.
 // These functions change the `book` that they are given; see ../fold.js.
 import { isDriving } from '@/models/status/reading';
-import { closeStretch, stretchTo, unexplainedKm } from './balance';
+import { closeStretch } from './balance';
 import { spentDrivingKm } from './consumption';
 import { noteDriving, noteHomeCharger, noteSentry } from './habit';
 import { moved, observe } from './observation';
 import { placeCharges, placeOf } from './placing';
 import { newPlugIn, shareGain } from './plugIn';
 import { addSession, extendSession, openSession } from './plugInSession';
+import { stretchTo, unexplainedKm } from './stretch';
 import { mayBeAtHome } from './whereabouts';
 
 // No current has flowed yet, so the counter may still be that of the plug-in before.
