@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { applyPrices, PRICE_OPTIONS, readArguments } from './readings/options';
+import { outlookReportOf, readTime } from './readings/outlook';
 import { replayReplies } from './readings/replay';
 
 const MAX_MEGABYTES = 256;
@@ -18,12 +19,16 @@ function readReplies(file) {
 }
 
 async function main(argv) {
-  const { values, positionals: files } = readArguments(argv, PRICE_OPTIONS);
+  const { values, positionals: files } = readArguments(argv, {
+    ...PRICE_OPTIONS,
+    at: { type: 'string' },
+  });
   if (files.length !== 1) {
     throw new Error(
-      'Usage: npm run -s replay:readings -- FILE [--home LAT,LNG,PRICE] [--away-price PRICE]',
+      'Usage: npm run -s replay:readings -- FILE [--at ISO_TIME] [--home LAT,LNG,PRICE] [--away-price PRICE]',
     );
   }
+  const atMs = 'at' in values ? readTime(values.at) : null;
   await applyPrices(values);
   const replies = readReplies(
     path.resolve(process.env.INIT_CWD ?? '', files[0]),
@@ -31,6 +36,9 @@ async function main(argv) {
   const result = await replayReplies(replies, (index, reason) =>
     console.error(`Reply ${index + 1} ${reason} and was skipped.`),
   );
+  if (atMs !== null) {
+    result.outlook = await outlookReportOf(result.latest.vehicleId, atMs);
+  }
   console.log(JSON.stringify(result, null, 2));
 }
 

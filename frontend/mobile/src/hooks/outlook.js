@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { outlookAt } from '@/models/outlook/outlook';
 import { describeOutlook } from '@/models/outlook/outlookWords';
 import {
@@ -18,14 +17,12 @@ const useFactsQuery = defineQuery(
 export function useOutlook({ id, isDemo, displayName: name }, nowMs) {
   const { units } = useGarage().settings;
   const { currentData: facts } = useFactsQuery({ vehicleId: id, isDemo });
-  return useMemo(() => {
-    if (!facts) {
-      return null;
-    }
-    const outlook = outlookAt(facts, nowMs);
-    return {
-      ...outlook,
-      words: describeOutlook(outlook, { name, units, nowMs }),
-    };
-  }, [facts, name, units, nowMs]);
+  if (!facts) {
+    return null;
+  }
+  const outlook = outlookAt(facts, nowMs);
+  return {
+    ...outlook,
+    words: describeOutlook(outlook, { name, units, nowMs }),
+  };
 }

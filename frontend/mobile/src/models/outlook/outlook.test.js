@@ -81,7 +81,7 @@ describe('a running charge', () => {
       age: '13 h ago · as of yesterday 18:08',
       note: {
         headline: 'Probably 80% now, 390 km',
-        detail: 'The charge was due to end yesterday 19:26.',
+        detail: 'The charge was due to end yesterday at 19:26.',
       },
     });
   });
@@ -103,7 +103,7 @@ describe('a running charge', () => {
   test('does not explain being awake later that evening', () => {
     const checks = [asleep('Mon 20:00'), awake('Mon 21:00')];
     expect(seen(evening, 'Tue 07:00', checks).note.detail).toBe(
-      'Juniper was seen awake yesterday 21:00. If it has not moved, it is at about 80%.',
+      'Juniper was seen awake yesterday at 21:00. If it has not moved, it is at about 80%.',
     );
   });
 
@@ -163,7 +163,7 @@ describe('a scheduled charge', () => {
   test('is done by the morning, with no end claimed for an unknown charger', () => {
     expect(seen(waiting, 'Tue 07:00').note).toMatchObject({
       headline: 'Probably 80% now, 400 km',
-      detail: 'A charge to 80% was due to start yesterday 23:00.',
+      detail: 'A charge to 80% was due to start yesterday at 23:00.',
     });
   });
 

@@ -3,6 +3,7 @@ import { capitalize, countOf, formatNumber } from '@/utils/text';
 import {
   DAY_MS,
   formatAge,
+  formatClock,
   formatDayAndMonth,
   formatMoment,
   HOUR_MS,
@@ -13,16 +14,13 @@ import { LOW_PCT } from './outlook';
 
 const formatWeekday = localFormat({ weekday: 'long' });
 
-const daysApart = (ms, nowMs) =>
-  dayjs(ms).startOf('day').diff(dayjs(nowMs).startOf('day'), 'day');
-
-/** "at 19:26", or "yesterday 19:26". */
+/** "at 19:26", or "yesterday at 19:26". */
 const when = (ms, nowMs) =>
-  (daysApart(ms, nowMs) === 0 ? 'at ' : '') + formatMoment(ms, nowMs);
+  formatMoment(ms, nowMs).replace(formatClock(ms), 'at $&');
 
 /** "today", "on Wednesday", "on 19 Jan". */
 function whichDay(ms, nowMs) {
-  const days = daysApart(ms, nowMs);
+  const days = dayjs(ms).diff(dayjs(nowMs).startOf('day'), 'day');
   const format = days < 7 ? formatWeekday : formatDayAndMonth;
   return ['today', 'tomorrow'][days] ?? `on ${format(ms)}`;
 }
