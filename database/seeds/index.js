@@ -4,7 +4,8 @@ import { reviewTires } from '@/models/tires/tireAlerts';
 import { seededRandom } from '@/utils/random';
 import { DAY_MS } from '@/utils/time';
 import { DEMO_CARS } from './cars';
-import { expensesOf, geofencesIn, sessionsOf, tripsOf } from './ledger';
+import { expensesOf, geofencesIn, tripsAndSessionsOf } from './ledger';
+import { observed } from './observed';
 import { requestsOf, stateAt } from './requests';
 import { liveUntilNow } from './routine';
 import { createSimulatedCar } from './simulatedCar';
@@ -25,18 +26,17 @@ function recordsOf(car, index, world) {
   const simulated = createSimulatedCar(car, setting);
   liveUntilNow(simulated, setting.random);
 
-  const life = { car, ...simulated.log };
+  const life = observed({ car, ...simulated.log }, setting);
   const { readings } = life;
   const vehicleId = car.vehicle.id;
   return {
     vehicle: { ...car.vehicle, isDemo: true, addedAtMs: startMs + index },
-    snapshots: thinOlder(readings, nowMs),
+    snapshots: car.rarelyRead ? readings : thinOlder(readings, nowMs),
     latest: { vehicleId, reading: mergeLatest(null, readings.at(-1)) },
     state: { vehicleId, ...stateAt(nowMs, life), checkedAtMs: nowMs },
     requests: requestsOf(life, setting),
     tireAlerts: reviewTires(readings, []).raised,
-    trips: tripsOf(life),
-    chargeSessions: sessionsOf(life, geofences),
+    ...tripsAndSessionsOf(life, geofences),
     expenses: expensesOf(life, setting),
   };
 }

@@ -1,5 +1,8 @@
 import dayjs from 'dayjs';
+import { settleSessions } from '@/models/ledger/charging/overlaps';
 import { newSession, priceSession } from '@/models/ledger/charging/session';
+import { enterReading, openBook, recordsIn } from '@/models/ledger/fold';
+import { settleTrips } from '@/models/ledger/trips/overlaps';
 import { newTrip } from '@/models/ledger/trips/trip';
 import { decimalsOf, toMinor } from '@/utils/money';
 import { PLACES } from './places';
@@ -59,7 +62,7 @@ export const geofencesIn = currency =>
       currency,
     }));
 
-export const tripsOf = ({ car: { vehicle }, drives }) =>
+const tripsOf = ({ car: { vehicle }, drives }) =>
   drives.map(({ from, to, ...drive }, index) =>
     newTrip({
       ...drive,
@@ -73,7 +76,7 @@ export const tripsOf = ({ car: { vehicle }, drives }) =>
     }),
   );
 
-export const sessionsOf = ({ car: { vehicle }, charges }, geofences) =>
+const sessionsOf = ({ car: { vehicle }, charges }, geofences) =>
   charges.map(({ place, ...charge }, index) =>
     priceSession(
       newSession({
@@ -88,6 +91,24 @@ export const sessionsOf = ({ car: { vehicle }, charges }, geofences) =>
       geofences,
     ),
   );
+
+/** A rarely read car's come from the app's own rules, as estimates. The others' are taken as lived, which is quicker. */
+export function tripsAndSessionsOf(life, geofences) {
+  const { car, readings } = life;
+  if (!car.rarelyRead) {
+    return {
+      trips: tripsOf(life),
+      chargeSessions: sessionsOf(life, geofences),
+    };
+  }
+  const book = openBook({ vehicleId: car.vehicle.id, geofences });
+  readings.forEach(reading => enterReading(book, reading));
+  const { trips, sessions } = recordsIn(book);
+  return {
+    trips: settleTrips(trips),
+    chargeSessions: settleSessions(sessions),
+  };
+}
 
 export function expensesOf({ car }, { startMs, nowMs, currency, random }) {
   const premiums = [];

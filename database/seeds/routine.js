@@ -120,21 +120,34 @@ function endGuarding(simulated, random) {
   simulated.read();
 }
 
+/** Brings the car home by `byMs` in need of a charge, and gives that charge's length. */
+function comeHomeLow(simulated, random, byMs) {
+  const { state } = simulated;
+  followRoutine(simulated, random, byMs - HOUR_MS, state.nowMs - 2.5 * DAY_MS);
+  if (state.place !== PLACES.home) {
+    simulated.parkUntil(byMs - HOUR_MS + PAUSE_MS);
+    simulated.drive(simulated.routeTo(PLACES.home));
+  }
+  return simulated.chargeToLimit().durationMs;
+}
+
 function endCharging(simulated, random) {
   const { state } = simulated;
   const { nowMs } = state;
-  followRoutine(simulated, random, nowMs - 2 * HOUR_MS, nowMs - 3 * DAY_MS);
-  if (state.place !== PLACES.home) {
-    simulated.parkUntil(nowMs - 2 * HOUR_MS + PAUSE_MS);
-    simulated.drive(simulated.routeTo(PLACES.home));
-  }
-  const { durationMs } = simulated.chargeToLimit();
+  const durationMs = comeHomeLow(simulated, random, nowMs - HOUR_MS);
   simulated.parkUntil(nowMs - Math.min(50 * MINUTE_MS, 0.4 * durationMs));
   simulated.charge(nowMs - state.atMs);
 }
 
+function endCharged(simulated, random) {
+  const pluggedInAtMs = simulated.state.nowMs - 6 * HOUR_MS;
+  comeHomeLow(simulated, random, pluggedInAtMs);
+  simulated.parkUntil(pluggedInAtMs);
+  simulated.charge(Infinity);
+}
+
 const ENDINGS = {
-  asleep: endAtRest,
+  charged: endCharged,
   offline: endAtRest,
   guarding: endGuarding,
   charging: endCharging,

@@ -3,7 +3,7 @@ import { measureKwhPerRangeKm } from '@/models/history/capacity';
 import { openBalance } from './charging/balance';
 import { followCharging } from './charging/fromReadings';
 import { chargesAtHome, newHabit } from './charging/habit';
-import { isPooled, roundKwh, unplaced } from './charging/session';
+import { isPooled, priceSession, roundKwh, unplaced } from './charging/session';
 import { followOdometer } from './trips/fromReadings';
 
 // By the VIN's letter for the model. These stand in until a charge has shown the car's own rating.
@@ -52,6 +52,13 @@ export const cursorOf = book => {
     charging: { lastSeen, plugIn, balance, habit },
   };
 };
+
+export const recordsIn = ({ trips, sessions, geofences }) => ({
+  trips: [...trips.values()],
+  sessions: [...sessions.values()].map(session =>
+    priceSession(session, geofences),
+  ),
+});
 
 /** After the phone's clock has been set back, all that is known happened just before the new reading. */
 function rewind({ odometer, lastSeen, balance }, beforeMs) {

@@ -1,4 +1,5 @@
 import { clock } from '@/device/clock';
+import { outlookAt } from '@/models/outlook/outlook';
 import { demoDatabase, ownerDatabase } from '@/repositories/core/database';
 import {
   chooseVehicle,
@@ -6,6 +7,7 @@ import {
   updateVehicle,
 } from '@/services/garage/garageService';
 import { loadBatteryHealth } from '@/services/history/batteryHealthService';
+import { loadOutlookFacts } from '@/services/outlook/outlookService';
 import { saveSettings } from '@/services/settings/settingsService';
 import { saveReading } from '@/services/status/readingService';
 import { loadStoredStatus } from '@/services/status/storedStatusService';
@@ -59,6 +61,27 @@ test('battery health finds the ageing that was simulated', async () => {
   expect(estimate.retention.firstKwh).toBeCloseTo(77.8, 0);
   expect(estimate.capacityKwh).toBeCloseTo(76.6, 0);
 });
+
+test.each([3, 8, 13, 19])(
+  'opened at %d o’clock, it shows an estimate, fresh readings and doubt',
+  async hour => {
+    const nowMs = new Date(2026, 5, 15 + (hour % 7), hour).getTime();
+    setNow(nowMs);
+    await enterDemo();
+    const { vehicles } = await loadGarage();
+    const facts = await Promise.all(
+      vehicles.map(({ id }) =>
+        loadOutlookFacts({ vehicleId: id, isDemo: true }),
+      ),
+    );
+    expect(facts.map(each => outlookAt(each, nowMs))).toMatchObject([
+      { freshness: 'older', estimated: true, socPct: 80 },
+      { freshness: 'fresh', basis: 'charge' },
+      { freshness: 'fresh' },
+      { freshness: 'doubtful' },
+    ]);
+  },
+);
 
 test('a demo is made again only once it is stale, and keeps its chosen car', async () => {
   await enterDemo();

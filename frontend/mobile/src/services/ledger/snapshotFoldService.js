@@ -1,7 +1,11 @@
 import { max, min } from 'd3-array';
 import { measureKwhPerRangeKm } from '@/models/history/capacity';
-import { priceSession } from '@/models/ledger/charging/session';
-import { cursorOf, enterReading, openBook } from '@/models/ledger/fold';
+import {
+  cursorOf,
+  enterReading,
+  openBook,
+  recordsIn,
+} from '@/models/ledger/fold';
 import {
   isFromCar,
   recordedEnd,
@@ -116,12 +120,7 @@ export async function foldSnapshots(db, vehicleId, period, fillIn) {
 
   return {
     stored: await carRecordsIn(db, vehicleId, { fromMs, untilMs }),
-    fresh: {
-      trips: [...book.trips.values()],
-      sessions: [...book.sessions.values()].map(session =>
-        priceSession(session, book.geofences),
-      ),
-    },
+    fresh: recordsIn(book),
     reachesEnd,
     cursor: book.lastSeen && cursorOf(book),
   };
