@@ -36,6 +36,7 @@ const SCREENS = {
     'launch',
     'plans',
     'export',
+    'import',
     'about',
     'catch-awake',
     'log',

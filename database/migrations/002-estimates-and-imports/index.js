@@ -1,6 +1,7 @@
 import garage from './garage';
+import imports from './imports';
 import ledger from './ledger';
 import status from './status';
 import tires from './tires';
 
-export default [...garage, ...ledger, ...status, ...tires];
+export default [...garage, ...imports, ...ledger, ...status, ...tires];

@@ -53,7 +53,7 @@ const BY_NAME = [
   [/\.currency$/, currency],
   [/\.carState$/, anyOf('online', 'asleep', 'offline')],
   [
-    /\.reading$/,
+    /\.(reading|replacedReading)$/,
     json(
       fc
         .tuple(time, pressures)
@@ -87,6 +87,8 @@ const BY_NAME = [
       fc.array(fc.record({ atS: between(0, 30), speedKmh: between(0, 100) })),
     ),
   ],
+  [/\.billIds$/, json(fc.array(text))],
+  [/\.snapshotTimes$/, json(fc.array(time))],
   [/\.itemNo$/, fc.integer({ min: 1, max: 136 })],
   [/\.status$/, anyOf('pass', 'fail', 'na')],
   [/\.photoName$/, anyOf('a.jpg', 'b.png')],

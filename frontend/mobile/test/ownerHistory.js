@@ -1,5 +1,6 @@
 import { photoStore } from '@/device/photoStore';
 import { ownerDatabase as db } from '@/repositories/core/database';
+import { lastImportRepository } from '@/repositories/import/lastImportRepository';
 import { launchRunRepository } from '@/repositories/launch/launchRunRepository';
 import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
 import { carRequestRepository } from '@/repositories/status/carRequestRepository';
@@ -94,6 +95,14 @@ export async function givenHistory() {
         { atS: 5, speedKmh: 100 },
       ],
     }),
+    lastImportRepository.save({
+      vehicleId,
+      importedAtMs: atMs,
+      addedCar: false,
+      snapshotCount: 0,
+      billIds: [],
+    }),
+    ...lastImportRepository.addSnapshots(vehicleId, []),
     carStateRepository.save({
       vehicleId,
       carState: 'online',

@@ -78,11 +78,11 @@ function createCar(random) {
 }
 
 /** `{drives, plugIns, readingAt(minute), denseMinutes, sparseMinutes}`. Both lists of minutes span the whole week. */
-export function simulateWeek(seed) {
+export function simulateWeek(seed, days = 7) {
   const random = seededRandom(seed);
   const { week, car, waitUntil, drive, charge } = createCar(random);
   const thriceDaily = [];
-  for (let day = 0; day < 7; day++) {
+  for (let day = 0; day < days; day++) {
     waitUntil(day, random.between(7, 9));
     drive(random.between(5, 60), WORK);
     if (random.chance(0.2)) {
@@ -102,7 +102,7 @@ export function simulateWeek(seed) {
       );
     }
   }
-  waitUntil(7, 7);
+  waitUntil(days, 7);
 
   const { minutes, drives, plugIns } = week;
   const last = minutes.length - 1;

@@ -1,10 +1,11 @@
+/* global atob */
 import {
   errorCodes,
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
 import { UserFacingError } from '@/utils/errors';
-import { moveFile } from './files';
+import { cachePath, moveFile, readRange, removeFile } from './files';
 
 async function copyPicked(uri, path) {
   const [copy] = await keepLocalCopy({
@@ -22,14 +23,37 @@ async function copyPicked(uri, path) {
   );
 }
 
-/** `{sizeBytes, copyTo(path)}`, or null if the owner backs out. Any type is offered, since providers label a zip in many ways. */
-export async function pickFile() {
+const openFolder = () => cachePath('picked');
+
+/** Removes the copy of the file that was opened last. */
+export const closePickedFile = () => removeFile(openFolder());
+
+// The library's own stream cannot be paused, and on iOS fails at a character that two chunks share.
+async function openPicked(uri) {
+  const path = `${openFolder()}/file`;
+  await copyPicked(uri, path);
+  return async (start, end) =>
+    atob(await readRange(path, start, end, openFolder()));
+}
+
+const describe = ({ uri, name, size }) => ({
+  name: name ?? 'The file',
+  sizeBytes: size,
+  copyTo: path => copyPicked(uri, path),
+  open: () => openPicked(uri),
+});
+
+/**
+ * The files that the owner picks, or none if they back out. Any type is offered, since providers label files in many
+ * ways. Each is `{name, sizeBytes, copyTo(path), open()}`, and its size may be null. Use one of the two functions, once.
+ * `open` gives `read(start, end)`, which resolves to those bytes as a string of one character each.
+ */
+export async function pickFiles({ several }) {
   try {
-    const [{ uri, size }] = await pick();
-    return { sizeBytes: size, copyTo: path => copyPicked(uri, path) };
+    return (await pick({ allowMultiSelection: several })).map(describe);
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
-      return null;
+      return [];
     }
     throw error;
   }

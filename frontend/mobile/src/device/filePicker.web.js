@@ -1,3 +1,4 @@
+import { strFromU8 } from 'fflate';
 import { writeFile } from './files.web';
 
 /** The browser's file chooser, on an input with these attributes. Null if the owner backs out. */
@@ -16,9 +17,16 @@ export const chooseFiles = (attributes = {}) =>
 export const chooseFile = async attributes =>
   (await chooseFiles(attributes))?.[0] ?? null;
 
-export async function pickFile() {
-  const file = await chooseFile();
-  return (
-    file && { sizeBytes: file.size, copyTo: path => writeFile(path, file) }
-  );
-}
+const describe = file => ({
+  name: file.name,
+  sizeBytes: file.size,
+  copyTo: path => writeFile(path, file),
+  open: async () => async (start, end) =>
+    strFromU8(new Uint8Array(await file.slice(start, end).arrayBuffer()), true),
+});
+
+export const pickFiles = async ({ several }) =>
+  ((await chooseFiles(several ? { multiple: '' } : {})) ?? []).map(describe);
+
+// A browser reads the owner's file in place.
+export async function closePickedFile() {}

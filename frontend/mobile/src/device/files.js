@@ -1,4 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
+import { v4 as uuid } from 'uuid';
 
 const { fs } = BlobUtil;
 
@@ -17,6 +18,21 @@ export async function writeInPieces(path, produce) {
 }
 
 export const readFile = (path, encoding) => fs.readFile(path, encoding);
+
+// `slice` takes a start of 0 as absent and then looks the file up by path, which an
+// Android document lacks. Both platforms round this down to 0.
+const FIRST_BYTE = 0.1;
+
+/** Some bytes of a file or an Android document, in base64. They pass through a file in `folder`. */
+export async function readRange(file, start, end, folder = fs.dirs.CacheDir) {
+  const piece = `${folder}/${uuid()}`;
+  try {
+    await fs.slice(file, piece, start || FIRST_BYTE, end);
+    return await readFile(piece, 'base64');
+  } finally {
+    await removeFile(piece);
+  }
+}
 
 export const listFiles = async folder =>
   (await fs.exists(folder)) ? fs.ls(folder) : [];

@@ -3,22 +3,10 @@ import { base64 } from '@scure/base';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { listFiles, readFile as readDocument } from 'react-native-saf-x';
-import { v4 as uuid } from 'uuid';
-import { cachePath, readFile, removeFile } from './files';
+import { readFile, readRange } from './files';
 
-// `slice` takes a start of 0 as absent and then looks the file up by path, which an
-// Android document lacks. Both platforms round this down to 0.
-const FIRST_BYTE = 0.1;
-
-async function readRange(file, start, end) {
-  const piece = cachePath(uuid());
-  try {
-    await BlobUtil.fs.slice(file, piece, start || FIRST_BYTE, end);
-    return base64.decode(await readFile(piece, 'base64'));
-  } finally {
-    await removeFile(piece);
-  }
-}
+const readBytes = async (file, start, end) =>
+  base64.decode(await readRange(file, start, end));
 
 // `documentUri` comes from our patch: the library's own `uri` is one that only it can open.
 const androidEntry = ({ name, type, size, documentUri }) =>
@@ -32,7 +20,7 @@ const androidEntry = ({ name, type, size, documentUri }) =>
         sizeBytes: size,
         source: documentUri,
         readText: () => readDocument(documentUri),
-        readBytes: (start, end) => readRange(documentUri, start, end),
+        readBytes: (start, end) => readBytes(documentUri, start, end),
       };
 
 const iosEntry = ({ filename: name, type, size, path }) =>
@@ -43,7 +31,7 @@ const iosEntry = ({ filename: name, type, size, path }) =>
         sizeBytes: Number(size),
         source: `file://${path.split('/').map(encodeURIComponent).join('/')}`,
         readText: () => readFile(path, 'utf8'),
-        readBytes: (start, end) => readRange(path, start, end),
+        readBytes: (start, end) => readBytes(path, start, end),
       };
 
 /** A tree's id reads like "1707-3F0B:TeslaCam/SentryClips". */

@@ -29,7 +29,7 @@ function useDeparture() {
 }
 
 /** `question` is `{createdAtMs, holdings, answer}` while a checked backup waits for the owner. Leaving answers no. */
-export function useRestore() {
+export function useRestore({ onCsv } = {}) {
   const { run, ...action } = useLongAction(restoreBackup);
   const departure = useDeparture();
   const [question, setQuestion] = useState(null);
@@ -43,7 +43,7 @@ export function useRestore() {
 
   async function start() {
     setRestored(false);
-    setRestored((await run(ask)).value === true);
+    setRestored((await run(ask, onCsv)).value === true);
   }
 
   return { ...action, question, restored, start };

@@ -5,6 +5,7 @@ import expenses from '@/screens/Expenses/routes';
 import handbook from '@/screens/Handbook/routes';
 import history from '@/screens/History/routes';
 import hud from '@/screens/Hud/routes';
+import imports from '@/screens/Import/routes';
 import inspection from '@/screens/Inspection/routes';
 import lamps from '@/screens/Lamps/routes';
 import launch from '@/screens/Launch/routes';
@@ -52,7 +53,7 @@ export const TABS = [
     name: 'SettingsTab',
     title: 'Settings',
     icon: 'cog-outline',
-    routes: [...settings, ...widgets],
+    routes: [...settings, ...imports, ...widgets],
   },
 ];
 

@@ -68,10 +68,12 @@ const fs = {
   async slice(from, to, start, end) {
     // With a start of 0 the library looks for the file by path, so it finds no Android document.
     const isDocument = from.startsWith('content://') && start !== 0;
-    const bytes = await files.readFile(
-      isDocument ? pathOfDocument(from) : from,
-    );
-    await files.writeFile(to, bytes.subarray(Math.trunc(start), end));
+    const source = await files.open(isDocument ? pathOfDocument(from) : from);
+    const position = Math.trunc(start);
+    const { buffer, bytesRead } = await source
+      .read({ buffer: Buffer.alloc(Math.max(end - position, 0)), position })
+      .finally(() => source.close());
+    await files.writeFile(to, buffer.subarray(0, bytesRead));
   },
 
   async writeFile(file, data, encoding) {

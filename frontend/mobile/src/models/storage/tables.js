@@ -1,4 +1,5 @@
 import * as garage from '@/models/garage/tables';
+import * as imports from '@/models/import/tables';
 import * as inspection from '@/models/inspection/tables';
 import * as launch from '@/models/launch/tables';
 import * as ledger from '@/models/ledger/tables';
@@ -12,6 +13,7 @@ export const TABLES = [
   ledger,
   launch,
   inspection,
+  imports,
 ].flatMap(Object.values);
 
 export const BACKED_UP_TABLES = TABLES.filter(({ derived }) => !derived);

@@ -11,4 +11,9 @@ export const latestReadingRepository = {
     const row = await table.oneBy('vehicleId')(db, vehicleId);
     return row && withEveryField(row.reading);
   },
+
+  removeFor: vehicleId =>
+    table.statement('DELETE FROM latest_reading WHERE vehicleId = ?', [
+      vehicleId,
+    ]),
 };

@@ -10,10 +10,10 @@ import OwnRecords from './OwnRecords';
 import ProgressSheet from './ProgressSheet';
 import RestoreDialogs from './RestoreDialogs';
 
-export default function Backup() {
+export default function Backup({ navigation }) {
   const holdings = useHoldings();
   const backup = useBackup();
-  const restore = useRestore();
+  const restore = useRestore({ onCsv: () => navigation.push('Import') });
 
   return (
     <Page>

@@ -57,6 +57,12 @@ export default function Settings({ navigation }) {
 
       <GroupHeading>Your data</GroupHeading>
       <LinkRow
+        icon="file-import-outline"
+        title="Import history"
+        description="From TeslaFi, Tessie or Tesla’s bills"
+        onPress={open('Import')}
+      />
+      <LinkRow
         icon="file-delimited-outline"
         title="CSV export"
         onPress={open('CsvExport')}

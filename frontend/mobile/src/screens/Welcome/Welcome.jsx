@@ -96,6 +96,12 @@ export default function Welcome({ navigation }) {
           </ActionButton>
           <ActionButton
             mode="text"
+            onPress={() => goWithoutCar('SettingsTab', 'Import')}
+          >
+            Import history
+          </ActionButton>
+          <ActionButton
+            mode="text"
             onPress={() => goWithoutCar('SettingsTab', 'Backup')}
           >
             Restore a backup

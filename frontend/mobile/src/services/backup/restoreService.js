@@ -1,8 +1,9 @@
 import { difference } from 'd3-array';
-import { pickFile } from '@/device/filePicker';
+import { pickFiles } from '@/device/filePicker';
 import { photoStore } from '@/device/photoStore';
 import { restoreRepository } from '@/repositories/backup/restoreRepository';
 import { ownerDatabase, spareDatabase } from '@/repositories/core/database';
+import { handOverIfCsv } from '@/services/import/handOverService';
 import { balanceOldHistory } from '@/services/ledger/rederiveService';
 import { logError, withOutcome } from '@/utils/errors';
 import { startStep } from '@/utils/progress';
@@ -73,11 +74,15 @@ async function databaseToFill() {
 
 /**
  * Has the owner pick a backup, checks all of it and asks `confirm({createdAtMs, holdings})`.
- * Resolves to whether it then replaced the owner's data.
+ * Resolves to whether it then replaced the owner's data. Given `onCsv`, a CSV file is left for the import, and that is called.
  */
-export async function restoreBackup(onProgress, confirm) {
-  const picked = await pickFile();
-  if (picked === null) {
+export async function restoreBackup(onProgress, confirm, onCsv) {
+  const [picked] = await pickFiles({ several: false });
+  if (!picked) {
+    return false;
+  }
+  if (onCsv && handOverIfCsv(picked)) {
+    onCsv();
     return false;
   }
   startStep(onProgress, 'Preparing');

@@ -1,6 +1,7 @@
 import { eraseLeftoverTokens } from '@/services/account/accountService';
 import { resumeRestore } from '@/services/backup/restoreSettleService';
 import { freshenDemo } from '@/services/demo/demoService';
+import { clearStaging } from '@/services/import/stagingService';
 import { balanceOldHistory } from '@/services/ledger/rederiveService';
 import { logError, UserFacingError } from '@/utils/errors';
 import { checkForLostDatabase } from './recoveryService';
@@ -14,4 +15,5 @@ export async function prepareStorage() {
   await resumeRestore();
   await balanceOldHistory().catch(logError);
   await freshenDemo();
+  await clearStaging();
 }

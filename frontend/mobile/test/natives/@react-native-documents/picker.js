@@ -4,7 +4,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { phoneState } from '../../phoneState';
 import BlobUtil from '../react-native-blob-util';
 
-/** What the owner picks: `file` is a real file's path, `directory` a folder's URI. With null, the owner backs out. */
+/** What the owner picks: `file` is a real file's path or a list of them, `directory` a folder's URI. With null, the owner backs out. */
 export const documentPicker = phoneState('documentPicker', () => ({
   file: null,
   directory: null,
@@ -21,16 +21,15 @@ function picked(choice) {
   return choice;
 }
 
-export async function pick() {
-  const file = picked(documentPicker.file);
-  return [
-    {
+export const pick = async ({ allowMultiSelection } = {}) =>
+  [picked(documentPicker.file)]
+    .flat()
+    .slice(0, allowMultiSelection ? Infinity : 1)
+    .map(file => ({
       uri: pathToFileURL(file).href,
       name: path.basename(file),
       size: fs.statSync(file).size,
-    },
-  ];
-}
+    }));
 
 export const pickDirectory = async ({ requestLongTermAccess } = {}) => ({
   uri: picked(documentPicker.directory),

@@ -1,0 +1,16 @@
+export default [
+  `CREATE TABLE last_import (
+    vehicleId TEXT PRIMARY KEY NOT NULL,
+    importedAtMs INTEGER NOT NULL,
+    addedCar INTEGER NOT NULL,
+    snapshotCount INTEGER NOT NULL,
+    firstAtMs INTEGER,
+    lastAtMs INTEGER,
+    replacedReading TEXT,
+    billIds TEXT NOT NULL
+  )`,
+  `CREATE TABLE last_import_page (
+    vehicleId TEXT NOT NULL,
+    snapshotTimes TEXT NOT NULL
+  )`,
+];

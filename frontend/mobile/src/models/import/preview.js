@@ -1,0 +1,67 @@
+import { extent, sum } from 'd3-array';
+import { holdsBills } from './bills';
+import { choicesFor, LEFT_OUT } from './cars';
+import { joinBadRows, noBadRows } from './csv/badRows';
+import { daysOf } from './writtenDays';
+
+function describeCar(car, { cars, vehicles }, dateOrder) {
+  // Until the order is chosen, every row fits both.
+  const days = daysOf(car.sources, dateOrder ?? 'monthFirst');
+  const countRows = wanted =>
+    sum(days, ({ source, day }) => (wanted(source) ? day.rowCount : 0));
+  const isDated = dateOrder || car.sources.every(({ file }) => file.dateOrder);
+  return {
+    ...car,
+    choices: choicesFor(car, cars, vehicles),
+    daysMs: isDated ? extent(days, ({ dayMs }) => dayMs) : null,
+    readingCount: countRows(source => !holdsBills(source)),
+    feeCount: countRows(holdsBills),
+    lacksSetFiles: lacksSetFiles(car.sources),
+  };
+}
+
+/** Trips and charges need a set's charging and driving files in the same import. */
+function lacksSetFiles(sources) {
+  const fields = sources
+    .filter(({ layout }) => layout.format === 'tessieSet')
+    .flatMap(({ layout }) => layout.columns.map(({ field }) => field));
+  return (
+    fields.length > 0 &&
+    !(fields.includes('odometerKm') && fields.includes('chargingState'))
+  );
+}
+
+function skippedIn(file, dateOrder) {
+  const { name, sources, emptyRowCount, misfits } = file;
+  const badRows = joinBadRows(
+    file.badRows,
+    misfits[file.dateOrder ?? dateOrder] ?? noBadRows(),
+  );
+  const holdsNothing = sources.length + emptyRowCount + badRows.count === 0;
+  const problem = file.problem ?? (holdsNothing ? 'It has no rows.' : null);
+  return { name, problem, emptyRowCount, badRows };
+}
+
+/**
+ * What a draft would import with these answers.
+ * - `cars`: each with its `choices`, counts, and first and last written day
+ * - `skipped`: for each file, its `problem` or the rows that are left out
+ * - `needsZone`, `needsCurrency`, and an `unclearDay` that could be read in either order: what the files leave open
+ */
+export function previewOf(draft, { dateOrder, carIds }) {
+  const sources = draft.cars
+    .filter(({ key }) => carIds[key] !== LEFT_OUT)
+    .flatMap(car => car.sources);
+  return {
+    cars: draft.cars.map(car => describeCar(car, draft, dateOrder)),
+    skipped: draft.files.map(file => skippedIn(file, dateOrder)),
+    needsZone: sources.some(({ needsZone }) => needsZone),
+    needsCurrency: sources.some(holdsBills),
+    unclearDay: sources
+      .filter(({ file }) => !file.dateOrder)
+      .flatMap(({ days, file }) =>
+        [...days.values()].map(day => ({ ...day, fileName: file.name })),
+      )
+      .find(day => day.monthFirst !== day.dayFirst),
+  };
+}

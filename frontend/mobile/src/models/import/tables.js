@@ -1,0 +1,31 @@
+// What the last import added, so that it can be undone.
+import { mixed } from 'yup';
+import { latestReadingTable } from '@/models/status/tables';
+import { column } from '@/models/storage/columns';
+import { describeTable } from '@/models/storage/describeTable';
+import { isText, isTime } from '@/models/storage/valueChecks';
+
+const listOf = isValid =>
+  mixed().test(list => Array.isArray(list) && list.every(isValid));
+
+export const lastImportTable = describeTable('last_import', {
+  columns: {
+    vehicleId: column.car(),
+    importedAtMs: column.time({ required: true }),
+    addedCar: column.flag({ required: true }),
+    snapshotCount: column.integer({ required: true }),
+    // The span of the readings that it added, if any.
+    firstAtMs: column.time(),
+    lastAtMs: column.time(),
+    // The car's latest reading before the import.
+    replacedReading: { ...latestReadingTable.columns.reading, required: false },
+    billIds: column.json(listOf(isText), { required: true }),
+  },
+});
+
+export const lastImportPageTable = describeTable('last_import_page', {
+  columns: {
+    vehicleId: column.car(),
+    snapshotTimes: column.json(listOf(isTime), { required: true }),
+  },
+});

@@ -1,0 +1,52 @@
+// Between the preview and the import, the files' rows wait in a database of their own, from which they come back by day.
+import { deleteSqlite, openSqlite } from '@/device/sqlite';
+import { insertsInto } from '@/repositories/core/repository';
+
+const FILE = 'import.db';
+
+const asStatement = ([sql, values = []]) => ({ sql, values });
+
+let connection = null;
+
+/** Also erases what a run of the app that was cut off has left. */
+export async function eraseStagedRows() {
+  const open = connection ?? (await openSqlite(FILE));
+  connection = null;
+  await open.close();
+  await deleteSqlite(FILE);
+}
+
+/** Gives `{add(rowsByDay), rowsOf(day)}`, where a day is any object and a row any list. */
+export async function openStagedRows() {
+  const db = (connection = await openSqlite(FILE));
+  // Nothing here has to survive a crash.
+  await db.query('PRAGMA synchronous = OFF', []);
+  await db.batch(
+    [
+      ['CREATE TABLE page (dayId INTEGER NOT NULL, rowsJson TEXT NOT NULL)'],
+      ['CREATE INDEX page_day ON page (dayId)'],
+    ].map(asStatement),
+  );
+  const dayIds = new Map();
+  const idOf = day => dayIds.get(day) ?? dayIds.set(day, dayIds.size).get(day);
+
+  return {
+    async add(rowsByDay) {
+      const pages = [...rowsByDay].map(([day, rows]) => [
+        idOf(day),
+        JSON.stringify(rows),
+      ]);
+      await db.batch(
+        insertsInto('page', ['dayId', 'rowsJson'], pages).map(asStatement),
+      );
+    },
+
+    async rowsOf(day) {
+      const pages = await db.query(
+        'SELECT rowsJson FROM page WHERE dayId = ? ORDER BY rowid',
+        [idOf(day)],
+      );
+      return pages.flatMap(({ rowsJson }) => JSON.parse(rowsJson));
+    },
+  };
+}

@@ -1,0 +1,8 @@
+export default [
+  {
+    name: 'Import',
+    path: 'import',
+    title: 'Import history',
+    load: () => import('./Import'),
+  },
+];

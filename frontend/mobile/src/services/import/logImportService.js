@@ -1,0 +1,128 @@
+import { agreeingWith, snapshotsAmong } from '@/models/import/logs/overlap';
+import { readingMaker } from '@/models/import/logs/readingFromRow';
+import { createTimeline } from '@/models/import/logs/timeline';
+import { turningPoints } from '@/models/import/logs/turningPoints';
+import { mergeLatest } from '@/models/status/latestReading';
+import {
+  SNAPSHOT_SPACING_MS,
+  withEstimates,
+} from '@/models/status/snapshotRules';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import { lastImportRepository } from '@/repositories/import/lastImportRepository';
+import {
+  nearestOdometer,
+  snapshotsBetween,
+} from '@/repositories/import/storedSnapshots';
+import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
+import { rederiveWrites } from '@/services/ledger/rederiveService';
+import { startStep } from '@/utils/progress';
+import { DAY_MS, HOUR_MS } from '@/utils/time';
+import { eachStagedDay } from './stagedDaysService';
+import { createTurningPointQueue } from './turningPointService';
+
+// In no zone does a day begin earlier than this before it does in UTC.
+const LARGEST_OFFSET_MS = 15 * HOUR_MS;
+
+async function deriveLedger({ write, onProgress }, vehicleId, added, queue) {
+  const { firstAtMs: fromMs, lastAtMs: untilMs } = added;
+  const advance = startStep(
+    onProgress,
+    'Finding trips and charges',
+    untilMs - fromMs,
+  );
+  let reachedMs = fromMs;
+  function fillIn(snapshots) {
+    const stepMs = Math.max(snapshots.at(-1).takenAtMs - reachedMs, 0);
+    reachedMs += stepMs;
+    advance(stepMs);
+    return queue.fillIn(snapshots);
+  }
+  await write(await rederiveWrites(db, vehicleId, { fromMs, untilMs }, fillIn));
+}
+
+/** Takes one car's readings page by page, oldest first, and stores what follows from them. */
+function createLogWriter(job, vehicleId, replacedReading) {
+  const queue = createTurningPointQueue(job.staging);
+  const tally = { readingCount: 0, conflictCount: 0, snapshotCount: 0 };
+  const added = { firstAtMs: null, lastAtMs: null };
+  let latest = replacedReading;
+  let odometersBefore, lastReading;
+
+  const isNewest = ({ takenAtMs }) => !(takenAtMs <= latest?.takenAtMs);
+
+  function noteAdded(reading) {
+    added.firstAtMs ??= reading.takenAtMs;
+    added.lastAtMs = reading.takenAtMs;
+    latest = isNewest(reading) ? mergeLatest(latest, reading) : latest;
+  }
+
+  async function add(page) {
+    const sinceMs = page[0].reading.takenAtMs - SNAPSHOT_SPACING_MS;
+    const beforeMs = page.at(-1).reading.takenAtMs + SNAPSHOT_SPACING_MS;
+    const stored = await snapshotsBetween(db, vehicleId, sinceMs, beforeMs);
+    // The import's own snapshots prove nothing: one wild odometer would shut out all after it.
+    const earlier = stored.filter(
+      ({ takenAtMs }) => !(takenAtMs <= lastReading?.takenAtMs),
+    );
+    odometersBefore ??= await nearestOdometer(db, vehicleId, 'before', sinceMs);
+    const entries = agreeingWith(
+      [
+        ...odometersBefore,
+        ...earlier,
+        ...(await nearestOdometer(db, vehicleId, 'after', beforeMs)),
+      ],
+      page,
+    );
+    tally.readingCount += entries.length;
+    tally.conflictCount += page.length - entries.length;
+    if (entries.length === 0) {
+      return;
+    }
+    const snapshots = snapshotsAmong(entries, stored);
+    await job.write(lastImportRepository.addSnapshots(vehicleId, snapshots));
+    await queue.add(turningPoints(entries, earlier));
+    tally.snapshotCount += snapshots.length;
+    snapshots.forEach(noteAdded);
+    lastReading = entries.at(-1).reading;
+  }
+
+  async function finish() {
+    if (lastReading && isNewest(lastReading)) {
+      noteAdded(withEstimates(lastReading));
+    }
+    if (added.firstAtMs !== null) {
+      await job.write([
+        latestReadingRepository.save({ vehicleId, reading: latest }),
+      ]);
+      await deriveLedger(job, vehicleId, added, queue);
+    }
+    return { ...tally, ...added };
+  }
+
+  return { add: page => page.length > 0 && add(page), finish };
+}
+
+/** Stores the readings in one car's logs. No tire alert is raised, so an old leak notifies nobody. */
+export async function importLogs(job, vehicleId, sources) {
+  const replacedReading = await latestReadingRepository.forVehicle(
+    db,
+    vehicleId,
+  );
+  const writer = createLogWriter(job, vehicleId, replacedReading);
+  const timeline = createTimeline();
+  const makers = new Map(
+    sources.map(source => [source, readingMaker(source.layout, vehicleId)]),
+  );
+  const mistimedCount = await eachStagedDay(job, sources, {
+    takeRow: (source, row, atMs) =>
+      timeline.add({
+        reading: makers.get(source)(row, atMs),
+        source,
+        format: source.layout.format,
+      }),
+    endDay: dayMs =>
+      writer.add(timeline.takeUntil(dayMs + DAY_MS - LARGEST_OFFSET_MS)),
+  });
+  await writer.add(timeline.takeUntil(Infinity));
+  return { ...(await writer.finish()), mistimedCount, replacedReading };
+}
