@@ -1,14 +1,15 @@
 // An amount is a whole number of its currency's minor units. A price per unit is a decimal with four places.
 import CURRENCY_OF_REGION from 'country-to-currency';
+import ISO_4217 from 'currency-codes/data';
 import { UNKNOWN } from './text';
 import { toTypedNumber } from './typedNumber';
 
 export const PRICE_DECIMALS = 4;
 
-// ISO 4217's exceptions to two decimals. Intl's differ between phones, and stored amounts must not.
-const WITHOUT_DECIMALS =
-  /BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF/;
-const WITH_THREE_DECIMALS = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
+// Intl's decimals differ between phones, and stored amounts must not.
+const ISO_DECIMALS = new Map(
+  ISO_4217.map(({ code, digits }) => [code, digits]),
+);
 
 // These have decimals on paper, yet a litre of fuel costs hundreds or thousands.
 const OTHER_SMALL_UNITS =
@@ -36,12 +37,7 @@ export const CURRENCIES_IN_USE = new Set(Object.values(CURRENCY_OF_REGION));
 
 export const isCurrency = code => /^[A-Z]{3}$/.test(code);
 
-export function decimalsOf(currency) {
-  if (WITHOUT_DECIMALS.test(currency)) {
-    return 0;
-  }
-  return WITH_THREE_DECIMALS.test(currency) ? 3 : 2;
-}
+export const decimalsOf = currency => ISO_DECIMALS.get(currency) ?? 2;
 
 /** Whether a kWh or a litre can cost a thousand of this currency. */
 export const hasSmallUnit = currency =>
