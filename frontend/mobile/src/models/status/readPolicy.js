@@ -12,11 +12,8 @@ const EARLY_CAR_SETTLE_MS = 4 * MINUTE_MS;
 const LONGEST_GAP_IN_RUN_MS = 40 * MINUTE_MS;
 
 /** An opening cuts the wait short. Once that has found the car unused, the next one leaves it time to sleep. */
-const waitOnOpeningMs = ({ waitMs, quietMs }) =>
-  Math.min(
-    waitMs,
-    quietMs >= STALE_ON_OPENING_MS ? TIME_TO_SLEEP_MS : STALE_ON_OPENING_MS,
-  );
+const waitOnOpeningMs = ({ waitMs, reopenedEarly }) =>
+  Math.min(waitMs, reopenedEarly ? TIME_TO_SLEEP_MS : STALE_ON_OPENING_MS);
 
 /** Whether a request's cause is a tap of the owner's. The others are 'opening' the app, leaving it 'open' and 'background'. */
 export const isAskedFor = cause => cause === 'refresh' || cause === 'wake';

@@ -69,6 +69,9 @@ export const isDriving = ({ gear }) =>
 export const isCharging = ({ chargingState }) =>
   chargingState === 'Charging' || chargingState === 'Starting';
 
+export const hasMovedSince = (previous, reading) =>
+  reading.odometerKm > (previous?.odometerKm ?? Infinity);
+
 /** What keeps the car awake in a reading, most telling first. */
 export const activitiesOf = reading =>
   Object.entries({

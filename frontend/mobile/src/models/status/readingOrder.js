@@ -1,5 +1,6 @@
 // An older reading never replaces a newer one, and no wrong clock keeps a later one out.
 import { SECOND_MS } from '@/utils/time';
+import { hasMovedSince } from './reading';
 
 // The most by which the delays of two replies can differ.
 const DELAY_SPREAD_MS = 30 * SECOND_MS;
@@ -19,8 +20,8 @@ export function correctForSlowClock(reading, { previous, pace, nowMs }) {
   const clockRuns =
     carElapsedMs > 0 &&
     Math.abs(nowMs - pace.askedAtMs - carElapsedMs) < DELAY_SPREAD_MS;
-  const hasMoved = reading.odometerKm > (previous?.odometerKm ?? Infinity);
-  return reading.takenAtMs <= previous?.takenAtMs && (clockRuns || hasMoved)
+  return reading.takenAtMs <= previous?.takenAtMs &&
+    (clockRuns || hasMovedSince(previous, reading))
     ? { ...reading, takenAtMs: Math.max(reading.takenAtMs, nowMs) }
     : reading;
 }

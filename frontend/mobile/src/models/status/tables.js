@@ -88,6 +88,7 @@ export const readPaceTable = describeTable('read_pace', {
     waitMs: column.integer({ required: true }),
     reason: column.text({ required: true }),
     quietMs: column.integer(),
+    reopenedEarly: column.flag(),
     // The time on the reply, by the car's clock.
     carTimeMs: column.time(),
   },

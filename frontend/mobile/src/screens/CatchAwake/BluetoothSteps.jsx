@@ -36,9 +36,9 @@ export default function BluetoothSteps() {
   return (
     <>
       <Text variant="bodyMedium">
-        Your phone can open the app when it loses the car’s Bluetooth. A locked
-        phone may ask you to unlock it first, and the car stays awake for about
-        15 minutes.
+        The car stays awake for about 15 minutes after you leave, and your phone
+        can open the app as it loses the car’s Bluetooth. A locked phone may ask
+        you to unlock it first.
       </Text>
       {GUIDES.map(({ title, steps, note }) => (
         <Panel key={title} title={title}>

@@ -6,15 +6,14 @@ import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import FailureNotice from '@/components/common/FailureNotice';
 import Notice from '@/components/common/Notice';
-import { radius, space } from '@/config/theme';
 import { useStatusNotices } from '@/hooks/status';
 import { NOTICE_HOURS, NOTICES_A_DAY } from '@/models/status/statusNotice';
 import { formatClock } from '@/utils/time';
 
 const OCCASIONS = {
-  'eye-outline': 'The car is awake, so a tap updates it',
-  'timer-outline': 'It has stayed awake for 3 hours',
-  'battery-charging-high': 'The charge should be done',
+  'eye-outline': 'When the car is awake and can be read',
+  'timer-outline': 'When it has stayed awake for 3 hours',
+  'battery-charging-high': 'When the charge should be done',
 };
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -24,7 +23,7 @@ const atHour = hour => formatClock(dayjs(0).hour(hour).minute(0));
 function Occasion({ icon, words }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.occasion, { backgroundColor: colors.background }]}>
+    <View style={styles.occasion}>
       <Icon source={icon} size={20} color={colors.primary} />
       <Text variant="bodyMedium" style={styles.words}>
         {words}
@@ -77,11 +76,10 @@ export default function NoticeChoice() {
       {blocked && <Blocked onOpenSettings={openSettings} />}
       <FailureNotice error={turn.error} />
       <Caption>
-        The app can tell that the car is awake for 8 hours after you last opened
-        it.{' '}
+        Each time you open the app, it keeps checking for the next 8 hours.{' '}
         {IN_BROWSER
           ? 'Leave this tab open.'
-          : 'Your phone decides how often it may look, so a notification can be late or missed.'}
+          : 'Your phone decides how often, so a notification can be late or missed.'}
       </Caption>
     </>
   );
@@ -92,9 +90,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingHorizontal: 12,
-    paddingVertical: space.gap,
-    borderRadius: radius.card,
   },
   words: { flex: 1 },
 });

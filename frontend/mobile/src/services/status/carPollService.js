@@ -77,10 +77,7 @@ export async function readIfDue(vehicleId, state, cause, onRead) {
   await savePace(vehicleId, paceWhileAsking(facts));
   const reading = await requestReading(vehicleId, state, cause).catch(
     async error => {
-      await savePace(
-        vehicleId,
-        paceAfterFailure({ ...facts, kind: error.kind }),
-      );
+      await savePace(vehicleId, paceAfterFailure(facts, error.kind));
       failReading(error);
     },
   );
