@@ -2,7 +2,7 @@ import { clock } from '@/device/clock';
 import {
   closeAccount,
   loadAccess,
-  settleRenewal,
+  saveRenewal,
 } from '@/services/account/accountService';
 import { enterDemo, leaveDemo } from '@/services/demo/demoService';
 import {
@@ -66,7 +66,7 @@ test('the glance follows sign-out', async () => {
 });
 
 test('the glance follows a refused token refresh, keeping the snapshot', async () => {
-  await settleRenewal((await loadAccess()).refreshToken, null);
+  await saveRenewal((await loadAccess()).refreshToken, null);
   await published({
     snapshot: { range: '341 km', state: 'Reconnect your car account' },
   });

@@ -107,7 +107,7 @@ test('a demo follows a change of currency', async () => {
   await freshenDemo();
   expect(
     await demoDatabase.query(
-      "SELECT currency FROM charge_session UNION SELECT currency FROM ledger_total WHERE ledger != 'trip'",
+      "SELECT currency FROM charge_session WHERE costMinor IS NOT NULL UNION SELECT currency FROM ledger_total WHERE currency != ''",
     ),
   ).toEqual([{ currency: 'NOK' }]);
 });
