@@ -47,7 +47,7 @@ test('acceptance check 3: Widget refresh', async () => {
     expect.stringMatching(/^Online · /),
     '341 km',
     'as of 7 Jan 14:02',
-    'Has probably changed',
+    'Probably changed',
   ]);
 
   await tellWidgets('WIDGET_UPDATE');

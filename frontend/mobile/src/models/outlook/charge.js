@@ -1,5 +1,6 @@
 import { isCharging, PLUGGED_IN } from '@/models/status/reading';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
+import { firstRestMs } from './checks';
 
 const TYPICAL_BATTERY_KWH = 75;
 const TYPICAL_WALL_BOX_KW = 7;
@@ -69,8 +70,7 @@ const LATE_START_MS = 10 * MINUTE_MS;
 /** A charging car is awake, so the charge was over by the first check that found it resting. */
 export function endedByRest(charge, checks) {
   const fromMs = charge.startsAtMs + (charge.scheduled ? LATE_START_MS : 0);
-  const restedAtMs =
-    checks.find(({ atMs, awake }) => !awake && atMs > fromMs)?.atMs ?? Infinity;
+  const restedAtMs = firstRestMs(checks, fromMs);
   return restedAtMs < charge.earliestEndMs
     ? { ...charge, cutShortAtMs: restedAtMs }
     : {

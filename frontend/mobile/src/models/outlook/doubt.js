@@ -2,12 +2,15 @@
 import { pairs, sum } from 'd3-array';
 import { isCharging, isDriving, PLUGGED_IN } from '@/models/status/reading';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
+import { firstRestMs } from './checks';
 import { daytimeBetween, isNight, leftUntilMs } from './night';
 
 // The level moves quickly on the road and at a fast charger. An open app reads both more often than this.
 const QUICK_CHANGE_MS = 7 * MINUTE_MS;
 // A car that is left alone is asleep by then. A drive that matters keeps it awake for longer, so checks this close miss none.
 const FALLS_ASLEEP_MS = 30 * MINUTE_MS;
+// A car that was in use and is found asleep within this time has not gone far.
+const SETTLES_MS = 45 * MINUTE_MS;
 const MOST_UNCHECKED_MS = 2.5 * HOUR_MS;
 // An open app reads the car that it has just found awake.
 const READING_FOLLOWS_MS = MINUTE_MS;
@@ -52,7 +55,7 @@ function seenAwake({ checks }) {
 const inUse = ({ reading, charge, ageMs, restedAtMs }) =>
   (reading.userPresent || reading.climateOn) &&
   !charge &&
-  Math.min(ageMs, restedAtMs - reading.takenAtMs) > 1.5 * FALLS_ASLEEP_MS && {
+  Math.min(ageMs, restedAtMs - reading.takenAtMs) > SETTLES_MS && {
     reason: 'inUse',
   };
 
@@ -74,7 +77,7 @@ function unchecked({ reading, checks, nowMs }) {
   );
 }
 
-// Most telling first. The last two are only chances, which a car left for the night is spared until the morning.
+// Most telling first. A car that was left for the night is spared the mere chances until the morning.
 const SIGNS = [
   whileDriving,
   atFastCharger,
@@ -109,7 +112,7 @@ export function doubtAbout({ reading, charge, checks, atHome }, nowMs) {
     charge,
     nowMs,
     ageMs: nowMs - reading.takenAtMs,
-    restedAtMs: checks.find(({ awake }) => !awake)?.atMs ?? Infinity,
+    restedAtMs: firstRestMs(checks),
     staysUntilMs: leftUntilMs(reading, atHome),
   };
   car.checks = checks.map(check => ({

@@ -4,6 +4,7 @@ import { knownAtMs } from '@/models/status/latestReading';
 import { isDriving, rangeToShowKm } from '@/models/status/reading';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 import { endedByRest, expectedCharge, levelDuring } from './charge';
+import { firstRestMs } from './checks';
 import { doubtAbout } from './doubt';
 
 // Also the level at which the car turns Sentry off.
@@ -22,7 +23,7 @@ const byCharge = (charge, nowMs) => ({
   levelPct: levelDuring(charge, nowMs),
 });
 
-function byDrain(reading, drain, nowMs) {
+function byDrain({ reading, drain, checks }, nowMs) {
   const { socPct, sentryOn, takenAtMs } = reading;
   const rate = drainToShow(drain, sentryOn);
   const applies =
@@ -35,13 +36,19 @@ function byDrain(reading, drain, nowMs) {
     return { basis: null, levelPct: socPct };
   }
   const pctPerMs = rate.pctPerDay / DAY_MS;
+  // Sentry keeps a car awake, so it was off by the first check that found it resting.
+  const endsAtMs = sentryOn ? firstRestMs(checks) : Infinity;
+  const drainedMs = Math.min(nowMs, endsAtMs) - takenAtMs;
   const floorPct = sentryOn ? Math.min(socPct, LOW_PCT) : 0;
   const lowAtMs = Math.round(takenAtMs + (socPct - LOW_PCT) / pctPerMs);
   return {
     basis: sentryOn ? 'sentryDrain' : 'parkedDrain',
-    levelPct: Math.max(floorPct, socPct - pctPerMs * (nowMs - takenAtMs)),
+    levelPct: Math.max(floorPct, socPct - pctPerMs * drainedMs),
     drainPctPerDay: rate.pctPerDay,
-    lowAtMs: lowAtMs > nowMs && lowAtMs < nowMs + FORECAST_MS ? lowAtMs : null,
+    lowAtMs:
+      lowAtMs > nowMs && lowAtMs < Math.min(endsAtMs, nowMs + FORECAST_MS)
+        ? lowAtMs
+        : null,
   };
 }
 
@@ -76,7 +83,9 @@ export function outlookAt(facts, atMs) {
     levelPct,
     drainPctPerDay = null,
     lowAtMs = null,
-  } = charge ? byCharge(charge, nowMs) : byDrain(reading, drain, nowMs);
+  } = charge
+    ? byCharge(charge, nowMs)
+    : byDrain({ reading, drain, checks }, nowMs);
   const movedPct = Math.round(levelPct - reading.socPct);
   const socPct = levelPct === null ? null : reading.socPct + movedPct;
 

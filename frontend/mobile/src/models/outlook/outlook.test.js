@@ -217,7 +217,7 @@ describe('drain', () => {
     });
   });
 
-  test('with Sentry is named, and ends at 20%', () => {
+  test('with Sentry is named, and ends at 20% or once the car sleeps', () => {
     const guarding = read(
       'Mon 22:00',
       { socPct: 36, sentryOn: true },
@@ -230,6 +230,10 @@ describe('drain', () => {
       'With Sentry on it loses about 8% a day. At that rate it reaches 20% tomorrow.',
     );
     expect(seen(guarding, 'Fri 22:00').socPct).toBe(20);
+    expect(seen(guarding, 'Tue 07:00', [asleep('Tue 01:00')])).toMatchObject({
+      socPct: 35,
+      forecast: null,
+    });
   });
 
   test.each([

@@ -32,12 +32,8 @@ const howLong = ms =>
 
 const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
-const PROBABLY_CHANGED = ['driving', 'fastCharger', 'seenAwake'];
-
-const howLikely = ({ reason }) =>
-  PROBABLY_CHANGED.includes(reason)
-    ? 'has probably changed'
-    : 'may have changed';
+const isLikely = ({ reason }) =>
+  ['driving', 'fastCharger', 'seenAwake'].includes(reason);
 
 const DOUBTS = {
   driving: (_, name) => `${name} was being driven at the time.`,
@@ -71,7 +67,9 @@ function doubtNote(outlook, { name, nowMs }) {
   return {
     tone: 'doubt',
     icon: 'help-circle-outline',
-    headline: `This ${howLikely(doubt)}`,
+    headline: isLikely(doubt)
+      ? 'This has probably changed'
+      : 'This may have changed',
     detail: sentences(
       DOUBTS[doubt.reason](doubt, name, nowMs),
       ifLeftAlone(outlook, nowMs),
@@ -150,7 +148,7 @@ export function describeOutlook(outlook, context) {
 /** The note in a few words that name no time, for a widget. Null with nothing to add to the reading. */
 export function briefNote(outlook, units) {
   if (outlook.doubt) {
-    return capitalize(howLikely(outlook.doubt));
+    return isLikely(outlook.doubt) ? 'Probably changed' : 'May have changed';
   }
   return showsEstimate(outlook)
     ? `Probably ${outlook.socPct}%${andRange(outlook, units)}`
