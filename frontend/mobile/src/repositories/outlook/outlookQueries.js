@@ -17,6 +17,15 @@ export const outlookQueries = {
     }));
   },
 
+  /** The time from which a car has `count` snapshots, or 0 if it has fewer. */
+  async startOfNewest(db, vehicleId, count) {
+    const row = await db.first(
+      'SELECT takenAtMs FROM snapshot WHERE vehicleId = ? ORDER BY takenAtMs DESC LIMIT 1 OFFSET ?',
+      [vehicleId, count - 1],
+    );
+    return row?.takenAtMs ?? 0;
+  },
+
   /** The newest snapshot that shows how quickly the car charges away from fast chargers, or null. */
   lastSlowCharge: (db, vehicleId, sinceMs) =>
     db.first(

@@ -3,16 +3,17 @@ import { glanceFrom } from '@/models/glance/glance';
 import { storedThings } from '@/models/storage/tables';
 import { loadAccount } from '@/services/account/accountService';
 import { loadGarage } from '@/services/garage/garageService';
-import { loadOutlookFacts } from '@/services/outlook/outlookService';
+import {
+  loadOutlookFacts,
+  OUTLOOK_SOURCES,
+} from '@/services/outlook/outlookService';
 import { loadStoredStatus } from '@/services/status/storedStatusService';
 import { loadOpenTireAlerts } from '@/services/tires/tireAlertService';
 
-/** The stored things that the glance is made from. Snapshots and checks are stored along with the latest reading and state. */
+/** The stored things that the glance is made from. */
 export const GLANCE_SOURCES = storedThings([
   'vehicle',
-  'latest_reading',
-  'car_state',
-  'geofence',
+  ...OUTLOOK_SOURCES,
   'tire_alert',
   'settings',
   'entitlement',

@@ -10,11 +10,13 @@ import { DAY_MS } from '@/utils/time';
 
 // Long enough for a rarely read car to have been caught parked twice in one place.
 const LEARNS_FROM_MS = 30 * DAY_MS;
+// The facts are loaded after every state check, and a closely read car shows its ways in days.
+const MOST_SNAPSHOTS = 600;
 
-/** The stored things that an outlook is made from. */
+/** The stored things that an outlook is made from. Each answered check also stores the car's state. */
 export const OUTLOOK_SOURCES = [
   'latest_reading',
-  'car_request',
+  'car_state',
   'snapshot',
   'geofence',
 ];
@@ -35,7 +37,10 @@ export async function loadOutlookFacts(scope) {
   if (!reading) {
     return null;
   }
-  const sinceMs = reading.takenAtMs - LEARNS_FROM_MS;
+  const sinceMs = Math.max(
+    reading.takenAtMs - LEARNS_FROM_MS,
+    await outlookQueries.startOfNewest(db, vehicleId, MOST_SNAPSHOTS),
+  );
   const [checks, trail, lastSlowCharge, geofences] = await Promise.all([
     outlookQueries.checksAfter(db, vehicleId, knownAtMs(reading, 'socPct')),
     snapshotRepository.batteryTrail(db, vehicleId, sinceMs),
