@@ -1,3 +1,4 @@
+const { seriousFindings } = require('./support/axe');
 const { tryDemo } = require('./support/owner');
 const { expect, test } = require('./support/test');
 
@@ -42,16 +43,6 @@ const SCREENS = {
     'log',
   ],
 };
-
-async function seriousFindings(page) {
-  await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
-  const { violations } = await page.evaluate(() =>
-    window.axe.run({ resultTypes: ['violations'] }),
-  );
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
 
 for (const [colorScheme, paths] of Object.entries(SCREENS)) {
   test(`${colorScheme} screens open by address with no fault and no serious axe finding`, async ({

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { extent } from 'd3-array';
+import { between } from '@/models/storage/valueChecks';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
 import { readColumns } from './readColumns';
 
@@ -13,17 +14,32 @@ const toMs = seconds => Math.round(seconds * 1e6) / 1e3;
 
 const inOrder = points => points.sort((a, b) => a.atMs - b.atMs);
 
+const isOnEarth = ({ lat, lng }) =>
+  between(-90, 90)(lat) && between(-180, 180)(lng);
+
 function readSpeeds(file) {
   if (!fs.existsSync(file)) {
     throw new Error(`${file} does not exist. Name the folder that holds it.`);
   }
-  const points = readColumns(file, ['t_s', 'speed_mps'], ['accuracy_m']).map(
-    ([seconds, speedMps, accuracyM]) => ({
-      atMs: toMs(seconds),
-      speedMps: speedMps < 0 ? null : speedMps,
-      accuracyM,
-    }),
+  const points = readColumns(
+    file,
+    ['t_s', 'speed_mps'],
+    ['accuracy_m', 'lat', 'lng', 'fixed_s'],
+  ).map(([seconds, speedMps, accuracyM, lat, lng, fixedS]) => ({
+    atMs: toMs(seconds),
+    speedMps: speedMps < 0 ? null : speedMps,
+    accuracyM,
+    ...((lat ?? lng) !== null && { position: { lat, lng } }),
+    ...(fixedS !== null && { fixedAtMs: toMs(fixedS) }),
+  }));
+  const misplaced = points.find(
+    ({ position }) => position && !isOnEarth(position),
   );
+  if (misplaced) {
+    throw new Error(
+      `${file}, at t_s ${misplaced.atMs / SECOND_MS}: a position needs both lat (-90 to 90) and lng (-180 to 180), in degrees.`,
+    );
+  }
   if (points.length === 0) {
     throw new Error(`${file} has no rows below its header.`);
   }

@@ -58,17 +58,20 @@ test.each([
   [`${HEADER},1,4`, 'line 2: t_s is “”'],
   [`${HEADER}0,25,12,5,4`, 'line 2: there are more cells than columns'],
   [`${HEADER}0,1,4\n600000,1,4`, 'Give t_s in seconds'],
+  ['t_s,speed_mps,lat,lng\n2,1,52,', 'at t_s 2: a position needs both'],
+  ['t_s,speed_mps,lat,lng\n2,1,151.2,-33.9', 'lat (-90 to 90)'],
   [Buffer.from(HEADER, 'utf16le'), 'is not UTF-8'],
 ])('refuses %j', (text, cause) => {
   write('gps.csv', text);
   expect(() => readDrive(folder)).toThrow(cause);
 });
 
+const run = (...options) =>
+  spawnSync('npm', ['run', '-s', 'replay:drive', '--', folder, ...options], {
+    encoding: 'utf8',
+  });
+
 test('the command prints a speed for every 0.1 s, empty where there is none', () => {
-  const run = () =>
-    spawnSync('npm', ['run', '-s', 'replay:drive', '--', folder], {
-      encoding: 'utf8',
-    });
   expect(run()).toMatchObject({
     status: 1,
     stdout: '',
@@ -85,4 +88,20 @@ test('the command prints a speed for every 0.1 s, empty where there is none', ()
   ]);
   expect(rows.slice(-2)).toEqual(['9.9,', '10.0,21.000']);
   expect(rows).toHaveLength(102);
+});
+
+test('--summary gives the distance and top speed, by positions and the fixes’ own times', () => {
+  const rows = Array.from({ length: 161 }, (_, atS) => {
+    const fixedS = atS === 80 || atS === 81 ? atS - 32 : atS;
+    const speed = atS < 60 ? 25 : '';
+    return [atS, speed, 5, 52 + (25 * fixedS) / 111_195, 13, fixedS];
+  });
+  write(
+    'gps.csv',
+    ['t_s,speed_mps,accuracy_m,lat,lng,fixed_s', ...rows].join('\n'),
+  );
+  expect(JSON.parse(run('--summary').stdout)).toEqual({
+    distanceKm: expect.closeTo(4),
+    topKmh: 90,
+  });
 });

@@ -1,7 +1,8 @@
 import garage from './garage';
+import hud from './hud';
 import imports from './imports';
 import ledger from './ledger';
 import status from './status';
 import tires from './tires';
 
-export default [...garage, ...imports, ...ledger, ...status, ...tires];
+export default [...garage, ...hud, ...imports, ...ledger, ...status, ...tires];

@@ -89,6 +89,19 @@ const BY_NAME = [
   ],
   [/\.billIds$/, json(fc.array(text))],
   [/\.snapshotTimes$/, json(fc.array(time))],
+  [
+    /\.points$/,
+    json(
+      fc.array(
+        fc.tuple(
+          fc.nat(),
+          between(-90, 90),
+          between(-180, 180),
+          fc.option(fc.nat(250)),
+        ),
+      ),
+    ),
+  ],
   [/\.itemNo$/, fc.integer({ min: 1, max: 136 })],
   [/\.status$/, anyOf('pass', 'fail', 'na')],
   [/\.photoName$/, anyOf('a.jpg', 'b.png')],

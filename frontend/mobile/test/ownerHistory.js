@@ -1,5 +1,6 @@
 import { photoStore } from '@/device/photoStore';
 import { ownerDatabase as db } from '@/repositories/core/database';
+import { tripRouteRepository } from '@/repositories/hud/tripRouteRepository';
 import { lastImportRepository } from '@/repositories/import/lastImportRepository';
 import { launchRunRepository } from '@/repositories/launch/launchRunRepository';
 import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
@@ -103,6 +104,14 @@ export async function givenHistory() {
       billIds: [],
     }),
     ...lastImportRepository.addSnapshots(vehicleId, []),
+    tripRouteRepository.save({
+      id: 'drive',
+      vehicleId,
+      kept: true,
+      topKmh: 90,
+      peakG: 0.3,
+      points: [{ atS: 0, ...HOME, speedKmh: 12 }],
+    }),
     carStateRepository.save({
       vehicleId,
       carState: 'online',

@@ -21,7 +21,7 @@ export const pointFrom = (centre, { eastM, northM }) => ({
 });
 
 /** The frame that shows some points, with the `radiusM` of the first if it has one. Null for no points. */
-export function frameAround(points) {
+export function frameAround(points, margin = MARGIN) {
   if (points.length === 0) {
     return null;
   }
@@ -36,7 +36,7 @@ export function frameAround(points) {
     }),
     spanM: Math.max(
       SMALLEST_SPAN_M,
-      Math.max(east - west, north - south, 2 * (first.radiusM ?? 0)) * MARGIN,
+      Math.max(east - west, north - south, 2 * (first.radiusM ?? 0)) * margin,
     ),
   };
 }

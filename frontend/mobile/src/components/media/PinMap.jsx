@@ -1,18 +1,19 @@
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { Circle, Marker } from 'react-native-maps';
+import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
 import { mapsApiKey } from '@/config/env';
 import { toRegion } from '@/utils/mapFrame';
 import PinPlane, { circleFill, mapBox } from './PinPlane';
+import { DOTS, LINE_WIDTH } from './PlaneLines';
 import useMapFrame from './useMapFrame';
 
 const DOT_RADIUS_M = 5;
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
-function StreetMap({ label, pins, dots = [], onPick }) {
+function StreetMap({ label, pins, dots = [], lines = [], onPick }) {
   const { colors, dark } = useTheme();
-  const frame = useMapFrame(pins.length > 0 ? pins : dots.slice(0, 1));
+  const frame = useMapFrame({ pins, dots, lines });
   const editable = Boolean(onPick);
   const pick = ({ nativeEvent: { coordinate } }) =>
     onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
@@ -29,6 +30,15 @@ function StreetMap({ label, pins, dots = [], onPick }) {
         onPress={pick}
         onPoiClick={pick}
       >
+        {lines.map(({ points, color, isDotted }, index) => (
+          <Polyline
+            key={index}
+            coordinates={points.map(toCoordinate)}
+            strokeColor={color}
+            strokeWidth={LINE_WIDTH}
+            lineDashPattern={isDotted ? DOTS : undefined}
+          />
+        ))}
         {dots.map(dot => (
           <Circle
             key={dot.id}
@@ -66,8 +76,8 @@ function StreetMap({ label, pins, dots = [], onPick }) {
 }
 
 /**
- * A map of `pins` (`{lat, lng, title, radiusM?, isEnd?}`) among `dots` (`{id, lat, lng}`).
- * With `onPick({lat, lng})`, the owner can tap it or drag a pin.
+ * A map of `pins` (`{lat, lng, title, radiusM?, isEnd?}`) among `dots` (`{id, lat, lng}`)
+ * and `lines` (`{points, color, isDotted}`). With `onPick({lat, lng})`, the owner can tap it or drag a pin.
  */
 export default function PinMap(props) {
   // Google's map view crashes an app that has no key for it.

@@ -5,6 +5,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import { radius, space } from '@/config/theme';
 import { offsetFrom, pointFrom } from '@/utils/mapFrame';
+import PlaneLines from './PlaneLines';
 import useMapFrame from './useMapFrame';
 
 const HEIGHT = 240;
@@ -60,7 +61,7 @@ function Pin({ pin, pxPerM }) {
   );
 }
 
-function Plot({ frame, pins, dots }) {
+function Plot({ frame, pins, dots, lines, width }) {
   const { colors } = useTheme();
   const pxPerM = HEIGHT / frame.spanM;
   const scaleM = tickStep(0, frame.spanM, 4);
@@ -79,6 +80,9 @@ function Plot({ frame, pins, dots }) {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.plot]}>
+      {lines.length > 0 && width > 0 && (
+        <PlaneLines lines={lines} frame={frame} width={width} height={HEIGHT} />
+      )}
       {dots.map(dot => (
         <View key={dot.id} style={at(dot)}>
           <View style={disc(DOT_SIZE, colors.onSurfaceVariant)} />
@@ -106,10 +110,16 @@ function Plot({ frame, pins, dots }) {
 }
 
 /** `PinMap` without streets: its pins, circles and dots to scale on a plain ground. */
-export default function PinPlane({ label, pins, dots = [], onPick }) {
+export default function PinPlane({
+  label,
+  pins,
+  dots = [],
+  lines = [],
+  onPick,
+}) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const frame = useMapFrame(pins.length > 0 ? pins : dots.slice(0, 1));
+  const frame = useMapFrame({ pins, dots, lines });
 
   function pick({ nativeEvent: { locationX, locationY } }) {
     const mPerPx = frame.spanM / HEIGHT;
@@ -132,7 +142,13 @@ export default function PinPlane({ label, pins, dots = [], onPick }) {
       style={[mapBox, styles.plane, { backgroundColor: colors.surfaceVariant }]}
     >
       {frame ? (
-        <Plot frame={frame} pins={pins} dots={dots} />
+        <Plot
+          frame={frame}
+          pins={pins}
+          dots={dots}
+          lines={lines}
+          width={width}
+        />
       ) : (
         <>
           <Icon

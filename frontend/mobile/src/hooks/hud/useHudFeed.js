@@ -4,7 +4,7 @@ import useOnShow from '@/hooks/common/useOnShow';
 import { useGarage } from '@/hooks/garage';
 import { BLANK_GAUGE, nextGauge } from '@/models/hud/gauge';
 import { openDriveLog } from '@/services/hud/driveLogService';
-import { startSpeedFeed } from '@/services/hud/speedFeedService';
+import { createSpeedFeed } from '@/services/hud/speedFeedService';
 import { SECOND_MS } from '@/utils/time';
 
 // The part of a readout that cannot wait for the next second.
@@ -35,6 +35,7 @@ export default function useHudFeed(isDemo, choices) {
   const [log] = useState(() =>
     openDriveLog(isDemo || scope.isDemo ? null : scope.vehicleId),
   );
+  const [startSpeedFeed] = useState(createSpeedFeed);
   const [readout, setReadout] = useState({ ...BLANK_GAUGE, ...log.read() });
   const gauge = useSharedValue(BLANK_GAUGE);
   const latest = useRef({ gauge: BLANK_GAUGE, readout }).current;
@@ -69,7 +70,7 @@ export default function useHudFeed(isDemo, choices) {
       const { top, peakForce } = latest.gauge;
       show({ ...BLANK_GAUGE, top, peakForce });
     };
-  }, [gauge, isDemo, latest, log, onShow]);
+  }, [gauge, isDemo, latest, log, onShow, startSpeedFeed]);
 
   return { gauge, readout, log };
 }

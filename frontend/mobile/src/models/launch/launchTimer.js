@@ -35,8 +35,9 @@ export function createLaunchTimer(targetKmh) {
     return speedMps === 0 && startWatch.isSettled() ? null : 'moving';
   }
 
-  function addFix(fix) {
-    if (!reception.admit(fix)) {
+  function addFix(received) {
+    const fix = reception.admit(received);
+    if (!fix) {
       return;
     }
     const measured = readFix(fix);

@@ -1,4 +1,5 @@
 import * as garage from '@/models/garage/tables';
+import * as hud from '@/models/hud/tables';
 import * as imports from '@/models/import/tables';
 import * as inspection from '@/models/inspection/tables';
 import * as launch from '@/models/launch/tables';
@@ -11,6 +12,7 @@ export const TABLES = [
   status,
   tires,
   ledger,
+  hud,
   launch,
   inspection,
   imports,

@@ -7,6 +7,7 @@ import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts } from '@/config/theme';
 import { useNoticeTaps } from '@/hooks/status';
+import UnansweredDrives from '@/screens/Recap/UnansweredDrives';
 import { TABS } from '../routes';
 import { screensFor, Stack, stackProps } from './stackParts';
 
@@ -49,6 +50,13 @@ function renderTabBar(props) {
   return hidesTabs ? null : <BottomTabBar {...props} />;
 }
 
+const withUnansweredDrives = ({ children }) => (
+  <>
+    {children}
+    <UnansweredDrives />
+  </>
+);
+
 export default function OwnerTabs() {
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -57,6 +65,7 @@ export default function OwnerTabs() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      layout={withUnansweredDrives}
       screenOptions={{
         headerShown: false,
         sceneStyle: { paddingLeft: left, paddingRight: right },

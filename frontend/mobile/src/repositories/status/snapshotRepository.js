@@ -29,6 +29,14 @@ function withTiresByWheel({
 export const snapshotRepository = {
   ...table,
 
+  /** The last `{odometerKm}` that was read by a moment, or null. */
+  odometerAsOf: (db, vehicleId, atMs) =>
+    db.first(
+      `SELECT odometerKm FROM snapshot WHERE vehicleId = ? AND takenAtMs <= ? AND odometerKm > 0
+       ORDER BY takenAtMs DESC LIMIT 1`,
+      [vehicleId, atMs],
+    ),
+
   /** Newest first, from `sinceMs` up to but not including `beforeMs`. */
   async page(
     db,

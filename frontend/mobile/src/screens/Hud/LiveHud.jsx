@@ -11,10 +11,10 @@ import useHudFeed from '@/hooks/hud/useHudFeed';
 import useWarningCue from '@/hooks/hud/useWarningCue';
 import { arrangeFigures } from '@/models/hud/figures/arrange';
 import { demoCarOn } from '@/models/hud/figures/demoCar';
+import HudRecap from '@/screens/Recap/HudRecap';
 import { CloseHeader } from './CloseTool';
 import Controls from './Controls';
 import Face from './Face';
-import KeepDriveSheet from './KeepDriveSheet';
 import Offers, { DemoSwitch, isWaiting } from './Offers';
 import TouchSurface from './TouchSurface';
 import useFadingControls from './useFadingControls';
@@ -94,7 +94,7 @@ export default function LiveHud({ choices, demo }) {
         )}
       </ThemeProvider>
       {readout.hasPassedWarning && choices.chimes && <Chime />}
-      <KeepDriveSheet feed={feed} unit={choices.unit} />
+      <HudRecap feed={feed} unit={choices.unit} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import Caption from '@/components/common/Caption';
 import FactLine from '@/components/common/FactLine';
 import LoadedRecord from '@/components/common/LoadedRecord';
 import needsCar from '@/components/common/needsCar';
+import TripRoute from '@/components/hud/TripRoute';
 import Page from '@/components/layout/Page';
 import TileRow from '@/components/layout/TileRow';
 import RecordActions from '@/components/ledger/RecordActions';
@@ -48,9 +49,11 @@ function TripFacts({ trip }) {
           value={formatEfficiency(trip, units) ?? 'Unknown'}
         />
       </TileRow>
-      {pins.length > 0 && (
-        <PinMap label="Map of the trip’s start and end" pins={pins} />
-      )}
+      <TripRoute trip={trip} units={units}>
+        {pins.length > 0 && (
+          <PinMap label="Map of the trip’s start and end" pins={pins} />
+        )}
+      </TripRoute>
       <Panel title={originLabel(trip)}>
         {!trip.edited && (
           <Caption variant="bodyMedium">

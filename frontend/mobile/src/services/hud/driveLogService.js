@@ -1,4 +1,11 @@
-import { extendDrive, hasEnded, isTrip, NO_DRIVE } from '@/models/hud/drive';
+import { v7 as newId } from 'uuid';
+import {
+  followDrive,
+  isTrip,
+  isUnderWay,
+  NO_DRIVE,
+  recordOf,
+} from '@/models/hud/drive';
 import { discardHudTrip, saveHudTrip } from '@/services/ledger/hudTripService';
 import { logError } from '@/utils/errors';
 import { SECOND_MS } from '@/utils/time';
@@ -6,53 +13,76 @@ import { SECOND_MS } from '@/utils/time';
 // The most that a flat battery or a crash can lose.
 const CHECKPOINT_MS = 30 * SECOND_MS;
 
-/** Follows a drive and keeps it stored as a trip of `vehicleId`. With null, nothing is stored. */
+/**
+ * Follows a drive and stores it as a trip of `vehicleId`, which waits for the owner to keep or
+ * discard it. With null, nothing is stored.
+ */
 export function openDriveLog(vehicleId) {
   let drive = NO_DRIVE;
-  let checkpointAtMs = 0;
+  let id = newId();
+  let saved = null;
+  let savedDrive = null;
+  let keptId = null;
 
   const holdsTrip = () => vehicleId !== null && isTrip(drive);
 
-  const store = ({ startAtMs, endAtMs, distanceM, start, end }) =>
+  /** The drive under way if it is a trip, or else the last one that was. */
+  const latestTrip = () =>
+    holdsTrip() ? { id, vehicleId, ...recordOf(drive) } : saved;
+
+  const save = trip =>
     saveHudTrip({
-      vehicleId,
-      startAtMs,
-      endAtMs,
-      distanceKm: distanceM / 1000,
-      start,
-      end,
+      ...trip,
+      route: { ...trip.route, kept: trip.id === keptId },
     });
 
-  async function save() {
-    if (holdsTrip()) {
-      checkpointAtMs = drive.endAtMs;
-      await store(drive);
+  // A driver is not told of a failure: the next checkpoint tries again, and so does keeping, which reports it.
+  async function checkpoint() {
+    if (holdsTrip() && drive !== savedDrive) {
+      savedDrive = drive;
+      saved = latestTrip();
+      await save(saved).catch(logError);
     }
   }
 
-  // A driver is not told of a failure: the next checkpoint tries again, and so does leaving, which reports it.
-  const checkpoint = () => save().catch(logError);
+  const isCheckpointDue = () =>
+    Math.abs(recordOf(drive).endAtMs - (saved?.endAtMs ?? 0)) >= CHECKPOINT_MS;
+
+  function startAfresh() {
+    drive = NO_DRIVE;
+    id = newId();
+  }
 
   return {
-    read: () => ({ drive, holdsTrip: holdsTrip() }),
-    save,
+    read: () => ({
+      drive,
+      holdsTrip: holdsTrip(),
+      isBetweenDrives: vehicleId !== null && !isUnderWay(drive),
+    }),
+    latestTrip,
     checkpoint,
 
     add(sample) {
-      if (hasEnded(drive, sample.atMs)) {
+      const next = followDrive(drive, sample);
+      if (next.ended) {
         checkpoint();
-        drive = NO_DRIVE;
+        startAfresh();
       }
-      drive = extendDrive(drive, sample);
-      if (drive.endAtMs - checkpointAtMs >= CHECKPOINT_MS) {
+      drive = next.drive;
+      if (holdsTrip() && isCheckpointDue()) {
         checkpoint();
       }
     },
 
-    async discard(unwanted) {
-      drive = NO_DRIVE;
-      // Storing it first names the trip, and waits out any checkpoint under way.
-      await discardHudTrip(await store(unwanted));
+    async keep() {
+      keptId = latestTrip().id;
+      await save(latestTrip());
+    },
+
+    async discard() {
+      saved = latestTrip();
+      startAfresh();
+      await discardHudTrip(saved.id);
     },
   };
 }

@@ -1,7 +1,11 @@
+import { NO_FORCE } from '@/models/hud/speed/forces';
 import { ownerDatabase } from '@/repositories/core/database';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
-import { givenOwner, VIN } from '@test/fixtures';
+import { removeVehicle } from '@/services/garage/garageService';
+import { deleteTrip, editTrip } from '@/services/ledger/tripService';
+import { givenOwner, ownerScope, VIN } from '@test/fixtures';
 import { openDriveLog } from './driveLogService';
+import { loadTripRoute } from './recapService';
 
 const START_MS = Date.UTC(2026, 5, 1);
 const METRES_PER_DEGREE = 111_195;
@@ -22,6 +26,7 @@ function setOff(vehicleId = VIN) {
         speedMps,
         sureMps: speedMps && mps,
         position: car.position,
+        ...NO_FORCE,
       });
     }
   }
@@ -51,7 +56,7 @@ test('a drive is one trip, from first movement to last', async () => {
   go(0, 120);
   go(10, 100);
   go(0, 60);
-  await log.save();
+  await log.keep();
   expect(await trips()).toMatchObject([
     {
       source: 'hud',
@@ -74,7 +79,7 @@ test('a tunnel counts once, though speed is carried into it', async () => {
   go(25, 3, { fixes: false });
   go(25, 77, { fixes: false, speedMps: null });
   go(25, 40);
-  await log.save();
+  await log.keep();
   expect(await distances()).toEqual(['4.00']);
 });
 
@@ -83,7 +88,7 @@ test('a long stop ends the trip', async () => {
   go(20, 50);
   go(0, 16 * 60, { speedMps: null });
   go(20, 100);
-  await log.save();
+  await log.keep();
   expect(await distances()).toEqual(['1.00', '2.00']);
 });
 
@@ -94,7 +99,7 @@ test.each([
 ])('%s is no trip', async (_, vehicleId, mps, seconds) => {
   const { log, go } = setOff(vehicleId);
   go(mps, seconds);
-  await log.save();
+  await log.checkpoint();
   expect(log.read().holdsTrip).toBe(false);
   expect(await trips()).toEqual([]);
 });
@@ -102,7 +107,22 @@ test.each([
 test('a discarded drive stays gone', async () => {
   const { log, go } = setOff();
   go(20, 100);
-  await log.discard(log.read().drive);
+  await log.discard();
   await log.checkpoint();
   expect(await trips()).toEqual([]);
+});
+
+test.each([
+  ['the trip', id => deleteTrip(ownerScope, id)],
+  ['the car', () => removeVehicle({ id: VIN, isDemo: false })],
+])('a route outlasts an edit, and is deleted with %s', async (_, remove) => {
+  const { log, go } = setOff();
+  go(20, 100);
+  await log.keep();
+  const { id, route } = log.latestTrip();
+  await editTrip(ownerScope, id, { distanceKm: 2.2 });
+  expect(await loadTripRoute(id)).toMatchObject({ ...route, topKmh: 72 });
+
+  await remove(id);
+  expect(await loadTripRoute(id)).toBeNull();
 });

@@ -2,14 +2,18 @@ import { clock } from '@/device/clock';
 import { watchFixes } from '@/device/location';
 import { watchMotion } from '@/device/motion';
 import { createDemoDrive } from '@/models/hud/speed/demoDrive';
-import { isFresh } from '@/models/hud/speed/reception';
 import { createSpeedEstimator } from '@/models/hud/speed/speedEstimator';
+import { isFresh } from '@/models/hud/speed/timeliness';
 
 const DEMO_TICK_MS = 20;
 // Keeps the feed going with no accelerometer, and notices a lost signal.
 const IDLE_TICK_MS = 50;
+const CLOCK_CHANGE_MS = 2000;
 
-function playDemo(estimator, listener) {
+const NO_SPEED = { speedMps: null, sureMps: null };
+
+function playDemo(listener) {
+  const estimator = createSpeedEstimator();
   const playUntil = createDemoDrive(clock.now(), estimator);
   const timer = setInterval(() => {
     const nowMs = clock.now();
@@ -22,20 +26,24 @@ function playDemo(estimator, listener) {
 function followSensors(estimator, listener) {
   // The watch complains every two seconds for as long as location stays off.
   let complaint = null;
+  let hasHadFix = false;
   let sampledSinceTick = false;
 
   function report() {
     const reading = estimator.read(clock.now());
-    listener(
-      isFresh(complaint, reading.atMs)
-        ? { ...reading, status: 'locationOff', speedMps: null }
-        : reading,
-    );
+    if (isFresh(complaint, reading.atMs)) {
+      listener({ ...reading, ...NO_SPEED, status: 'locationOff' });
+    } else {
+      listener(
+        hasHadFix ? reading : { ...reading, ...NO_SPEED, status: 'searching' },
+      );
+    }
   }
 
   const stopFixes = watchFixes(
     fix => {
       complaint = null;
+      hasHadFix = true;
       estimator.addFix(fix);
       report();
     },
@@ -63,9 +71,30 @@ function followSensors(estimator, listener) {
   };
 }
 
+/** Adds `clockSetByMs` to the first reading after the phone's clock is set, which would pass for time gone by. */
+function withClockChanges(listener) {
+  let lastOffsetMs = null;
+  return reading => {
+    const offsetMs = reading.atMs - clock.steadyMs();
+    const clockSetByMs = Math.round(offsetMs - (lastOffsetMs ?? offsetMs));
+    lastOffsetMs = offsetMs;
+    listener(
+      Math.abs(clockSetByMs) > CLOCK_CHANGE_MS
+        ? { ...reading, clockSetByMs }
+        : reading,
+    );
+  };
+}
+
 /**
- * Calls `listener` with the estimator's reading at sensor rate, and at least ten times a
- * second, until the returned function is called. The demo drive touches no sensor.
+ * Returns a function that starts the feed. That calls `listener` with the estimator's reading at
+ * sensor rate, and at least ten times a second, until the function that it returns is called.
+ * What was learnt of the receiver lasts from one start to the next. The demo drive touches no sensor.
  */
-export const startSpeedFeed = ({ demo }, listener) =>
-  (demo ? playDemo : followSensors)(createSpeedEstimator(), listener);
+export function createSpeedFeed() {
+  const estimator = createSpeedEstimator();
+  return ({ demo }, listener) =>
+    demo
+      ? playDemo(listener)
+      : followSensors(estimator, withClockChanges(listener));
+}

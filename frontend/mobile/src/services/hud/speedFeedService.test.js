@@ -7,14 +7,14 @@ import {
   gps,
 } from '@test/natives/@react-native-community/geolocation';
 import { emitMotion, sensors } from '@test/natives/react-native-sensors';
-import { startSpeedFeed } from './speedFeedService';
+import { createSpeedFeed } from './speedFeedService';
 
 let readings;
 let stop;
 
 function start(demo = false) {
   readings = [];
-  stop = startSpeedFeed({ demo }, reading => readings.push(reading));
+  stop = createSpeedFeed()({ demo }, reading => readings.push(reading));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -86,7 +86,7 @@ test('reports at least ten times a second with no accelerometer', () => {
 });
 
 test('two feeds share one precise watch, which ends with the last of them', () => {
-  const stopOther = startSpeedFeed({ demo: false }, () => {});
+  const stopOther = createSpeedFeed()({ demo: false }, () => {});
   start();
   stopOther();
   expect([...gps.watches.values()]).toMatchObject([

@@ -1,4 +1,5 @@
 import { settleTrips } from '@/models/ledger/trips/overlaps';
+import { tripRouteRepository } from '@/repositories/hud/tripRouteRepository';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
 import { recordsAfter } from './settleService';
 
@@ -8,6 +9,9 @@ export const settledTrips = async (db, change) =>
 
 /** The statements that make such a change, with no kilometre counted twice afterwards. */
 export const tripWrites = async (db, change) => [
-  ...(change.removed ?? []).map(({ id }) => tripRepository.remove(id)),
+  ...(change.removed ?? []).flatMap(({ id }) => [
+    tripRepository.remove(id),
+    tripRouteRepository.remove(id),
+  ]),
   ...tripRepository.saveAll(await settledTrips(db, change)),
 ];

@@ -64,7 +64,7 @@ export function arrangeFigures(readout, car, { unit, figureIds }, nowMs) {
       carFigures(car, {
         unit,
         nowMs,
-        drivenMs: drivenMs(readout.drive, nowMs),
+        drivenMs: drivenMs(readout.drive),
       })),
   };
   const largeIds = chooseLarge(figures, figureIds);

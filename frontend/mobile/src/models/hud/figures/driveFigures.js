@@ -33,7 +33,7 @@ export function driveFigures(readout, unit) {
       unit: unit.distance,
       label: 'driven',
     },
-    time: { ...elapsed(drivenMs(drive, drive.sampledAtMs)), label: 'driving' },
+    time: { ...elapsed(drivenMs(drive)), label: 'driving' },
     average: {
       value: meanMps ? formatNumber(speedIn(unit, meanMps)) : UNKNOWN,
       label: 'average',

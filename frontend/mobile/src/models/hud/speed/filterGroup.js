@@ -17,6 +17,17 @@ export const meanState = (states, weights) =>
     ),
   );
 
+/** The `{mean, variance}` of a weighted mixture of such pairs. */
+export function mixtureOf(parts, weights) {
+  const expected = valueOf =>
+    sum(parts, (part, index) => valueOf(part) * weights[index]);
+  const mean = expected(part => part.mean);
+  return {
+    mean,
+    variance: expected(part => part.variance + (part.mean - mean) ** 2),
+  };
+}
+
 /** One filter for each noise model, used as a single filter. Each is weighted by its recent likelihoods. */
 export function createFilterGroup(noiseModels, up) {
   const filters = noiseModels.map(model => createSpeedFilter(model, up));
@@ -30,6 +41,11 @@ export function createFilterGroup(noiseModels, up) {
     state: () => meanState(states, weights),
     axisVariance: () =>
       sum(filters, (filter, index) => filter.axisVariance() * weights[index]),
+    forecast: span =>
+      mixtureOf(
+        filters.map(filter => filter.forecast(span)),
+        weights,
+      ),
     predict: inEach('predict'),
     updateWeakly: inEach('updateWeakly'),
     updateAxis: inEach('updateAxis'),

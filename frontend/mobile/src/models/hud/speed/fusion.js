@@ -3,6 +3,7 @@
 import { SECOND_MS } from '@/utils/time';
 import { meanState } from './filterGroup';
 import { createFirstMove } from './firstMove';
+import { createForecastError } from './forecastError';
 import { createGpsAlone } from './gpsAlone';
 import { createLagBank } from './lagBank';
 import { createReceiverPosterior } from './receivers';
@@ -20,6 +21,10 @@ const LEFT_BEHIND_MPS = 2;
 // Until the axis is known the phone cannot feel acceleration end, so it leads a fix by no more than this.
 const UNFELT_LEAD_MPS = 1.2;
 
+// With no fixes, the speed is carried on while its standard deviation stays within this.
+const COASTS_WITHIN_MPS = 1.65;
+const CHECK_EVERY_MS = 250;
+
 export function createFusion() {
   const posterior = createReceiverPosterior();
   const gpsAlone = createGpsAlone(posterior);
@@ -30,20 +35,39 @@ export function createFusion() {
   let trust = trustOf(0);
   let last = null;
   let forecast = { axis: ZERO };
+  let forecastError = createForecastError();
+  let coasting = { isAllowed: false };
 
   /** Blends every filter into one state, so that reading the speed costs next to nothing. */
   function updateForecast() {
+    const { atMs } = last;
     const blind = gpsAlone.state();
-    const mounted = bank?.stateAt(last.atMs) ?? blind;
+    const mounted = bank?.stateAt(atMs) ?? blind;
+    const state = meanState([mounted, blind], [trust.weight, 1 - trust.weight]);
     const certainty = bank?.certainty() ?? 0;
+    const deltaV = trail?.deltaVAt(atMs);
     forecast = {
-      state: meanState([mounted, blind], [trust.weight, 1 - trust.weight]),
+      atMs,
       axis: axisOf(mounted),
       certainty,
-      isLearnt:
-        isFirm(trust) && certainty > BEYOND_DOUBT && posterior.knowsLag(),
-      deltaV: trail?.deltaVAt(last.atMs),
+      isLearnt: isFirm(trust) && certainty > BEYOND_DOUBT,
+      speedAt: laterMs =>
+        speedAfter(state, {
+          seconds: (laterMs - atMs) / SECOND_MS,
+          deltaV: trail ? minus(trail.deltaVAt(laterMs), deltaV) : ZERO,
+        }),
     };
+    forecastError.add(forecast);
+    coasting = { isAllowed: forecast.isLearnt, checkedAtMs: atMs };
+  }
+
+  /** The filters' own uncertainty, widened by how far their recent forecasts have missed. */
+  function speedDeviationAt(atMs) {
+    const blindS = (atMs - last.atMs + posterior.meanLagMs()) / SECOND_MS;
+    return Math.hypot(
+      bank.speedDeviationAt(atMs),
+      forecastError.rmsMps2() * blindS,
+    );
   }
 
   function compete(measured) {
@@ -106,6 +130,7 @@ export function createFusion() {
     mount(nextTrail) {
       trail = nextTrail;
       bank = null;
+      forecastError = createForecastError();
       trust = trustOf(0);
       if (last) {
         updateForecast();
@@ -129,16 +154,18 @@ export function createFusion() {
     forwardAxis: () => forecast.axis,
 
     speedAt(atMs) {
-      const carriedMps = speedAfter(forecast.state, {
-        seconds: (atMs - last.atMs) / SECOND_MS,
-        deltaV: trail ? minus(trail.deltaVAt(atMs), forecast.deltaV) : ZERO,
-      });
+      const carriedMps = forecast.speedAt(atMs);
       const boldMps = Math.max(0, carriedMps - last.speedMps - UNFELT_LEAD_MPS);
       return carriedMps - boldMps * (1 - forecast.certainty);
     },
 
-    /** As much of a speed as is borne out: by a learnt mounting and lag, or else by the last fix. */
-    sureOf: speedMps =>
-      forecast.isLearnt ? speedMps : Math.min(speedMps, last.speedMps),
+    /** Whether the accelerometer alone still knows the speed. Once it does not, it waits for a fix. */
+    canCoastTo(atMs) {
+      if (coasting.isAllowed && atMs - coasting.checkedAtMs >= CHECK_EVERY_MS) {
+        const isAllowed = speedDeviationAt(atMs) <= COASTS_WITHIN_MPS;
+        coasting = { isAllowed, checkedAtMs: atMs };
+      }
+      return coasting.isAllowed;
+    },
   };
 }

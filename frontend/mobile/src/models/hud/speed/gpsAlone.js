@@ -4,9 +4,9 @@ import { stateAfter, withDriftWithin } from './speedFilter';
 import { ZERO } from './vector';
 
 const NOISE_MODELS = [
-  { measurementNoiseMps: 0.15, processNoiseMps2: 0.5 },
-  { measurementNoiseMps: 0.3, processNoiseMps2: 3 },
-  { measurementNoiseMps: 1.2, processNoiseMps2: 0.5 },
+  { measurementNoiseMps: 0.15, driftNoiseMps2: 0.5 },
+  { measurementNoiseMps: 0.3, driftNoiseMps2: 3 },
+  { measurementNoiseMps: 1.2, driftNoiseMps2: 0.5 },
 ];
 
 // Hard acceleration ends without warning, so a fix is never carried forward faster than this.

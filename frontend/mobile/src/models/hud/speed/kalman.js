@@ -19,6 +19,10 @@ export const createEstimate = deviations => ({
 
 const times = (matrix, vector) => matrix.map(row => weightedSum(vector, row));
 
+/** The variance of `row · state`. */
+export const varianceOf = ({ covariance }, row) =>
+  weightedSum(row, times(covariance, row));
+
 export function addProcessNoise({ covariance }, index, variance) {
   covariance[index][index] += variance;
 }

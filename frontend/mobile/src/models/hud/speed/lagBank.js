@@ -1,21 +1,20 @@
 // One group of filters runs for each candidate receiver, as far behind the accelerometer as that
 // receiver would be. The right one predicts the fixes best, and gains the most weight.
-import { cross } from 'd3-array';
 import { SECOND_MS } from '@/utils/time';
-import { createFilterGroup, meanState } from './filterGroup';
+import { createFilterGroup, meanState, mixtureOf } from './filterGroup';
 import { weightedSum } from './kalman';
 import { RECEIVERS } from './receivers';
 import { speedAfter, stateAfter } from './speedFilter';
 import { meanOf, minus, unit } from './vector';
 
-const NOISE_MODELS = cross(
-  [0.07, 0.2, 0.5],
-  [0.1, 0.3],
-  (measurementNoiseMps, processNoiseMps2) => ({
-    measurementNoiseMps,
-    processNoiseMps2,
-  }),
-);
+const NOISE_MODELS = [
+  { measurementNoiseMps: 0.07, driftNoiseMps2: 0.1, biasNoiseMps2: 0.025 },
+  { measurementNoiseMps: 0.07, driftNoiseMps2: 0.3, biasNoiseMps2: 0.04 },
+  { measurementNoiseMps: 0.2, driftNoiseMps2: 0.1, biasNoiseMps2: 0.04 },
+  { measurementNoiseMps: 0.2, driftNoiseMps2: 0.3, biasNoiseMps2: 0.04 },
+  { measurementNoiseMps: 0.5, driftNoiseMps2: 0.1, biasNoiseMps2: 0.04 },
+  { measurementNoiseMps: 0.5, driftNoiseMps2: 0.3, biasNoiseMps2: 0.04 },
+];
 
 // What is left of the axis's variance while one level direction is still unexplored.
 const UNLEARNT_AXIS_VARIANCE = 0.4;
@@ -84,6 +83,17 @@ export function createLagBank(trail, posterior, first) {
       posteriorMean(({ group, mark, receiver }) =>
         speedAfter(group.state(), spanBetween(mark, markFor(fixMs, receiver))),
       ),
+
+    /** The standard deviation of the speed at a moment, with no fix since the last. */
+    speedDeviationAt(atMs) {
+      const now = { atMs, deltaV: trail.deltaVAt(atMs) };
+      const forecasts = candidates.map(({ group, mark }) =>
+        group.forecast(spanBetween(mark, now)),
+      );
+      return Math.sqrt(
+        mixtureOf(forecasts, posterior.probabilities()).variance,
+      );
+    },
 
     /** The blended state, carried across each lag by the accelerometer. */
     stateAt(atMs) {

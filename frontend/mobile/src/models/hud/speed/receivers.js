@@ -4,9 +4,7 @@ import { cross } from 'd3-array';
 import { normalized } from './filterGroup';
 import { weightedSum } from './kalman';
 
-const LAGS_MS = [
-  100, 250, 400, 550, 700, 900, 1150, 1400, 1700, 2000, 2300, 2650, 3000, 3500,
-];
+const LAGS_MS = [100, 350, 550, 800, 1100, 1400, 1700, 2000, 2350, 2750, 3300];
 const AVERAGING_SHARES = [0.2, 0.75];
 
 // A longer average would be favoured merely for smoothing a shaky mount.
@@ -18,8 +16,6 @@ const QUARTER_AGES = [0.137, 0.477, 1, 2.386];
 // Lags are taken to be log-normal.
 const USUAL_LAG_MS = 750;
 const LOG_LAG_DEVIATION = 0.9;
-
-const KNOWN_WITHIN_MS = 100;
 
 // Old evidence fades over some five minutes, in case the receiver changes its ways.
 const FORGETTING_FACTOR = 0.997;
@@ -47,16 +43,9 @@ export function createReceiverPosterior() {
   let logLikelihoods = RECEIVERS.map(() => 0);
   let probabilities = probabilitiesGiven(logLikelihoods);
 
-  const meanLagMs = () => weightedSum(probabilities, LAG_OF_EACH_MS);
-
   return {
     probabilities: () => probabilities,
-    meanLagMs,
-    knowsLag() {
-      const meanMs = meanLagMs();
-      const deviations = LAG_OF_EACH_MS.map(lagMs => Math.abs(lagMs - meanMs));
-      return weightedSum(probabilities, deviations) < KNOWN_WITHIN_MS;
-    },
+    meanLagMs: () => weightedSum(probabilities, LAG_OF_EACH_MS),
     update(likelihoods) {
       logLikelihoods = logLikelihoods.map(
         (score, index) =>

@@ -1,32 +1,45 @@
-import { SECOND_MS } from '@/utils/time';
+// Every fix passes through here, so that speed, distance, top speed and the launch timer
+// agree on which ones count.
+import { createPositionCheck } from './positionCheck';
+import { createTimelinessCheck, isFresh } from './timeliness';
 
-// Just over three seconds, so that two missed fixes do not blank the display.
-const FRESH_MS = 3.2 * SECOND_MS;
 const WEAK_BEYOND_M = 25;
 
-/** Also false for a time in the future, which is what a clock set back leaves behind. */
-export const isFresh = (event, nowMs) =>
-  event !== null && Math.abs(nowMs - event.atMs) <= FRESH_MS;
+// Fixes coarser than this come from masts and Wi-Fi, or from reflected signals.
+const COARSE_BEYOND_M = 50;
 
-/** Follows whether fixes are arriving, and how good they are. */
+/** Judges each fix by its age, order and accuracy, and follows how good the signal is. */
 export function createReception() {
+  const isTimely = createTimelinessCheck();
+  const checkPosition = createPositionCheck();
   let latest = null;
-  let isFirst = true;
+  let roughPosition = null;
 
   return {
     fixAt: nowMs => (isFresh(latest, nowMs) ? latest : null),
 
-    /** False for a fix from the past: iOS opens with a stored one, and a blind receiver repeats its last. */
+    /** The last position of any accuracy or age. */
+    roughPosition: () => roughPosition,
+
+    /**
+     * What can be believed of a fix, or null for one from the past. A coarse or wild position
+     * becomes null, and so does the speed of 0 that comes with it.
+     */
     admit(fix) {
-      const stored = isFirst && fix.atMs - fix.fixedAtMs > FRESH_MS;
-      const reissued =
-        fix.fixedAtMs === latest?.fixedAtMs && fix.atMs > latest.atMs;
-      isFirst = false;
-      if (stored || reissued) {
-        return false;
+      if (!isTimely(fix)) {
+        return null;
       }
-      latest = fix;
-      return true;
+      const isCoarse = fix.accuracyM > COARSE_BEYOND_M;
+      const verdict = fix.position && !isCoarse ? checkPosition(fix) : null;
+      const isDoubtful = isCoarse || verdict === 'wild';
+      roughPosition = fix.position ?? roughPosition;
+      latest = {
+        ...fix,
+        ...(isDoubtful && { position: null, speedMps: fix.speedMps || null }),
+        isDoubtful,
+        isPositionConfirmed: verdict === 'confirmed',
+      };
+      return latest;
     },
 
     statusAt(nowMs, hasSpeed) {

@@ -3,8 +3,10 @@ import { createFixReader } from './fixReader';
 import { forceBetween, NO_FORCE, totalG } from './forces';
 import { createFusion } from './fusion';
 import { createMount } from './mount';
-import { isPlausible } from './plausibility';
-import { createReception, isFresh } from './reception';
+import { createSpeedCheck } from './plausibility';
+import { createReception } from './reception';
+import { extendRun, sureSpeedOf } from './sureSpeed';
+import { isFresh } from './timeliness';
 
 // Apart, so that the display does not flicker between 0 and a crawl.
 const STOPS_BELOW_MPS = 0.4;
@@ -13,22 +15,23 @@ const STARTS_ABOVE_MPS = 0.7;
 // A phone that has felt nothing since the car stopped overrules fixes up to this speed.
 const PHANTOM_MPS = 1.5;
 
-const OUTAGE_MS = 5 * SECOND_MS;
 const STEADY_G = 0.05;
 const RESTING_NOISE_G = 0.02;
 
 /**
  * The car's speed now, from late GPS fixes and an accelerometer in any mounting. It has no clock:
  * give it fixes and samples as they arrive, and read it at any moment from then on. A reading's
- * `sureMps` is the part of its speed that is no guess, for records and warnings.
+ * `sureMps` is the speed that fixes have borne out, for records and warnings, or null. It
+ * `isEstimate` while the accelerometer alone carries the speed through a gap in the fixes.
  */
 export function createSpeedEstimator() {
   const reception = createReception();
   const readFix = createFixReader();
+  const checkSpeed = createSpeedCheck();
   const fusion = createFusion();
   const mount = createMount(fusion.mount);
   let accepted = null;
-  let doubted = null;
+  let run = [];
   let gpsForce = NO_FORCE;
   let steadySinceMs = 0;
   let resting = true;
@@ -43,27 +46,13 @@ export function createSpeedEstimator() {
       mount.levelOver(atMs - 3 * SECOND_MS, atMs - 2 * SECOND_MS);
     }
     fusion.add(measured, afresh);
+    run = extendRun(afresh ? [] : run, measured);
     accepted = measured;
-    doubted = null;
   }
 
-  /** An implausible speed is dropped, unless the next fix bears it out. */
-  function judge(measured) {
-    const { atMs } = measured;
-    if (!accepted || Math.abs(atMs - accepted.atMs) > OUTAGE_MS) {
-      accept(measured, true);
-    } else if (isPlausible(measured, accepted, fusion.expectedMps(atMs))) {
-      // Positions show a start only once the car is well under way, so that step is no acceleration.
-      accept(measured, accepted.speedMps === 0 && measured.fromPositions);
-    } else if (doubted && isPlausible(measured, doubted)) {
-      accept(measured, true);
-    } else {
-      doubted = measured;
-    }
-  }
-
-  function addFix(fix) {
-    if (!reception.admit(fix)) {
+  function addFix(received) {
+    const fix = reception.admit(received);
+    if (!fix) {
       return;
     }
     const motion = readFix(fix);
@@ -77,12 +66,23 @@ export function createSpeedEstimator() {
       accepted?.speedMps === 0 &&
       motion.speedMps < PHANTOM_MPS &&
       mount.isStill();
-    judge({
+    const measured = {
       ...motion,
       atMs: fix.atMs,
+      isDoubtful: fix.isDoubtful,
       speedMps: phantom ? 0 : motion.speedMps,
       headingDeg: motion.headingDeg ?? accepted?.headingDeg ?? null,
-    });
+    };
+    const verdict = checkSpeed(
+      measured,
+      accepted,
+      fusion.expectedMps(fix.atMs),
+    );
+    if (verdict !== 'doubted') {
+      // Positions show a start only once the car is well under way, so that step is no acceleration.
+      const isLateStart = accepted?.speedMps === 0 && measured.fromPositions;
+      accept(measured, verdict === 'afresh' || isLateStart);
+    }
   }
 
   function addMotion(sample) {
@@ -101,20 +101,26 @@ export function createSpeedEstimator() {
   const calmed = g => (resting && Math.abs(g) < RESTING_NOISE_G ? 0 : g);
 
   function read(atMs) {
-    const speedMps = isFresh(accepted, atMs) ? speedAt(atMs) : null;
+    mount.releaseIfSilent(atMs);
+    const isMeasured = isFresh(accepted, atMs);
+    const isEstimate =
+      !isMeasured && accepted !== null && fusion.canCoastTo(atMs);
+    const speedMps = isMeasured || isEstimate ? speedAt(atMs) : null;
     const { forwardG, lateralG } =
       mount.forcesAlong(fusion.forwardAxis()) ??
       (speedMps ? gpsForce : NO_FORCE);
     const fix = reception.fixAt(atMs);
     return {
       atMs,
-      status: reception.statusAt(atMs, speedMps !== null),
+      status: isEstimate ? 'lost' : reception.statusAt(atMs, isMeasured),
       speedMps,
-      sureMps: speedMps && fusion.sureOf(speedMps),
+      isEstimate,
+      sureMps: isMeasured ? sureSpeedOf(run) : null,
       headingDeg: speedMps === null ? null : accepted.headingDeg,
       forwardG: calmed(forwardG),
       lateralG: calmed(lateralG),
-      position: fix?.position ?? null,
+      position: fix?.isPositionConfirmed ? fix.position : null,
+      roughPosition: reception.roughPosition(),
       accuracyM: fix?.accuracyM ?? null,
     };
   }

@@ -12,6 +12,7 @@ import {
   createEstimate,
   measurementUpdate,
   predictRow,
+  varianceOf,
   weightedSum,
 } from './kalman';
 import { dot, lengthOf, PHONE_AXES, unit } from './vector';
@@ -21,8 +22,7 @@ const [SPEED, DRIFT, BIAS, ...AXIS] = [0, 1, 2, 3, 4, 5];
 const DRIFT_TIME_CONSTANT_S = 3;
 const UNKNOWN_SPEED_MPS = 100;
 
-// Standard deviations: of the process noise in one second, and of three facts about the axis.
-const BIAS_NOISE_MPS2 = 0.04;
+// Standard deviations: of the axis's process noise in one second, and of three facts about it.
 const AXIS_NOISE = 0.002;
 const AXIS_IS_LEVEL_WITHIN = 0.1;
 const AXIS_IS_UNIT_WITHIN = 0.7;
@@ -77,11 +77,11 @@ function priorFor(up) {
 }
 
 /**
- * A filter with this noise model: the standard deviation of a fix's speed, and that of the drift's
- * change in a second. `up` is the unit vector against gravity, or null to go by GPS alone.
+ * A filter with this noise model: the standard deviations of a fix's speed, and of the process noise
+ * in one second. `up` is the unit vector against gravity, or null to go by GPS alone.
  */
 export function createSpeedFilter(
-  { measurementNoiseMps, processNoiseMps2 },
+  { measurementNoiseMps, driftNoiseMps2, biasNoiseMps2 },
   up,
 ) {
   const estimate = priorFor(up);
@@ -91,7 +91,7 @@ export function createSpeedFilter(
   function predict(span) {
     const { seconds } = span;
     const changeMps = speedAfter(state, span) - state[SPEED];
-    const halfNoise = (processNoiseMps2 ** 2 * seconds) / 2;
+    const halfNoise = (driftNoiseMps2 ** 2 * seconds) / 2;
     addProcessNoise(estimate, DRIFT, halfNoise);
     predictRow(estimate, SPEED, speedRow(span));
     predictRow(estimate, DRIFT, [0, driftDecay(seconds)]);
@@ -99,7 +99,7 @@ export function createSpeedFilter(
     if (up) {
       timingNoiseMps =
         (changeMps / Math.max(seconds, TIMING_WITHIN_S)) * TIMING_WITHIN_S;
-      addProcessNoise(estimate, BIAS, BIAS_NOISE_MPS2 ** 2 * seconds);
+      addProcessNoise(estimate, BIAS, biasNoiseMps2 ** 2 * seconds);
       AXIS.forEach(index =>
         addProcessNoise(estimate, index, AXIS_NOISE ** 2 * seconds),
       );
@@ -163,8 +163,25 @@ export function createSpeedFilter(
 
   const axisVariance = () => sum(AXIS, index => covariance[index][index]);
 
+  /** The `{mean, variance}` of the speed after a span with no fix. */
+  function forecast(span) {
+    const { seconds } = span;
+    const row = speedRow(span);
+    // The process noise, integrated over the span.
+    const decayS = row[DRIFT];
+    const driftVariance =
+      (driftNoiseMps2 * DRIFT_TIME_CONSTANT_S) ** 2 *
+      (seconds - decayS - decayS ** 2 / (2 * DRIFT_TIME_CONSTANT_S));
+    const biasVariance = (biasNoiseMps2 ** 2 * seconds ** 3) / 3;
+    return {
+      mean: weightedSum(row, state),
+      variance: varianceOf(estimate, row) + driftVariance + biasVariance,
+    };
+  }
+
   return {
     state,
+    forecast,
     axisVariance,
     predict,
     update,
