@@ -5,7 +5,7 @@ const inProject = folder => path.join(__dirname, folder);
 const services = {
   test: inProject('services'),
   presets: [['@babel/preset-env', { targets: { node: '20' } }]],
-  plugins: require('./services/babelPlugins'),
+  plugins: require('./services/babel.config').plugins,
 };
 
 // Jest and the command-line tools. Metro and Vite have their own configuration in frontend/mobile.

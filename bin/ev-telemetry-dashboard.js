@@ -35,7 +35,6 @@ async function main() {
   );
 
   // The services need the port, so they load after it opens. An early request waits for them.
-  require('../services/register');
   const site = require('./localSite').createLocalSite({ port, appDir });
   server.on('request', async (...call) => (await site)(...call));
   await site;

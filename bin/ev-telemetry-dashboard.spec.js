@@ -88,3 +88,8 @@ test('the package depends on all that the services do, as installing it skips wo
     ...require('../services/car-stand-in/package.json').dependencies,
   });
 });
+
+test('no compiler is installed with the process that holds the secret', () => {
+  const { dependencies } = require('../services/token-broker/package.json');
+  expect(Object.keys(dependencies).join()).not.toContain('babel');
+});

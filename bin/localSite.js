@@ -1,8 +1,10 @@
 const path = require('node:path');
 const express = require('express');
-const { createStandIn } = require('../services/car-stand-in/src/createStandIn');
-const { REGIONS } = require('../services/car-stand-in/src/wire/regions');
-const { createBroker } = require('../services/token-broker/src/createBroker');
+const {
+  createStandIn,
+} = require('../services/car-stand-in/dist/createStandIn');
+const { REGIONS } = require('../services/car-stand-in/dist/wire/regions');
+const { createBroker } = require('../services/token-broker/dist/createBroker');
 
 const localClient = port => ({
   clientId: 'ev-telemetry-local',

@@ -1,6 +1,5 @@
-require('../register');
-const { createBroker } = require('./src/createBroker');
-const { readSettings } = require('./src/settings');
+const { createBroker } = require('./dist/createBroker');
+const { readSettings } = require('./dist/settings');
 
 async function main() {
   const settings = readSettings(process.env);
