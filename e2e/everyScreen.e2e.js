@@ -30,6 +30,7 @@ const SCREENS = {
     'battery',
     'charging',
     'place-form',
+    'statement/away-price',
     'expenses',
     'handbook',
     'handbook/slow-leak',

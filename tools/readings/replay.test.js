@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/utils/time';
+import { applyPrices, PRICE_OPTIONS, readArguments } from './options';
 import { replayReplies } from './replay';
 
 const vin = '5YJ3E1EB0NF207356';
@@ -64,6 +65,28 @@ test('a report is replayed into snapshots, alerts, trips and charges', async () 
     chargeSessions: [{ kwh: 20, cost: null, siteType: 'unknown' }],
   });
 });
+
+const applyArguments = (...argv) =>
+  applyPrices(readArguments(argv, PRICE_OPTIONS).values);
+
+test.each([
+  [[], null],
+  [['--home', '10,-30,0.15'], 3],
+  [['--home', '-10,-30,0.15', '--away-price', '0.4'], 8],
+])('with %j the totals cost %s', async (argv, cost) => {
+  await applyArguments(...argv);
+  const { totals } = await replayReplies(
+    [first, reply(1, { miles: 1000, addedKwh: 20 })],
+    () => {},
+  );
+  expect(totals).toEqual({ distanceKm: 0, kwh: 20, cost });
+});
+
+test.each(['10,-30', '100,0,1', '1,2,0,15', '1,,2'])(
+  '--home %s is refused',
+  home =>
+    expect(applyArguments('--home', home)).rejects.toThrow(/LAT,LNG,PRICE/),
+);
 
 test.each([
   [

@@ -70,7 +70,7 @@ function createCar(random) {
         rangeKm: car.rangeKm + kwh / KWH_PER_RANGE_KM,
       });
     }
-    week.plugIns.push({ startAtMs, kwh: car.energyAddedKwh });
+    week.plugIns.push({ startAtMs, endAtMs: nowMs(), kwh: car.energyAddedKwh });
     tick({ chargingState: 'Complete', chargerKw: 0 });
   }
 

@@ -1,11 +1,13 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { records } from './records';
+import { lastSavedSlice } from './slices/lastSavedSlice';
 import { liveSlice } from './slices/liveSlice';
 
 export const createStore = () =>
   configureStore({
     reducer: {
       [records.reducerPath]: records.reducer,
+      lastSaved: lastSavedSlice.reducer,
       live: liveSlice.reducer,
     },
     middleware: defaults =>

@@ -1,6 +1,7 @@
 // A frame is `{lat, lng, spanM}`: a map's centre, and the metres across its shorter side.
-import { extent } from 'd3-array';
+import { extent, tickStep } from 'd3-array';
 import { toRadians } from './angles';
+import { KM_PER_MILE } from './units';
 
 const METRES_PER_DEGREE = 111_195;
 const SMALLEST_SPAN_M = 300;
@@ -48,6 +49,19 @@ export function servesFor(shown, wanted) {
     shown.spanM === wanted.spanM &&
     Math.hypot(eastM, northM) < shown.spanM * 0.4
   );
+}
+
+const SCALE_UNITS = {
+  km: { m: 1, km: 1000 },
+  mi: { ft: 0.3048, mi: KM_PER_MILE * 1000 },
+};
+
+/** A round length `{metres, label}` of about a quarter of a frame, in the owner's units. */
+export function scaleOf({ spanM }, units) {
+  const [small, large] = Object.entries(SCALE_UNITS[units.distance]);
+  const [name, unitM] = spanM > 3 * large[1] ? large : small;
+  const count = tickStep(0, spanM / unitM, 4);
+  return { metres: count * unitM, label: `${count} ${name}` };
 }
 
 export const toRegion = frame => ({

@@ -23,3 +23,6 @@ export const joined = parts =>
   parts.length < 2
     ? parts[0]
     : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
+
+export const about = (isEstimate, figure) =>
+  isEstimate ? `About ${figure}` : figure;

@@ -29,6 +29,16 @@ function readAs(pattern, figure, sign) {
     : null;
 }
 
+/** A number cut to a field's decimals that still looks like a fraction. Halves round up, as 1.005 does not in binary. */
+function asFraction(value, decimals) {
+  const rounded = Math.round(Number(`${value}e${decimals}`)) / 10 ** decimals;
+  return toTypedNumber(
+    rounded,
+    decimals,
+    Number.isInteger(rounded) ? Math.min(2, decimals) : 0,
+  );
+}
+
 /**
  * Reads a number as people type it: "1,80", " 1 234,50 ", "$12", "20 kWh". Gives `{value}`, with null for empty text,
  * or `{problem}`, a message for the owner. `units` are the spellings allowed beside the figure, the usual one first.
@@ -69,7 +79,7 @@ export function readTypedNumber(text, { decimals, max, units = [] }) {
   const couldBePlain = plain && decimals >= (figure.includes('.') ? 1 : 3);
   if (couldBePlain && couldBeGrouped) {
     return {
-      problem: `“${figure}” can be read two ways. Type ${grouped.value} or ${toTypedNumber(plain.value, decimals)}.`,
+      problem: `“${figure}” can be read two ways. Type ${grouped.value} or ${asFraction(plain.value, decimals)}.`,
     };
   }
   const reading = couldBeGrouped ? grouped : plain;

@@ -40,6 +40,8 @@ test.each([
 
 test.each([
   ['1.234', 'dollars', '“1.234” can be read two ways. Type 1234 or 1.23.'],
+  ['1.005', 'dollars', '“1.005” can be read two ways. Type 1005 or 1.01.'],
+  ['1.000', 'km', '“1.000” can be read two ways. Type 1000 or 1.00.'],
   ['1,700', 'large price', '“1,700” can be read two ways. Type 1700 or 1.7.'],
   ['€12', 'dollars', 'Enter this in USD, not “€”.'],
   ['12 mi', 'km', 'Enter this in km, not “mi”.'],

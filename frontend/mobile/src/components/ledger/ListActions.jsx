@@ -4,8 +4,8 @@ import ActionButton from '@/components/common/ActionButton';
 import TileRow from '@/components/layout/TileRow';
 import { useGarage } from '@/hooks/garage';
 
-/** "Add <noun>", which the demo lacks, and the way to the monthly statement. */
-export default function ListActions({ noun, formRoute }) {
+/** "Add <noun>", which the demo lacks, and the way to the statement of a `month`, or else the current one. */
+export default function ListActions({ noun, formRoute, month }) {
   const navigation = useNavigation();
   const { scope } = useGarage();
   return (
@@ -22,7 +22,7 @@ export default function ListActions({ noun, formRoute }) {
       <ActionButton
         mode="outlined"
         icon="file-chart-outline"
-        onPress={() => navigation.navigate('Statement')}
+        onPress={() => navigation.navigate('Statement', month && { month })}
         style={styles.action}
       >
         Statement

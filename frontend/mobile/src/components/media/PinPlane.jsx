@@ -1,10 +1,10 @@
-import { tickStep } from 'd3-array';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import { radius, space } from '@/config/theme';
-import { offsetFrom, pointFrom } from '@/utils/mapFrame';
+import { useGarage } from '@/hooks/garage';
+import { offsetFrom, pointFrom, scaleOf } from '@/utils/mapFrame';
 import PlaneLines from './PlaneLines';
 import useMapFrame from './useMapFrame';
 
@@ -64,7 +64,7 @@ function Pin({ pin, pxPerM }) {
 function Plot({ frame, pins, dots, lines, width }) {
   const { colors } = useTheme();
   const pxPerM = HEIGHT / frame.spanM;
-  const scaleM = tickStep(0, frame.spanM, 4);
+  const scale = scaleOf(frame, useGarage().settings.units);
   const at = point => {
     const { eastM, northM } = offsetFrom(frame, point);
     return [
@@ -95,13 +95,14 @@ function Plot({ frame, pins, dots, lines, width }) {
       ))}
       <Caption style={styles.north}>↑ N</Caption>
       <View style={styles.scale}>
-        <Caption>
-          {scaleM < 1000 ? `${scaleM} m` : `${scaleM / 1000} km`}
-        </Caption>
+        <Caption>{scale.label}</Caption>
         <View
           style={[
             styles.scaleBar,
-            { width: scaleM * pxPerM, borderColor: colors.onSurfaceVariant },
+            {
+              width: scale.metres * pxPerM,
+              borderColor: colors.onSurfaceVariant,
+            },
           ]}
         />
       </View>

@@ -19,9 +19,12 @@ import {
   saveGeofence,
 } from '@/services/ledger/geofenceService';
 import { defineQuery } from '@/store/records';
+import { useLastSaved } from './lastSaved';
 
 const useSessionsQuery = defineQuery('sessions', loadSessionPage, [
   'charge_session',
+  'geofence',
+  'settings',
   'entitlement',
 ]);
 const useSessionQuery = defineQuery('session', loadSession, ['charge_session']);
@@ -37,7 +40,7 @@ const useUnplacedSessionsQuery = defineQuery(
   ['charge_session'],
 );
 
-/** `{query, items, totals, locked, confirmPlace}`. */
+/** What `loadSessionPage` gives, with its `query`. */
 export function useSessions(month) {
   const scope = useScope();
   const query = useSessionsQuery({ scope, month });
@@ -52,12 +55,13 @@ export const useStationRanking = () => useStationRankingQuery(useScope());
 
 /** One session or, without an id, a new one. */
 export function useSession(id) {
+  const [, setSaved] = useLastSaved('session');
   const scope = useScope();
   return {
     query: useSessionQuery({ scope, id }),
     findTwin: values => findRecordedTwin(scope, values),
-    add: values => addSession(scope, values),
-    edit: form => editSession(scope, id, form),
+    add: values => addSession(scope, values).then(setSaved),
+    edit: form => editSession(scope, id, form).then(() => setSaved(id)),
     remove: () => deleteSession(scope, id),
   };
 }

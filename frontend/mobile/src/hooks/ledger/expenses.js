@@ -7,6 +7,7 @@ import {
   saveExpense,
 } from '@/services/ledger/expenseService';
 import { definePagedQuery, defineQuery } from '@/store/records';
+import { useLastSaved } from './lastSaved';
 import { useMonth } from './month';
 
 const useExpensesQuery = definePagedQuery('expenses', loadExpensePage, [
@@ -27,9 +28,10 @@ export const useExpenses = category =>
 /** One expense or, without an id, a new one. */
 export function useExpense(id) {
   const scope = useScope();
+  const [, setSaved] = useLastSaved('expense');
   return {
     query: useExpenseQuery({ scope, id }),
-    save: fields => saveExpense(scope, { ...fields, id }),
+    save: fields => saveExpense(scope, { ...fields, id }).then(setSaved),
     remove: () => deleteExpense(scope, id),
   };
 }

@@ -3,12 +3,17 @@ import useNow from '@/hooks/common/useNow';
 import { monthOf, shiftMonth } from '@/utils/month';
 import { MINUTE_MS } from '@/utils/time';
 
-/** The month on show, which starts as the current one. */
-export function useMonth() {
-  const [offset, setOffset] = useState(0);
+const isMonth = text => /^\d{4}-(0[1-9]|1[0-2])$/.test(text);
+
+/** The month on show, which starts as `first` or else the current one. */
+export function useMonth(first) {
+  const current = monthOf(useNow(MINUTE_MS));
+  const ifEarlier = month => (isMonth(month) && month < current ? month : null);
+  const [earlier, setEarlier] = useState(ifEarlier(first));
+  const month = earlier ?? current;
   return {
-    month: shiftMonth(monthOf(useNow(MINUTE_MS)), offset),
-    isCurrent: offset === 0,
-    step: count => setOffset(Math.min(0, offset + count)),
+    month,
+    isCurrent: earlier === null,
+    step: count => setEarlier(ifEarlier(shiftMonth(month, count))),
   };
 }

@@ -6,6 +6,8 @@ import {
 } from '@/services/ledger/statementService';
 import { defineQuery } from '@/store/records';
 
+export { saveAwayPrice } from '@/services/ledger/priceService';
+
 const useComparisonQuery = defineQuery('comparison', loadComparison, [
   'settings',
 ]);
@@ -13,6 +15,7 @@ const useStatementQuery = defineQuery('statement', loadStatement, [
   'trip',
   'charge_session',
   'expense',
+  'geofence',
   'settings',
   'entitlement',
 ]);
@@ -20,7 +23,10 @@ const useStatementQuery = defineQuery('statement', loadStatement, [
 export const useStatement = month =>
   useStatementQuery({ scope: useScope(), month });
 
-export const useComparison = () => ({
-  query: useComparisonQuery(useScope()),
-  save: saveComparison,
-});
+export function useComparison() {
+  const scope = useScope();
+  return {
+    query: useComparisonQuery(scope),
+    save: comparison => saveComparison(comparison, scope),
+  };
+}

@@ -8,6 +8,7 @@ import {
   loadTripPage,
 } from '@/services/ledger/tripService';
 import { definePagedQuery, defineQuery } from '@/store/records';
+import { useLastSaved } from './lastSaved';
 
 const WITHIN_PLAN = ['trip', 'entitlement'];
 
@@ -20,10 +21,11 @@ export const useTrips = () => usePages(useTripsQuery(useScope()));
 /** One trip or, without an id, a new one. */
 export function useTrip(id) {
   const scope = useScope();
+  const [, setSaved] = useLastSaved('trip');
   return {
     query: useTripQuery({ scope, id }),
-    add: fields => addTrip(scope, fields),
-    edit: changes => editTrip(scope, id, changes),
+    add: fields => addTrip(scope, fields).then(setSaved),
+    edit: changes => editTrip(scope, id, changes).then(() => setSaved(id)),
     remove: () => deleteTrip(scope, id),
   };
 }

@@ -1,4 +1,4 @@
-import { boolean, lazy, number, object, string } from 'yup';
+import { array, boolean, lazy, number, object, string } from 'yup';
 import { fits, isText } from '@/models/storage/valueChecks';
 import { isCurrency } from '@/utils/money';
 import { UNIT_CHOICES } from '@/utils/units';
@@ -28,7 +28,9 @@ const settingsSchema = object({
   // The HUD replaces any choice that it does not know.
   hud: object().required(),
   statement: lazy(statement =>
-    statement?.currency === undefined ? object().required() : comparison,
+    statement?.currency === undefined
+      ? object().required()
+      : comparison.shape({ others: array(comparison) }),
   ),
   awayPrice: object({ pricePerKwh: amount.required(), currency }).nullable(),
   activeVehicleId: string().nullable().defined(),

@@ -73,8 +73,9 @@ export const chargeSessionTable = describeTable('charge_session', {
     separate: column.flag({ csv: false }),
     basis: column.choice(['counter', 'partial', 'balance'], {
       csv: 'energy_basis',
+      since: 2,
     }),
-    placedBy: column.choice(['owner', 'guess'], { csv: 'placed_by' }),
+    placedBy: column.choice(['owner', 'guess'], { csv: 'placed_by', since: 2 }),
   },
 });
 

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import ChoiceRow from '@/components/common/ChoiceRow';
 import needsCar from '@/components/common/needsCar';
 import Places from './Places';
 import Ranking from './Ranking';
 import Sessions from './Sessions';
+import Tabs from './Tabs';
 
 const VIEWS = { Sessions, Places, Ranking };
-const OPTIONS = Object.keys(VIEWS).map(name => ({ value: name, label: name }));
 
 function Charging() {
   const [shown, setShown] = useState('Sessions');
@@ -14,12 +13,7 @@ function Charging() {
   return (
     <List
       switcher={
-        <ChoiceRow
-          label="Show"
-          options={OPTIONS}
-          value={shown}
-          onChange={setShown}
-        />
+        <Tabs names={Object.keys(VIEWS)} shown={shown} onShow={setShown} />
       }
     />
   );

@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { clock } from '@/device/clock';
+import { saveGeofence } from '@/services/ledger/geofenceService';
 import { saveReading } from '@/services/status/readingService';
-import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
+import { DAY_MS } from '@/utils/time';
+import { HOME } from '@test/chargeLog';
+import {
+  aReading,
+  givenOwner,
+  givenPaidPlan,
+  ownerScope,
+} from '@test/fixtures';
 import { add, fill, fire, press } from '@test/formSteps';
 import { dateDialogs } from '@test/natives/@react-native-community/datetimepicker';
 import { gps } from '@test/natives/@react-native-community/geolocation';
@@ -84,7 +92,7 @@ test('moves a pin over an unpriced session, and is offered to price it', async (
   await press('Save place');
   await press('Apply tariff');
   await press('Sessions');
-  await seeLabel('Home · 20.0 kWh, $4.00');
+  await seeLabel('Home · 20.0 kWh, About $4.00');
   await press('Ranking');
   await seeLabel('Upgrade');
   await act(givenPaidPlan);
@@ -97,6 +105,51 @@ test('is asked before a typed session doubles one from the car', async () => {
   await add('session', { 'Energy (kWh)': '22', Cost: '9' });
   await press('Replace it');
   await seeLabel('Total · 22.0 kWh, $9.00');
+});
+
+test('sees "at least" on a charge that is still running, and corrects the tariff that priced it', async () => {
+  await saveGeofence(ownerScope, { ...HOME, pricePerKwh: 45 });
+  await givenCarCharged20Kwh();
+  await openApp('charging');
+  await seeLabel(/^Home, At least \$900\.00, .* At least 20\.0 kWh/);
+  await press('Places');
+  await press(/^Home, \$45/);
+  await fill({ 'Price per kWh': '0.45' });
+  await press('Save place');
+  await press('Reprice');
+  await press('Sessions');
+  await seeLabel(/^Home, At least \$9\.00/);
+});
+
+test('confirms with one tap that unseen charges were at home', async () => {
+  await saveGeofence(ownerScope, HOME);
+  for (const day of [-4, -2, 0]) {
+    await saveReading(
+      aReading(NOON_MS + day * DAY_MS, {
+        ...HERE,
+        odometerKm: 12_000 + 50 * day,
+      }),
+    );
+  }
+  await openApp('charging');
+  expect(
+    await screen.findAllByLabelText(/^Probably Home, About \$2\.6/),
+  ).toHaveLength(2);
+  await press('These 2 were at Home');
+  expect(await screen.findAllByLabelText(/^Home, About \$2\.6/)).toHaveLength(
+    2,
+  );
+});
+
+test('can correct a session that was saved into a month that the plan hides', async () => {
+  await openApp('charging');
+  await add('session', { 'Energy (kWh)': '7', Start: new Date(2026, 8, 15) });
+  await seeText('Its 7.0 kWh count in September 2026.');
+  await press('Correct it');
+  await fill({ Start: new Date(2026, 9, 1), End: new Date(2026, 9, 1, 1) });
+  await press('Save session');
+  await seeLabel(/^Total · 7\.0 kWh/);
+  expect(screen.queryByText('Session saved')).toBeNull();
 });
 
 test('on Android gets the system’s date dialogs and, with no map key, the plain plane', async () => {

@@ -20,8 +20,9 @@ import {
   readFields,
   suggestGeofence,
 } from '@/models/ledger/charging/chargingForms';
+import { formatTariff } from '@/utils/energy';
 import { countOf } from '@/utils/text';
-import { formatTariff, SITES } from './chargingWords';
+import { SITES } from './chargingWords';
 import PositionFields, { setPosition } from './PositionFields';
 
 const TYPES = ['home', 'public'].map(value => ({ value, ...SITES[value] }));

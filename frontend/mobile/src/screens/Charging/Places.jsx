@@ -4,8 +4,9 @@ import RecordList from '@/components/common/RecordList';
 import RecordRow from '@/components/common/RecordRow';
 import ListActions from '@/components/ledger/ListActions';
 import { useGeofences } from '@/hooks/ledger/charging';
+import { formatTariff } from '@/utils/energy';
 import { formatNumber } from '@/utils/text';
-import { formatTariff, SITES } from './chargingWords';
+import { SITES } from './chargingWords';
 
 export default function Places({ switcher }) {
   const navigation = useNavigation();

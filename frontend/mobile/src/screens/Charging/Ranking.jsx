@@ -6,9 +6,9 @@ import RecordList from '@/components/common/RecordList';
 import RecordRow from '@/components/common/RecordRow';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
 import { useStationRanking } from '@/hooks/ledger/charging';
-import { formatKwh } from '@/utils/energy';
+import { formatKwh, formatTariff } from '@/utils/energy';
 import { countOf } from '@/utils/text';
-import { formatTariff, SITES } from './chargingWords';
+import { SITES } from './chargingWords';
 
 const ORDERS = [
   { value: 'byCost', label: 'Cheapest' },

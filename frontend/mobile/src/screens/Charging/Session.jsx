@@ -14,12 +14,18 @@ import PinMap from '@/components/media/PinMap';
 import { useGarage } from '@/hooks/garage';
 import { useSession } from '@/hooks/ledger/charging';
 import { originLabel } from '@/models/ledger/trips/origin';
-import { formatKwh } from '@/utils/energy';
-import { formatCost, formatTariff, placeName, SITES } from './chargingWords';
+import { formatTariff } from '@/utils/energy';
+import {
+  energyStory,
+  formatCost,
+  formatEnergy,
+  placeName,
+  SITES,
+} from './chargingWords';
 
 function costNote(session) {
   if (session.costEdited) {
-    return 'As you entered it';
+    return session.source === 'billed' ? 'As billed' : 'As you entered it';
   }
   return session.pricePerKwh === null ? null : formatTariff(session);
 }
@@ -28,6 +34,7 @@ function SessionFacts({ session }) {
   const navigation = useNavigation();
   const { scope } = useGarage();
   const { lat, lng, siteType } = session;
+  const story = energyStory(session);
 
   return (
     <>
@@ -35,7 +42,7 @@ function SessionFacts({ session }) {
       <TileRow>
         <StatTile
           label="Energy"
-          value={formatKwh(session.kwh)}
+          value={formatEnergy(session)}
           note={originLabel(session)}
         />
         <StatTile
@@ -58,12 +65,7 @@ function SessionFacts({ session }) {
             value={session.fastCharger ? 'Fast (DC)' : 'AC'}
           />
         )}
-        {session.source !== 'manual' && !session.edited && (
-          <Caption>
-            The energy is what the car counted into its battery. Charging losses
-            make a meter show somewhat more.
-          </Caption>
-        )}
+        {story && <Caption>{story}</Caption>}
         {lat !== null && siteType === 'unknown' && !scope.isDemo && (
           <ActionButton
             mode="outlined"

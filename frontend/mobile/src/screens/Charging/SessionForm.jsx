@@ -21,8 +21,8 @@ import {
 import { reviseSession } from '@/models/ledger/charging/reviseSession';
 import { newSession } from '@/models/ledger/charging/session';
 import { usualTimes } from '@/models/ledger/trips/origin';
-import { formatKwh } from '@/utils/energy';
-import { formatCost, formatTariff, SITES } from './chargingWords';
+import { formatKwh, formatTariff } from '@/utils/energy';
+import { formatCost, SITES } from './chargingWords';
 import PositionFields from './PositionFields';
 
 const BLANK = newSession({ kwh: null });
@@ -30,9 +30,16 @@ const PRICED_BY = ['kwh', 'geofenceId', 'lat', 'lng', 'cost', 'currency'];
 
 const twinQuestion = twin => ({
   title: 'Is this the same charge?',
-  message: `The car already counted ${formatKwh(twin.kwh)} at about this time. Replace that session, so that the energy counts once?`,
   no: 'Keep both',
-  yes: 'Replace it',
+  ...(twin.source === 'billed'
+    ? {
+        message: `A bill already holds ${formatKwh(twin.kwh)} at about this time.`,
+        yes: 'Keep the bill',
+      }
+    : {
+        message: `The car already counted ${formatKwh(twin.kwh)} at about this time. Replace that session, so that the energy counts once?`,
+        yes: 'Replace it',
+      }),
 });
 
 /** What saving would make of the form so far. */
@@ -55,7 +62,7 @@ function PricePreview({ form, session, geofences }) {
       icon={SITES[draft.siteType].icon}
       message={
         draft.pricePerKwh === null
-          ? 'Outside your places, a session stays unpriced unless you enter its cost.'
+          ? 'Without a cost or one of your places, the statement counts this at your usual price.'
           : `${formatCost(draft)} at ${draft.stationName} (${formatTariff(draft)}), unless you enter another cost.`
       }
     />

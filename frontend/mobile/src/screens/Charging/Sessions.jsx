@@ -10,39 +10,54 @@ import ChargingLines from '@/components/ledger/ChargingLines';
 import EarlierMonthsPrompt from '@/components/ledger/EarlierMonthsPrompt';
 import ListActions from '@/components/ledger/ListActions';
 import MonthStepper from '@/components/ledger/MonthStepper';
+import SavedNotice from '@/components/ledger/SavedNotice';
 import useNow from '@/hooks/common/useNow';
-import { useSessions } from '@/hooks/ledger/charging';
+import { useSession, useSessions } from '@/hooks/ledger/charging';
 import { useMonth } from '@/hooks/ledger/month';
+import { estimatesMatter } from '@/models/ledger/charging/totals';
 import { describeTimes, originLabel } from '@/models/ledger/trips/origin';
 import { formatKwh } from '@/utils/energy';
 import { formatSubtotals } from '@/utils/money';
-import { formatMonth } from '@/utils/month';
-import { countOf } from '@/utils/text';
-import { formatCost, placeName, SITES } from './chargingWords';
+import { formatMonth, monthOf } from '@/utils/month';
+import { about, countOf } from '@/utils/text';
+import {
+  describeShare,
+  formatCost,
+  formatEnergy,
+  placeName,
+  SITES,
+} from './chargingWords';
+import PlaceQuestion from './PlaceQuestion';
 
-function MonthTotals({ totals }) {
+function MonthTotals({ totals, remainder, costs }) {
+  const isEstimate = estimatesMatter(totals) && !remainder.needsPrice;
   return (
     <Panel>
-      <ChargingLines totals={totals} />
+      <ChargingLines totals={totals} remainder={remainder} />
       <Divider />
       <FactLine
         strong
         label={`Total · ${formatKwh(totals.kwh)}`}
-        value={formatSubtotals(totals.costs)}
+        value={about(isEstimate, formatSubtotals(costs))}
       />
-      {totals.unpricedCount > 0 && (
+      {remainder.needsPrice && (
         <Caption>
-          {`${countOf(totals.unpricedCount, 'session is', 'sessions are')} unpriced (${formatKwh(totals.unpricedKwh)}). Open one to give it a place or a cost.`}
+          {`${countOf(totals.unpricedCount, 'session is', 'sessions are')} unpriced. Open one to give it a place or a cost.`}
         </Caption>
       )}
     </Panel>
   );
 }
 
+const describeSaved = ({ kwh, startAtMs }) =>
+  `Its ${formatKwh(kwh)} count in ${formatMonth(monthOf(startAtMs))}.`;
+
 export default function Sessions({ switcher }) {
   const navigation = useNavigation();
   const stepper = useMonth();
-  const { query, items, totals, locked } = useSessions(stepper.month);
+  const { month } = stepper;
+  const list = useSessions(month);
+  const { query, items, totals, locked } = list;
   const nowMs = useNow();
 
   return (
@@ -53,8 +68,18 @@ export default function Sessions({ switcher }) {
         <>
           {switcher}
           <MonthStepper {...stepper} />
-          {totals?.count > 0 && <MonthTotals totals={totals} />}
-          <ListActions noun="session" formRoute="SessionForm" />
+          {totals?.count > 0 && <MonthTotals {...list} />}
+          <ListActions noun="session" formRoute="SessionForm" month={month} />
+          <SavedNotice
+            noun="session"
+            formRoute="SessionForm"
+            useRecord={useSession}
+            list={list}
+            describe={describeSaved}
+          />
+          {items && (
+            <PlaceQuestion sessions={items} onConfirm={list.confirmPlace} />
+          )}
         </>
       }
       renderRecord={session => (
@@ -66,9 +91,10 @@ export default function Sessions({ switcher }) {
             describeTimes(session, nowMs),
             [
               SITES[session.siteType].label,
-              formatKwh(session.kwh),
+              formatEnergy(session),
               originLabel(session),
             ].join(' · '),
+            describeShare(session, month),
           ]}
           onPress={() => navigation.navigate('Session', { id: session.id })}
         />
@@ -79,8 +105,8 @@ export default function Sessions({ switcher }) {
         ) : (
           <EmptyState
             icon="ev-station"
-            title={`No charging in ${formatMonth(stepper.month)}`}
-            message="Open the app during or after a charge and it appears here. Add your home under Places to have it priced."
+            title={`No charging in ${formatMonth(month)}`}
+            message="A charge appears here the next time that you open the app while the car is awake. Add your home under Places to have it priced."
           />
         )
       }

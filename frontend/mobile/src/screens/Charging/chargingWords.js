@@ -1,4 +1,9 @@
-import { formatMoney, formatPrice } from '@/utils/money';
+import { isApproximate } from '@/models/ledger/charging/session';
+import { partIn } from '@/models/ledger/charging/totals';
+import { isFromCar } from '@/models/ledger/recorded';
+import { formatKwh } from '@/utils/energy';
+import { formatMoney } from '@/utils/money';
+import { formatMonth, monthPeriod } from '@/utils/month';
 
 export const SITES = {
   home: { label: 'Home', icon: 'home-lightning-bolt-outline' },
@@ -6,11 +11,50 @@ export const SITES = {
   unknown: { label: 'Unknown', icon: 'map-marker-question-outline' },
 };
 
-export const formatCost = ({ costMinor, currency }) =>
-  costMinor === null ? 'Unpriced' : formatMoney(costMinor, currency);
+function qualifierOf(session) {
+  if (!isApproximate(session)) {
+    return '';
+  }
+  return session.basis === 'partial' ? 'At least ' : 'About ';
+}
 
-export const formatTariff = ({ pricePerKwh, currency }) =>
-  `${formatPrice(pricePerKwh, currency)}/kWh`;
+export const formatEnergy = session =>
+  qualifierOf(session) + formatKwh(session.kwh);
 
-export const placeName = ({ stationName, fastCharger }) =>
-  stationName ?? (fastCharger ? 'Fast charger' : 'Unknown place');
+export function formatCost(session) {
+  const { costMinor, currency, costEdited } = session;
+  return costMinor === null
+    ? 'Unpriced'
+    : (costEdited ? '' : qualifierOf(session)) +
+        formatMoney(costMinor, currency);
+}
+
+export function placeName({ stationName, fastCharger, placedBy }) {
+  if (placedBy === 'guess') {
+    return `Probably ${stationName ?? 'at home'}`;
+  }
+  return stationName ?? (fastCharger ? 'Fast charger' : 'Unknown place');
+}
+
+const ENERGY_STORIES = {
+  counter:
+    'The energy is what the car counted into its battery. Charging losses make a meter show somewhat more.',
+  partial:
+    'The car was still charging when it was last read. The next reading completes this session, or you can enter its energy.',
+  balance:
+    'The energy is worked out from the battery’s level, the distance driven and what this car usually uses. It may be several charges.',
+};
+
+/** Where a session's energy comes from, or null if it is from the owner or a bill. */
+export const energyStory = session =>
+  isFromCar(session) && session.statedKwh === null
+    ? ENERGY_STORIES[session.basis ?? 'counter']
+    : null;
+
+/** For an estimate whose window reaches beyond a month: "12.0 kWh of it counts in February 2027". */
+export function describeShare(session, month) {
+  const { kwh } = partIn(session, monthPeriod(month));
+  return kwh < session.kwh
+    ? `${formatKwh(kwh)} of it counts in ${formatMonth(month)}`
+    : null;
+}

@@ -6,8 +6,9 @@ import RecordList from '@/components/common/RecordList';
 import RecordRow from '@/components/common/RecordRow';
 import TileRow from '@/components/layout/TileRow';
 import ListActions from '@/components/ledger/ListActions';
+import SavedNotice from '@/components/ledger/SavedNotice';
 import { useGarage } from '@/hooks/garage';
-import { useExpenses } from '@/hooks/ledger/expenses';
+import { useExpense, useExpenses } from '@/hooks/ledger/expenses';
 import { formatMoney, formatSubtotals } from '@/utils/money';
 import { capitalize } from '@/utils/text';
 import { formatDate } from '@/utils/time';
@@ -27,9 +28,13 @@ function Totals({ inMonth, allTime }) {
   );
 }
 
+const describeSaved = ({ amountMinor, currency, category, date }) =>
+  `${formatMoney(amountMinor, currency)} is listed under ${capitalize(category)}, on ${formatDate(date)}.`;
+
 export default function Expenses({ navigation }) {
   const [category, setCategory] = useState(null);
-  const { query, items, totals } = useExpenses(category);
+  const list = useExpenses(category);
+  const { query, items, totals } = list;
 
   return (
     <RecordList
@@ -45,6 +50,13 @@ export default function Expenses({ navigation }) {
           />
           {totals && <Totals {...totals} />}
           <ListActions noun="expense" formRoute="ExpenseForm" />
+          <SavedNotice
+            noun="expense"
+            formRoute="ExpenseForm"
+            useRecord={useExpense}
+            list={list}
+            describe={describeSaved}
+          />
         </>
       }
       renderRecord={expense => (

@@ -37,6 +37,9 @@ test('adds, filters, edits and deletes expenses, with a subtotal for each curren
   await press('Delete expense');
   await press('Delete');
   await seeText('Nothing under Service');
+
+  await add('expense', { Amount: '9' });
+  await seeText('$9.00 is listed under Other, on 15 Oct 2026.');
 });
 
 test('keeps expenses with no car, also in a backup, and gives them to the first car', async () => {

@@ -25,7 +25,7 @@ function ComparisonFields({ comparison, save }) {
     <FormPage
       form={form}
       noun="comparison"
-      onSave={({ values }) => save(comparisonFrom(values, settings))}
+      onSave={({ changes }) => save(comparisonFrom(changes, settings))}
     >
       <Caption variant="bodyMedium">
         The statement works out what each month’s distance would have cost in
@@ -45,7 +45,7 @@ function ComparisonFields({ comparison, save }) {
         control={form.control}
         name="premium"
         label={`Price premium (${currency})`}
-        hint="Optional, for payback: how much more your car cost than the gasoline one."
+        hint="Optional, for payback: how much more this car cost than the gasoline one."
       />
     </FormPage>
   );

@@ -5,21 +5,22 @@ import Caption from '@/components/common/Caption';
 import FactLine from '@/components/common/FactLine';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
 import { formatMoney } from '@/utils/money';
-import { countOf, formatNumber } from '@/utils/text';
-import { describeOmissions } from './statementWords';
+import { about, countOf, formatNumber } from '@/utils/text';
+import { describeLeftOut } from './statementWords';
 
-function formatPayback(months) {
+function formatPayback(months, isEstimate) {
   if (months === null) {
     return 'No payback';
   }
   const years = months > 24 ? ` (${formatNumber(months / 12, 1)} years)` : '';
-  return countOf(Math.ceil(months), 'month') + years;
+  return about(isEstimate, countOf(Math.ceil(months), 'month') + years);
 }
 
 /** `payback` is null on a plan without it. */
 export default function Payback({
   payback,
   comparison: { premiumMinor, currency },
+  isEstimate,
   onEdit,
 }) {
   if (!payback) {
@@ -30,7 +31,17 @@ export default function Payback({
       />
     );
   }
-  const omissions = describeOmissions(payback);
+  if (payback.needsPrice) {
+    return (
+      <Panel title="Payback">
+        <Caption variant="bodyMedium">
+          Some charging has no price yet. Set your price away from home to see
+          the payback.
+        </Caption>
+      </Panel>
+    );
+  }
+  const leftOut = describeLeftOut(payback);
   return (
     <Panel title="Payback">
       {premiumMinor === null ? (
@@ -39,7 +50,9 @@ export default function Payback({
         </ActionButton>
       ) : (
         <>
-          <Text variant="titleLarge">{formatPayback(payback.months)}</Text>
+          <Text variant="titleLarge">
+            {formatPayback(payback.months, isEstimate)}
+          </Text>
           <FactLine
             label="Price premium"
             value={formatMoney(premiumMinor, currency)}
@@ -58,7 +71,7 @@ export default function Payback({
         label="Monthly average"
         value={formatMoney(payback.monthlyMinor, currency)}
       />
-      {omissions ? <Caption>{omissions}</Caption> : null}
+      {leftOut && <Caption>{leftOut}</Caption>}
     </Panel>
   );
 }

@@ -3,6 +3,7 @@ import { Text, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import { space } from '@/config/theme';
 import { formatMoney } from '@/utils/money';
+import { about } from '@/utils/text';
 
 function CostBar({ label, cost, share, color }) {
   const ink = { color: useTheme().colors.onHero };
@@ -35,17 +36,18 @@ function CostBar({ label, cost, share, color }) {
 export default function SavingsCard({
   carName,
   currency,
+  isEstimate,
   evMinor,
   gasolineMinor,
   savingsMinor,
 }) {
   const { colors } = useTheme();
   const longest = Math.max(evMinor, gasolineMinor, 1);
-  const savings = formatMoney(savingsMinor, currency);
-  const bar = (label, minor, color) => (
+  const savings = about(isEstimate, formatMoney(savingsMinor, currency));
+  const bar = (label, minor, color, isAbout) => (
     <CostBar
       label={label}
-      cost={formatMoney(minor, currency)}
+      cost={about(isAbout, formatMoney(minor, currency))}
       share={minor / longest}
       color={color}
     />
@@ -66,7 +68,7 @@ export default function SavingsCard({
           {savings}
         </Text>
       </View>
-      {bar('EV cost', evMinor, colors.accent)}
+      {bar('EV cost', evMinor, colors.accent, isEstimate)}
       {bar('Gasoline cost', gasolineMinor, `${colors.onHero}80`)}
     </Panel>
   );

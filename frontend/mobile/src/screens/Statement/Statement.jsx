@@ -7,7 +7,6 @@ import FactLine from '@/components/common/FactLine';
 import LinkRow from '@/components/common/LinkRow';
 import Loaded from '@/components/common/Loaded';
 import needsCar from '@/components/common/needsCar';
-import Notice from '@/components/common/Notice';
 import Page from '@/components/layout/Page';
 import ChargingLines from '@/components/ledger/ChargingLines';
 import EarlierMonthsPrompt from '@/components/ledger/EarlierMonthsPrompt';
@@ -15,68 +14,107 @@ import MonthStepper from '@/components/ledger/MonthStepper';
 import { useGarage } from '@/hooks/garage';
 import { useMonth } from '@/hooks/ledger/month';
 import { useStatement } from '@/hooks/ledger/statement';
+import { estimatesMatter } from '@/models/ledger/charging/totals';
 import { describeComparison } from '@/models/ledger/statement/comparison';
-import { formatKwh } from '@/utils/energy';
+import { formatKwh, formatTariff } from '@/utils/energy';
 import { formatSubtotals } from '@/utils/money';
+import { about } from '@/utils/text';
 import { formatDistance } from '@/utils/units';
 import Payback from './Payback';
 import SavingsCard from './SavingsCard';
-import { describeEstimates, describeOmissions } from './statementWords';
+import { caveatOf } from './statementWords';
+
+function Savings({ statement: { charging, comparison, versus } }) {
+  const navigation = useNavigation();
+  const { vehicle } = useGarage();
+  if (!comparison) {
+    return (
+      <Panel title={`What does ${vehicle.displayName} save you?`}>
+        <Caption variant="bodyMedium">
+          Enter your gasoline price and the economy of a car to compare with.
+        </Caption>
+        <ActionButton onPress={() => navigation.navigate('Comparison')}>
+          Set up comparison
+        </ActionButton>
+      </Panel>
+    );
+  }
+  return (
+    versus && (
+      <SavingsCard
+        carName={vehicle.displayName}
+        currency={comparison.currency}
+        isEstimate={estimatesMatter(charging)}
+        {...versus}
+      />
+    )
+  );
+}
+
+function PriceQuestion({ remainder, isMainAction }) {
+  const navigation = useNavigation();
+  const kwh = formatKwh(remainder.kwh);
+  return (
+    <Panel title="What do you pay away from home?">
+      <Caption variant="bodyMedium">
+        {remainder.needsPrice
+          ? `The savings cannot be worked out until ${kwh} of charging has a price.`
+          : `For now, ${kwh} of charging counts at what you pay elsewhere.`}
+      </Caption>
+      <ActionButton
+        mode={isMainAction ? 'contained' : 'outlined'}
+        onPress={() => navigation.navigate('AwayPrice')}
+      >
+        Enter your usual price
+      </ActionButton>
+    </Panel>
+  );
+}
 
 function MonthFigures({ statement }) {
   const navigation = useNavigation();
-  const { vehicle, settings } = useGarage();
-  const { units } = settings;
-  const { distanceKm, charging, energyExpenses, evCosts, comparison, versus } =
-    statement;
-  const omissions =
-    versus && describeOmissions({ ...statement, ...charging, ...versus });
+  const { settings } = useGarage();
+  const { charging, remainder, prices, energyExpenses, comparison } = statement;
+  const caveat = remainder.needsPrice ? null : caveatOf(statement);
+  const isEstimate = estimatesMatter(charging) && !remainder.needsPrice;
   const editComparison = () => navigation.navigate('Comparison');
 
   return (
     <>
-      {versus ? (
-        <SavingsCard
-          carName={vehicle.displayName}
-          currency={comparison.currency}
-          {...versus}
+      <Savings statement={statement} />
+      {remainder.kwh > 0 && !prices.awayIsStated && (
+        <PriceQuestion
+          remainder={remainder}
+          isMainAction={comparison !== null}
         />
-      ) : (
-        <Panel title={`What does ${vehicle.displayName} save you?`}>
-          <Caption variant="bodyMedium">
-            Enter your gasoline price and the economy of a car to compare with.
-          </Caption>
-          <ActionButton onPress={editComparison}>
-            Set up comparison
-          </ActionButton>
-        </Panel>
       )}
-      {omissions ? <Notice tone="warning" message={omissions} /> : null}
       <Panel>
         <FactLine
           strong
           label="Distance"
-          value={formatDistance(distanceKm, units)}
+          value={formatDistance(statement.distanceKm, settings.units)}
         />
         <Divider />
-        <ChargingLines totals={charging} />
+        <ChargingLines totals={charging} remainder={remainder} />
         {energyExpenses.length > 0 && (
           <FactLine
             label="Charging expenses"
             value={formatSubtotals(energyExpenses)}
           />
         )}
-        <FactLine strong label="Energy cost" value={formatSubtotals(evCosts)} />
-        <Caption>{describeEstimates(statement, units)}</Caption>
-        {charging.unpricedCount > 0 && (
-          <Caption>{`Unpriced: ${formatKwh(charging.unpricedKwh)}.`}</Caption>
-        )}
+        <FactLine
+          strong
+          label="Energy cost"
+          value={about(isEstimate, formatSubtotals(statement.evCosts))}
+        />
+        {caveat && <Caption>{caveat}</Caption>}
       </Panel>
       {comparison && (
         <>
           <Payback
             payback={statement.payback}
             comparison={comparison}
+            isEstimate={isEstimate}
             onEdit={editComparison}
           />
           <LinkRow
@@ -87,12 +125,20 @@ function MonthFigures({ statement }) {
           />
         </>
       )}
+      <LinkRow
+        icon="ev-station"
+        title="Price away from home"
+        description={
+          prices.awayIsStated ? formatTariff(prices.away) : 'Not set'
+        }
+        onPress={() => navigation.navigate('AwayPrice')}
+      />
     </>
   );
 }
 
-function Statement() {
-  const stepper = useMonth();
+function Statement({ route }) {
+  const stepper = useMonth(route.params?.month);
   return (
     <Page>
       <MonthStepper {...stepper} />

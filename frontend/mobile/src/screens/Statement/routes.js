@@ -11,4 +11,10 @@ export default [
     title: 'Gasoline comparison',
     load: () => import('./Comparison'),
   },
+  {
+    name: 'AwayPrice',
+    path: 'statement/away-price',
+    title: 'Price away from home',
+    load: () => import('./AwayPrice'),
+  },
 ];

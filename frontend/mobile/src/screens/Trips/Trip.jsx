@@ -1,7 +1,7 @@
+import { Text } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import StatTile from '@/components/cards/StatTile';
 import Caption from '@/components/common/Caption';
-import FactLine from '@/components/common/FactLine';
 import LoadedRecord from '@/components/common/LoadedRecord';
 import needsCar from '@/components/common/needsCar';
 import TripRoute from '@/components/hud/TripRoute';
@@ -11,24 +11,26 @@ import RecordActions from '@/components/ledger/RecordActions';
 import RecordTimes from '@/components/ledger/RecordTimes';
 import PinMap from '@/components/media/PinMap';
 import { useGarage } from '@/hooks/garage';
+import { useGeofences } from '@/hooks/ledger/charging';
 import { useTrip } from '@/hooks/ledger/trips';
 import { originLabel } from '@/models/ledger/trips/origin';
+import { describeRoute } from '@/models/ledger/trips/tripPlaces';
 import { formatKwh } from '@/utils/energy';
 import { formatDistance } from '@/utils/units';
 import { formatEfficiency, TRIP_SOURCES } from './tripWords';
 
 const TILE_WIDTH = 112;
 
-const formatPoint = ({ lat, lng }) => `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
-
 function TripFacts({ trip }) {
   const { units } = useGarage().settings;
+  const places = describeRoute(trip, useGeofences().query.currentData ?? []);
   const start = { title: 'Start', lat: trip.startLat, lng: trip.startLng };
   const end = { title: 'End', lat: trip.endLat, lng: trip.endLng, isEnd: true };
   const pins = [start, end].filter(pin => pin.lat !== null);
 
   return (
     <>
+      {places && <Text variant="titleLarge">{places}</Text>}
       <RecordTimes record={trip} />
       <TileRow>
         <StatTile
@@ -55,18 +57,9 @@ function TripFacts({ trip }) {
         )}
       </TripRoute>
       <Panel title={originLabel(trip)}>
-        {!trip.edited && (
-          <Caption variant="bodyMedium">
-            {TRIP_SOURCES[trip.source].story}
-          </Caption>
-        )}
-        {pins.map(pin => (
-          <FactLine
-            key={pin.title}
-            label={`${pin.title} point`}
-            value={formatPoint(pin)}
-          />
-        ))}
+        <Caption variant="bodyMedium">
+          {TRIP_SOURCES[trip.source].story}
+        </Caption>
       </Panel>
     </>
   );

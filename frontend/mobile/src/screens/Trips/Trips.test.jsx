@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { clock } from '@/device/clock';
+import { saveGeofence } from '@/services/ledger/geofenceService';
 import { addTrip } from '@/services/ledger/tripService';
 import { saveReading } from '@/services/status/readingService';
 import { HOUR_MS } from '@/utils/time';
+import { HOME } from '@test/chargeLog';
 import {
   aReading,
   givenOwner,
@@ -65,6 +67,43 @@ test('opens an estimated trip on the map, edits it and deletes it', async () => 
   await press('Delete trip');
   await press('Delete');
   await seeText('No trips yet');
+});
+
+test('lists trips by day with totals, and names the places that it knows', async () => {
+  const work = { lat: 52.6, lng: 13.6 };
+  await saveGeofence(ownerScope, HOME);
+  await saveGeofence(ownerScope, {
+    ...HOME,
+    ...work,
+    id: 'work',
+    name: 'Work',
+  });
+  await givenTrip(30, 7);
+  await givenTrip(1, 5);
+  await saveReading(aReading(NOON_MS - 5 * HOUR_MS, HERE));
+  await saveReading(
+    aReading(NOON_MS - 3 * HOUR_MS, { ...work, odometerKm: 12_020 }),
+  );
+  await openApp('trips');
+  await seeText('Yesterday');
+  await seeText('1 trip · 7.0 km');
+  await seeText('2 trips · 25.0 km');
+  await press(/^Home → Work, 20\.0 km/);
+  await seeLabel('Distance, 20.0 km');
+  expect(screen.queryByText(/52\.\d/)).toBeNull();
+});
+
+test('can correct a trip that the plan hides once it is saved', async () => {
+  for (const hoursAgo of [1, 2, 3]) {
+    await givenTrip(hoursAgo, 10);
+  }
+  await openApp('trips');
+  await add('trip', { 'Distance (km)': '8', Start: new Date(2026, 8, 15, 9) });
+  await seeText(/8\.0 km\. The free plan lists only the 3 most recent/);
+  await press('Correct it');
+  await fill({ 'Distance (km)': '80' });
+  await press('Save trip');
+  await seeText(/80\.0 km\. The free plan/);
 });
 
 test('keeps what was typed through errors, a failed save and Back', async () => {

@@ -1,6 +1,30 @@
+import dayjs from 'dayjs';
+import { describeTimes, isEstimate } from '@/models/ledger/trips/origin';
 import { efficiencyWhPerKm } from '@/models/ledger/trips/trip';
 import { formatNumber } from '@/utils/text';
+import {
+  formatClock,
+  formatDate,
+  formatDuration,
+  formatWeekdayAndDate,
+} from '@/utils/time';
 import { fromKm } from '@/utils/units';
+
+export function formatDay(dayMs, nowMs) {
+  const daysAgo = dayjs(nowMs).startOf('day').diff(dayMs, 'day');
+  const format = dayjs(dayMs).isSame(nowMs, 'year')
+    ? formatWeekdayAndDate
+    : formatDate;
+  return ['Today', 'Yesterday'][daysAgo] ?? format(dayMs);
+}
+
+/** A trip's times under the heading of its day. An estimate's window may span days. */
+export function describeTimeOfDay(trip, nowMs) {
+  const { startAtMs, endAtMs } = trip;
+  return isEstimate(trip)
+    ? describeTimes(trip, nowMs)
+    : `${formatClock(startAtMs)} to ${formatClock(endAtMs)} · ${formatDuration(endAtMs - startAtMs)}`;
+}
 
 /** "152 Wh/km", or null without an energy. */
 export function formatEfficiency(trip, units) {

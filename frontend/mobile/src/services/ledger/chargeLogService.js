@@ -1,4 +1,5 @@
 import { v7 as newId } from 'uuid';
+import { noteSign } from '@/models/ledger/charging/habit';
 import { matchClaim } from '@/models/ledger/charging/overlaps';
 import { rankStations } from '@/models/ledger/charging/ranking';
 import { reviseSession } from '@/models/ledger/charging/reviseSession';
@@ -9,32 +10,47 @@ import {
   withStatedKwh,
 } from '@/models/ledger/charging/session';
 import { chargingTotals } from '@/models/ledger/charging/totals';
+import { priceRemainder } from '@/models/ledger/statement/savings';
 import { shareIn } from '@/models/ledger/trips/origin';
 import { databaseFor } from '@/repositories/core/database';
 import { chargeSessionRepository as sessions } from '@/repositories/ledger/chargeSessionRepository';
 import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
+import { ledgerCursorRepository as cursors } from '@/repositories/ledger/ledgerCursorRepository';
 import { ledgerTotalRepository } from '@/repositories/ledger/ledgerTotalRepository';
 import { allowanceIn } from '@/services/garage/garageService';
 import { loadSettings } from '@/services/settings/settingsService';
+import { subtotals } from '@/utils/money';
 import { monthPeriod } from '@/utils/month';
 import { findRecord, isMonthLocked, requireRecord } from './ledgerAccess';
+import { loadUsualPrices } from './priceService';
 import { sessionsAround, sessionWrites } from './sessionWriteService';
 
 /** The sessions that count in a period, whole or in part, newest first. */
-export const loadSessionsIn = async (scope, period) =>
+const loadSessionsIn = async (scope, period) =>
   (await sessions.reaching(databaseFor(scope), scope.vehicleId, period)).filter(
     session => shareIn(session, period) > 0,
   );
 
-/** A month's sessions as `items`, and their `totals`, unless the plan has `locked` the month. */
-export async function loadSessionPage({ scope, month }) {
-  if (await isMonthLocked(scope, month)) {
-    return { items: [], locked: true };
-  }
-  const period = monthPeriod(month);
-  const items = await loadSessionsIn(scope, period);
-  return { items, totals: chargingTotals(items, period) };
+/**
+ * A period's sessions as `items`, and their `totals`. `remainder` is the unpriced energy at the owner's usual price, and
+ * `costs` includes it.
+ */
+export async function loadCharging(scope, period) {
+  const [items, prices] = await Promise.all([
+    loadSessionsIn(scope, period),
+    loadUsualPrices(scope),
+  ]);
+  const totals = chargingTotals(items, period);
+  const remainder = priceRemainder(totals.unpricedKwh, prices.away);
+  const costs = subtotals([...totals.costs, remainder]);
+  return { items, totals, prices, remainder, costs };
 }
+
+/** The same for a month, unless the plan has `locked` it. */
+export const loadSessionPage = async ({ scope, month }) =>
+  (await isMonthLocked(scope, month))
+    ? { items: [], locked: true }
+    : loadCharging(scope, monthPeriod(month));
 
 /** Null for a session that is gone, or that another stands in for. */
 export async function loadSession({ scope, id }) {
@@ -116,12 +132,22 @@ export const deleteSession = (scope, id) =>
     );
   });
 
-/** The owner's word that a month's sessions of uncertain place were all at one geofence. */
-export const confirmPlace = (scope, month, geofence) =>
-  databaseFor(scope).commit(async db =>
-    sessionWrites(db, {
+async function homeHabitWrites(db, vehicleId) {
+  const cursor = await cursors.forVehicle(db, vehicleId);
+  if (!cursor?.charging) {
+    return [];
+  }
+  noteSign(cursor.charging.habit, 'pluggedInAtHome');
+  return [cursors.save(cursor)];
+}
+
+/** The owner's word that a month's sessions of uncertain place were all at one home. Later guesses learn from it. */
+export const confirmPlace = (scope, month, home) =>
+  databaseFor(scope).commit(async db => [
+    ...(await sessionWrites(db, {
       added: (await loadSessionsIn(scope, monthPeriod(month)))
         .filter(isPlaceInDoubt)
-        .map(session => ({ ...moveTo(session, geofence), placedBy: 'owner' })),
-    }),
-  );
+        .map(session => ({ ...moveTo(session, home), placedBy: 'owner' })),
+    })),
+    ...(await homeHabitWrites(db, scope.vehicleId)),
+  ]);

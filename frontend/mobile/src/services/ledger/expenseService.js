@@ -43,10 +43,13 @@ export const loadExpense = ({ scope, id }) =>
     id,
   );
 
-export const saveExpense = (scope, { id = newId(), ...fields }) =>
-  databaseFor(scope).commit(() => [
+/** Gives the expense's id. */
+export async function saveExpense(scope, { id = newId(), ...fields }) {
+  await databaseFor(scope).commit(() => [
     expenseRepository.save({ ...fields, id, vehicleId: vehicleIdIn(scope) }),
   ]);
+  return id;
+}
 
 export const deleteExpense = (scope, id) =>
   databaseFor(scope).commit(() => [expenseRepository.remove(id)]);

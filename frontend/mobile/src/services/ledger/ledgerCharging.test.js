@@ -1,32 +1,18 @@
 import { clock } from '@/device/clock';
-import { saveReading } from '@/services/status/readingService';
 import {
   at,
   editFirst,
-  HERE,
   HOME,
+  read,
   sessions,
   typeSession,
 } from '@test/chargeLog';
-import { aReading, givenOwner, ownerScope as scope } from '@test/fixtures';
+import { givenOwner, ownerScope as scope } from '@test/fixtures';
 import { deleteSession } from './chargeLogService';
 import { saveGeofence } from './geofenceService';
 
 const AWAY = { lat: 53, lng: 13, odometerKm: 12_060 };
 const UNPLACED = { lat: null, lng: null, odometerKm: null };
-
-const read = (hour, chargingState, kwh, rangeKm, others) =>
-  saveReading(
-    aReading(at(hour), {
-      ...HERE,
-      chargingState,
-      chargerKw: 10,
-      energyAddedKwh: kwh,
-      rangeAddedKm: kwh / 0.15,
-      rangeKm,
-      ...others,
-    }),
-  );
 
 beforeEach(async () => {
   jest.spyOn(clock, 'now').mockReturnValue(at(100));
@@ -198,6 +184,24 @@ describe('one session a plug-in', () => {
       [
         ['Disconnected', 21, 400],
         ['Disconnected', 21, 340, AWAY],
+      ],
+    ],
+    [
+      'a counter stuck near 0',
+      [18.75],
+      [
+        ['Charging', 0.02, 250],
+        ['Charging', 0.02, 251],
+        ['Charging', 0.02, 375],
+      ],
+    ],
+    [
+      'a counter stuck at its last value',
+      [expect.closeTo(15, 0)],
+      [
+        ['Disconnected', 21, 200],
+        ['Charging', 21, 250],
+        ['Complete', 21, 300],
       ],
     ],
     [

@@ -1,7 +1,13 @@
 import { ELSEWHERE } from '@/models/ledger/charging/chargingForms';
 import { editFirst, HERE, HOME, sessions, typeSession } from '@test/chargeLog';
-import { givenOwner, ownerScope as scope } from '@test/fixtures';
-import { deleteGeofence, loadGeofences, saveGeofence } from './geofenceService';
+import { givenOwner, givenPaidPlan, ownerScope as scope } from '@test/fixtures';
+import { loadStationRanking } from './chargeLogService';
+import {
+  countPriceable,
+  deleteGeofence,
+  loadGeofences,
+  saveGeofence,
+} from './geofenceService';
 
 beforeEach(async () => {
   await givenOwner();
@@ -76,5 +82,50 @@ test('sessions follow a place’s new name, and keep their cost when it is delet
   expect(await loadGeofences(scope)).toEqual([]);
   expect(await sessions()).toMatchObject([
     { stationName: 'Old flat', siteType: 'home', costMinor: 300 },
+  ]);
+});
+
+test('a corrected tariff reprices the sessions that followed the wrong one, and no others', async () => {
+  await typeSession({ ...HERE, kwh: 10 });
+  await saveGeofence(scope, { ...HOME, pricePerKwh: 45 });
+  await typeSession(HERE);
+  await typeSession({ ...HERE, cost: 7 });
+  const corrected = { ...HOME, pricePerKwh: 0.45 };
+  expect(await countPriceable(scope, corrected)).toEqual({
+    unpriced: 0,
+    atOldTariff: 1,
+  });
+  await saveGeofence(scope, corrected, { reprice: true });
+  expect((await sessions()).map(({ costMinor }) => costMinor)).toEqual([
+    150, 900, 700,
+  ]);
+});
+
+test('a name given to a session inside the home radius is saved as typed, and stays', async () => {
+  await typeSession(HERE);
+  await editFirst({ geofenceId: ELSEWHERE, stationName: 'Neighbour' });
+  await typeSession({ ...HERE, stationName: 'Neighbour' });
+  await saveGeofence(scope, HOME, { priceSessions: true });
+  const asTyped = {
+    stationName: 'Neighbour',
+    geofenceId: null,
+    costMinor: null,
+  };
+  expect(await sessions()).toMatchObject([asTyped, asTyped]);
+});
+
+test('a station ranks once, whether it was a name before it was a place or was deleted and added again', async () => {
+  await givenPaidPlan();
+  await typeSession({ stationName: 'depot' });
+  await saveGeofence(scope, { ...HOME, id: 'place', name: 'Depot', lat: 10 });
+  await typeSession({ geofenceId: 'place' });
+  await typeSession(HERE);
+  await deleteGeofence(scope, 'home');
+  await saveGeofence(scope, { ...HOME, id: 'again', name: 'House' });
+  await typeSession(HERE);
+  const { byUse } = await loadStationRanking(scope);
+  expect(byUse.map(({ name, count }) => `${name} ${count}`).sort()).toEqual([
+    'Depot 2',
+    'House 2',
   ]);
 });

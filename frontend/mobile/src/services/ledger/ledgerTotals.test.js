@@ -2,9 +2,13 @@ import { clock } from '@/device/clock';
 import { comparisonFrom } from '@/models/ledger/statement/comparison';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { removeVehicle } from '@/services/garage/garageService';
+import { saveSettings } from '@/services/settings/settingsService';
+import { saveReading } from '@/services/status/readingService';
 import { DAY_MS } from '@/utils/time';
-import { at, editFirst, typeSession } from '@test/chargeLog';
+import { restoreFrom, takeBackup } from '@test/backups';
+import { at, editFirst, HERE, HOME, typeSession } from '@test/chargeLog';
 import {
+  aReading,
   givenOwner,
   givenPaidPlan,
   ownerScope as scope,
@@ -12,8 +16,13 @@ import {
 } from '@test/fixtures';
 import { loadSessionPage, loadStationRanking } from './chargeLogService';
 import { saveExpense } from './expenseService';
+import { saveGeofence } from './geofenceService';
 import { saveAwayPrice } from './priceService';
-import { loadStatement, saveComparison } from './statementService';
+import {
+  loadComparison,
+  loadStatement,
+  saveComparison,
+} from './statementService';
 import { addTrip } from './tripService';
 
 const month = '2026-03';
@@ -128,6 +137,52 @@ describe('totals', () => {
       });
     },
   );
+
+  test('an estimate across the turn of a month counts in each by its share of the time', async () => {
+    const turnMs = new Date(2026, 2, 1).getTime();
+    await saveGeofence(scope, HOME);
+    await saveReading(aReading(turnMs - DAY_MS, HERE));
+    await saveReading(
+      aReading(turnMs + 3 * DAY_MS, {
+        ...HERE,
+        odometerKm: 12_120,
+        chargingState: 'Complete',
+        energyAddedKwh: 20.2,
+      }),
+    );
+    expect((await loadSessionPage({ scope, month })).items).toMatchObject([
+      { kwh: 20.2, costMinor: 303 },
+    ]);
+    expect(await loadStatement({ scope, month })).toMatchObject({
+      distanceKm: 90,
+      evCosts: [{ minor: 227 }],
+    });
+    await givenPaidPlan();
+    expect(await loadStatement({ scope, month: '2026-02' })).toMatchObject({
+      distanceKm: 30,
+      evCosts: [{ minor: 76 }],
+    });
+  });
+
+  test('each currency keeps its comparison, and each car its premium, also in a backup', async () => {
+    const otherCar = { ...scope, vehicleId: 'other' };
+    await saveComparison(comparison, scope);
+    await saveComparison({ premiumMinor: 5, currency: 'USD' }, otherCar);
+    await saveSettings({ currency: 'EUR' });
+    expect(await loadComparison(scope)).toBeNull();
+
+    await saveComparison(
+      { ...comparison, gasPricePerL: 2, currency: 'EUR' },
+      scope,
+    );
+    await restoreFrom(await takeBackup());
+    await saveSettings({ currency: 'USD' });
+    expect(await loadComparison(scope)).toEqual(comparison);
+    expect(await loadComparison(otherCar)).toEqual({
+      ...comparison,
+      premiumMinor: 5,
+    });
+  });
 
   test('a removed car leaves no sums behind', async () => {
     await drive(10);

@@ -185,6 +185,28 @@ describe('a HUD drive', () => {
     expect(await summary()).toEqual(['hud 40']);
   });
 
+  test.each([2.4, 2.5, 2.6])(
+    'of %d km, begun 23 minutes after the last reading, is one trip before and after the next',
+    async gpsKm => {
+      await readAlong([0, 0], [24, 1.05, D], [25, 1.9, D], [26, 2.3, D]);
+      const id = await hudDrive(23, 26.5, gpsKm);
+      expect(await trips()).toMatchObject([{ id }]);
+      await read(300, 2.5);
+      await editTrip(ownerScope, id, { energyKwh: 1 });
+      expect(await trips()).toMatchObject([
+        { id, distanceKm: expect.closeTo(2.5), energyKwh: 1 },
+      ]);
+    },
+  );
+
+  test('that was on for only a part of a watched drive covers all of it', async () => {
+    await watchDrive();
+    await hudDrive(4, 6, 2);
+    expect(await trips()).toMatchObject([
+      { source: 'hud', distanceKm: 10, ...during(0, 10) },
+    ]);
+  });
+
   test('is one trip with the readings of the same drive, and neither returns when it is deleted', async () => {
     await watchDrive();
     await hudDrive(1, 11, 10.3);
@@ -201,6 +223,16 @@ describe('the owner’s word', () => {
     await missDrive();
     await addTrip(ownerScope, { ...during(200, 230), distanceKm: 12 });
     expect(await summary()).toEqual(['gap 18', 'manual 10', 'manual 12']);
+  });
+
+  test('an estimate whose energy was edited still gives way to a typed part of it', async () => {
+    await readAlong([0, 0], [600, 101]);
+    await editTrip(ownerScope, (await trips())[0].id, { energyKwh: 20.2 });
+    await addTrip(ownerScope, { ...during(10, 60), distanceKm: 50 });
+    expect(await trips()).toMatchObject([
+      { distanceKm: 51, energyKwh: expect.closeTo(10.2) },
+      { distanceKm: 50 },
+    ]);
   });
 
   test('an estimate saved without a change stays an estimate', async () => {

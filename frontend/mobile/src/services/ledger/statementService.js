@@ -1,6 +1,5 @@
 import { min, sum } from 'd3-array';
 import { clock } from '@/device/clock';
-import { chargingTotals } from '@/models/ledger/charging/totals';
 import { ENERGY_CATEGORY } from '@/models/ledger/expenses/expense';
 import {
   comparisonFor,
@@ -27,19 +26,18 @@ import {
 } from '@/services/settings/settingsService';
 import { subtotals } from '@/utils/money';
 import { monthPeriod } from '@/utils/month';
-import { loadSessionsIn } from './chargeLogService';
+import { loadCharging } from './chargeLogService';
 import { isMonthLocked } from './ledgerAccess';
-import { loadUsualPrices } from './priceService';
 
 const isForEnergy = line => line.heading === ENERGY_CATEGORY;
 
-/** Null until the owner has entered one. */
+/** Null until the owner has entered one in the present currency. */
 export async function loadComparison(scope) {
   if (scope.isDemo) {
     const [home] = await geofenceRepository.all(databaseFor(scope));
     return sampleComparison(home);
   }
-  return comparisonFor((await loadSettings()).statement, scope.vehicleId);
+  return comparisonFor(await loadSettings(), scope.vehicleId);
 }
 
 /** The premium is that of one car, if a scope is given. The rest is shared. */
@@ -83,28 +81,22 @@ async function loadPayback(scope, comparison, price) {
   };
 }
 
-/**
- * What a car drove and charged in a period. `remainder` is the unpriced energy at the owner's usual price, and
- * `evCosts` includes it.
- */
+/** What a car drove and charged in a period, with the `remainder` and `prices` of `loadCharging`. */
 export async function loadPeriodTotals(scope, period) {
-  const [trips, sessions, prices] = await Promise.all([
+  const [trips, { totals, prices, remainder, costs }] = await Promise.all([
     tripRepository.distancesReaching(
       databaseFor(scope),
       scope.vehicleId,
       period,
     ),
-    loadSessionsIn(scope, period),
-    loadUsualPrices(scope),
+    loadCharging(scope, period),
   ]);
-  const charging = chargingTotals(sessions, period);
-  const remainder = priceRemainder(charging.unpricedKwh, prices.away);
   return {
     distanceKm: sum(trips, trip => trip.distanceKm * shareIn(trip, period)),
-    charging,
+    charging: totals,
     prices,
     remainder,
-    evCosts: subtotals([...charging.costs, remainder]),
+    evCosts: costs,
   };
 }
 

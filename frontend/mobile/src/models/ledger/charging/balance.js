@@ -48,7 +48,7 @@ const noiseOf = ({ isBesideCharge }) =>
 
 function provesCharge(balance, stretch) {
   const { consumption } = balance;
-  const { load, creditedKm, recoverableKm } = stretch;
+  const { load, recoverableKm } = stretch;
   const km = unexplainedKm(balance, stretch) - recoverableKm;
   const noise = noiseOf(stretch);
   if (km <= noise.km) {
@@ -59,7 +59,7 @@ function provesCharge(balance, stretch) {
   const deviationKm = uncertaintyKm(consumption, load);
   return (
     // Drain alone proves nothing: Sentry may have been off all the while.
-    km + creditedKm - drainKm > noise.km &&
+    km - drainKm > noise.km &&
     (km > NOISE.deviations * deviationKm ||
       km > Math.max(noise.deviations * deviationKm, expectedKm * noise.share))
   );

@@ -56,6 +56,18 @@ export function suggestGeofence(session, geofences, currency) {
   };
 }
 
+export const tariffSchema = object({
+  pricePerKwh: priceField(['kWh'], {
+    ifEmpty: 'Enter the price, or 0 if charging is free.',
+  }),
+  currency: currencyField(),
+});
+
+export const tariffValues = ({ pricePerKwh, currency }) => ({
+  pricePerKwh: toTypedPrice(pricePerKwh, currency),
+  currency,
+});
+
 export const geofenceSchema = object({
   name: textField(60).required('Enter a name.'),
   type: string().oneOf(['home', 'public']),
@@ -66,26 +78,15 @@ export const geofenceSchema = object({
     units: ['metres', 'meters', 'm'],
     ifEmpty: 'Enter the radius.',
   }),
-  pricePerKwh: priceField(['kWh'], {
-    ifEmpty: 'Enter the price, or 0 if charging is free.',
-  }),
-  currency: currencyField(),
+  ...tariffSchema.fields,
 });
 
-export const geofenceValues = ({
-  name,
-  type,
-  radiusM,
-  pricePerKwh,
-  currency,
-  ...centre
-}) => ({
-  name,
-  type,
-  ...positionValues(centre),
-  radiusM: String(radiusM),
-  pricePerKwh: toTypedPrice(pricePerKwh, currency),
-  currency,
+export const geofenceValues = geofence => ({
+  name: geofence.name,
+  type: geofence.type,
+  ...positionValues(geofence),
+  radiusM: String(geofence.radiusM),
+  ...tariffValues(geofence),
 });
 
 /** The named fields of a half-filled form, cleaned, or null while one of them has an error. */

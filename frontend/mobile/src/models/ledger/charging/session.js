@@ -52,7 +52,8 @@ export const isApproximate = ({ basis, statedKwh }) =>
 /** Whether nothing but a guess says where a session was. */
 export const isPlaceInDoubt = session =>
   session.placedBy === 'guess' ||
-  (session.placedBy === null &&
+  (session.source === 'gap' &&
+    session.placedBy === null &&
     session.stationName === null &&
     session.lat === null &&
     !session.fastCharger &&

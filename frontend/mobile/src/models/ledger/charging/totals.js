@@ -4,6 +4,7 @@ import { subtotals } from '@/utils/money';
 import { isApproximate } from './session';
 
 const SITE_TYPES = ['home', 'public', 'unknown'];
+const NEGLIGIBLE_SHARE = 0.02;
 
 /** What a session counts for in a period. Its costs in all periods add up to the cent. */
 export function partIn(session, period) {
@@ -15,6 +16,10 @@ export function partIn(session, period) {
     minor: minorBefore(period.untilMs) - minorBefore(period.fromMs),
   };
 }
+
+/** Whether enough of a total is estimated for it to be only "about" that. */
+export const estimatesMatter = ({ estimatedKwh, kwh }) =>
+  estimatedKwh > kwh * NEGLIGIBLE_SHARE;
 
 const kwhIn = parts => sum(parts, part => part.kwh);
 
@@ -38,14 +43,18 @@ function totalOf(parts) {
   };
 }
 
-/** The total of a period's sessions, and the same for each site type. */
+/** The total of a period's sessions, and the same for the priced ones of each site type. */
 export function chargingTotals(sessions, period) {
   const parts = sessions.map(session => partIn(session, period));
   return {
     ...totalOf(parts),
     sites: SITE_TYPES.map(siteType => ({
       siteType,
-      ...totalOf(parts.filter(part => part.siteType === siteType)),
+      ...totalOf(
+        parts.filter(
+          part => part.siteType === siteType && part.currency !== null,
+        ),
+      ),
     })),
   };
 }

@@ -52,20 +52,35 @@ export const sampleComparison = ({ pricePerKwh, currency }) => ({
   currency,
 });
 
-/** A car's comparison from the stored settings, or null. Version 1 kept one premium for all cars. */
-export function comparisonFor({ premiums = {}, ...shared }, vehicleId) {
-  const premiumMinor =
-    vehicleId in premiums ? premiums[vehicleId] : (shared.premiumMinor ?? null);
+// The settings hold the comparison last saved, with each car's own premium in `premiums`. Amounts are never converted,
+// so those saved in other currencies wait in `others`.
+const everyCurrency = ({ others = [], ...last }) =>
+  last.currency ? [last, ...others] : [];
+
+/** A car's comparison in the owner's currency, or null. Version 1 kept one premium for all cars. */
+export function comparisonFor({ statement, currency }, vehicleId) {
+  const { premiums = {}, ...shared } =
+    everyCurrency(statement).find(saved => saved.currency === currency) ?? {};
+  const { [vehicleId]: premiumMinor = shared.premiumMinor ?? null } = premiums;
   return shared.currency ? { ...shared, premiumMinor } : null;
 }
 
-/** The stored settings with a car's comparison. Other cars keep their premiums, if the currency stays. */
-export function withComparison(stored, { premiumMinor, ...shared }, vehicleId) {
-  const kept = stored.currency === shared.currency ? stored : {};
+/** What the settings hold once these fields of a car's comparison have changed. */
+export function withComparison(
+  statement,
+  { premiumMinor, ...shared },
+  vehicleId,
+) {
+  const all = everyCurrency(statement);
+  const before = all.find(({ currency }) => currency === shared.currency);
   return {
-    ...kept,
+    ...before,
     ...shared,
-    premiums: { ...kept.premiums, [vehicleId]: premiumMinor },
+    premiums: {
+      ...before?.premiums,
+      ...(premiumMinor !== undefined && { [vehicleId]: premiumMinor }),
+    },
+    others: all.filter(saved => saved !== before),
   };
 }
 
@@ -91,18 +106,16 @@ export function comparisonSchema(settings) {
 export function comparisonValues(comparison, settings) {
   const { currency } = settings;
   const fuel = fuelUnitsFor(settings);
-  // Amounts are never converted, so a new currency needs its own.
-  const priced = comparison?.currency === currency ? comparison : null;
   return {
     gasPrice: toTypedPrice(
-      priced && priced.gasPricePerL * fuel.litres,
+      comparison && comparison.gasPricePerL * fuel.litres,
       currency,
     ),
     economy: toTypedNumber(
       comparison && fuel.flipEconomy(comparison.compareLPer100km),
       2,
     ),
-    premium: toTypedAmount(priced && priced.premiumMinor, currency),
+    premium: toTypedAmount(comparison && comparison.premiumMinor, currency),
     currency,
   };
 }
