@@ -15,6 +15,8 @@ const files = (globalThis.sqliteFiles ??= new Map());
 export const sqliteDisk = phoneState('sqlite', () => ({
   folder: null,
   beforeStatement: null,
+  // A long simulation that times nothing may set a Map here, in which to keep one database's compiled statements.
+  statements: null,
 }));
 
 function execute(name, sql, params) {
@@ -25,7 +27,9 @@ function execute(name, sql, params) {
   if (TOO_NEW_FOR_ANDROID.test(sql)) {
     throw new Error(`syntax error on Android 8: ${sql}`);
   }
-  const statement = files.get(name).prepare(sql);
+  const statement =
+    sqliteDisk.statements?.get(sql) ?? files.get(name).prepare(sql);
+  sqliteDisk.statements?.set(sql, statement);
   if (statement.reader) {
     // Android binds a query's values as text, and null as ''.
     return {

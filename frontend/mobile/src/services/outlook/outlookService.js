@@ -1,4 +1,7 @@
-import { measureParkedDrain } from '@/models/history/parkedDrain';
+import {
+  drawsOnItsBattery,
+  measureParkedDrain,
+} from '@/models/history/parkedDrain';
 import { geofenceAt } from '@/models/ledger/charging/session';
 import { knownAtMs } from '@/models/status/latestReading';
 import { databaseFor } from '@/repositories/core/database';
@@ -43,8 +46,11 @@ export async function loadOutlookFacts(scope) {
   );
   const [checks, trail, lastSlowCharge, geofences] = await Promise.all([
     outlookQueries.checksAfter(db, vehicleId, knownAtMs(reading, 'socPct')),
-    snapshotRepository.batteryTrail(db, vehicleId, sinceMs),
-    outlookQueries.lastSlowCharge(db, vehicleId, sinceMs),
+    drawsOnItsBattery(reading)
+      ? snapshotRepository.batteryTrail(db, vehicleId, sinceMs)
+      : [],
+    reading.chargeStartsAtMs &&
+      outlookQueries.lastSlowCharge(db, vehicleId, sinceMs),
     geofenceRepository.all(db),
   ]);
   return {
