@@ -7,6 +7,7 @@ import {
   withdrawNotification,
 } from '@/device/notifications';
 import { outlookAt } from '@/models/outlook/outlook';
+import { PLUGGED_IN } from '@/models/status/reading';
 import {
   isNoticeOutdated,
   NOTICES_A_DAY,
@@ -28,13 +29,15 @@ const loadSent = async () => (await readValue(KEY)) ?? [];
 
 async function loadFacts(vehicle, state) {
   const scope = { vehicleId: vehicle.id, isDemo: false };
-  const [{ reading, pace }, outlookFacts, sent] = await Promise.all([
+  const [{ reading, pace }, sent] = await Promise.all([
     loadStoredStatus(scope),
-    loadOutlookFacts(scope),
     loadSent(),
   ]);
   const nowMs = clock.now();
-  const outlook = outlookFacts && outlookAt(outlookFacts, nowMs);
+  // Notices ask the outlook only about charges.
+  const outlook = PLUGGED_IN.includes(reading?.chargingState)
+    ? outlookAt(await loadOutlookFacts(scope), nowMs)
+    : null;
   return { vehicle, state, reading, pace, outlook, sent, nowMs };
 }
 
