@@ -1,5 +1,3 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import { unlinkedVehicle } from '@/models/garage/following';
 import { LEFT_OUT } from '@/models/import/cars';
 import { describeLeftOut, describeSkipped } from '@/models/import/importWords';
@@ -9,26 +7,10 @@ import { newVehicleWrites } from '@/services/garage/garageService';
 import { draftImport } from '@/services/import/fileReadService';
 import { runImport } from '@/services/import/importService';
 import { reportOf } from '../readings/report';
+import { diskFile } from './diskFile';
 import { oneCarAmong } from './oneCar';
 
 const NOTHING = 'The files hold nothing to import.';
-
-/** A file on this disk, in the shape of one that the owner picked. */
-function asPicked(given) {
-  const file = path.resolve(process.env.INIT_CWD ?? '', given);
-  const facts = fs.statSync(file, { throwIfNoEntry: false });
-  if (!facts?.isFile()) {
-    throw new Error(`There is no file ${given}.`);
-  }
-  async function open() {
-    const blob = await fs.openAsBlob(file);
-    return async (start, end) =>
-      Buffer.from(await blob.slice(start, end).arrayBuffer()).toString(
-        'latin1',
-      );
-  }
-  return { name: path.basename(file), sizeBytes: facts.size, open };
-}
 
 /** Adds the one car, and gives it with the `carIds` that send the files' rows to it. */
 async function addCar(cars, wanted, onSkip) {
@@ -50,7 +32,7 @@ async function addCar(cars, wanted, onSkip) {
 /** Runs files through the app's importer as one car. `warn(sentence)` hears of what is skipped. */
 export async function replayFiles(files, given, wantedCar, warn) {
   const onSkip = words => warn(`Skipped: ${words}`);
-  const draft = await draftImport(() => {}, files.map(asPicked));
+  const draft = await draftImport(() => {}, files.map(diskFile));
   const { cars, skipped } = previewOf(draft, { ...draft.answers, ...given });
   describeSkipped(skipped).forEach(onSkip);
   if (cars.length === 0) {

@@ -2,12 +2,10 @@ import { isCharging, isDriving } from '@/models/status/reading';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 import { simulateWeek } from '../simulatedWeek';
 
-const AWAKE_MINUTES = 15;
-
-/** A reading a minute, as a logger sees a car that falls asleep when left alone, unless it is `neverAsleep`. */
+/** A reading a minute, as a logger sees a car that falls asleep when left alone for `awakeMinutes`. */
 export function* loggedDays(
   days,
-  { seed = 1, startMs = Date.UTC(2025, 2, 3), neverAsleep } = {},
+  { seed = 1, startMs = Date.UTC(2025, 2, 3), awakeMinutes = 15 } = {},
 ) {
   const { readingAt } = simulateWeek(seed, days);
   const minutesADay = DAY_MS / MINUTE_MS;
@@ -18,7 +16,7 @@ export function* loggedDays(
       const reading = readingAt(minute);
       idleMinutes =
         isDriving(reading) || isCharging(reading) ? 0 : idleMinutes + 1;
-      const isAwake = neverAsleep || idleMinutes <= AWAKE_MINUTES;
+      const isAwake = idleMinutes <= awakeMinutes;
       return {
         ...reading,
         takenAtMs: startMs + minute * MINUTE_MS,

@@ -20,17 +20,24 @@ export const perWheel = valueFor =>
 /** The schema of `{fl, fr, rl, rr}` where it is stored as JSON. */
 export const wheelFigures = object(perWheel(() => nullOr(isNumber))).required();
 
-const UNKNOWN_FIELDS = Object.fromEntries(
-  Object.keys(READING_FIELDS).map(field => [field, null]),
-);
 const UNKNOWN_WHEELS = perWheel(() => null);
+// It has every key, since a copy that gains one is many times slower to make.
+const UNKNOWN_READING = {
+  vehicleId: null,
+  takenAtMs: null,
+  carState: 'online',
+  ...Object.fromEntries(
+    Object.keys(READING_FIELDS).map(field => [field, null]),
+  ),
+  tirePsi: null,
+  tireSeenAtMs: null,
+};
 
 /** A reading is what one data reply said, dated by the car. Null is unknown. */
 export const blankReading = (vehicleId, takenAtMs) => ({
-  ...UNKNOWN_FIELDS,
+  ...UNKNOWN_READING,
   vehicleId,
   takenAtMs,
-  carState: 'online',
   tirePsi: { ...UNKNOWN_WHEELS },
   tireSeenAtMs: { ...UNKNOWN_WHEELS },
 });

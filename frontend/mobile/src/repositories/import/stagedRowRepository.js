@@ -21,6 +21,7 @@ export async function openStagedRows() {
   const db = (connection = await openSqlite(FILE));
   // Nothing here has to survive a crash.
   await db.query('PRAGMA synchronous = OFF', []);
+  await db.query('PRAGMA journal_mode = MEMORY', []);
   await db.batch(
     [
       ['CREATE TABLE page (dayId INTEGER NOT NULL, rowsJson TEXT NOT NULL)'],
@@ -36,7 +37,7 @@ export async function openStagedRows() {
         idOf(day),
         JSON.stringify(rows),
       ]);
-      await db.batch(
+      await db.run(
         insertsInto('page', ['dayId', 'rowsJson'], pages).map(asStatement),
       );
     },

@@ -1,5 +1,5 @@
+import { entryMaker } from '@/models/import/logs/entries';
 import { agreeingWith, snapshotsAmong } from '@/models/import/logs/overlap';
-import { readingMaker } from '@/models/import/logs/readingFromRow';
 import { createTimeline } from '@/models/import/logs/timeline';
 import { turningPoints } from '@/models/import/logs/turningPoints';
 import { mergeLatest } from '@/models/status/latestReading';
@@ -57,8 +57,8 @@ function createLogWriter(job, vehicleId, replacedReading) {
   }
 
   async function add(page) {
-    const sinceMs = page[0].reading.takenAtMs - SNAPSHOT_SPACING_MS;
-    const beforeMs = page.at(-1).reading.takenAtMs + SNAPSHOT_SPACING_MS;
+    const sinceMs = page[0].takenAtMs - SNAPSHOT_SPACING_MS;
+    const beforeMs = page.at(-1).takenAtMs + SNAPSHOT_SPACING_MS;
     const stored = await snapshotsBetween(db, vehicleId, sinceMs, beforeMs);
     // The import's own snapshots prove nothing: one wild odometer would shut out all after it.
     const earlier = stored.filter(
@@ -83,7 +83,7 @@ function createLogWriter(job, vehicleId, replacedReading) {
     await queue.add(turningPoints(entries, earlier));
     tally.snapshotCount += snapshots.length;
     snapshots.forEach(noteAdded);
-    lastReading = entries.at(-1).reading;
+    lastReading = entries.at(-1).read();
   }
 
   async function finish() {
@@ -111,15 +111,10 @@ export async function importLogs(job, vehicleId, sources) {
   const writer = createLogWriter(job, vehicleId, replacedReading);
   const timeline = createTimeline();
   const makers = new Map(
-    sources.map(source => [source, readingMaker(source.layout, vehicleId)]),
+    sources.map(source => [source, entryMaker(source, vehicleId)]),
   );
   const mistimedCount = await eachStagedDay(job, sources, {
-    takeRow: (source, row, atMs) =>
-      timeline.add({
-        reading: makers.get(source)(row, atMs),
-        source,
-        format: source.layout.format,
-      }),
+    takeRow: (source, row, atMs) => timeline.add(makers.get(source)(row, atMs)),
     endDay: dayMs =>
       writer.add(timeline.takeUntil(dayMs + DAY_MS - LARGEST_OFFSET_MS)),
   });

@@ -49,7 +49,7 @@ export function createFileReader(name, nowMs) {
     return found !== null;
   }
 
-  function takeRow({ cells, line }, rowsByDay) {
+  function takeRow(cells, line, rowsByDay) {
     const time = readTime(cells, layout);
     const isResting = layout.isResting(cells);
     firstWidth ??= cells.length;
@@ -79,15 +79,15 @@ export function createFileReader(name, nowMs) {
     rowsByDay.get(day).push(row);
   }
 
-  function takeOrSkip(row, rows, rowsByDay) {
+  function takeOrSkip(cells, line, rows, rowsByDay) {
     try {
-      takeRow(row, rowsByDay);
+      takeRow(cells, line, rowsByDay);
     } catch (fault) {
       if (!(fault instanceof BadRow)) {
         throw fault;
       }
-      if (!row.cells.every(isBlank) && !tookHeadings(row.cells, rows)) {
-        noteBadRow(file.badRows, row.line, fault);
+      if (!cells.every(isBlank) && !tookHeadings(cells, rows)) {
+        noteBadRow(file.badRows, line, fault);
       }
     }
   }
@@ -95,20 +95,20 @@ export function createFileReader(name, nowMs) {
   return {
     read(chunk, isLast) {
       const isText = layout || !chunk.includes('\0');
-      const rows = isText && split(chunk, isLast);
+      const { rows, lineOf } = (isText && split(chunk, isLast)) || {};
       if (!rows) {
         file.problem = isText && !layout ? NOT_KNOWN : NOT_TEXT;
         return null;
       }
       decimalMark ??= layout && findDecimalMark(rows, layout);
       const rowsByDay = new Map();
-      for (const row of rows) {
+      rows.forEach((cells, at) => {
         if (layout && !file.problem) {
-          takeOrSkip(row, rows, rowsByDay);
+          takeOrSkip(cells, lineOf(at), rows, rowsByDay);
         } else {
-          tookHeadings(row.cells, rows);
+          tookHeadings(cells, rows);
         }
-      }
+      });
       return file.problem ? null : rowsByDay;
     },
 

@@ -14,7 +14,7 @@ export const isBlank = cell => cell.trim() === '';
 
 /** The decimal mark of the first figure among `rows` that can be read only one way, or undefined. */
 export function findDecimalMark(rows, { columns }) {
-  for (const { cells } of rows) {
+  for (const cells of rows) {
     for (const column of columns) {
       const mark = decimalMarkIn(cellUnder(column, cells));
       if (mark) {

@@ -1,3 +1,4 @@
+import { cumsum } from 'd3-array';
 import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -5,9 +6,22 @@ const BYTE_ORDER_MARK = /^\xef\xbb\xbf/;
 const MOST_LINES_ABOVE_HEADINGS = 50;
 const LONGEST_LINE = 100_000;
 
-const parse = (text, delimiter) =>
-  Papa.parse(text, { delimiter, newline: '\n' });
-const cellsOf = (line, delimiter) => parse(line, delimiter).data[0] ?? [];
+function parse(text, delimiter) {
+  const rows = [];
+  let hasFaults = false;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      rows.push(data);
+      hasFaults ||= errors.length > 0;
+    },
+  });
+  // A used parser lingers until a full collection, with all that it can reach.
+  return { rows: rows.splice(0), hasFaults };
+}
+
+const cellsOf = (line, delimiter) => parse(line, delimiter).rows[0] ?? [];
 
 function countBreaks(text) {
   let count = 0;
@@ -26,7 +40,7 @@ function findDelimiter(text, isHeadings) {
 }
 
 /**
- * Gives `split(chunk, isLast)`, which takes a file's chunks in turn and gives their whole rows as `{cells, line}`.
+ * Gives `split(chunk, isLast)`, which takes a file's chunks in turn and gives their whole `rows`, with `lineOf(index)`.
  * It gives null for a file that is not CSV, or has no row near its top that `isHeadings(cells)`.
  */
 export function createRowSplitter(isHeadings) {
@@ -35,32 +49,32 @@ export function createRowSplitter(isHeadings) {
   let nextLine = 1;
 
   function rowsIn(text) {
-    const { data, errors } = parse(text, delimiter);
+    const parsed = parse(text, delimiter);
     // A stray quotation mark would swallow the lines after it.
-    const rows = errors.length
+    const rows = parsed.hasFaults
       ? text.split('\n').map(line => cellsOf(line, delimiter))
-      : data;
+      : parsed.rows;
     const lineCount = countBreaks(text) + 1;
-    let line = nextLine;
+    const firstLine = nextLine;
     nextLine += lineCount;
-    return rows.map(cells => {
-      const row = { cells, line };
-      line += rows.length < lineCount ? countBreaks(cells.join()) + 1 : 1;
-      return row;
-    });
+    // A quoted cell may hold line breaks.
+    const breaks = cumsum(rows.length < lineCount ? rows : [], cells =>
+      countBreaks(cells.join()),
+    );
+    return { rows, lineOf: at => firstLine + at + (breaks[at - 1] ?? 0) };
   }
 
   return function split(chunk, isLast) {
-    // A carriage return at the very end may be half of a line ending.
+    // A carriage return before a line feed stays, as white space. So does one at the very end, which may be such a one.
     const text = (unfinished + chunk + (isLast ? '\n' : ''))
       .replace(BYTE_ORDER_MARK, '')
-      .replace(/\r\n|\r(?!$)/g, '\n');
+      .replace(/\r(?!\n|$)/g, '\n');
     const end = text.lastIndexOf('\n');
     unfinished = text.slice(end + 1);
     delimiter ??= findDelimiter(text, isHeadings);
     if (!delimiter || unfinished.length > LONGEST_LINE) {
       return null;
     }
-    return end < 0 ? [] : rowsIn(text.slice(0, end));
+    return end < 0 ? { rows: [] } : rowsIn(text.slice(0, end));
   };
 }

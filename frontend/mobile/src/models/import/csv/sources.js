@@ -1,6 +1,6 @@
 // A source is the rows of one car under one row of headings: `{layout, car, days, needsZone, forwardSteps}`.
 import { DAY_MS } from '@/utils/time';
-import { checkRowsOfDay } from '../limits';
+import { checkCarCount, checkRowsOfDay } from '../limits';
 import { readDate } from '../time/writtenTime';
 import { decodeText, isUnknown } from './cells';
 import { cellUnder } from './rowReader';
@@ -22,23 +22,32 @@ const readCar = (cells, layout) =>
 /** Gives `sourceOf(cells)` for the rows under one layout. Each new source is added to `sources`. */
 export function sourceFinder(layout, sources) {
   const { vin, id, name } = layout.car;
+  const indexes = [vin, id, name].filter(Boolean).map(({ index }) => index);
   const byCar = new Map();
-  return cells => {
-    const key = `${cellUnder(vin, cells)}\n${cellUnder(id, cells)}\n${cellUnder(name, cells)}`;
-    let source = byCar.get(key);
-    if (!source) {
-      source = {
+  let last = null;
+
+  function find(cells) {
+    const key = JSON.stringify(indexes.map(index => cells[index]));
+    if (!byCar.has(key)) {
+      byCar.set(key, {
         layout,
         car: readCar(cells, layout),
         days: new Map(),
         needsZone: false,
         // Below 0 if the newest row comes first.
         forwardSteps: 0,
-      };
-      byCar.set(copyOf(key), source);
-      sources.push(source);
+      });
+      checkCarCount(byCar.size);
+      sources.push(byCar.get(key));
     }
-    return source;
+    return byCar.get(key);
+  }
+
+  return cells => {
+    if (!last || indexes.some(index => cells[index] !== last.cells[index])) {
+      last = { cells, source: find(cells) };
+    }
+    return last.source;
   };
 }
 

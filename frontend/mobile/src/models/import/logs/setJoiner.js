@@ -7,6 +7,8 @@ import {
 } from '@/models/status/reading';
 import { SNAPSHOT_FIELDS } from '@/models/status/readingFields';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
+import { createChargeMeter } from './chargeMeter';
+import { joinedEntry } from './entries';
 
 const ONE_LOOK_MS = MINUTE_MS;
 const FRESH_MS = 15 * MINUTE_MS;
@@ -25,17 +27,14 @@ function looksIn(entries) {
   for (const entry of entries) {
     const startsLook =
       look.length === 0 ||
-      entry.reading.takenAtMs - look[0].reading.takenAtMs >= ONE_LOOK_MS ||
+      entry.takenAtMs - look[0].takenAtMs >= ONE_LOOK_MS ||
       look.some(({ source }) => source === entry.source);
-    if (
-      startsLook &&
-      entry.reading.takenAtMs !== look.at(-1)?.reading.takenAtMs
-    ) {
+    if (startsLook && entry.takenAtMs !== look.at(-1)?.takenAtMs) {
       looks.push((look = []));
     }
     look.push(entry);
   }
-  return looks.map(some => some.map(({ reading }) => reading));
+  return looks.map(some => some.map(({ read }) => read()));
 }
 
 /** For each look, the odometer at it or else at the next that has one. */
@@ -79,11 +78,13 @@ function carriedTo({ vehicleId, takenAtMs }, lastWith, aheadKm) {
   return reading;
 }
 
-/** Gives `join(entries)`, which makes whole readings of a set's rows. Both are oldest first, from call to call too. */
+/** Gives `join(entries)`, which makes entries of whole readings from those of a set's rows. Both are oldest first, from call to call too. */
 export function createSetJoiner() {
   // By field or wheel, the last row that held it.
   const lastWith = new Map();
+  const meter = createChargeMeter();
   let rangeReadAtKm = null;
+  let counters = null;
 
   function remember(part) {
     for (const field of FIELDS) {
@@ -98,7 +99,7 @@ export function createSetJoiner() {
     }
   }
 
-  function readingOf(parts, aheadKm) {
+  function entryOf(parts, aheadKm) {
     parts.forEach(remember);
     const reading = carriedTo(parts.at(-1), lastWith, aheadKm);
     if (parts.includes(lastWith.get('rangeKm'))) {
@@ -111,12 +112,17 @@ export function createSetJoiner() {
     if (isDriving(reading) && reading.chargingState !== null) {
       Object.assign(reading, { chargingState: 'Disconnected', chargerKw: 0 });
     }
-    return reading;
+    if (parts.includes(lastWith.get('chargingState'))) {
+      counters = reading.energyAddedKwh === null ? meter(reading) : null;
+    } else if (!isCharging(reading)) {
+      counters = null;
+    }
+    return joinedEntry(reading, counters);
   }
 
   return entries => {
     const looks = looksIn(entries);
     const aheadKm = odometersAhead(looks);
-    return looks.map((parts, index) => readingOf(parts, aheadKm[index]));
+    return looks.map((parts, index) => entryOf(parts, aheadKm[index]));
   };
 }

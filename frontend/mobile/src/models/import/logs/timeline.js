@@ -1,29 +1,23 @@
 import { HOUR_MS } from '@/utils/time';
-import { createChargeMeter } from './chargeMeter';
 import { createSetJoiner } from './setJoiner';
 
 // Two loggers' clocks and counters disagree, so a second one only fills a silence of the first.
 const SILENCE_MS = HOUR_MS;
 
-const byTime = (a, b) => a.reading.takenAtMs - b.reading.takenAtMs;
+const byTime = (a, b) => a.takenAtMs - b.takenAtMs;
 
 /**
- * Puts one car's rows from any number of logs into one line of readings. `add` takes `{reading, source, format}`
- * in any order, and `takeUntil(ms)` gives those before that time, oldest first. Those of a set gain the `counters` that it lacks.
+ * Puts one car's entries from any number of logs into one line. `add` takes them in any order, and `takeUntil(ms)`
+ * gives those before that time, oldest first.
  */
 export function createTimeline() {
   const join = createSetJoiner();
-  const meter = createChargeMeter();
   let waiting = [];
   let last = null;
 
   function withSetsJoined(entries) {
     const isPart = ({ format }) => format === 'tessieSet';
-    const joined = join(entries.filter(isPart)).map(reading => ({
-      reading,
-      counters: meter(reading),
-      format: 'tessieSet',
-    }));
+    const joined = join(entries.filter(isPart));
     return joined.length === 0
       ? entries
       : [...entries.filter(entry => !isPart(entry)), ...joined].sort(byTime);
@@ -46,7 +40,7 @@ export function createTimeline() {
     add: entry => waiting.push(entry),
 
     takeUntil(untilMs) {
-      const isDue = ({ reading }) => reading.takenAtMs < untilMs;
+      const isDue = ({ takenAtMs }) => takenAtMs < untilMs;
       const due = waiting.filter(isDue).sort(byTime);
       waiting = waiting.filter(entry => !isDue(entry));
       return oneLoggerAtATime(withSetsJoined(due));
