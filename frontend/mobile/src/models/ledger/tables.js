@@ -75,7 +75,10 @@ export const chargeSessionTable = describeTable('charge_session', {
       csv: 'energy_basis',
       since: 2,
     }),
-    placedBy: column.choice(['owner', 'guess'], { csv: 'placed_by', since: 2 }),
+    placedBy: column.choice(['owner', 'guess', 'away'], {
+      csv: 'placed_by',
+      since: 2,
+    }),
   },
 });
 

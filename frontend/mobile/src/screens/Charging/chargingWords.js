@@ -33,6 +33,9 @@ export function placeName({ stationName, fastCharger, placedBy }) {
   if (placedBy === 'guess') {
     return `Probably ${stationName ?? 'at home'}`;
   }
+  if (placedBy === 'away') {
+    return 'Probably away';
+  }
   return stationName ?? (fastCharger ? 'Fast charger' : 'Unknown place');
 }
 

@@ -59,7 +59,7 @@ function PriceQuestion({ remainder, isMainAction }) {
       <Caption variant="bodyMedium">
         {remainder.needsPrice
           ? `The savings cannot be worked out until ${kwh} of charging has a price.`
-          : `For now, ${kwh} of charging counts at what you pay elsewhere.`}
+          : `For now, ${kwh} of charging counts at ${formatTariff(remainder)}.`}
       </Caption>
       <ActionButton
         mode={isMainAction ? 'contained' : 'outlined'}
@@ -73,7 +73,7 @@ function PriceQuestion({ remainder, isMainAction }) {
 
 function MonthFigures({ statement }) {
   const navigation = useNavigation();
-  const { settings } = useGarage();
+  const { settings, scope } = useGarage();
   const { charging, remainder, prices, energyExpenses, comparison } = statement;
   const caveat = remainder.needsPrice ? null : caveatOf(statement);
   const isEstimate = estimatesMatter(charging) && !remainder.needsPrice;
@@ -82,7 +82,7 @@ function MonthFigures({ statement }) {
   return (
     <>
       <Savings statement={statement} />
-      {remainder.kwh > 0 && !prices.awayIsStated && (
+      {remainder.kwh > 0 && !prices.awayIsStated && !scope.isDemo && (
         <PriceQuestion
           remainder={remainder}
           isMainAction={comparison !== null}

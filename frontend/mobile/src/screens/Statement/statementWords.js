@@ -17,7 +17,7 @@ export function caveatOf({ distanceKm, charging, versus, lacksCharging }) {
     lacksCharging &&
       'Less charging is recorded than this distance takes, so the cost may be too low.',
     estimatesMatter(charging) &&
-      `The cost of ${formatKwh(charging.estimatedKwh)} is an estimate, because the app did not see that charging or its price.`,
+      `For ${formatKwh(charging.estimatedKwh)} of this, the amount, place or price is an estimate.`,
   ];
   return caveats.find(Boolean) ?? null;
 }

@@ -1,4 +1,4 @@
-import { noteSign } from './habit';
+import { chargesAtHome, noteSign } from './habit';
 import { stayedPut } from './observation';
 import { geofenceAt } from './session';
 import {
@@ -47,12 +47,15 @@ function madeAtCharger({ last, seen, geofences }, unseenKwh) {
   return wasWaiting && unseenKwh === 0 ? last : null;
 }
 
-function splitEstimate(kwh, awayKwh, atHome) {
+function splitEstimate(kwh, awayKwh, atHome, away) {
   const homeKwh = kwh - awayKwh;
   if (Math.min(homeKwh, awayKwh) >= SMALLEST_PART_KWH) {
-    return [{ kwh: homeKwh, ...atHome }, { kwh: awayKwh }];
+    return [
+      { kwh: homeKwh, ...atHome },
+      { kwh: awayKwh, ...away },
+    ];
   }
-  return kwh > 0 ? [{ kwh, ...(homeKwh > awayKwh && atHome) }] : [];
+  return kwh > 0 ? [{ kwh, ...(homeKwh > awayKwh ? atHome : away) }] : [];
 }
 
 /**
@@ -90,13 +93,16 @@ export function placeCharges(
   const latestWasAway =
     awayKwh > unplacedKwh / 2 + (leftHomeFull(seen, geofences) ? unseenKwh : 0);
   const atHome = probablyAtHome(seen, geofences);
-  const guess = latestWasAway ? {} : atHome;
+  // Against a habit of charging at home, it is the readings that say so.
+  const away = { placedBy: chargesAtHome(habit) ? 'away' : null };
+  const guess = latestWasAway ? away : atHome;
   return {
     place: charger ? placeOf(charger, geofences) : guess,
     estimates: splitEstimate(
       unseenKwh,
       awayKwh - (latestWasAway ? unplacedKwh : 0),
       atHome,
+      away,
     ),
   };
 }

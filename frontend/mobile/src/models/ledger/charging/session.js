@@ -11,7 +11,7 @@ export const roundKwh = kwh => Math.round(kwh * 1000) / 1000;
  * - `basis`, for the car's: 'counter', 'partial' (last seen still charging) or 'balance' (estimated from the range)
  * - `recordedKwh`: what the source measured; `statedKwh`: what the owner put in its place; `kwh`: what counts once
  *   overlaps with other sessions are settled
- * - `placedBy`: 'owner', 'guess' (probably at home), or null where its position decides
+ * - `placedBy`: 'owner', 'guess' (probably at home), 'away' (probably not), or null where its position decides
  * - `separate`: the owner says that it is not the car's session of the same time
  * - `costEdited`: its cost does not follow a tariff
  */

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 import { fromMinor } from '@/utils/money';
 
 /** What a kWh cost on average in all-time sums of one currency, or null. */
@@ -22,19 +22,18 @@ export function averagePrice(lines, currency) {
 export function usualPrices(lines, geofences, { awayPrice, currency }) {
   const isHome = ({ heading }) =>
     geofences.some(({ id, type }) => id === heading && type === 'home');
-  const place = geofences.find(geofence => geofence.currency === currency);
-  const stated = awayPrice ?? null;
-  const typical =
-    averagePrice(lines, currency) ??
-    (place ? { pricePerKwh: place.pricePerKwh, currency } : stated);
+  const tariffs = geofences
+    .filter(geofence => geofence.currency === currency)
+    .map(({ pricePerKwh }) => ({ pricePerKwh, currency }));
   const paidAway = lines.filter(line => !isHome(line) && line.minor > 0);
+  // Energy is never assumed to be free.
+  const likelyAway = [
+    averagePrice(paidAway, currency),
+    greatest(tariffs, tariff => tariff.pricePerKwh),
+  ].find(price => price?.pricePerKwh > 0);
   return {
-    typical,
-    // Energy is never assumed to be free.
-    away:
-      stated ??
-      averagePrice(paidAway, currency) ??
-      (typical?.pricePerKwh > 0 ? typical : null),
-    awayIsStated: stated !== null,
+    typical: averagePrice(lines, currency) ?? tariffs[0] ?? awayPrice ?? null,
+    away: awayPrice ?? likelyAway ?? null,
+    awayIsStated: Boolean(awayPrice),
   };
 }

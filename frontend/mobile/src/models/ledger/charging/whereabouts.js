@@ -8,6 +8,7 @@ import { chargesAtHome, homeChargeKm, usualDayKm, usualRoomKm } from './habit';
 import { stayedPut } from './observation';
 
 const NIGHT = { hour: 3, surelyWithinMs: 14 * HOUR_MS };
+const WAKING = { hours: 15, untilHour: 22 };
 const FASTEST_KMH = 130;
 // Nobody seeks out a charger for less who has one at home.
 const TOP_UP_KM = 100;
@@ -15,8 +16,8 @@ const TOP_UP_KM = 100;
 const FAR_KM = 150;
 // Rated range for each kilometre as the crow flies, and what a morning's parking takes besides.
 const FROM_HOME = { rangeKmPerKm: 2, slackKm: 15 };
-// Of a battery charged to its limit: what a driver keeps in hand, and what a stop on the road adds beyond the need.
-const SHARE = { reserve: 0.2, extra: 0.35 };
+// Of a battery charged to its limit: what a driver keeps in hand, what a stop adds, and how much of that is beyond the need.
+const SHARE = { reserve: 0.2, stop: 0.7, extra: 0.35 };
 
 /** The owner's home nearest to a point, which may have no position. Undefined without one. */
 export const homeNear = (point, geofences) =>
@@ -80,6 +81,18 @@ function chargedOnTheRoadKm({ last, seen, drivenKm, habit, geofences }) {
   return shortKm > 0 ? shortKm + limitKm * SHARE.extra : 0;
 }
 
+/** A stop's worth, if the battery would have run low before the first night. */
+function chargedBeforeNightKm({ last, seen, drivenKm, geofences }) {
+  if (last.pluggedIn || mayBeAtHome(last, geofences)) {
+    return 0;
+  }
+  const limitKm = last.rangeKm + last.roomKm;
+  const wakingHours = ((seen.atMs - last.atMs) / DAY_MS) * WAKING.hours;
+  const hoursLeft = Math.max(0, WAKING.untilHour - dayjs(last.atMs).hour());
+  const leftKm = last.rangeKm - drivenKm * Math.min(1, hoursLeft / wakingHours);
+  return leftKm < limitKm * SHARE.reserve ? limitKm * SHARE.stop : 0;
+}
+
 /** The most range that the owner's own charger can have added. */
 function couldChargeAtHomeKm(gap) {
   const { last, seen, drivenKm, habit, geofences } = gap;
@@ -133,6 +146,7 @@ export function chargedAwayKm(gap, chargedKm) {
   const beyondHomeKm = chargedKm - couldChargeAtHomeKm(gap);
   const awayKm = Math.max(
     chargedOnTheRoadKm(gap),
+    chargedKm > TOP_UP_KM ? chargedBeforeNightKm(gap) : 0,
     beyondHomeKm > FROM_HOME.slackKm ? beyondHomeKm + TOP_UP_KM : 0,
   );
   return Math.min(chargedKm, awayKm);
