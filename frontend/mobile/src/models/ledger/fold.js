@@ -2,8 +2,9 @@
 import { measureKwhPerRangeKm } from '@/models/history/capacity';
 import { openBalance } from './charging/balance';
 import { followCharging } from './charging/fromReadings';
-import { chargesAtHome, newHabit } from './charging/habit';
-import { isPooled, priceSession, roundKwh, unplaced } from './charging/session';
+import { isHomeRuledOut, newHabit } from './charging/habit';
+import { scaledBy, withGuess, withoutGuess } from './charging/hindsight';
+import { priceSession } from './charging/session';
 import { followOdometer } from './trips/fromReadings';
 
 // By the VIN's letter for the model. These stand in until a charge has shown the car's own rating.
@@ -78,14 +79,6 @@ function correct(book, correction) {
   );
 }
 
-const scaledBy = factor => session =>
-  isPooled(session)
-    ? { ...session, recordedKwh: roundKwh(session.recordedKwh * factor) }
-    : session;
-
-const withoutGuess = session =>
-  session.placedBy === 'guess' ? { ...session, ...unplaced(session) } : session;
-
 function rateCar(book, measured) {
   if (measured && book.kwhPerRangeKm === null) {
     correct(book, scaledBy(measured / book.kwhPerKm));
@@ -99,14 +92,13 @@ export function enterReading(book, reading) {
     rewind(book, reading.takenAtMs);
   }
   rateCar(book, measureKwhPerRangeKm(reading));
-  const wasHomeHabit = chargesAtHome(book.habit);
+  const wasHomeRuledOut = isHomeRuledOut(book.habit);
   const chargedKwh = followCharging(book, reading);
   followOdometer(book, reading, chargedKwh / book.kwhPerKm);
-  if (
-    wasHomeHabit &&
-    !chargesAtHome(book.habit) &&
-    !book.habit.hasHomeCharger
-  ) {
-    correct(book, withoutGuess);
+  if (isHomeRuledOut(book.habit) !== wasHomeRuledOut) {
+    correct(
+      book,
+      wasHomeRuledOut ? withGuess(reading, book.geofences) : withoutGuess,
+    );
   }
 }

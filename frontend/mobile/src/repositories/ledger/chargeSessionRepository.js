@@ -10,7 +10,7 @@ export const chargeSessionRepository = {
   estimates: (db, vehicleId) =>
     table.where(
       db,
-      "vehicleId = ? AND (basis = 'balance' OR placedBy = 'guess')",
+      "vehicleId = ? AND (source = 'gap' OR placedBy = 'guess')",
       [vehicleId],
     ),
 

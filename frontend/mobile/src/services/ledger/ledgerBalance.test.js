@@ -70,12 +70,17 @@ describe('the balance', () => {
     ]);
   });
 
-  test('takes back its guesses of home for an owner who is only ever seen charging elsewhere', async () => {
+  test('takes back its guesses of home for as long as the car is only seen charging elsewhere', async () => {
     await missThreeNights();
     await read(80, 'Complete', 9, 390, after(220, TOWN));
     await read(100, 'Complete', 8, 390, after(265, TOWN));
     expect((await sessions()).map(({ costMinor }) => costMinor)).toEqual(
       Array(4).fill(null),
+    );
+
+    await read(110, 'Complete', 6, 400, after(290));
+    expect((await sessions()).map(({ siteType }) => siteType).join()).toBe(
+      'home,home,unknown,unknown,home',
     );
   });
 

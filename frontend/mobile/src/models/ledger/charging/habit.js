@@ -73,3 +73,6 @@ export function noteSign(habit, sign) {
 }
 
 export const chargesAtHome = ({ homeOdds }) => homeOdds > 0;
+
+export const isHomeRuledOut = habit =>
+  !chargesAtHome(habit) && !habit.hasHomeCharger;

@@ -13,7 +13,7 @@ import {
 const SMALLEST_PART_KWH = 5;
 
 /** It takes no position, since the car was not seen there. */
-const probablyAtHome = (seen, geofences) => ({
+export const probablyAtHome = (seen, geofences) => ({
   placedBy: 'guess',
   geofenceId: homeNear(seen, geofences)?.id ?? null,
 });
