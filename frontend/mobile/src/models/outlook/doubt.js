@@ -9,7 +9,7 @@ import { daytimeBetween, isNight, leftUntilMs } from './night';
 const QUICK_CHANGE_MS = 7 * MINUTE_MS;
 // A car that is left alone is asleep by then. A drive that matters keeps it awake for longer, so checks this close miss none.
 const FALLS_ASLEEP_MS = 30 * MINUTE_MS;
-// A car that was in use and is found asleep within this time has not gone far.
+// A car that is found asleep within this time of a reading has not gone far.
 const SETTLES_MS = 45 * MINUTE_MS;
 const MOST_UNCHECKED_MS = 2.5 * HOUR_MS;
 // An open app reads the car that it has just found awake.
@@ -52,6 +52,12 @@ function seenAwake({ checks }) {
   );
 }
 
+// Sentry keeps a car awake, and usually ends because the car was driven home.
+const sentryEnded = ({ reading, restedAtMs, nowMs }) =>
+  reading.sentryOn &&
+  restedAtMs <= nowMs &&
+  restedAtMs - reading.takenAtMs > SETTLES_MS && { reason: 'sentryEnded' };
+
 const inUse = ({ reading, charge, ageMs, restedAtMs }) =>
   (reading.userPresent || reading.climateOn) &&
   !charge &&
@@ -84,6 +90,7 @@ const SIGNS = [
   chargeCutShort,
   chargeWithNoKnownEnd,
   seenAwake,
+  sentryEnded,
 ];
 const CHANCES = [inUse, unchecked];
 

@@ -79,3 +79,11 @@ test('doubt goes by the age of the level, when the newest reply lacked one', () 
     age: '3 days ago · as of Mon 11 Jan 08:00',
   });
 });
+
+test('doubt follows when a car that Sentry kept awake is found asleep', () => {
+  const guarding = read('Mon 17:00', { sentryOn: true });
+  expect(seen(guarding, 'Mon 18:30', [awake('Mon 18:30')]).doubt).toBeNull();
+  expect(seen(guarding, 'Mon 18:30').note.detail).toBe(
+    'Sentry is no longer on, so Juniper may have been driven.',
+  );
+});

@@ -33,7 +33,7 @@ const howLong = ms =>
 const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
 const isLikely = ({ reason }) =>
-  ['driving', 'fastCharger', 'seenAwake'].includes(reason);
+  ['driving', 'fastCharger', 'seenAwake', 'sentryEnded'].includes(reason);
 
 const DOUBTS = {
   driving: (_, name) => `${name} was being driven at the time.`,
@@ -46,6 +46,8 @@ const DOUBTS = {
     times > 1
       ? `${name} was seen awake ${times} times since.`
       : `${name} was seen awake ${when(atMs, nowMs)}.`,
+  sentryEnded: (_, name) =>
+    `Sentry is no longer on, so ${name} may have been driven.`,
   clockChanged: () =>
     'The phone’s clock has changed, so this reading’s age is unknown.',
   unchecked: ({ uncheckedMs }, name) =>
@@ -53,7 +55,10 @@ const DOUBTS = {
 };
 
 function ifLeftAlone({ doubt, estimated, socPct, lowAtMs }, nowMs) {
-  if (!estimated || !['unchecked', 'seenAwake'].includes(doubt.reason)) {
+  if (
+    !estimated ||
+    !['unchecked', 'seenAwake', 'sentryEnded'].includes(doubt.reason)
+  ) {
     return null;
   }
   const low = lowAtMs
