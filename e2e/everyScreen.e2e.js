@@ -28,6 +28,7 @@ const SCREENS = {
     'requests',
     'wrap',
     'battery',
+    'new-range',
     'charging',
     'place-form',
     'statement/away-price',

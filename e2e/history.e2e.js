@@ -32,6 +32,8 @@ test('the demo’s history can be scrubbed, scrolled and followed to its sources
   await page
     .getByRole('button', { name: /^Parked drain, 0\.\d% a day/ })
     .click();
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await button(page, 'Previous week').waitFor();
   const charge = chart(page, 'Charge');
   const readout = page.getByTestId('chart-readout').first();
   const latest = await readout.textContent();
@@ -55,6 +57,17 @@ test('the demo’s history can be scrubbed, scrolled and followed to its sources
     await expect.poll(topOfChart).toBeLessThan(top - 50);
   });
 
+  await test.step('the days are listed, and can be stepped through', async () => {
+    await expect(page.getByText('Parked at Home').first()).toBeVisible();
+    await page.getByRole('radio', { name: 'Day', exact: true }).click();
+    await button(page, 'Previous day').click();
+    await expect(
+      page.getByRole('heading', { name: 'Yesterday', level: 2 }),
+    ).toBeVisible();
+    await page.getByRole('radio', { name: '7 days' }).click();
+    await expect(button(page, 'Next week')).toBeDisabled();
+  });
+
   await test.step('a longer period covers more', async () => {
     const week = await charge.getAttribute('aria-label');
     await page.getByRole('radio', { name: 'All' }).click();
@@ -63,9 +76,9 @@ test('the demo’s history can be scrubbed, scrolled and followed to its sources
   });
 
   await test.step('battery health has its margin and its trend', async () => {
-    await page.getByText('Capacity over the long term').click();
-    await expect(page.getByText(/^Give or take 0\.\d kWh/)).toBeVisible();
-    await expect(chart(page, 'Capacity over time')).toBeVisible();
+    await page.getByText('Range at 100% over the long term').click();
+    await expect(page.getByText(/^Give or take \d mi/)).toBeVisible();
+    await expect(chart(page, 'Range at 100% over time')).toBeVisible();
     await button(page, 'Back').click();
   });
 

@@ -73,6 +73,7 @@ const BY_NAME = [
   [/\.(siteType|type)$/, anyOf('home', 'public')],
   // The running totals take a name's first spelling, which would depend on the order of the rows.
   [/\.(geofenceId|stationName)$/, text.map(name => name.toLowerCase())],
+  [/^new_range\.rangeKm$/, between(160, 1120)],
   [/\.radiusM$/, fc.integer({ min: 50, max: 1000 })],
   [/\.date$/, time.map(ms => new Date(ms).toISOString().slice(0, 10))],
   [/\.category$/, anyOf('charging', 'tires', 'other')],

@@ -1,5 +1,6 @@
 import { photoStore } from '@/device/photoStore';
 import { ownerDatabase as db } from '@/repositories/core/database';
+import { newRangeRepository } from '@/repositories/history/newRangeRepository';
 import { tripRouteRepository } from '@/repositories/hud/tripRouteRepository';
 import { lastImportRepository } from '@/repositories/import/lastImportRepository';
 import { launchRunRepository } from '@/repositories/launch/launchRunRepository';
@@ -112,6 +113,7 @@ export async function givenHistory() {
       peakG: 0.3,
       points: [{ atS: 0, ...HOME, speedKmh: 12 }],
     }),
+    newRangeRepository.save({ vehicleId, rangeKm: 514 }),
     carStateRepository.save({
       vehicleId,
       carState: 'online',

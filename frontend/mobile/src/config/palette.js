@@ -27,6 +27,9 @@ export const lightColors = {
   hero: brand.forest,
   onHero: '#FFFFFF',
   onHeroVariant: '#DCEBE2',
+  driving: '#B5D4C0',
+  charging: '#EFDBA6',
+  idle: '#E0E5E1',
   accent: brand.cream,
 };
 
@@ -50,5 +53,8 @@ export const darkColors = {
   hero: '#1E4932',
   onHero: '#FFFFFF',
   onHeroVariant: '#CFE3D7',
+  driving: '#2D5A41',
+  charging: '#5A4A1E',
+  idle: '#29312C',
   accent: brand.cream,
 };

@@ -72,3 +72,12 @@ export function formatDuration(ms) {
   }
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+/** "45 min", "41 h", "3 days". */
+export function formatRoughDuration(ms) {
+  if (ms >= 2 * DAY_MS) {
+    return `${Math.round(ms / DAY_MS)} days`;
+  }
+  const unitMs = ms < HOUR_MS ? MINUTE_MS : HOUR_MS;
+  return formatDuration(Math.max(1, Math.round(ms / unitMs)) * unitMs);
+}

@@ -1,28 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
+import { useGarage } from '@/hooks/garage';
 import { useBatteryHealth } from '@/hooks/history';
-import { formatRetention } from '@/models/history/historyWords';
-import { formatKwh } from '@/utils/energy';
+import { describeShareOfNew } from '@/models/history/healthWords';
 import { UNKNOWN } from '@/utils/text';
+import { formatDistance } from '@/utils/units';
 import StatTile from './StatTile';
 
-function noteOn(estimate) {
-  if (estimate === null) {
-    return 'Too little data yet';
+function describeHealth(health, units) {
+  if (!health?.estimate) {
+    return { value: UNKNOWN, note: 'Range at 100%' };
   }
-  return estimate?.retention
-    ? `${formatRetention(estimate.retention)} of first measured`
-    : 'Estimated capacity';
+  const fullRange = formatDistance(health.estimate.fullRangeKm, units);
+  const shareOfNew = describeShareOfNew(health);
+  return shareOfNew
+    ? { value: shareOfNew, note: `About ${fullRange} at 100%` }
+    : { value: fullRange, note: 'Estimated at 100%' };
 }
 
 export default function BatteryHealthTile() {
   const navigation = useNavigation();
-  const estimate = useBatteryHealth().currentData?.estimate;
+  const { units } = useGarage().settings;
+  const health = useBatteryHealth().currentData;
   return (
     <StatTile
       icon="battery-heart-variant"
       label="Battery health"
-      value={estimate ? formatKwh(estimate.capacityKwh) : UNKNOWN}
-      note={noteOn(estimate)}
+      {...describeHealth(health, units)}
       minWidth={130}
       onPress={() => navigation.navigate('BatteryHealth')}
     />

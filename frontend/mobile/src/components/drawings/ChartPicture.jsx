@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Icon, useTheme } from 'react-native-paper';
 import StillCanvas from '@/components/media/StillCanvas';
 import { fonts } from '@/config/theme';
-import { LABEL } from './chartLayout';
+import { LABEL, SPAN } from './chartLayout';
 import ChartScene from './ChartScene';
 
 const CLEARANCE = 6;
@@ -11,7 +11,7 @@ const CLEARANCE = 6;
 /** The part of a chart that scrubbing leaves alone: its lines and labels. */
 function ChartPicture({ layout }) {
   const { colors } = useTheme();
-  const { plot, textScale, xTicks, yTicks, endLabels } = layout;
+  const { plot, textScale, xTicks, yTicks, endLabels, spans } = layout;
   const lineHeight = LABEL.height * textScale;
   const type = {
     color: colors.onSurfaceVariant,
@@ -48,6 +48,27 @@ function ChartPicture({ layout }) {
       <StillCanvas width={layout.width} height={layout.height}>
         <ChartScene layout={layout} colors={colors} />
       </StillCanvas>
+      {spans.map(
+        ({ left, width, icons }, index) =>
+          icons.length > 0 && (
+            <View
+              key={index}
+              style={[
+                styles.icons,
+                { left, width, top: plot.bottom - SPAN.iconSize - CLEARANCE },
+              ]}
+            >
+              {icons.map(icon => (
+                <Icon
+                  key={icon}
+                  source={icon}
+                  size={SPAN.iconSize}
+                  color={colors.onSurfaceVariant}
+                />
+              ))}
+            </View>
+          ),
+      )}
       {labels.map(({ label, ...place }, index) => (
         <Text
           key={index}
@@ -65,5 +86,10 @@ export default memo(ChartPicture);
 
 const styles = StyleSheet.create({
   picture: { pointerEvents: 'none' },
+  icons: {
+    position: 'absolute',
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
   label: { position: 'absolute', fontFamily: fonts.regular },
 });

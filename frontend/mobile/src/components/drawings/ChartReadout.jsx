@@ -10,7 +10,7 @@ function spreadOf({ y, low = y, high = y }, formatY) {
 
 /** The values at the selected x. It sits above the chart, where no finger covers it. */
 export default function ChartReadout({ chart, selection }) {
-  const { series, xAxis, formatY } = chart;
+  const { series, xAxis, formatY, describePoint } = chart;
   const { x, points } = selection;
 
   if (series.length === 1) {
@@ -19,9 +19,9 @@ export default function ChartReadout({ chart, selection }) {
       <View testID="chart-readout">
         <View style={styles.figure}>
           <Text variant="headlineSmall">{formatY(points[0].y)}</Text>
-          {spread && <Caption>{spread}</Caption>}
+          {spread && <Caption>{`average, from ${spread}`}</Caption>}
         </View>
-        <Caption>{xAxis.describe(x) + (spread ? ' · average' : '')}</Caption>
+        <Caption>{describePoint?.(points[0]) ?? xAxis.describe(x)}</Caption>
       </View>
     );
   }

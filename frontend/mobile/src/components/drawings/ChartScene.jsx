@@ -4,6 +4,7 @@ import {
   Line,
   Path,
   Points,
+  Rect,
 } from '@shopify/react-native-skia';
 
 // With this much room for each point, every reading gets a dot of its own.
@@ -19,6 +20,9 @@ function bandOf(run) {
   const lower = run.map(({ left, lowTop }) => corner(left, lowTop));
   return `M${[...upper, ...lower.reverse()].join('L')}Z`;
 }
+
+const spreadOf = ({ left, lowTop, highTop }) =>
+  `M${corner(left, lowTop)}L${corner(left, highTop)}`;
 
 function Level({ plot, top, ...paint }) {
   const y = Math.round(top) + 0.5;
@@ -36,7 +40,8 @@ function SeriesLine({ color, runs, bridges, plot }) {
   const joined = runs.filter(run => run.length > 1);
   const roomy =
     runs.flat().length * ROOMY_PX_PER_POINT <= plot.right - plot.left;
-  const dots = runs.filter(run => roomy || run.length === 1).flat();
+  const alone = runs.filter(run => run.length === 1).flat();
+  const dots = roomy ? runs.flat() : alone;
 
   return (
     <Group color={color} strokeCap="round" strokeJoin="round">
@@ -45,7 +50,7 @@ function SeriesLine({ color, runs, bridges, plot }) {
           path={bridges.map(strokeOf).join('')}
           style="stroke"
           strokeWidth={1.5}
-          opacity={0.55}
+          opacity={0.8}
         >
           <DashPathEffect intervals={[0.1, 4]} />
         </Path>
@@ -59,6 +64,14 @@ function SeriesLine({ color, runs, bridges, plot }) {
             strokeWidth={2}
           />
         </>
+      )}
+      {alone.length > 0 && (
+        <Path
+          path={alone.map(spreadOf).join('')}
+          style="stroke"
+          strokeWidth={5}
+          opacity={0.25}
+        />
       )}
       {dots.length > 0 && (
         <Points
@@ -74,9 +87,19 @@ function SeriesLine({ color, runs, bridges, plot }) {
 
 /** The grid and lines of a chart laid out by `layOutChart`. */
 export default function ChartScene({ layout, colors }) {
-  const { plot, yTicks, lines, referenceTop } = layout;
+  const { plot, yTicks, spans, lines, referenceTop } = layout;
   return (
     <>
+      {spans.map(({ left, width, color }, index) => (
+        <Rect
+          key={index}
+          x={left}
+          y={plot.top}
+          width={width}
+          height={plot.bottom - plot.top}
+          color={color}
+        />
+      ))}
       {yTicks.map(({ top }) => (
         <Level key={top} plot={plot} top={top} color={colors.outlineVariant} />
       ))}

@@ -8,6 +8,7 @@ import { space } from '@/config/theme';
 import { timeAxis } from './chartAxes';
 import ChartCursor from './ChartCursor';
 import { layOutChart } from './chartLayout';
+import ChartLegend from './ChartLegend';
 import ChartPicture from './ChartPicture';
 import ChartReadout from './ChartReadout';
 import { pointsNearest, summarize } from './chartSeries';
@@ -33,7 +34,13 @@ function Scrubbable({ chart, layout, ...frame }) {
 
   return (
     <>
-      <ChartReadout chart={chart} selection={selection} />
+      <View style={chart.hint && styles.hinted}>
+        {chart.hint && !scrubbed ? (
+          <Caption>{chart.hint}</Caption>
+        ) : (
+          <ChartReadout chart={chart} selection={selection} />
+        )}
+      </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View accessible role="img" {...frame}>
           {layout && <ChartPicture layout={layout} />}
@@ -45,9 +52,12 @@ function Scrubbable({ chart, layout, ...frame }) {
 }
 
 /**
- * A line chart of one to four `series`: `{name, endLabel?, color?, points}`.
+ * A line chart of one to four `series`: `{name, endLabel?, color?, points, before?, after?}`.
  * Points are `{x, y, low?, high?}` in display units, by rising x; `low` and `high` draw a band.
  * Points more than `gapX` apart are not joined, though up to `bridgeX` faint dots lead the eye across.
+ * They also lead towards `before` and `after`, points beyond the chart's edges.
+ * `spans` shade stretches of x: `{fromX, toX, label, color, icons}`.
+ * The readout names a point by `describePoint`. It starts on the last one, or with a `hint` in its place.
  * The y axis is `domainY`, or else fits the values and `reference` (`{y, label}`) over at least `minSpanY`.
  */
 export default function TimeChart({
@@ -80,7 +90,7 @@ export default function TimeChart({
       color: one.color ?? lineColors[index],
     })),
   };
-  const { reference, formatY } = chart;
+  const { reference, spans, formatY } = chart;
   const textScale = Math.min(fontScale, MAX_LABEL_SCALE);
 
   return (
@@ -94,6 +104,7 @@ export default function TimeChart({
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={{ height }}
       />
+      {spans?.length > 0 && <ChartLegend spans={spans} />}
       {reference && (
         <Caption>{`Dashed: ${reference.label}, ${formatY(reference.y)}`}</Caption>
       )}
@@ -103,4 +114,6 @@ export default function TimeChart({
 
 const styles = StyleSheet.create({
   chart: { gap: space.gap },
+  // The readout's height, so that the chart stays still under a finger.
+  hinted: { minHeight: 48, justifyContent: 'center' },
 });

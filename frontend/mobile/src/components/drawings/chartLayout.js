@@ -3,6 +3,7 @@ import { scaleLinear } from 'd3-scale';
 import { splitAtGaps, valueExtent } from './chartSeries';
 
 export const LABEL = { fontSize: 11, height: 14, charWidth: 7 };
+export const SPAN = { leastWidth: 2, gap: 1, iconSize: 14 };
 const MARGIN = 8;
 const Y_TICK_COUNT = 4;
 const X_TICKS = { spacing: 56, fewest: 2, most: 7 };
@@ -34,20 +35,44 @@ function spread(labels, spacing, floor) {
   });
 }
 
-/** Keeps each label that clears the one before it and the chart's edges. */
-function thin(labels, chartWidth) {
-  let freeFrom = 0;
-  return labels.filter(({ left, width }) => {
-    const fits =
-      left - width / 2 >= freeFrom && left + width / 2 <= chartWidth + MARGIN;
-    if (fits) {
-      freeFrom = left + width / 2 + MARGIN / 2;
-    }
-    return fits;
-  });
+/** Of the labels that clear the chart's edges, keeps every one, or every second or third so that none touch. */
+function thin(labels, chartWidth, stride = 1) {
+  const kept = labels
+    .filter(
+      ({ left, width }) =>
+        left >= width / 2 && left + width / 2 <= chartWidth + MARGIN,
+    )
+    .filter((_, index) => index % stride === 0);
+  const touch = ([a, b]) => b.left - a.left < (a.width + b.width + MARGIN) / 2;
+  return pairs(kept).some(touch) ? thin(labels, chartWidth, stride + 1) : kept;
 }
 
-function placeLine({ name, color, points }, { gapX, bridgeX }, scaleX, scaleY) {
+/** The ways from a line's ends to the points `before` and `after` the chart, cut off at its edges. */
+function waysOut({ points, before, after }, { fromX, toX }) {
+  const towards = (end, outside, x) => [
+    end,
+    { x, y: scaleLinear([end.x, outside.x], [end.y, outside.y])(x) },
+  ];
+  return [
+    before && towards(points[0], before, fromX),
+    after && towards(points.at(-1), after, toX),
+  ].filter(Boolean);
+}
+
+/** Wide ones first, so that none hides a narrower one. Icons show where they fit. */
+const placeSpans = (spans, scaleX) =>
+  spans
+    .map(({ fromX, toX, color, icons }) => {
+      const left = scaleX(fromX);
+      const width = Math.max(SPAN.leastWidth, scaleX(toX) - left - SPAN.gap);
+      const fit = width >= icons.length * SPAN.iconSize;
+      return { left, width, color, icons: fit ? icons : [] };
+    })
+    .sort((a, b) => b.width - a.width);
+
+function placeLine(line, chart, scaleX, scaleY) {
+  const { name, color, points } = line;
+  const { gapX, bridgeX } = chart;
   const place = ({ x, y, low = y, high = y }) => ({
     left: scaleX(x),
     top: scaleY(y),
@@ -60,13 +85,14 @@ function placeLine({ name, color, points }, { gapX, bridgeX }, scaleX, scaleY) {
     runs: splitAtGaps(points, gapX).map(run => run.map(place)),
     bridges: pairs(points)
       .filter(([from, to]) => to.x - from.x > gapX && to.x - from.x <= bridgeX)
+      .concat(waysOut(line, chart))
       .map(ends => ends.map(place)),
   };
 }
 
 /** Where everything of a chart goes, in pixels from its top left corner. */
 export function layOutChart(chart, { width, height, textScale }) {
-  const { series, reference, fromX, toX, xAxis } = chart;
+  const { series, reference, spans = [], fromX, toX, xAxis } = chart;
   const widthOf = (text = '') => text.length * LABEL.charWidth * textScale;
   const lineHeight = LABEL.height * textScale;
 
@@ -104,6 +130,7 @@ export function layOutChart(chart, { width, height, textScale }) {
     yTicks,
     xTicks: thin(xTicks, width),
     endLabels: spread(endLabels, lineHeight - 2, bottom),
+    spans: placeSpans(spans, scaleX),
     lines: series.map(one => placeLine(one, chart, scaleX, scaleY)),
     referenceTop: reference ? scaleY(reference.y) : null,
   };

@@ -4,7 +4,7 @@ export const MIN_CHARGE_KWH = 5;
 export const MIN_LEVEL_PCT = 30;
 export const MIN_OUTSIDE_C = 0;
 // One point between the shown and the usable level is only rounding.
-const COLD_RESERVE_PCT = 2;
+export const COLD_RESERVE_PCT = 2;
 // Every model's rating lies well inside these; outside them the two counters disagree.
 const RATED_KWH_PER_KM = { lowest: 0.09, highest: 0.35 };
 
@@ -12,7 +12,7 @@ const RATED_KWH_PER_KM = { lowest: 0.09, highest: 0.35 };
 export const holdsBackCharge = ({ shownSocPct, usableSocPct }) =>
   usableSocPct !== null && shownSocPct - usableSocPct >= COLD_RESERVE_PCT;
 
-const isCold = reading =>
+export const isCold = reading =>
   holdsBackCharge(reading) ||
   (reading.outsideC !== null && reading.outsideC < MIN_OUTSIDE_C);
 
@@ -24,13 +24,14 @@ export function measureKwhPerRangeKm({ energyAddedKwh, rangeAddedKm }) {
   return energyAddedKwh >= MIN_CHARGE_KWH && believable ? kwhPerKm : null;
 }
 
+/** The rated range that a reading implies at 100%, or null. */
+export const fullRangeKmOf = ({ rangeKm, socPct }) =>
+  rangeKm > 0 && socPct > 0 ? (rangeKm * 100) / socPct : null;
+
 /** What a full battery holds, or null if the reading cannot tell. */
 export function estimateCapacityKwh(reading) {
-  const { rangeKm, socPct } = reading;
-  const kwhPerKm = measureKwhPerRangeKm(reading);
-  if (!kwhPerKm || !rangeKm || socPct < MIN_LEVEL_PCT || isCold(reading)) {
-    return null;
-  }
-  const fullRangeKm = (rangeKm * 100) / socPct;
-  return Number((fullRangeKm * kwhPerKm).toFixed(2));
+  const kwh = fullRangeKmOf(reading) * measureKwhPerRangeKm(reading);
+  return kwh > 0 && reading.socPct >= MIN_LEVEL_PCT && !isCold(reading)
+    ? Number(kwh.toFixed(2))
+    : null;
 }

@@ -1,11 +1,13 @@
-// Works on days, `{atMs, capacityKwh, fullRangeKm}` oldest first: one long charge gives
+// Works on days, `{atMs, fullRangeKm, capacityKwh}` oldest first: one long charge gives
 // dozens of readings with the same error, and must not outvote the other days.
-import { median, medianAbsoluteDeviation } from 'simple-statistics';
+import { median } from 'd3-array';
+import { medianAbsoluteDeviation } from 'simple-statistics';
 import { DAY_MS } from '@/utils/time';
+import { fullRangeKmOf, isCold } from './capacity';
 
-export const MIN_DAYS = 3;
+const MIN_DAYS = 3;
 export const MOST_DAYS = 15;
-export const COMPARED_AFTER_DAYS = 30;
+const COMPARED_AFTER_DAYS = 30;
 const NEIGHBOURING_MS = 60 * DAY_MS;
 
 // However well the days agree, all rest on the car's own guess at its charge.
@@ -15,6 +17,8 @@ const LEAST_SCATTER = 0.012;
 const DEVIATIONS_PER_MAD = 1.4826;
 // Two standard errors of a median, in standard deviations.
 const MEDIAN_MARGIN = 2 * 1.2533;
+const COLD_UNCERTAINTY = 0.03;
+const LEVEL_ROUNDING_PCT = 0.5;
 
 /** The days nearest to the first of `days`. Distant ones count only where there would be too few. */
 const leadingDays = days =>
@@ -25,18 +29,18 @@ const leadingDays = days =>
         index < MIN_DAYS || Math.abs(atMs - days[0].atMs) <= NEIGHBOURING_MS,
     );
 
-function capacityOver(days) {
-  const capacities = days.map(day => day.capacityKwh);
-  const capacityKwh = median(capacities);
-  const scatterKwh = Math.max(
-    DEVIATIONS_PER_MAD * medianAbsoluteDeviation(capacities),
-    LEAST_SCATTER * capacityKwh,
+function fullRangeOver(days) {
+  const rangesKm = days.map(day => day.fullRangeKm);
+  const fullRangeKm = median(rangesKm);
+  const scatterKm = Math.max(
+    DEVIATIONS_PER_MAD * medianAbsoluteDeviation(rangesKm),
+    LEAST_SCATTER * fullRangeKm,
   );
   return {
-    capacityKwh,
-    uncertaintyKwh: Math.max(
-      (MEDIAN_MARGIN * scatterKwh) / Math.sqrt(days.length),
-      LEAST_UNCERTAINTY * capacityKwh,
+    fullRangeKm,
+    uncertaintyKm: Math.max(
+      (MEDIAN_MARGIN * scatterKm) / Math.sqrt(days.length),
+      LEAST_UNCERTAINTY * fullRangeKm,
     ),
   };
 }
@@ -45,37 +49,54 @@ function retentionSince(firstDays, current) {
   if (firstDays.length < MIN_DAYS) {
     return null;
   }
-  const first = capacityOver(firstDays);
-  const pctPerKwh = 100 / first.capacityKwh;
+  const first = fullRangeOver(firstDays);
+  const pctPerKm = 100 / first.fullRangeKm;
   return {
-    pct: current.capacityKwh * pctPerKwh,
+    pct: current.fullRangeKm * pctPerKm,
     uncertaintyPct:
-      Math.hypot(first.uncertaintyKwh, current.uncertaintyKwh) * pctPerKwh,
-    firstKwh: first.capacityKwh,
+      Math.hypot(first.uncertaintyKm, current.uncertaintyKm) * pctPerKm,
+    firstKm: first.fullRangeKm,
     sinceMs: firstDays[0].atMs,
   };
 }
 
-/**
- * Today's capacity from the `latest` days, and what share that is of the `earliest` days'.
- * The two lists may overlap. `estimate` and its `retention` are null until there are enough days.
- */
-export function assessHealth({ earliest, latest }) {
-  const recent = leadingDays([...latest].reverse());
-  if (recent.length < MIN_DAYS) {
-    return { dayCount: recent.length, estimate: null };
+/** From one reading of a cold or nearly empty battery, which is better than no figure. */
+function roughEstimate(reading) {
+  const fullRangeKm = reading && fullRangeKmOf(reading);
+  if (!fullRangeKm) {
+    return null;
   }
-  const current = capacityOver(recent);
-  const fromMs = recent.at(-1).atMs;
+  const uncertainty =
+    MEDIAN_MARGIN * LEAST_SCATTER +
+    LEVEL_ROUNDING_PCT / reading.socPct +
+    (isCold(reading) ? COLD_UNCERTAINTY : 0);
+  return {
+    fullRangeKm,
+    uncertaintyKm: uncertainty * fullRangeKm,
+    capacityKwh: null,
+    toMs: reading.takenAtMs,
+    retention: null,
+  };
+}
+
+/**
+ * Today's range at 100% from the `latest` days, and what share that is of the `earliest` days'. The two lists may
+ * overlap. With no day, the latest `reading` stands in. `retention` is null until there are enough days.
+ */
+export function assessHealth({ earliest, latest, reading }) {
+  const recent = leadingDays([...latest].reverse());
+  if (recent.length === 0) {
+    return { dayCount: 0, estimate: roughEstimate(reading) };
+  }
+  const current = fullRangeOver(recent);
   const longBefore = earliest.filter(
-    ({ atMs }) => fromMs - atMs >= COMPARED_AFTER_DAYS * DAY_MS,
+    ({ atMs }) => recent.at(-1).atMs - atMs >= COMPARED_AFTER_DAYS * DAY_MS,
   );
   return {
     dayCount: recent.length,
     estimate: {
       ...current,
-      fullRangeKm: median(recent.map(day => day.fullRangeKm)),
-      fromMs,
+      capacityKwh: median(recent, day => day.capacityKwh) ?? null,
       toMs: recent[0].atMs,
       retention: retentionSince(leadingDays(longBefore), current),
     },

@@ -2,9 +2,12 @@ import dayjs from 'dayjs';
 import { historyStartMs } from '@/models/plan/allowance';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 
+export const WEEK_MS = 7 * DAY_MS;
+
+// The short ones list what the car did, and can be stepped back through.
 export const PERIODS = {
-  day: { label: '24 h', days: 1 },
-  week: { label: '7 days', days: 7 },
+  day: { label: 'Day', days: 1, hasTimeline: true },
+  week: { label: '7 days', days: 7, hasTimeline: true },
   month: { label: '30 days', days: 30 },
   year: { label: '1 year', days: 365 },
   all: { label: 'All', days: null },
@@ -18,32 +21,48 @@ const RESOLUTIONS = [
   { upToDays: 1, bucketMs: 5 * MINUTE_MS, gapMs: 2.5 * HOUR_MS },
   { upToDays: 7, bucketMs: 20 * MINUTE_MS, gapMs: 6 * HOUR_MS },
   { upToDays: 45, bucketMs: 4 * HOUR_MS, gapMs: DAY_MS },
+  { upToDays: 150, bucketMs: DAY_MS, gapMs: WEEK_MS },
 ];
 
 function resolutionFor(spanMs) {
-  const bucketMs = Math.ceil(spanMs / MOST_BUCKETS / DAY_MS) * DAY_MS;
+  const bucketMs = Math.ceil(spanMs / MOST_BUCKETS / WEEK_MS) * WEEK_MS;
+  // A day on which the clocks go back has 25 hours.
+  const days = Math.round(spanMs / DAY_MS);
   return (
-    RESOLUTIONS.find(({ upToDays }) => spanMs <= upToDays * DAY_MS) ?? {
+    RESOLUTIONS.find(({ upToDays }) => days <= upToDays) ?? {
       bucketMs,
-      gapMs: Math.max(7 * DAY_MS, 2 * bucketMs),
+      gapMs: 2 * bucketMs,
     }
   );
 }
 
+function spanOf(period, { firstMs, nowMs, stepsBack }) {
+  if (period === 'all') {
+    return [Math.min(firstMs, nowMs - DAY_MS), nowMs];
+  }
+  if (period === 'day') {
+    const day = dayjs(nowMs).subtract(stepsBack, 'day');
+    return [day.startOf('day').valueOf(), day.endOf('day').valueOf()];
+  }
+  const lengthMs = PERIODS[period].days * DAY_MS;
+  return [nowMs - (stepsBack + 1) * lengthMs, nowMs - stepsBack * lengthMs];
+}
+
 /**
- * The times that a period's charts cover, and how finely. `firstMs` dates the oldest snapshot.
- * `limited` says that the plan cut the period short.
+ * The times that a period's charts cover, `stepsBack` such periods ago, and how finely. `firstMs` dates the oldest
+ * snapshot. `limited` says that the plan cut the period short.
  */
-export function chartWindow(period, { allowance, firstMs, nowMs }) {
-  const { days } = PERIODS[period];
-  const wantedMs =
-    days === null ? Math.min(firstMs, nowMs - DAY_MS) : nowMs - days * DAY_MS;
-  const fromMs = Math.max(wantedMs, historyStartMs(allowance, nowMs));
-  const { bucketMs, gapMs } = resolutionFor(nowMs - fromMs);
+export function chartWindow(period, { allowance, ...times }) {
+  const [wantedMs, toMs] = spanOf(period, times);
+  const allowedMs = historyStartMs(allowance, times.nowMs);
+  const fromMs = Math.min(toMs, Math.max(wantedMs, allowedMs));
+  const { bucketMs, gapMs } = resolutionFor(toMs - fromMs);
+  const limited = fromMs > wantedMs;
   return {
     fromMs,
-    toMs: nowMs,
-    limited: fromMs > wantedMs,
+    toMs,
+    limited,
+    hasEarlier: !limited && times.firstMs < fromMs,
     // Counted from a midnight, buckets keep their readings as the clock moves on.
     originMs: dayjs(fromMs).startOf('day').valueOf(),
     bucketMs,
@@ -53,7 +72,7 @@ export function chartWindow(period, { allowance, firstMs, nowMs }) {
 
 /** Capacity moves over months and single days are noisy, so its chart takes a week or more at a time. */
 export function capacityWindow(window) {
-  const bucketMs = Math.max(window.bucketMs, 7 * DAY_MS);
+  const bucketMs = Math.max(window.bucketMs, WEEK_MS);
   return { ...window, bucketMs, gapMs: 3 * bucketMs };
 }
 

@@ -1,4 +1,9 @@
-import { isCharging, isDriving, WHEELS } from '@/models/status/reading';
+import {
+  isCharging,
+  isDriving,
+  rangeToShowKm,
+  WHEELS,
+} from '@/models/status/reading';
 import { WHEEL_NAMES } from '@/models/tires/tireWords';
 import { formatKwh } from '@/utils/energy';
 import { capitalize, formatNumber, UNKNOWN } from '@/utils/text';
@@ -38,7 +43,7 @@ export function factsOf(snapshot, units) {
   return [
     ['State', activityOf(snapshot).label],
     ['Charge', formatPercent(snapshot.socPct)],
-    ['Range', formatDistance(snapshot.rangeKm, units)],
+    ['Range', formatDistance(rangeToShowKm(snapshot), units)],
     ['Odometer', formatDistance(snapshot.odometerKm, units)],
     ['Cabin', formatTemperature(snapshot.cabinC, units)],
     ['Outside', formatTemperature(snapshot.outsideC, units)],

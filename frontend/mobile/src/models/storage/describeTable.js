@@ -7,6 +7,7 @@
  * - `counted`: the name under which those rows are counted for the owner; `alsoCounted` maps more names to conditions
  * - `notStored`: the fields that a record may carry without a column. Any other throws
  * - `derived`: SQLite fills it from other tables, so a backup leaves it out
+ * - `cacheOf`: the table whose triggers only remove rows from this one, which may be emptied at any time
  */
 export function describeTable(name, description) {
   const table = { name, listedIf: '1', notStored: [], ...description };

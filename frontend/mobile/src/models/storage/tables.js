@@ -1,4 +1,5 @@
 import * as garage from '@/models/garage/tables';
+import * as history from '@/models/history/tables';
 import * as hud from '@/models/hud/tables';
 import * as imports from '@/models/import/tables';
 import * as inspection from '@/models/inspection/tables';
@@ -11,6 +12,7 @@ export const TABLES = [
   garage,
   status,
   tires,
+  history,
   ledger,
   hud,
   launch,

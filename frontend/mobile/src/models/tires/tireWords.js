@@ -1,13 +1,7 @@
 import { difference, max, min } from 'd3-array';
 import { WHEELS } from '@/models/status/reading';
-import { capitalize, countOf, joined } from '@/utils/text';
-import {
-  DAY_MS,
-  formatAge,
-  formatDuration,
-  HOUR_MS,
-  MINUTE_MS,
-} from '@/utils/time';
+import { capitalize, joined } from '@/utils/text';
+import { formatAge, formatRoughDuration } from '@/utils/time';
 import { formatPressure } from '@/utils/units';
 import { isPuncture } from './leakRule';
 import { limitPassedPsi } from './lowEpisode';
@@ -32,14 +26,6 @@ function nameWheels(alerts) {
     return 'all four tires';
   }
   return joined(alerts.map(({ wheel }) => WHEEL_NAMES[wheel]));
-}
-
-function formatRoughDuration(ms) {
-  if (ms >= DAY_MS) {
-    return countOf(Math.round(ms / DAY_MS), 'day');
-  }
-  const unitMs = ms < HOUR_MS ? MINUTE_MS : HOUR_MS;
-  return formatDuration(Math.max(1, Math.round(ms / unitMs)) * unitMs);
 }
 
 function describeLeak(alert, alsoLow, units) {

@@ -1,5 +1,5 @@
 // A backup's rows wait in copies of the owner's tables, until one transaction puts them all in place.
-import { BACKED_UP_TABLES } from '@/models/storage/tables';
+import { BACKED_UP_TABLES, TABLES } from '@/models/storage/tables';
 import { insertsInto, statementOn } from '@/repositories/core/repository';
 import { countHoldings, countRows } from '@/repositories/core/wholeTables';
 
@@ -20,8 +20,9 @@ const schemaOf = db =>
 function replaceTable(table, schema) {
   const parts = type =>
     schema.filter(part => part.tableName === table && part.type === type);
-  // Renaming writes no row a second time, but triggers have to see each one.
-  return parts('trigger').length > 0
+  const caches = TABLES.filter(({ cacheOf }) => cacheOf === table);
+  // Renaming writes no row a second time, but triggers that keep totals have to see each one.
+  return parts('trigger').length > 0 && caches.length === 0
     ? [
         `DELETE FROM ${table}`,
         `INSERT INTO ${table} SELECT * FROM ${PREFIX}${table}`,
@@ -29,7 +30,8 @@ function replaceTable(table, schema) {
     : [
         `DROP TABLE ${table}`,
         `ALTER TABLE ${PREFIX}${table} RENAME TO ${table}`,
-        ...parts('index').map(({ sql }) => sql),
+        ...[...parts('index'), ...parts('trigger')].map(({ sql }) => sql),
+        ...caches.map(({ name }) => `DELETE FROM ${name}`),
       ];
 }
 

@@ -1,25 +1,28 @@
-// What charts and estimates ask of the snapshot table. SQLite does the summing, so no answer grows with the history.
-import { DAY_MS } from '@/utils/time';
+// What History and Battery health ask of the snapshot table. No answer grows with the history.
+import {
+  COLD_RESERVE_PCT,
+  MIN_LEVEL_PCT,
+  MIN_OUTSIDE_C,
+} from '@/models/history/capacity';
+import { snapshotRepository } from '@/repositories/status/snapshotRepository';
 
 // Nearly six days of unbroken reading, and months of ordinary use.
-const CAPACITY_READINGS = 1600;
+const BATTERY_READINGS = 1600;
 
-const BUCKET = '(takenAtMs - CAST(? AS INTEGER)) / CAST(? AS INTEGER)';
+/** A snapshot's rated range at 100%. Null where the battery was too cold or too low to tell. */
+export const FULL_RANGE_KM = `CASE
+  WHEN outsideC < ${MIN_OUTSIDE_C} OR shownSocPct - usableSocPct >= ${COLD_RESERVE_PCT} THEN NULL
+  WHEN socPct >= ${MIN_LEVEL_PCT} AND rangeKm > 0 THEN rangeKm * 100 / socPct END`;
 
-const spreadOf = column =>
-  `AVG(${column}) AS ${column}, MIN(${column}) AS ${column}Low, MAX(${column}) AS ${column}High`;
-
-const capacityDays = order => (db, vehicleId) =>
+const batteryDays = order => (db, vehicleId) =>
   db.query(
-    `SELECT MAX(takenAtMs) AS atMs, AVG(batteryCapKwhEst) AS capacityKwh,
-       AVG(rangeKm * 100 / socPct) AS fullRangeKm
+    `SELECT MAX(takenAtMs) AS atMs, AVG(fullRangeKm) AS fullRangeKm, AVG(batteryCapKwhEst) AS capacityKwh
      FROM (
-       SELECT takenAtMs, batteryCapKwhEst, rangeKm, socPct
-       FROM snapshot INDEXED BY snapshot_capacity
-       WHERE vehicleId = ? AND batteryCapKwhEst IS NOT NULL
-       ORDER BY takenAtMs ${order} LIMIT ${CAPACITY_READINGS}
+       SELECT takenAtMs, batteryCapKwhEst, ${FULL_RANGE_KM} AS fullRangeKm
+       FROM snapshot WHERE vehicleId = ? AND fullRangeKm IS NOT NULL
+       ORDER BY takenAtMs ${order} LIMIT ${BATTERY_READINGS}
      )
-     GROUP BY takenAtMs / ${DAY_MS} ORDER BY atMs`,
+     GROUP BY DATE(takenAtMs / 1000, 'unixepoch', 'localtime') ORDER BY atMs`,
     [vehicleId],
   );
 
@@ -32,25 +35,19 @@ export const snapshotStatistics = {
       [vehicleId, vehicleId],
     ),
 
-  /** For each bucket that has snapshots: their mean time, and the mean, lowest and highest of each charted value. */
-  buckets: (db, vehicleId, { fromMs, originMs, bucketMs }) =>
-    db.query(
-      `SELECT AVG(takenAtMs) AS atMs, COUNT(*) AS count,
-         ${['socPct', 'rangeKm', 'cabinC'].map(spreadOf).join(', ')}
-       FROM snapshot WHERE vehicleId = ? AND takenAtMs >= ?
-       GROUP BY ${BUCKET} ORDER BY atMs`,
-      [vehicleId, fromMs, originMs, bucketMs],
+  /** What the car was doing at each snapshot of a span, and at the nearest one on either side. Oldest first. */
+  around: (db, vehicleId, { fromMs, toMs }) =>
+    snapshotRepository.select(
+      db,
+      `SELECT takenAtMs, socPct, rangeKm, odometerKm, gear, sentryOn, climateOn, lat, lng FROM snapshot
+       WHERE vehicleId = ? AND takenAtMs
+         BETWEEN COALESCE((SELECT MAX(takenAtMs) FROM snapshot WHERE vehicleId = ? AND takenAtMs < ?), 0)
+         AND COALESCE((SELECT MIN(takenAtMs) FROM snapshot WHERE vehicleId = ? AND takenAtMs > ?), CAST(? AS INTEGER))
+       ORDER BY takenAtMs`,
+      [vehicleId, vehicleId, fromMs, vehicleId, toMs, toMs],
     ),
 
-  capacityBuckets: (db, vehicleId, { fromMs, originMs, bucketMs }) =>
-    db.query(
-      `SELECT AVG(takenAtMs) AS atMs, ${spreadOf('batteryCapKwhEst')}
-       FROM snapshot
-       WHERE vehicleId = ? AND takenAtMs >= ? AND batteryCapKwhEst IS NOT NULL
-       GROUP BY ${BUCKET} ORDER BY atMs`,
-      [vehicleId, fromMs, originMs, bucketMs],
-    ),
-
-  earliestCapacityDays: capacityDays('ASC'),
-  latestCapacityDays: capacityDays('DESC'),
+  // Days are the phone's own.
+  earliestBatteryDays: batteryDays('ASC'),
+  latestBatteryDays: batteryDays('DESC'),
 };

@@ -1,27 +1,32 @@
+import dayjs from 'dayjs';
 import Panel from '@/components/cards/Panel';
 import { timeAxis } from '@/components/drawings/chartAxes';
 import TimeChart from '@/components/drawings/TimeChart';
-import { DAY_MS, formatDate, HOUR_MS } from '@/utils/time';
+import { WEEK_MS } from '@/models/history/periods';
+import { DAY_MS, formatClock, formatDate } from '@/utils/time';
 
-// An owner who looks once a day would otherwise see only scattered dots.
+// An owner who looks once in a few days would otherwise see only scattered dots.
 const BRIDGED_GAPS = 6;
 
-// A point stands for all the readings of its bucket, so its date claims no more than that.
-function axisFor(bucketMs) {
-  if (bucketMs < HOUR_MS) {
-    return timeAxis;
-  }
+/** When a bucket's snapshots were taken, from the first to the last. */
+function describeBucket({ atMsLow, atMsHigh }, bucketMs) {
   const format = bucketMs < DAY_MS ? timeAxis.describe : formatDate;
-  const around = bucketMs === DAY_MS ? '' : 'around ';
-  return { ...timeAxis, describe: ms => around + format(ms) };
+  const [first, last] = [format(atMsLow), format(atMsHigh)];
+  if (first === last) {
+    return first;
+  }
+  return `${first} to ${dayjs(atMsLow).isSame(atMsHigh, 'day') ? formatClock(atMsHigh) : last}`;
 }
 
-/** One `field` of a chart window's buckets: its mean as the line, and the spread of whole days as the band. */
+/** One `field` of a chart window's buckets: its mean as the line, and its spread as the band. */
 export default function BucketChart({
   title,
+  heading = title,
   window,
   field,
   toDisplay = value => value,
+  before,
+  after,
   children,
   ...options
 }) {
@@ -31,22 +36,21 @@ export default function BucketChart({
     .map(bucket => ({
       x: bucket.atMs,
       y: toDisplay(bucket[field]),
-      ...(bucketMs >= DAY_MS && {
-        low: toDisplay(bucket[`${field}Low`]),
-        high: toDisplay(bucket[`${field}High`]),
-      }),
+      low: toDisplay(bucket[`${field}Low`]),
+      high: toDisplay(bucket[`${field}High`]),
+      bucket,
     }));
 
   return (
-    <Panel title={title}>
+    <Panel title={heading}>
       <TimeChart
         label={`${title} chart`}
-        series={[{ name: title, points }]}
+        series={[{ name: title, points, before, after }]}
         fromX={fromMs}
         toX={toMs}
         gapX={gapMs}
-        bridgeX={BRIDGED_GAPS * gapMs}
-        xAxis={axisFor(bucketMs)}
+        bridgeX={Math.max(WEEK_MS, BRIDGED_GAPS * gapMs)}
+        describePoint={({ bucket }) => describeBucket(bucket, bucketMs)}
         emptyMessage="The car did not report this in the period."
         {...options}
       />

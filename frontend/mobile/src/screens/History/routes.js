@@ -17,4 +17,10 @@ export default [
     title: 'Battery health',
     load: () => import('./BatteryHealth'),
   },
+  {
+    name: 'NewRange',
+    path: 'new-range',
+    title: 'Range when new',
+    load: () => import('./NewRange'),
+  },
 ];

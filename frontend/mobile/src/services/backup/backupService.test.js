@@ -41,8 +41,8 @@ test('a backup holds every table and setting, except those left out on purpose',
   await givenHistory();
   const { tables, settings } = await ownerData();
 
-  // Triggers work the totals out again as the rows return.
-  expect([...TABLE_NAMES, 'ledger_total'].sort()).toEqual(
+  // The totals and weekly sums are worked out again from the rows.
+  expect([...TABLE_NAMES, 'ledger_total', 'snapshot_week'].sort()).toEqual(
     Object.keys(tables).sort(),
   );
   expect({

@@ -1,40 +1,46 @@
+import dayjs from 'dayjs';
 import { clock } from '@/device/clock';
 import { measureParkedDrain } from '@/models/history/parkedDrain';
-import { chartWindow } from '@/models/history/periods';
+import { PERIODS } from '@/models/history/periods';
 import { historyStartMs } from '@/models/plan/allowance';
 import { databaseFor } from '@/repositories/core/database';
 import { snapshotStatistics } from '@/repositories/history/snapshotStatistics';
 import { snapshotRepository } from '@/repositories/status/snapshotRepository';
 import { allowanceIn } from '@/services/garage/garageService';
 import { DAY_MS } from '@/utils/time';
+import { loadBuckets, loadChartWindow } from './chartService';
+import { loadTimeline } from './timelineService';
 
 const PAGE_SIZE = 50;
+// With fewer, today is a few dots, and the week says more.
+const SNAPSHOTS_OF_A_FULL_DAY = 6;
 
-/** The `chartWindow` of a period under the owner's plan, with the newest snapshot's time. Null with no snapshot. */
-export async function loadChartWindow(scope, period) {
-  const [allowance, { firstMs, lastMs }] = await Promise.all([
-    allowanceIn(scope),
-    snapshotStatistics.extent(databaseFor(scope), scope.vehicleId),
-  ]);
-  if (firstMs === null) {
-    return null;
-  }
-  const nowMs = clock.now();
-  return { ...chartWindow(period, { allowance, firstMs, nowMs }), lastMs };
+/** The period that History opens on. */
+export async function loadOpeningPeriod(scope) {
+  const today = await snapshotRepository.page(
+    databaseFor(scope),
+    scope.vehicleId,
+    {
+      sinceMs: dayjs(clock.now()).startOf('day').valueOf(),
+      limit: SNAPSHOTS_OF_A_FULL_DAY,
+    },
+  );
+  return today.length === SNAPSHOTS_OF_A_FULL_DAY ? 'day' : 'week';
 }
 
-export async function loadHistory({ scope, period }) {
-  const window = await loadChartWindow(scope, period);
-  return (
-    window && {
-      ...window,
-      buckets: await snapshotStatistics.buckets(
-        databaseFor(scope),
-        scope.vehicleId,
-        window,
-      ),
-    }
-  );
+/** A period's chart window with its `buckets` and, if it is short, its `timeline`. Null with no snapshot. */
+export async function loadHistory({ scope, period, stepsBack }) {
+  const window = await loadChartWindow(scope, period, stepsBack);
+  if (!window) {
+    return null;
+  }
+  const hasTimeline =
+    PERIODS[period].hasTimeline && window.fromMs < window.toMs;
+  const [buckets, timeline] = await Promise.all([
+    loadBuckets(scope, window, ['socPct', 'rangeKm', 'cabinC']),
+    hasTimeline ? loadTimeline(scope, window) : null,
+  ]);
+  return { ...window, buckets, timeline };
 }
 
 const allowedSinceMs = async scope =>

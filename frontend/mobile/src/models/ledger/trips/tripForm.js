@@ -3,7 +3,7 @@ import { endField, numberField, pastField } from '@/utils/formFields';
 import { toTypedNumber } from '@/utils/typedNumber';
 import { fromKm, toKm } from '@/utils/units';
 
-const SPELLINGS = {
+export const DISTANCE_SPELLINGS = {
   km: ['km', 'kms', 'kilometres', 'kilometers'],
   mi: ['mi', 'mile', 'miles'],
 };
@@ -14,7 +14,7 @@ export const tripSchema = units =>
       min: 0.01,
       max: 100_000,
       decimals: 2,
-      units: SPELLINGS[units.distance],
+      units: DISTANCE_SPELLINGS[units.distance],
       ifEmpty: 'Enter the distance.',
     }),
     energyKwh: numberField({ max: 50_000, decimals: 2, units: ['kWh'] }),
