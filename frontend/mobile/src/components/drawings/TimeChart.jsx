@@ -29,7 +29,7 @@ function Scrubbable({ chart, layout, ...frame }) {
   const scrubbed = layout !== null && left !== null;
   const selection = pointsNearest(
     chart.series,
-    scrubbed ? layout.scaleX.invert(left) : chart.toX,
+    scrubbed ? layout.scaleX.invert(left) : chart.restingX,
   );
 
   return (
@@ -57,7 +57,7 @@ function Scrubbable({ chart, layout, ...frame }) {
  * Points more than `gapX` apart are not joined, though up to `bridgeX` faint dots lead the eye across.
  * They also lead towards `before` and `after`, points beyond the chart's edges.
  * `spans` shade stretches of x: `{fromX, toX, label, color, icons}`.
- * The readout names a point by `describePoint`. It starts on the last one, or with a `hint` in its place.
+ * The readout names a point by `describePoint`. Until a finger comes it shows the last one, the one at `restingX`, or a `hint`.
  * The y axis is `domainY`, or else fits the values and `reference` (`{y, label}`) over at least `minSpanY`.
  */
 export default function TimeChart({
@@ -80,6 +80,7 @@ export default function TimeChart({
   const chart = {
     fromX,
     toX,
+    restingX: toX,
     gapX: Infinity,
     bridgeX: 0,
     minSpanY: 1,
