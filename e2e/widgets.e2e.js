@@ -15,7 +15,7 @@ test('the widget previews follow the plan, and lead where a real tap would', asy
 
   await page.goto('/widgets');
   await expect(page.getByTestId('small-widget')).toContainText(
-    /Juniper62%Asleep · .*\d+ mi.*as of \d/,
+    /Juniper62%Asleep · .*\d+ mi.*as of \w+ \d/,
   );
   const large = page.getByTestId('large-widget');
   await expect(large).toHaveCount(0);
