@@ -5,7 +5,7 @@ import { KM_PER_MILE } from './units';
 
 const METRES_PER_DEGREE = 111_195;
 const SMALLEST_SPAN_M = 300;
-const MARGIN = 1.8;
+const MARGIN = { wide: 1.8, high: 1.8 };
 
 const metresPerDegreeEast = ({ lat }) =>
   METRES_PER_DEGREE * Math.max(0.01, Math.cos(toRadians(lat)));
@@ -37,7 +37,8 @@ export function frameAround(points, margin = MARGIN) {
     }),
     spanM: Math.max(
       SMALLEST_SPAN_M,
-      Math.max(east - west, north - south, 2 * (first.radiusM ?? 0)) * margin,
+      (east - west) * margin.wide,
+      Math.max(north - south, 2 * (first.radiusM ?? 0)) * margin.high,
     ),
   };
 }

@@ -1,8 +1,8 @@
-import { max, pairs } from 'd3-array';
+import { greatest } from 'd3-array';
 import Panel from '@/components/cards/Panel';
 import { numberAxis } from '@/components/drawings/chartAxes';
 import TimeChart from '@/components/drawings/TimeChart';
-import { hasSpeed } from '@/models/hud/driveRoute';
+import { speedTrace } from '@/models/hud/driveRecap';
 import { formatDuration, MINUTE_MS } from '@/utils/time';
 import { fromKm } from '@/utils/units';
 
@@ -12,23 +12,21 @@ const MINUTES_AXIS = numberAxis(
 );
 
 export default function SpeedTrace({ route, unit }) {
-  const points = route.points.filter(hasSpeed).map(({ atS, speedKmh }) => ({
+  const { points, stepS } = speedTrace(route.points);
+  const plotted = points.map(({ atS, speedKmh }) => ({
     x: atS / 60,
     y: fromKm(speedKmh, unit),
   }));
-  // A steady stretch is thinned to its two ends, and must not look like a gap.
-  const longestStretchS = max(pairs(route.points), ([from, to]) =>
-    hasSpeed(to) ? to.atS - from.atS : 0,
-  );
 
   return (
     <Panel title="Speed">
       <TimeChart
         label="Speed trace"
         height={140}
-        series={[{ name: 'Speed', points }]}
+        series={[{ name: 'Speed', points: plotted }]}
         xAxis={MINUTES_AXIS}
-        gapX={(longestStretchS + 1) / 60}
+        restingX={greatest(plotted, point => point.y)?.x}
+        gapX={(1.5 * stepS) / 60}
         bridgeX={Infinity}
         domainY={[0, Math.ceil(fromKm(route.topKmh, unit))]}
         formatY={speed => `${Math.round(speed)} ${unit.label}`}

@@ -120,7 +120,7 @@ export default function PinPlane({
 }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const frame = useMapFrame({ pins, dots, lines });
+  const frame = useMapFrame({ pins, dots, lines }, width / HEIGHT || 1);
 
   function pick({ nativeEvent: { locationX, locationY } }) {
     const mPerPx = frame.spanM / HEIGHT;

@@ -1,9 +1,11 @@
-import { pairs, range, tickStep } from 'd3-array';
+import { max, pairs, range, tickStep } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 import { knownAtMs } from '@/models/status/latestReading';
 import { fromKm } from '@/utils/units';
 import { hasSpeed } from './driveRoute';
 
 const ABOUT_BANDS = 5;
+const TRACE_STEPS = 150;
 
 /** Whether the car's odometer, read `before` a drive and in its `latest` reading since, is short of even half of it. */
 export const odometerRulesOut = (drive, before, latest) =>
@@ -34,4 +36,24 @@ export function bandRoute({ points, topKmh }, unit) {
     stretches.at(-1).points.push(to);
   }
   return { limits: range(count + 1).map(band => band * step), stretches };
+}
+
+/** A route's speeds as `{points, stepS}`. Thinned stretches are filled in, so only a gap in GPS is longer than the step. */
+export function speedTrace(route) {
+  const stepS = (max(route, point => point.atS) || 1) / TRACE_STEPS;
+  const points = route.flatMap((from, index) => {
+    const to = route[index + 1];
+    if (!to || !hasSpeed(from) || !hasSpeed(to)) {
+      return hasSpeed(from) ? [from] : [];
+    }
+    const speedAt = scaleLinear(
+      [from.atS, to.atS],
+      [from.speedKmh, to.speedKmh],
+    );
+    return range(from.atS, to.atS, stepS).map(atS => ({
+      atS,
+      speedKmh: speedAt(atS),
+    }));
+  });
+  return { points, stepS };
 }

@@ -1,14 +1,14 @@
 import { mixed } from 'yup';
 import { column } from '@/models/storage/columns';
 import { describeTable } from '@/models/storage/describeTable';
-import { between, isNumber } from '@/models/storage/valueChecks';
+import { between, isNumber, isTime } from '@/models/storage/valueChecks';
 
 // Points are stored as lists, which halves their size.
 const toList = ({ atS, lat, lng, speedKmh }) => [atS, lat, lng, speedKmh];
 const fromList = ([atS, lat, lng, speedKmh]) => ({ atS, lat, lng, speedKmh });
 
 const isPoint = ({ atS, lat, lng, speedKmh }) =>
-  isNumber(atS) &&
+  isTime(atS) &&
   between(-90, 90)(lat) &&
   between(-180, 180)(lng) &&
   (speedKmh === null || isNumber(speedKmh));

@@ -2,21 +2,19 @@ import { newTrip } from '@/models/ledger/trips/trip';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { tripRouteRepository } from '@/repositories/hud/tripRouteRepository';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
-import { tripWrites } from './tripWriteService';
+import { settledTrips, tripWrites } from './tripWriteService';
 
-/** Saves a HUD drive as a trip, with its `route`, and gives its id. Saving it again, grown longer, updates that trip. */
-export async function saveHudTrip({
+const tripOf = ({
+  id,
   vehicleId,
   startAtMs,
   endAtMs,
   distanceKm,
   start,
   end,
-  route,
-  id = `hud-${Math.round(startAtMs)}`,
-}) {
-  const trip = newTrip({
-    id,
+}) =>
+  newTrip({
+    id: id ?? `hud-${Math.round(startAtMs)}`,
     vehicleId,
     startAtMs: Math.round(startAtMs),
     endAtMs: Math.round(endAtMs),
@@ -25,10 +23,26 @@ export async function saveHudTrip({
     ...(end && { endLat: end.lat, endLng: end.lng }),
     source: 'hud',
   });
+
+/** The trip that a drive makes together with the car's readings, whether or not it is stored yet. */
+export async function previewHudTrip(drive) {
+  const trips = await settledTrips(db, { added: [tripOf(drive)] });
+  return trips.find(({ id }) => id === drive.id);
+}
+
+/** Saves a HUD drive as a trip, with its `route`, and gives its id. Saving it again, grown longer, updates that trip. */
+export async function saveHudTrip({ route, ...drive }) {
+  const trip = tripOf(drive);
+  const { id, vehicleId } = trip;
   await db.commit(async () => {
     const saved = await tripRepository.byId(db, id);
     return [
-      ...(saved?.edited ? [] : await tripWrites(db, { added: [trip] })),
+      ...(saved?.edited
+        ? []
+        : await tripWrites(db, {
+            before: saved ? [saved] : [],
+            added: [trip],
+          })),
       ...(route ? [tripRouteRepository.save({ ...route, id, vehicleId })] : []),
     ];
   });
