@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { frameAround, servesFor } from '@/utils/mapFrame';
 
 // Above and below, there must be room for a pin and its title.
-const ROUTE_MARGIN = { wide: 1.3, high: 1.6 };
+const ROUTE_MARGIN = { wide: 1.3, high: 1.7 };
 
 /** A frame around what a map shows, which stays put while that moves a little. Null until there is a point. */
 export default function useMapFrame({ pins, dots, lines }, aspect = 1) {

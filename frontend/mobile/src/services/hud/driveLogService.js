@@ -30,18 +30,20 @@ export function openDriveLog(vehicleId) {
   const latestTrip = () =>
     holdsTrip() ? { id, vehicleId, ...recordOf(drive) } : saved;
 
-  const save = trip =>
-    saveHudTrip({
-      ...trip,
-      route: { ...trip.route, kept: trip.id === keptId },
-    });
+  function save() {
+    const trip = latestTrip();
+    saved = trip;
+    return saveHudTrip(
+      { ...trip, route: { ...trip.route, kept: trip.id === keptId } },
+      () => saved !== trip && saved.id === trip.id,
+    );
+  }
 
   // A driver is not told of a failure: the next checkpoint tries again, and so does keeping, which reports it.
   async function checkpoint() {
     if (holdsTrip() && drive !== savedDrive) {
       savedDrive = drive;
-      saved = latestTrip();
-      await save(saved).catch(logError);
+      await save().catch(logError);
     }
   }
 
@@ -76,7 +78,7 @@ export function openDriveLog(vehicleId) {
 
     async keep() {
       keptId = latestTrip().id;
-      await save(latestTrip());
+      await save();
     },
 
     async discard() {

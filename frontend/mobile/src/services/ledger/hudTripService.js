@@ -30,11 +30,17 @@ export async function previewHudTrip(drive) {
   return trips.find(({ id }) => id === drive.id);
 }
 
-/** Saves a HUD drive as a trip, with its `route`, and gives its id. Saving it again, grown longer, updates that trip. */
-export async function saveHudTrip({ route, ...drive }) {
+/**
+ * Saves a HUD drive as a trip, with its `route`, and gives its id. Saving it again, grown longer, updates that trip.
+ * A save that `isSuperseded` by the time that its turn comes is skipped.
+ */
+export async function saveHudTrip({ route, ...drive }, isSuperseded) {
   const trip = tripOf(drive);
   const { id, vehicleId } = trip;
   await db.commit(async () => {
+    if (isSuperseded?.()) {
+      return [];
+    }
     const saved = await tripRepository.byId(db, id);
     return [
       ...(saved?.edited

@@ -22,7 +22,7 @@ const LEFT_BEHIND_MPS = 2;
 const UNFELT_LEAD_MPS = 1.2;
 
 // With no fixes, the speed is carried on while its standard deviation stays within this.
-const COASTS_WITHIN_MPS = 1.65;
+const COASTS_WITHIN_MPS = 1.7;
 const CHECK_EVERY_MS = 250;
 
 export function createFusion() {

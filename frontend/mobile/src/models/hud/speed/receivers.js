@@ -4,7 +4,7 @@ import { cross } from 'd3-array';
 import { normalized } from './filterGroup';
 import { weightedSum } from './kalman';
 
-const LAGS_MS = [100, 350, 550, 800, 1100, 1400, 1700, 2000, 2350, 2750, 3300];
+const LAGS_MS = [100, 350, 550, 750, 1050, 1400, 1700, 2000, 2350, 2750, 3300];
 const AVERAGING_SHARES = [0.2, 0.75];
 
 // A longer average would be favoured merely for smoothing a shaky mount.
