@@ -6,8 +6,7 @@ import PeakTiles from './PeakTiles';
 import RouteMap from './RouteMap';
 import SpeedTrace from './SpeedTrace';
 
-/** What the HUD recorded along a trip. A trip with no route shows the children. */
-export default function TripRoute({ trip, units, children }) {
+function StoredRoute({ trip, units, children }) {
   const unit = SPEED_UNITS[units.distance];
   return (
     <Loaded query={useTripRoute(trip.id)}>
@@ -25,5 +24,14 @@ export default function TripRoute({ trip, units, children }) {
         )
       }
     </Loaded>
+  );
+}
+
+/** What the HUD recorded along a trip. A trip with no route shows the children. */
+export default function TripRoute(props) {
+  return props.trip.source === 'hud' ? (
+    <StoredRoute {...props} />
+  ) : (
+    props.children
   );
 }

@@ -41,7 +41,7 @@ export default function Recap({ drive, unit, onDismiss, ...answers }) {
               </View>
               <IconButton
                 icon="close"
-                accessibilityLabel="Decide later"
+                accessibilityLabel="Close the recap"
                 onPress={onDismiss}
                 style={styles.close}
               />

@@ -205,7 +205,7 @@ describe('a ride that ends with the phone locked', () => {
 
   test('is asked about at each start and return, until it is answered', async () => {
     await restartAt('');
-    await press('Decide later');
+    await press('Close the recap');
     await untilAnswered();
     await lockPhone(1);
     await press('Keep trip');
