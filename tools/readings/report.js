@@ -12,7 +12,7 @@ import { asChargeSession, asSnapshot, asTireAlert, asTrip } from './records';
 const rounded = value => Number(value.toFixed(3));
 
 /** The statement's figures over all time. The cost is null while some energy has no price, or in several currencies. */
-export async function totalsOf(vehicleId) {
+async function totalsOf(vehicleId) {
   const { distanceKm, charging, remainder, evCosts } = await loadPeriodTotals(
     { vehicleId, isDemo: false },
     ALL_TIME,

@@ -15,6 +15,8 @@ const observation = object({
 
 export const odometerCursor = observation;
 
+export const counterCursor = observation.shape(numbers('countedKwh'));
+
 export const chargingCursor = object({
   lastSeen: observation.required(),
   plugIn: object(numbers('countedKwh', 'creditedKwh')).required(),

@@ -1,7 +1,7 @@
 import { column } from '@/models/storage/columns';
 import { describeTable } from '@/models/storage/describeTable';
 import { between } from '@/models/storage/valueChecks';
-import { chargingCursor, odometerCursor } from './cursorSchemas';
+import { chargingCursor, counterCursor, odometerCursor } from './cursorSchemas';
 import { EXPENSE_CATEGORIES } from './expenses/expense';
 import { SOURCES } from './trips/origin';
 
@@ -126,7 +126,7 @@ export const ledgerCursorTable = describeTable('ledger_mark', {
     kwhPerRangeKm: column.decimal(),
     odometer: column.json(odometerCursor),
     // Version 1 wrote this in place of `charging`.
-    counter: column.text(),
+    counter: column.json(counterCursor),
     charging: column.json(chargingCursor),
   },
 });

@@ -10,7 +10,11 @@ import {
 } from '@test/chargeLog';
 import { givenOwner, ownerScope as scope } from '@test/fixtures';
 import { deleteSession } from './chargeLogService';
-import { saveGeofence } from './geofenceService';
+import {
+  countPriceable,
+  deleteGeofence,
+  saveGeofence,
+} from './geofenceService';
 
 const TOWN = { lat: 52.6, lng: 13.6 };
 const after = (km, others) => ({ odometerKm: 12_000 + km, ...others });
@@ -83,6 +87,20 @@ describe('the balance', () => {
       'home,home,unknown,unknown,home',
     );
   });
+
+  test.each([
+    ['there', {}, 4],
+    ['only elsewhere', TOWN, 0],
+  ])(
+    'offers a home that is added later to a car seen charging %s',
+    async (_, place, unpriced) => {
+      await deleteGeofence(scope, HOME.id);
+      await missThreeNights();
+      await read(80, 'Complete', 9, 390, after(220, place));
+      await read(100, 'Complete', 8, 390, after(265, place));
+      expect(await countPriceable(scope, HOME)).toMatchObject({ unpriced });
+    },
+  );
 
   test('corrects its estimates once a charge shows the car’s rating', async () => {
     await read(0, 'Disconnected', 0, 200);

@@ -9,7 +9,7 @@ import { placeCharges, placeOf } from './placing';
 import { newPlugIn, shareGain } from './plugIn';
 import { addSession, extendSession, openSession } from './plugInSession';
 import { stretchTo, unexplainedKm } from './stretch';
-import { mayBeAtHome } from './whereabouts';
+import { isAtHome } from './whereabouts';
 
 // No current has flowed yet, so the counter may still be that of the plug-in before.
 const BEFORE_CURRENT = ['NoPower', 'Starting'];
@@ -97,17 +97,13 @@ function noteHabits({ habit, geofences, kwhPerKm }, reading, last, seen) {
     !isDriving(reading) &&
     (hasArrived || seen.sentryOn > last.sentryOn)
   ) {
-    noteSentry(
-      habit,
-      seen.lat !== null && mayBeAtHome(seen, geofences),
-      seen.sentryOn,
-    );
+    noteSentry(habit, isAtHome(seen, geofences), seen.sentryOn);
   }
   if (
     seen.charging &&
     seen.chargerKw > 0 &&
     seen.roomKm > 0 &&
-    mayBeAtHome(seen, geofences)
+    isAtHome(seen, geofences)
   ) {
     noteHomeCharger(habit, seen.chargerKw / kwhPerKm);
   }

@@ -1,5 +1,8 @@
 import { geofenceAt, isSameName } from './session';
 
+// A car that was seen charging this often, and never at a new home, probably does not charge there.
+const TELLING_SESSIONS = 2;
+
 /**
  * What saving a geofence means for `sessions`. It takes in those with no place yet that lie inside it, bear its name or
  * were probably at home, `priced` or `unpriced`. Others are `atOldTariff`, if the save changes that.
@@ -14,12 +17,16 @@ export function sessionsAffected(geofence, storedGeofences, sessions) {
   const liesInside = session =>
     !(before && session.placedBy === 'owner') &&
     geofenceAt(session, geofences) === geofence;
+  const located = sessions.filter(({ lat }) => lat !== null);
+  const takesGuesses =
+    geofence.type === 'home' &&
+    (located.length < TELLING_SESSIONS || located.some(liesInside));
   const taken = sessions.filter(
     session =>
       session.geofenceId === null &&
       (liesInside(session) ||
         isSameName(session.stationName, geofence.name) ||
-        (session.placedBy === 'guess' && geofence.type === 'home')),
+        (session.placedBy === 'guess' && takesGuesses)),
   );
   const hasOldTariff = ({ pricePerKwh, currency }) =>
     pricePerKwh === before.pricePerKwh && currency === before.currency;

@@ -1,4 +1,4 @@
-export const SMALLEST_SESSION_KWH = 0.1;
+const SMALLEST_SESSION_KWH = 0.1;
 const MOVED_KM = 0.1;
 
 /** What a reading says about charging. Where it lacks the charging state or the weather, those of `last` stand. */
@@ -6,7 +6,7 @@ export function observe(reading, last) {
   const { socPct, shownSocPct, chargeLimitPct, energyAddedKwh } = reading;
   const state = reading.chargingState ?? last?.state ?? null;
   const rangeKm = reading.rangeKm || null;
-  const kmPerPct = rangeKm && socPct ? rangeKm / socPct : 0;
+  const kmPerPct = socPct >= 1 ? rangeKm / socPct : 0;
   const levelPct = shownSocPct ?? socPct;
   const pluggedIn = state !== null && state !== 'Disconnected';
   return {

@@ -6,6 +6,7 @@ import { metresBetween } from '@/utils/geo';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 import { chargesAtHome, homeChargeKm, usualDayKm, usualRoomKm } from './habit';
 import { stayedPut } from './observation';
+import { geofenceAt } from './session';
 
 const NIGHT = { hour: 3, surelyWithinMs: 14 * HOUR_MS };
 const WAKING = { hours: 15, untilHour: 22 };
@@ -33,6 +34,9 @@ function kmFromHome(seen, geofences) {
     ? Math.max(0, metresBetween(seen, home) - home.radiusM) / 1000
     : 0;
 }
+
+export const isAtHome = (seen, geofences) =>
+  geofenceAt(seen, geofences)?.type === 'home';
 
 export const mayBeAtHome = (seen, geofences) =>
   !(seen.pluggedIn && seen.fastCharger) && kmFromHome(seen, geofences) === 0;
@@ -116,7 +120,9 @@ export function signOfHabit(gap) {
   const { last, seen, habit, geofences } = gap;
   const isAtCharger = seen.pluggedIn || stayedPut(last, seen);
   if (isAtCharger && mayBeAtHome(seen, geofences)) {
-    return 'pluggedInAtHome';
+    return seen.lat === null || isAtHome(seen, geofences)
+      ? 'pluggedInAtHome'
+      : 'none';
   }
   const isOnJourney =
     kmFromHome(seen, geofences) > FAR_KM ||
