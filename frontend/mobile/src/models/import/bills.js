@@ -9,7 +9,7 @@ export function feeFromRow(row, startAtMs, { columns }, currency) {
   const cells = Object.fromEntries(
     columns.map(({ field }, index) => [field, row[FIRST_VALUE + index]]),
   );
-  const cost = cells.total ?? sum([cells.beforeTax, cells.tax]);
+  const cost = sum([cells.total, cells.tax]);
   const kwh = cells.baseKwh || sum(TIERS, tier => cells[tier]);
   const description = cells.description?.toUpperCase() ?? '';
   // A refund repeats the energy of the fee that it pays back.

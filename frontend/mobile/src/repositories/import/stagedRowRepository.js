@@ -19,11 +19,11 @@ export async function eraseStagedRows() {
 /** Gives `{add(rowsByDay), rowsOf(day)}`, where a day is any object and a row any list. */
 export async function openStagedRows() {
   const db = (connection = await openSqlite(FILE));
-  // Nothing here has to survive a crash.
-  await db.query('PRAGMA synchronous = OFF', []);
-  await db.query('PRAGMA journal_mode = MEMORY', []);
-  await db.batch(
+  await db.run(
     [
+      // Nothing here has to survive a crash.
+      ['PRAGMA synchronous = OFF'],
+      ['PRAGMA journal_mode = MEMORY'],
       ['CREATE TABLE page (dayId INTEGER NOT NULL, rowsJson TEXT NOT NULL)'],
       ['CREATE INDEX page_day ON page (dayId)'],
     ].map(asStatement),

@@ -86,6 +86,18 @@ test.each(Object.keys(RESAVED))(
   },
 );
 
+test('so does a Tessie file with semicolons and decimal commas', async () => {
+  const tessie = tessieTable(sampleReadings({ outsideC: -30 }));
+  const resaved = tessie.map(row => row.map(inLocale('sv')));
+
+  expect(
+    await reportOfImport({ 'log.csv': csvOf(resaved, { delimiter: ';' }) }),
+  ).toMatchObject({
+    latest: { outsideC: -30 },
+    totals: { distanceKm: 20, kwh: 30 },
+  });
+});
+
 describe('dates that read both ways', () => {
   const noonMs = Date.UTC(2025, 3, 5, 12);
   const dayFirst = spelled('DD/MM/YYYY HH:mm');

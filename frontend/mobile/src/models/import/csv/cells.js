@@ -11,9 +11,9 @@ const FLAGS = new Map([
     .map(word => [word, false]),
 ]);
 
-const MINUS_SIGN = /\xe2\x88\x92/;
-// Spaces of every kind, the Swiss thousands mark and a percent sign.
-const PADDING = /[\s'%\x80-\xff]/g;
+// In UTF-8: the minus sign and the dash; and spaces of every kind, the Swiss thousands mark and a percent sign.
+const MINUS_SIGN = /\xe2\x88\x92|\xe2\x80\x93/;
+const PADDING = /\xc2\xa0|\xe2\x80[\x80-\x8f\x99\xaf]|[\s'%]/g;
 // "1,234" and "1.234": a thousand or so, or one and a bit.
 const READS_BOTH_WAYS = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
 const SPELLINGS = {

@@ -94,10 +94,9 @@ export function createFileReader(name, nowMs) {
 
   return {
     read(chunk, isLast) {
-      const isText = layout || !chunk.includes('\0');
-      const { rows, lineOf } = (isText && split(chunk, isLast)) || {};
+      const { rows, lineOf } = split(chunk, isLast) ?? {};
       if (!rows) {
-        file.problem = isText && !layout ? NOT_KNOWN : NOT_TEXT;
+        file.problem = layout || chunk.includes('\0') ? NOT_TEXT : NOT_KNOWN;
         return null;
       }
       decimalMark ??= layout && findDecimalMark(rows, layout);

@@ -12,7 +12,7 @@ import { tessieLayout } from './tessie';
  * - `problem`: why the rows cannot be read, if so
  */
 export function layoutOf(cells) {
-  if (!cells.some(cell => /date|time/i.test(cell))) {
+  if (cells.length < 2 || !cells.some(cell => /date|time/i.test(cell))) {
     return null;
   }
   const headings = cells.map(readHeading);

@@ -3,8 +3,9 @@ import { decodeText, isUnknown, readNumber } from '../csv/cells';
 import { columnsFound } from './logColumns';
 
 const LONGEST_NAME = 120;
-// "$12.50", "12,50 €" and "CHF 12.50", as a spreadsheet shows money.
-const CURRENCY_SIGN = /[A-Z]{0,2}\$|\b([A-Z]{3}|kr)\b/;
+// "$12.50", "12,50 €" and "CHF 12.50", as a spreadsheet shows money. The other signs are in UTF-8.
+const CURRENCY_SIGN =
+  /[A-Z]{0,2}\$|\b([A-Z]{3}|kr)\b|\xe2\x82[\xa0-\xbf]|\xc2[\xa3\xa5]/;
 
 const amount = {
   read: (cell, decimalMark) =>
@@ -30,7 +31,10 @@ const text = name => ({
     }
     return isUnknown(decoded)
       ? null
-      : decoded.normalize().replace(/\s+/g, ' ').slice(0, LONGEST_NAME);
+      : decoded
+          .normalize()
+          .replace(/[^!-\uffff]+|\s+/g, ' ')
+          .slice(0, LONGEST_NAME);
   },
 });
 
@@ -44,21 +48,24 @@ const COLUMNS = {
   ...Object.fromEntries(
     TIERS.map((tier, index) => [tier, [energy, `quantitytier${index + 1}`]]),
   ),
-  total: [amount, 'totalincvat'],
-  beforeTax: [amount, 'totalexcvat'],
-  tax: [amount, 'vat'],
 };
+const TOTAL = { total: [amount, 'totalincvat'] };
+const PARTS_OF_TOTAL = { total: [amount, 'totalexcvat'], tax: [amount, 'vat'] };
 
 export function billsLayout(find) {
   const time = find('chargestartdatetime');
-  const hasCost = find('totalincvat') || find('totalexcvat');
+  const hasTotal = find('totalincvat');
+  const hasCost = hasTotal || (find('totalexcvat') && find('vat'));
   return (
     time && {
       format: 'bills',
       time,
       car: { vin: find('vin') },
       isResting: () => false,
-      columns: columnsFound(COLUMNS, find),
+      columns: columnsFound(
+        { ...COLUMNS, ...(hasTotal ? TOTAL : PARTS_OF_TOTAL) },
+        find,
+      ),
       problem: !hasCost && 'It lacks the column “Total Inc. VAT”.',
     }
   );
