@@ -4,27 +4,34 @@ import {
   MIN_LEVEL_PCT,
   MIN_OUTSIDE_C,
 } from '@/models/history/capacity';
+import { MOST_DAYS } from '@/models/history/health';
 import { snapshotRepository } from '@/repositories/status/snapshotRepository';
-
-// Nearly six days of unbroken reading, and months of ordinary use.
-const BATTERY_READINGS = 1600;
 
 /** A snapshot's rated range at 100%. Null where the battery was too cold or too low to tell. */
 export const FULL_RANGE_KM = `CASE
   WHEN outsideC < ${MIN_OUTSIDE_C} OR shownSocPct - usableSocPct >= ${COLD_RESERVE_PCT} THEN NULL
   WHEN socPct >= ${MIN_LEVEL_PCT} AND rangeKm > 0 THEN rangeKm * 100 / socPct END`;
 
-const batteryDays = order => (db, vehicleId) =>
-  db.query(
-    `SELECT MAX(takenAtMs) AS atMs, AVG(fullRangeKm) AS fullRangeKm, AVG(batteryCapKwhEst) AS capacityKwh
-     FROM (
-       SELECT takenAtMs, batteryCapKwhEst, ${FULL_RANGE_KM} AS fullRangeKm
-       FROM snapshot WHERE vehicleId = ? AND fullRangeKm IS NOT NULL
-       ORDER BY takenAtMs ${order} LIMIT ${BATTERY_READINGS}
-     )
-     GROUP BY DATE(takenAtMs / 1000, 'unixepoch', 'localtime') ORDER BY atMs`,
-    [vehicleId],
-  );
+const midnightOf = (ms, daysOn) =>
+  `1000 * STRFTIME('%s', ${ms} / 1000, 'unixepoch', 'localtime', 'start of day', '+${daysOn} days', 'utc')`;
+const [DAY_START, DAY_END] = [0, 1].map(daysOn => midnightOf('day.ms', daysOn));
+
+/** Hops from one local day that has a usable snapshot to the next, in the given order. */
+function batteryDays(order, beyondDay) {
+  const nextUsable = condition => `(
+    SELECT takenAtMs FROM snapshot WHERE vehicleId = ? AND ${condition} AND ${FULL_RANGE_KM} IS NOT NULL
+    ORDER BY takenAtMs ${order} LIMIT 1
+  )`;
+  const sql = `
+    WITH RECURSIVE day (ms) AS (
+      SELECT ${nextUsable('1')}
+      UNION ALL SELECT ${nextUsable(beyondDay)} FROM day WHERE ms IS NOT NULL LIMIT ${MOST_DAYS}
+    )
+    SELECT day.ms AS atMs, AVG(${FULL_RANGE_KM}) AS fullRangeKm, AVG(batteryCapKwhEst) AS capacityKwh
+    FROM day CROSS JOIN snapshot ON vehicleId = ? AND takenAtMs >= ${DAY_START} AND takenAtMs < ${DAY_END}
+    GROUP BY day.ms ORDER BY day.ms`;
+  return (db, vehicleId) => db.query(sql, [vehicleId, vehicleId, vehicleId]);
+}
 
 export const snapshotStatistics = {
   /** `{firstMs, lastMs}`, both null for a car with no snapshot. */
@@ -47,7 +54,6 @@ export const snapshotStatistics = {
       [vehicleId, vehicleId, fromMs, vehicleId, toMs, toMs],
     ),
 
-  // Days are the phone's own.
-  earliestBatteryDays: batteryDays('ASC'),
-  latestBatteryDays: batteryDays('DESC'),
+  earliestBatteryDays: batteryDays('ASC', `takenAtMs >= ${DAY_END}`),
+  latestBatteryDays: batteryDays('DESC', `takenAtMs < ${DAY_START}`),
 };
