@@ -27,6 +27,7 @@ export function localFormat(options) {
 export const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
 
 export const formatClock = localFormat({ timeStyle: 'short' });
+export const formatWeekday = localFormat({ weekday: 'short' });
 export const formatDayAndMonth = localFormat(DAY_AND_MONTH);
 export const formatWeekdayAndDate = localFormat({
   ...DAY_AND_MONTH,
@@ -34,13 +35,16 @@ export const formatWeekdayAndDate = localFormat({
 });
 export const formatDate = localFormat({ ...DAY_AND_MONTH, year: 'numeric' });
 
+export const calendarDaysBetween = (fromMs, toMs) =>
+  Math.round(
+    (dayjs(toMs).startOf('day') - dayjs(fromMs).startOf('day')) / DAY_MS,
+  );
+
 const NEARBY_DAYS = { [-1]: 'yesterday ', 0: '', 1: 'tomorrow ' };
 
 /** "14:02" today; any other day is named: "yesterday 14:02", "Mon 4 Jan 14:02". */
 export function formatMoment(ms, nowMs) {
-  const days = Math.round(
-    (dayjs(ms).startOf('day') - dayjs(nowMs).startOf('day')) / DAY_MS,
-  );
+  const days = calendarDaysBetween(nowMs, ms);
   const formatDay = Math.abs(days) < 180 ? formatWeekdayAndDate : formatDate;
   return (NEARBY_DAYS[days] ?? `${formatDay(ms)} `) + formatClock(ms);
 }

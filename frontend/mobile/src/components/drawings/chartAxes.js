@@ -6,11 +6,11 @@ import {
   DAY_MS,
   formatClock,
   formatDayAndMonth,
+  formatWeekday,
   formatWeekdayAndDate,
   localFormat,
 } from '@/utils/time';
 
-const formatWeekday = localFormat({ weekday: 'short' });
 const formatShortMonth = localFormat({ month: 'short' });
 const formatYear = localFormat({ year: 'numeric' });
 const formatMonthAndYear = ms =>

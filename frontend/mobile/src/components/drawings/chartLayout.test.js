@@ -36,6 +36,25 @@ test('a line breaks at each gap, and only a short gap is bridged', () => {
   expect(line.bridges).toEqual([[line.runs[0][2], line.runs[1][0]]]);
 });
 
+test('a line leads to the edge on its way to a point beyond it, and spans stay within the plot', () => {
+  const { lines, spans, plot, scaleY } = layOut({
+    series: [{ ...seriesAt([50], 40), before: { x: -150, y: 80 } }],
+    domainY: [0, 100],
+    spans: [
+      { fromX: 60, toX: 60, icons: ['steering'] },
+      { fromX: -150, toX: 50, icons: ['steering'] },
+    ],
+  });
+  expect(lines[0].bridges[0][1]).toMatchObject({
+    left: plot.left,
+    top: scaleY(50),
+  });
+  expect(spans).toMatchObject([
+    { left: plot.left, icons: ['steering'] },
+    { width: 2, icons: [] },
+  ]);
+});
+
 test('the y axis has round steps around the values and the reference', () => {
   const labelsOf = chart => layOut(chart).yTicks.map(({ label }) => label);
   expect(labelsOf({ series: [seriesAt([0])] })).toEqual([

@@ -4,14 +4,14 @@ import { formatPercent } from '@/models/history/historyWords';
 import { durationOf } from '@/models/history/spans';
 import { geofenceAt, isApproximate } from '@/models/ledger/charging/session';
 import { describeRoute } from '@/models/ledger/trips/tripPlaces';
-import { formatKwh } from '@/utils/energy';
+import { formatEnergy } from '@/screens/Charging/chargingWords';
 import { capitalize, formatNumber, joined } from '@/utils/text';
 import {
   DAY_MS,
   formatClock,
   formatDuration,
   formatRoughDuration,
-  localFormat,
+  formatWeekday,
 } from '@/utils/time';
 import { formatDistance } from '@/utils/units';
 
@@ -22,7 +22,6 @@ export const EVENT_KINDS = {
   unseen: { label: 'Not seen', icon: 'dots-horizontal' },
 };
 
-const formatWeekday = localFormat({ weekday: 'short' });
 const inOneLine = parts => capitalize(parts.filter(Boolean).join(' · '));
 
 /** "63 → 80%", or as much of that as is known. */
@@ -59,14 +58,12 @@ function describeDistance(trips, units) {
   return formatDistance(km, units, km < 10 ? 1 : 0);
 }
 
-function describeEnergy(sessions) {
-  const kwh = sum(sessions, session => session.kwh);
-  const unsure = sessions.filter(isApproximate);
-  if (unsure.some(({ basis }) => basis !== 'partial')) {
-    return `about ${formatNumber(kwh)} kWh`;
-  }
-  return (unsure.length > 0 ? 'at least ' : '') + formatKwh(kwh);
-}
+/** A sum is only as sure as the least sure of its sessions. */
+const describeEnergy = sessions =>
+  formatEnergy({
+    ...(sessions.find(isApproximate) ?? sessions[0]),
+    kwh: sum(sessions, session => session.kwh),
+  });
 
 function describeCharger({ stationName, placedBy, fastCharger }) {
   const place = stationName ?? (fastCharger && 'a fast charger');

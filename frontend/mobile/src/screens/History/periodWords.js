@@ -5,6 +5,7 @@ import { isApproximate } from '@/models/ledger/charging/session';
 import { shareIn } from '@/models/ledger/trips/origin';
 import { capitalize, formatNumber } from '@/utils/text';
 import {
+  calendarDaysBetween,
   DAY_MS,
   formatDate,
   formatDayAndMonth,
@@ -20,9 +21,7 @@ const formatLongDay = localFormat({
 });
 
 function nameDay(ms, nowMs, format) {
-  const daysAgo = Math.round(
-    (dayjs(nowMs).startOf('day') - dayjs(ms).startOf('day')) / DAY_MS,
-  );
+  const daysAgo = calendarDaysBetween(ms, nowMs);
   return (
     ['today', 'yesterday'][daysAgo] ?? (daysAgo < 180 ? format : formatDate)(ms)
   );

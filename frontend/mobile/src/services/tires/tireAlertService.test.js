@@ -1,3 +1,4 @@
+import { clock } from '@/device/clock';
 import { perWheel, WHEELS } from '@/models/status/reading';
 import { seededRandom } from '@/utils/random';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
@@ -181,6 +182,15 @@ describe('low pressure', () => {
       expect(await open()).toEqual([]);
     },
   );
+
+  test('is raised once after the clock was set back behind an earlier alert', async () => {
+    await read([33, 42]);
+    jest.spyOn(clock, 'now').mockImplementation(() => nowMs);
+    await read([33], { everyMs: -5 * DAY_MS });
+    await read([33, 33], { everyMs: HOUR_MS });
+    expect(names(await open())).toEqual(['fl low']);
+    expect(notifications.shown).toHaveLength(2);
+  });
 
   test('a tire hovering at the line is one episode', async () => {
     await read([37.7, 38.1, 37.7, 38.4, 37.7, { fl: null }]);
