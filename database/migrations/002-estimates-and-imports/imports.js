@@ -7,7 +7,7 @@ export default [
     firstAtMs INTEGER,
     lastAtMs INTEGER,
     replacedReading TEXT,
-    billIds TEXT NOT NULL
+    billFingerprints TEXT NOT NULL
   )`,
   `CREATE TABLE last_import_page (
     vehicleId TEXT NOT NULL,

@@ -88,7 +88,7 @@ const BY_NAME = [
       fc.array(fc.record({ atS: between(0, 30), speedKmh: between(0, 100) })),
     ),
   ],
-  [/\.billIds$/, json(fc.array(text))],
+  [/\.billFingerprints$/, json(fc.array(text))],
   [/\.snapshotTimes$/, json(fc.array(time))],
   [
     /\.points$/,

@@ -102,7 +102,7 @@ export async function givenHistory() {
       importedAtMs: atMs,
       addedCar: false,
       snapshotCount: 0,
-      billIds: [],
+      billFingerprints: [],
     }),
     ...lastImportRepository.addSnapshots(vehicleId, []),
     tripRouteRepository.save({

@@ -54,3 +54,13 @@ export const billsOf = (fees, currency) =>
     .sort((a, b) => a.startAtMs - b.startAtMs);
 
 export const holdsBills = ({ layout }) => layout.format === 'bills';
+
+/** Text that tells a stored bill from every other, and from itself once the owner has edited it. */
+export const fingerprintOf = bill =>
+  [
+    bill.id,
+    bill.costMinor,
+    bill.currency,
+    bill.stationName,
+    bill.edited,
+  ].join();

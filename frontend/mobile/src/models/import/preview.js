@@ -2,7 +2,11 @@ import { extent, sum } from 'd3-array';
 import { holdsBills } from './bills';
 import { choicesFor, LEFT_OUT } from './cars';
 import { joinBadRows, noBadRows } from './csv/badRows';
+import { isPartOfSet } from './formats/tessie';
 import { daysOf } from './writtenDays';
+
+const isWholeLog = ({ layout }) =>
+  ['teslaFi', 'tessie'].includes(layout.format);
 
 function describeCar(car, { cars, vehicles }, dateOrder) {
   // Until the order is chosen, every row fits both.
@@ -16,19 +20,8 @@ function describeCar(car, { cars, vehicles }, dateOrder) {
     daysMs: isDated ? extent(days, ({ dayMs }) => dayMs) : null,
     readingCount: countRows(source => !holdsBills(source)),
     feeCount: countRows(holdsBills),
-    lacksSetFiles: lacksSetFiles(car.sources),
+    lacksSetFiles: !car.sources.some(isWholeLog) && isPartOfSet(car.sources),
   };
-}
-
-/** Trips and charges need a set's charging and driving files in the same import. */
-function lacksSetFiles(sources) {
-  const fields = sources
-    .filter(({ layout }) => layout.format === 'tessieSet')
-    .flatMap(({ layout }) => layout.columns.map(({ field }) => field));
-  return (
-    fields.length > 0 &&
-    !(fields.includes('odometerKm') && fields.includes('chargingState'))
-  );
 }
 
 function skippedIn(file, dateOrder) {

@@ -19,7 +19,7 @@ export const lastImportTable = describeTable('last_import', {
     lastAtMs: column.time(),
     // The car's latest reading before the import.
     replacedReading: { ...latestReadingTable.columns.reading, required: false },
-    billIds: column.json(listOf(isText), { required: true }),
+    billFingerprints: column.json(listOf(isText), { required: true }),
   },
 });
 

@@ -1,4 +1,9 @@
-import { billsOf, feeFromRow, notAmong } from '@/models/import/bills';
+import {
+  billsOf,
+  feeFromRow,
+  fingerprintOf,
+  notAmong,
+} from '@/models/import/bills';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { chargeSessionRepository as sessions } from '@/repositories/ledger/chargeSessionRepository';
 import { billWrites } from '@/services/ledger/billService';
@@ -17,7 +22,7 @@ export async function importBills(job, vehicleId, sources) {
   await job.write(await billWrites(db, vehicleId, bills));
   const added = notAmong(known, await sessions.bills(db, vehicleId));
   return {
-    ids: added.map(({ id }) => id),
+    fingerprints: added.map(fingerprintOf),
     mistimedCount,
     unmatchedCount: notAmong(added, bills).filter(({ kwh }) => !kwh).length,
   };

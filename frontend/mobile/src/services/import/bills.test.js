@@ -1,4 +1,8 @@
-import { loadStationRanking } from '@/services/ledger/chargeLogService';
+import { ownerDatabase as db } from '@/repositories/core/database';
+import {
+  editSession,
+  loadStationRanking,
+} from '@/services/ledger/chargeLogService';
 import { givenPaidPlan, ownerScope, VIN } from '@test/fixtures';
 import { billsTable, csvOf, teslaFiTable } from '@test/imports/exportFiles';
 import {
@@ -132,4 +136,17 @@ test('undoing bills gives the session back to the car', async () => {
   await undoLastImport(() => {});
 
   expect(await firstCarsReport()).toEqual(before);
+});
+
+test('undoing keeps a bill whose cost the owner has corrected', async () => {
+  await importFiles(BILLS);
+  const { id } = await db.first('SELECT id FROM charge_session WHERE kwh = 20');
+  const values = { cost: 5, currency: 'USD' };
+  await editSession(ownerScope, id, { values, changes: values });
+
+  await undoLastImport(() => {});
+
+  expect((await firstCarsReport()).chargeSessions).toMatchObject([
+    { kwh: 20, cost: 5 },
+  ]);
 });

@@ -57,11 +57,11 @@ async function importCar(job, { vehicle, addedCar, sources }) {
       firstAtMs,
       lastAtMs,
       replacedReading,
-      billIds: bills.ids,
+      billFingerprints: bills.fingerprints,
     }),
   ]);
   return {
-    isNew: firstAtMs !== null || bills.ids.length > 0,
+    isNew: firstAtMs !== null || bills.fingerprints.length > 0,
     mistimedCount: logs.mistimedCount + bills.mistimedCount,
     conflictCount: logs.conflictCount,
     unmatchedBillCount: bills.unmatchedCount,

@@ -124,6 +124,17 @@ test('two loggers of the same hour count it once', async () => {
   expect(totals).toMatchObject({ distanceKm: 20, kwh: 30 });
 });
 
+test('a tire file beside a log adds its pressures, and hides none of the log', async () => {
+  const earlier = sampleReadings({ startMs: SAMPLE_START_MS - 10 * MINUTE_MS });
+  const { totals, latest } = await reportOfImport({
+    'tessie.csv': tessieTable(sampleReadings()),
+    'tpms_pressure_fl.csv': tessieSet(earlier)['tpms_pressure_fl.csv'],
+  });
+
+  expect(totals).toMatchObject({ distanceKm: 20, kwh: 30 });
+  expect(latest.tirePsi.fl).toBeCloseTo(42, 1);
+});
+
 test('two cars in one file become two cars, also where rows lack the VIN, and no token is kept', async () => {
   const otherVin = '5YJ3E1EA0PF731052';
   const [headings, ...own] = teslaFiTable(sampleReadings());

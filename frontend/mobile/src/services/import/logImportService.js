@@ -109,7 +109,7 @@ export async function importLogs(job, vehicleId, sources) {
     vehicleId,
   );
   const writer = createLogWriter(job, vehicleId, replacedReading);
-  const timeline = createTimeline();
+  const timeline = createTimeline(sources);
   const makers = new Map(
     sources.map(source => [source, entryMaker(source, vehicleId)]),
   );

@@ -98,6 +98,18 @@ test('so does a Tessie file with semicolons and decimal commas', async () => {
   });
 });
 
+test('pressures with a comma and three decimals are not thousands', async () => {
+  const { latest } = await reportOfImport({
+    'tires.csv':
+      'Timestamp (AEST);Rear Left Tire Pressure (Bar)\n16.05.2025 12:00;2,925',
+  });
+
+  expect(latest).toMatchObject({
+    takenAt: '2025-05-16T02:00:00.000Z',
+    tirePsi: { rl: expect.closeTo(42.4, 1) },
+  });
+});
+
 describe('dates that read both ways', () => {
   const noonMs = Date.UTC(2025, 3, 5, 12);
   const dayFirst = spelled('DD/MM/YYYY HH:mm');

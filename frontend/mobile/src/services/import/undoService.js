@@ -1,8 +1,10 @@
 import { sum } from 'd3-array';
 import { isFollowed } from '@/models/garage/following';
+import { fingerprintOf } from '@/models/import/bills';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
 import { lastImportRepository } from '@/repositories/import/lastImportRepository';
+import { chargeSessionRepository } from '@/repositories/ledger/chargeSessionRepository';
 import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
 import { billRemovalWrites } from '@/services/ledger/billService';
 import { rederiveWrites } from '@/services/ledger/rederiveService';
@@ -13,9 +15,9 @@ import { startStep } from '@/utils/progress';
 export const loadLastImport = async () =>
   Promise.all(
     (await lastImportRepository.all(db)).map(
-      async ({ billIds, replacedReading, ...part }) => ({
+      async ({ billFingerprints, replacedReading, ...part }) => ({
         ...part,
-        billCount: billIds.length,
+        billCount: billFingerprints.length,
         vehicle: await vehicleRepository.byId(db, part.vehicleId),
       }),
     ),
@@ -35,9 +37,17 @@ async function latestReadingWrites({ vehicleId, lastAtMs, replacedReading }) {
   ];
 }
 
+async function uneditedBillWrites({ vehicleId, billFingerprints }) {
+  const asImported = new Set(billFingerprints);
+  const ids = (await chargeSessionRepository.bills(db, vehicleId))
+    .filter(bill => asImported.has(fingerprintOf(bill)))
+    .map(({ id }) => id);
+  return billRemovalWrites(db, vehicleId, ids);
+}
+
 async function undoForCar(write, part) {
   const { vehicleId, firstAtMs, lastAtMs } = part;
-  await write(await billRemovalWrites(db, vehicleId, part.billIds));
+  await write(await uneditedBillWrites(part));
   if (firstAtMs !== null) {
     await write(await latestReadingWrites(part));
     await write(

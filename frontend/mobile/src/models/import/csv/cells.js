@@ -40,7 +40,7 @@ const figureIn = cell => cell.replace(MINUS_SIGN, '-').replace(PADDING, '');
 
 /** The decimal mark that a cell proves, or undefined. */
 export function decimalMarkIn(cell) {
-  const figure = figureIn(cell);
+  const figure = /[.,]/.test(cell) ? figureIn(cell.replace(/kwh/i, '')) : '';
   return Object.keys(SPELLINGS).find(
     mark =>
       figure.includes(mark) &&
@@ -49,8 +49,11 @@ export function decimalMarkIn(cell) {
   );
 }
 
-/** Null if unknown, and NaN if it is no number. `decimalMark` is the file's, and settles what the cell leaves open. */
-export function readNumber(cell, decimalMark) {
+/**
+ * Null if unknown, and NaN if it is no number. The file's `decimalMark` settles what the cell leaves open. Where no
+ * figure has shown it, as in a column of pressures such as "2,925", no thousands are grouped.
+ */
+export function readNumber(cell, decimalMark = cell.includes(',') ? ',' : '.') {
   if (!cell.includes(OTHER_MARK[decimalMark])) {
     const plain = Number(decimalMark === '.' ? cell : cell.replace(',', '.'));
     // Spaces alone also give 0.

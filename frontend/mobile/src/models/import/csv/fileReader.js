@@ -50,14 +50,16 @@ export function createFileReader(name, nowMs) {
   }
 
   function takeRow(cells, line, rowsByDay) {
+    if (layout.isResting(cells)) {
+      file.emptyRowCount += 1;
+      return;
+    }
     const time = readTime(cells, layout);
-    const isResting = layout.isResting(cells);
     firstWidth ??= cells.length;
-    if (!isResting && cells.length !== firstWidth) {
+    if (cells.length !== firstWidth) {
       checkWidth(cells, layout);
     }
-    const row =
-      !isResting && readValues(cells, layout, time, decimalMark ?? '.');
+    const row = readValues(cells, layout, time, decimalMark);
     if (!row) {
       file.emptyRowCount += 1;
       return;

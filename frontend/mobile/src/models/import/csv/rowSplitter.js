@@ -58,10 +58,13 @@ export function createRowSplitter(isHeadings) {
     const firstLine = nextLine;
     nextLine += lineCount;
     // A quoted cell may hold line breaks.
-    const breaks = cumsum(rows.length < lineCount ? rows : [], cells =>
-      countBreaks(cells.join()),
-    );
-    return { rows, lineOf: at => firstLine + at + (breaks[at - 1] ?? 0) };
+    const breaks =
+      rows.length < lineCount &&
+      cumsum(rows, cells => countBreaks(cells.join()));
+    return {
+      rows,
+      lineOf: at => firstLine + at + (breaks && at > 0 ? breaks[at - 1] : 0),
+    };
   }
 
   return function split(chunk, isLast) {

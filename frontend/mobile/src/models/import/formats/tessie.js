@@ -83,3 +83,14 @@ export function tessieLayout(find) {
     }
   );
 }
+
+/** Whether `sources` hold files of a set, but not both of the two that trips and charges need. */
+export function isPartOfSet(sources) {
+  const fields = sources
+    .filter(({ layout }) => layout.format === 'tessieSet')
+    .flatMap(({ layout }) => layout.columns.map(({ field }) => field));
+  return (
+    fields.length > 0 &&
+    !(fields.includes('odometerKm') && fields.includes('chargingState'))
+  );
+}

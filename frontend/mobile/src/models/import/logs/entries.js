@@ -70,6 +70,7 @@ export const joinedEntry = (reading, counters) => ({
   format: 'tessieSet',
   gear: reading.gear,
   chargingState: reading.chargingState,
+  energyAddedKwh: reading.energyAddedKwh,
   odometerKm: reading.odometerKm,
   counters,
   read: () => reading,

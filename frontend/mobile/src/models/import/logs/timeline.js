@@ -1,27 +1,23 @@
 import { HOUR_MS } from '@/utils/time';
+import { isPartOfSet } from '../formats/tessie';
 import { createSetJoiner } from './setJoiner';
 
 // Two loggers' clocks and counters disagree, so a second one only fills a silence of the first.
 const SILENCE_MS = HOUR_MS;
 
 const byTime = (a, b) => a.takenAtMs - b.takenAtMs;
+const merged = (some, others) => [...some, ...others].sort(byTime);
+const isOfSet = ({ format }) => format === 'tessieSet';
 
 /**
- * Puts one car's entries from any number of logs into one line. `add` takes them in any order, and `takeUntil(ms)`
+ * Puts the entries of one car's `sources` into one line. `add` takes them in any order, and `takeUntil(ms)`
  * gives those before that time, oldest first.
  */
-export function createTimeline() {
+export function createTimeline(sources) {
+  const onlyAddsToLogs = isPartOfSet(sources);
   const join = createSetJoiner();
   let waiting = [];
   let last = null;
-
-  function withSetsJoined(entries) {
-    const isPart = ({ format }) => format === 'tessieSet';
-    const joined = join(entries.filter(isPart));
-    return joined.length === 0
-      ? entries
-      : [...entries.filter(entry => !isPart(entry)), ...joined].sort(byTime);
-  }
 
   function oneLoggerAtATime(entries) {
     const taken = [];
@@ -43,7 +39,12 @@ export function createTimeline() {
       const isDue = ({ takenAtMs }) => takenAtMs < untilMs;
       const due = waiting.filter(isDue).sort(byTime);
       waiting = waiting.filter(entry => !isDue(entry));
-      return oneLoggerAtATime(withSetsJoined(due));
+      const parts = due.filter(isOfSet);
+      const wholes = due.filter(entry => !isOfSet(entry));
+      // A whole set is a logger of its own. Less of one, such as its tire files, completes the others' readings.
+      return onlyAddsToLogs
+        ? join(merged(oneLoggerAtATime(wholes), parts))
+        : oneLoggerAtATime(merged(wholes, join(parts)));
     },
   };
 }
