@@ -38,8 +38,11 @@ function tickFormat(moments, spanMs) {
 /** Epoch milliseconds, in the phone's time zone. */
 export const timeAxis = {
   ticks(fromMs, toMs, count) {
+    const days = (toMs - fromMs) / DAY_MS;
+    // Asked for fewer, d3 takes the odd days of the month, which are uneven at its end.
+    const wanted = days > 3 && days <= 8 ? days : count;
     const moments = scaleTime([fromMs, toMs], [0, 1])
-      .ticks(count)
+      .ticks(wanted)
       .map(date => dayjs(date));
     const format = tickFormat(moments, toMs - fromMs);
     return moments.map(moment => ({

@@ -2,7 +2,7 @@
 // and 'unseen'. Drives and charges are the ledger's records; readings only fill the time between them.
 import { ascending, groups, pairs, sum } from 'd3-array';
 import { isEstimate } from '@/models/ledger/trips/origin';
-import { isDriving } from '@/models/status/reading';
+import { isCharging, isDriving } from '@/models/status/reading';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 import { chargeLevelAt } from './chargeLevel';
 import {
@@ -141,6 +141,7 @@ export function timelineOf({ readings, records, untilMs, kwhPerRangeKm }) {
     .map(event => ({
       ...event,
       ...(event.kind === 'parked' && stayOf(event, readings)),
+      wasCharging: readingsDuring(event, readings).slice(0, 1).some(isCharging),
       from: chargeLevelAt(event.startAtMs, known),
       to: chargeLevelAt(event.endAtMs, known),
     }))

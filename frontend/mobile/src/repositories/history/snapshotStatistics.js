@@ -46,7 +46,7 @@ export const snapshotStatistics = {
   around: (db, vehicleId, { fromMs, toMs }) =>
     snapshotRepository.select(
       db,
-      `SELECT takenAtMs, socPct, rangeKm, odometerKm, gear, sentryOn, climateOn, lat, lng FROM snapshot
+      `SELECT takenAtMs, socPct, rangeKm, odometerKm, gear, chargingState, sentryOn, climateOn, lat, lng FROM snapshot
        WHERE vehicleId = ? AND takenAtMs
          BETWEEN COALESCE((SELECT MAX(takenAtMs) FROM snapshot WHERE vehicleId = ? AND takenAtMs < ?), 0)
          AND COALESCE((SELECT MIN(takenAtMs) FROM snapshot WHERE vehicleId = ? AND takenAtMs > ?), CAST(? AS INTEGER))

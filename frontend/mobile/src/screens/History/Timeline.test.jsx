@@ -31,13 +31,19 @@ test('a watched day reads as the owner lived it, and a drive opens its trip', as
 test('a car that is read once in days has what is known of each gap', async () => {
   await readAt(at('14:00', 5), 78);
   await readAt(at('07:00', 3), 80, { odometerKm: 12_104 });
-  await readAt(at('09:00', 1), 79, { odometerKm: 12_104 });
+  await readAt(at('09:00', 1), 79, {
+    odometerKm: 12_104,
+    chargingState: 'Starting',
+  });
   const user = await openApp('history');
   await expectRow(
     /^Drove 104 km and charged, 78 → 80%, About [\d.]+ kWh, Not seen for 41 h · 14:00 to Wed 07:00$/,
   );
   await expectRow('Parked, 80 → 79%, 07:00 to Fri 09:00 · 2 days');
   expect(screen.getByText('Mon 15 Jun to Wed 17 Jun')).toBeVisible();
+  await expectRow(
+    'Not seen for 37 h, from 79%, Since 09:00 · last seen charging',
+  );
   expect(screen.getByText('Yesterday to today')).toBeVisible();
 
   await user.press(screen.getByRole('radio', { name: 'Day' }));

@@ -22,6 +22,8 @@ export const EVENT_KINDS = {
   unseen: { label: 'Not seen', icon: 'dots-horizontal' },
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const inOneLine = parts => capitalize(parts.filter(Boolean).join(' · '));
 
 /** "63 → 80%", or as much of that as is known. */
@@ -104,7 +106,7 @@ const WORDS = {
   },
   unseen(event, { units, nowMs }) {
     const { trips, sessions, startAtMs, endAtMs } = event;
-    const notSeen = `Not seen for ${formatRoughDuration(durationOf(event))}`;
+    const notSeen = `Not seen for ${formatRoughDuration(durationOf(event)).replace(' ', NO_BREAK_SPACE)}`;
     const deeds = [
       trips.length > 0 && `drove ${describeDistance(trips, units)}`,
       sessions.length > 0 && 'charged',
@@ -114,7 +116,10 @@ const WORDS = {
         ? `since ${formatClock(startAtMs)}`
         : describeTimes(event);
     return deeds.length === 0
-      ? { title: notSeen, notes: [[times]] }
+      ? {
+          title: notSeen,
+          notes: [[times, event.wasCharging && 'last seen charging']],
+        }
       : {
           icon: EVENT_KINDS[trips.length > 0 ? 'drive' : 'charge'].icon,
           title: capitalize(joined(deeds)),
