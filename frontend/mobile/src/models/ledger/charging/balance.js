@@ -92,11 +92,6 @@ function judge(balance, stretch) {
   return null;
 }
 
-const hasRoomForAnother = (anchor, seen) =>
-  (anchor.charging && seen.pluggedIn && moved(anchor, seen)) ||
-  seen.atMs - anchor.atMs >
-    ROOM_FOR_ANOTHER_MS[seen.charging ? 'running' : 'over'];
-
 const isWatched = (anchor, seen) =>
   seen.atMs - anchor.atMs <= WATCHED.withinMs ||
   (seen.countKwh !== null && seen.countKwh === anchor.countKwh);
@@ -114,7 +109,10 @@ export function closeStretch(balance, seen, stretch) {
     return null;
   }
   stretch.creditedKm = creditedKm;
-  stretch.isBesideCharge = creditedKm > 0 && hasRoomForAnother(anchor, seen);
+  stretch.isBesideCharge =
+    creditedKm > 0 &&
+    seen.atMs - anchor.atMs >
+      ROOM_FOR_ANOTHER_MS[seen.charging ? 'running' : 'over'];
   if (!moved(anchor, seen) && !seen.charging) {
     const lostKm = recoverableKm - unexplainedKm(balance, stretch);
     balance.recoverableKm = Math.max(seen.heldBackKm, lostKm);
