@@ -6,6 +6,7 @@ const SCREENS = {
   light: [
     'welcome',
     'cockpit',
+    'home-form',
     'tires',
     'history',
     'snapshots',
@@ -26,6 +27,7 @@ const SCREENS = {
     'connect',
     'cockpit',
     'requests',
+    'position',
     'wrap',
     'battery',
     'new-range',

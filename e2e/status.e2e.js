@@ -36,7 +36,7 @@ test('acceptance check 1: Sleeping car', async ({ page, standIn }) => {
   await reopenWhileAsleep(page, standIn);
 
   await expect(page.getByLabel('Range 188 mi')).toBeVisible();
-  await expect(page.getByText(/^as of .*\d:\d\d\s[AP]M · /)).toBeVisible();
+  await expect(page.getByText(/ · as of .*\d:\d\d\s[AP]M$/)).toBeVisible();
   expect(await standIn.kinds()).toEqual(['state']);
 });
 

@@ -1,6 +1,6 @@
 import {
-  addVehicles,
   chooseVehicle,
+  connectVehicles,
   loadGarage,
   loadOwnVehicles,
   removeVehicle,
@@ -32,15 +32,7 @@ export const useScope = () => useGarage().scope;
 
 export const useChooseVehicle = () => useAction(chooseVehicle);
 export const useStopFollowing = () => useAction(stopFollowing);
-
-/** The action that follows cars, with the options of `addVehicles`, and shows the first. */
-export const useAddVehicles = () =>
-  useAction(async (cars, options) => {
-    await addVehicles(cars, options);
-    if (cars.length > 0) {
-      await chooseVehicle(cars[0]);
-    }
-  });
+export const useConnectVehicles = () => useAction(connectVehicles);
 
 /** One of the owner's cars, also while the demo shows. The query's data is null if there is no such car. */
 export function useOwnVehicle(id) {

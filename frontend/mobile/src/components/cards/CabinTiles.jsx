@@ -7,7 +7,8 @@ import { formatTemperature } from '@/utils/units';
 const either = (value, yes, no) =>
   value === null ? 'Unknown' : value ? yes : no;
 
-export default function CabinTiles({ reading, units, nowMs }) {
+/** A cabin's temperature soon changes, so it is marked once the reading is `old`. */
+export default function CabinTiles({ reading, old, units, nowMs }) {
   const { colors } = useTheme();
   const { cabinC, locked, sentryOn } = reading;
   const note = field => carriedNote(reading, field, nowMs);
@@ -16,9 +17,10 @@ export default function CabinTiles({ reading, units, nowMs }) {
     <TileRow>
       <StatTile
         icon="thermometer"
-        label="Cabin"
+        label={old ? 'Cabin then' : 'Cabin'}
         value={cabinC === null ? 'Unknown' : formatTemperature(cabinC, units)}
         note={note('cabinC')}
+        minWidth={98}
       />
       <StatTile
         icon={locked === false ? 'lock-open-variant-outline' : 'lock-outline'}
@@ -32,6 +34,7 @@ export default function CabinTiles({ reading, units, nowMs }) {
         label="Sentry"
         value={either(sentryOn, 'On', 'Off')}
         note={note('sentryOn')}
+        minWidth={80}
       />
     </TileRow>
   );

@@ -55,7 +55,13 @@ export default function StatTile({
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   content: { gap: 2, padding: PADDING },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  // It may run into the padding before it wraps.
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    marginRight: 2 - PADDING,
+  },
   labelText: { flexShrink: 1 },
   value: { fontSize: 18 },
 });

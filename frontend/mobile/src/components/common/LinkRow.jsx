@@ -3,12 +3,13 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import Caption from './Caption';
 
-/** A row of a menu. `trailing` replaces the chevron. */
+/** A row of a menu. `trailing` replaces the chevron, and children go beneath. */
 export default function LinkRow({
   icon,
   title,
   description,
   trailing,
+  children,
   ...rest
 }) {
   const { colors } = useTheme();
@@ -30,6 +31,7 @@ export default function LinkRow({
           />
         )}
       </View>
+      {children}
     </Panel>
   );
 }

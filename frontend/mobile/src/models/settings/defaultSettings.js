@@ -14,6 +14,8 @@ export function defaultSettings(locale) {
     demoVehicleId: null,
     // The owner chose to use the toolkit and the HUD before connecting a car.
     withoutCar: false,
+    // What Cockpit has yet to offer after the first car is connected: 'home', then 'history'.
+    firstSteps: null,
     // Silent notices when a car is awake or its charge should be done.
     statusNotices: false,
   };

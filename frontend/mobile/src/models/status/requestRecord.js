@@ -1,7 +1,5 @@
 import { sum } from 'd3-array';
-import { capitalize, countOf } from '@/utils/text';
 import { MINUTE_MS } from '@/utils/time';
-import { API_ERRORS } from './apiErrors';
 
 export const RECORD_DAYS = 7;
 // As often as the system lets the background check run. Every time zone's midnight starts a slot.
@@ -42,28 +40,3 @@ export function summarizeSpan(slots, fromMs, toMs) {
     refusedWakes: sum(within, slot => slot.refusedWakes),
   };
 }
-
-export const countOrNone = (count, noun) =>
-  count === 0 ? `No ${noun}s` : countOf(count, noun);
-
-const KINDS = { state: 'State check', data: 'Reading', wake: 'Wake' };
-const CAUSES = {
-  opening: 'you opened the app',
-  open: 'the app was open',
-  refresh: 'you tapped Refresh',
-  wake: 'you confirmed a wake',
-  background: 'background refresh',
-};
-const RESULTS = {
-  read: 'Received',
-  unanswered: 'No answer',
-  // The faults' own title, "Offline", would read as the car's state here.
-  unreachable: 'No connection',
-  outage: 'Service fault',
-};
-
-export const describeRequest = ({ kind, cause, result }) => ({
-  kind: KINDS[kind],
-  cause: CAUSES[cause],
-  result: RESULTS[result] ?? API_ERRORS[result]?.title ?? capitalize(result),
-});

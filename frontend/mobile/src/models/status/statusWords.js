@@ -1,6 +1,5 @@
 import { capitalize, formatNumber, joined } from '@/utils/text';
 import { formatMoment, MINUTE_MS } from '@/utils/time';
-import { formatDistance } from '@/utils/units';
 import { activitiesOf, isCharging, isDriving } from './reading';
 import { CHECK_EVERY_MS, readPolicy } from './readPolicy';
 
@@ -31,23 +30,21 @@ export function describeCharge(reading, nowMs) {
   return `Charging${power}${goal}`;
 }
 
-// Well beyond what the read policy leaves between readings of each.
-const DRIVE_GOES_ON_MS = 5 * MINUTE_MS;
-const CHARGE_GOES_ON_MS = 30 * MINUTE_MS;
-
-/** `describeCharge`, which does not pass off as current a drive or charge that may be over. */
-export function describeChargeNow({ reading, state, nowMs }) {
-  const goesOnMs = isDriving(reading) ? DRIVE_GOES_ON_MS : CHARGE_GOES_ON_MS;
+/** `describeCharge`, which does not pass off as current a drive or charge that may be over, or anything in doubt. */
+export function describeChargeNow({ reading, state, freshness, nowMs }) {
   const mayBeOver =
     (isDriving(reading) || isCharging(reading)) &&
-    (state?.restedAtMs > reading.takenAtMs ||
-      nowMs - reading.takenAtMs > goesOnMs);
-  return describeCharge(reading, nowMs) + (mayBeOver ? ' when last read' : '');
+    (freshness !== 'fresh' || state?.restedAtMs > reading.takenAtMs);
+  return mayBeOver || freshness === 'doubtful'
+    ? `${describeCharge({ ...reading, minutesToLimit: null }, nowMs)} when last read`
+    : describeCharge(reading, nowMs);
 }
 
 /** "Driver door and trunk open". */
 export const describeOpenings = ({ openings }) =>
   openings?.length ? `${capitalize(joined(openings))} open` : null;
+
+export const isResting = state => state !== null && state.carState !== 'online';
 
 const STATE_HOLDS_MS = 3 * CHECK_EVERY_MS;
 
@@ -55,89 +52,51 @@ const STATE_HOLDS_MS = 3 * CHECK_EVERY_MS;
 export const isOutdated = ({ vehicle, state, nowMs }) =>
   !vehicle.isDemo && nowMs - state?.checkedAtMs > STATE_HOLDS_MS;
 
+// Driving and charging are plain from the headline.
 const AWAKE_BECAUSE = {
-  driving: 'it is being driven',
   occupied: 'someone is inside',
-  fastCharging: 'it is fast charging',
-  charging: 'it is charging',
   climate: 'the climate is on',
-  updating: 'it is getting an update',
+  updating: 'it installs an update',
   sentry: 'Sentry is on',
 };
 
-function whyAwake({ vehicle, reading, state, pace, nowMs }) {
+const isAwake = ({ vehicle, state, nowMs }) =>
+  state?.carState === 'online' && !isOutdated({ vehicle, state, nowMs });
+
+/** Why a parked car is not asleep, or null if it is or there is no telling. */
+export function describeWakefulness(status) {
+  const { reading, state, pace } = status;
   const sleptSince =
     state?.restedAtMs > (pace?.askedAtMs ?? reading?.takenAtMs);
-  const awake =
-    state?.carState === 'online' && !isOutdated({ vehicle, state, nowMs });
-  if (!reading || !awake || sleptSince) {
+  if (!reading || !isAwake(status) || sleptSince || isDriving(reading)) {
     return null;
   }
-  const activities = isDriving(reading) ? ['driving'] : activitiesOf(reading);
-  return activities.length
-    ? `Probably awake because ${joined(activities.map(activity => AWAKE_BECAUSE[activity]))}.`
-    : null;
+  if (pace?.reason === 'idle') {
+    return 'Awake now. The app is letting it fall asleep.';
+  }
+  const reasons = activitiesOf(reading).flatMap(
+    activity => AWAKE_BECAUSE[activity] ?? [],
+  );
+  return reasons.length ? `It stays awake while ${joined(reasons)}.` : null;
 }
 
-const WAITING_BECAUSE = {
-  idle: next =>
-    `Holding back so the car can sleep. Next reading ${next}, if it is still awake.`,
+const didNotArrive = next =>
+  `The last reading did not arrive. The app tries again by ${next}, or tap Refresh.`;
+
+const DELAYS = {
   settling: next =>
-    `Holding back until ${next}: this car can show online in its sleep, and a reading would wake it. Refresh reads it now.`,
-  failed: next =>
-    `The last reading did not arrive. Next try ${next}, or tap Refresh.`,
+    `This model can show online in its sleep, so the app waits until ${next} to be sure. Refresh reads it now, and may wake it.`,
+  failed: didNotArrive,
+  outOfReach: didNotArrive,
 };
 
-function whyNoReading({ vehicle, state, pace, canAsk, nowMs }) {
-  const { read, readAtMs, reason } = readPolicy({
+/** Why an online car has no new reading when the owner would expect one, or null. */
+export function describeDelay({ vehicle, state, pace, nowMs }) {
+  const { readAtMs, reason } = readPolicy({
     vin: vehicle.id,
     state,
     pace,
     nowMs,
   });
-  return read || !canAsk
-    ? null
-    : WAITING_BECAUSE[reason]?.(formatMoment(readAtMs, nowMs));
+  return DELAYS[reason]?.(formatMoment(readAtMs, nowMs)) ?? null;
 }
-
-const MIN_DRIVEN_KM = 0.5;
-
-function changesSinceOpening({ readingOnOpen: before, reading: after, units }) {
-  if (!before || !after) {
-    return null;
-  }
-  const changed = field =>
-    before[field] !== null && after[field] !== before[field];
-  const drivenKm = after.odometerKm - before.odometerKm;
-  const changes = [
-    changed('odometerKm') &&
-      drivenKm >= MIN_DRIVEN_KM &&
-      `driven ${formatDistance(drivenKm, units, drivenKm < 10 ? 1 : 0)}`,
-    changed('socPct') &&
-      `charge ${after.socPct > before.socPct ? 'up' : 'down'} from ${before.socPct}% to ${after.socPct}%`,
-    changed('chargingState') &&
-      isCharging(before) !== isCharging(after) &&
-      (isCharging(after) ? 'charging started' : 'charging ended'),
-    changed('locked') && (after.locked ? 'now locked' : 'now unlocked'),
-    changed('sentryOn') && `Sentry turned ${after.sentryOn ? 'on' : 'off'}`,
-  ].filter(Boolean);
-  return changes.length ? `Since your last look: ${changes.join(', ')}.` : null;
-}
-
-const heldBackCharge = ({ reading }) =>
-  reading?.usableSocPct !== null && reading?.shownSocPct > reading?.usableSocPct
-    ? `The car shows ${reading.shownSocPct}%. The rest becomes usable as the battery warms.`
-    : null;
-
-const INSIGHTS = [
-  { icon: 'eye-outline', tell: whyAwake },
-  { icon: 'sleep', tell: whyNoReading },
-  { icon: 'compare-horizontal', tell: changesSinceOpening },
-  { icon: 'snowflake', tell: heldBackCharge },
-];
-
-/** What an owner would ask next, as `{icon, text}`, from `{vehicle, reading, state, pace, readingOnOpen, canAsk, units, nowMs}`. */
-export const insightsFrom = facts =>
-  INSIGHTS.map(({ icon, tell }) => ({ icon, text: tell(facts) })).filter(
-    ({ text }) => text,
-  );

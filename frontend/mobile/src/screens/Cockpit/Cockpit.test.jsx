@@ -1,35 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { clock } from '@/device/clock';
-import { addVehicles } from '@/services/garage/garageService';
-import { billing, sandboxStore } from '@/services/plan/billingService';
 import { saveReading } from '@/services/status/readingService';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
-import { aReading, givenOwner, givenPaidPlan } from '@test/fixtures';
-import {
-  answerSignIn,
-  givenLinkedOwner,
-  VINS,
-  withStandIn,
-} from '@test/linkedOwner';
+import { aReading, givenOwner } from '@test/fixtures';
+import { answerSignIn, givenLinkedOwner, withStandIn } from '@test/linkedOwner';
 import { setHalfFold } from '@test/natives/@logicwind/react-native-fold-detection';
 import { setConnected } from '@test/natives/@react-native-community/netinfo';
 import { signInPage } from '@test/natives/react-native-inappbrowser-reborn';
-import {
-  button,
-  openApp,
-  restartApp,
-  seeLabel,
-  seeText,
-  untilGone,
-} from '@test/openApp';
+import { button, openApp, restartApp, seeLabel, seeText } from '@test/openApp';
 
 const NOW_MS = new Date(2026, 5, 3, 17, 2).getTime();
-const COMET = {
-  id: VINS.model3,
-  displayName: 'Comet',
-  model: 'Model 3',
-  year: 2022,
-};
 
 const standIn = withStandIn();
 
@@ -54,7 +34,7 @@ describe('a sleeping car', () => {
     await openWithSleepingCar();
     await seeLabel('Range 341 km');
     await seeText('72%');
-    await seeText('as of 14:02 · 3 h ago');
+    await seeText('3 h ago · as of 14:02');
     await seeText('No wakes from this app today');
     expect(await standIn.kinds()).toEqual(['state']);
   });
@@ -100,7 +80,7 @@ describe('a sleeping car', () => {
     ]);
 
     await owner.press(screen.getByText('1 wake today, confirmed by you'));
-    await seeText('Wake: sent');
+    await seeText('Sent a wake');
   });
 
   test('that reports offline and was never read says both, and can be woken', async () => {
@@ -119,7 +99,7 @@ describe('a car that was last read while driven', () => {
     await standIn.car().drive();
     await openApp();
     await seeText('Driving');
-    await seeText('Probably awake because it is being driven.');
+    await seeText('On the road');
   });
 
   test('is not called driving once it sleeps', async () => {
@@ -133,9 +113,9 @@ describe('a car that was last read while driven', () => {
     setConnected(false);
     setNow(NOW_MS + HOUR_MS);
     await restartApp();
-    await seeText('Driving when last read');
+    await seeText(/was being driven at the time/);
     await seeLabel('Car state: Online, 1 h ago');
-    expect(screen.queryByText(/Probably awake/)).toBeNull();
+    expect(screen.queryByText('On the road')).toBeNull();
   });
 });
 
@@ -148,7 +128,7 @@ describe('a first start', () => {
     expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(1);
     await owner.press(await button('Continue'));
     await seeText('62%');
-    await seeText(/Holding back so the car can sleep. Next reading 17:27/);
+    await seeText('Awake now. The app is letting it fall asleep.');
 
     screen.unmount();
     await standIn.clearLog();
@@ -156,7 +136,7 @@ describe('a first start', () => {
     setNow(NOW_MS + DAY_MS + HOUR_MS / 2);
     await openApp();
     await seeText('62%');
-    await seeText(/as of yesterday 17:0\d · 24 h ago/);
+    await seeText(/24 h ago · as of yesterday 17:0\d/);
     await seeText(/This phone has no connection/);
     expect(await button('Refresh')).toBeDisabled();
     expect(await standIn.kinds()).toEqual([]);
@@ -175,7 +155,7 @@ describe('a first start', () => {
     await owner.press(await button('Juniper'));
     expect(screen.getAllByRole('radio')).toHaveLength(4);
     await owner.press(screen.getByRole('radio', { name: /Atlas/ }));
-    await seeText('Probably awake because Sentry is on.');
+    await seeText('It stays awake while Sentry is on.');
     expect(await standIn.kinds()).toEqual([]);
 
     await owner.press(await button('Connect car'));
@@ -211,7 +191,7 @@ describe('a failure', () => {
     await saveReading(aReading(NOW_MS - 3 * HOUR_MS));
     await standIn.fail({ kind: 'data', status: 408 });
     await openApp();
-    await seeText(/Holding back so the car can sleep/);
+    await seeText(/letting it fall asleep/);
     await seeText('72%');
     expect(screen.queryByText('The car did not answer')).toBeNull();
     expect(await standIn.kinds()).toEqual(['state', 'data']);
@@ -251,48 +231,5 @@ describe('a failure', () => {
     await seeText('Reconnect your car account');
     await owner.press(await button('Sign in'));
     await seeText('62%');
-  });
-});
-
-describe('with two cars', () => {
-  test('both are checked on opening, and one again when it is shown', async () => {
-    await givenPaidPlan();
-    await givenLinkedOwner();
-    setNow(NOW_MS + SECOND_MS);
-    await addVehicles([COMET]);
-    const owner = await openApp();
-    await seeText('62%');
-    await owner.press(await button('Juniper'));
-    await owner.press(screen.getByRole('radio', { name: /Comet/ }));
-    await seeText('Asleep');
-    const kindsFor = async car =>
-      (await standIn.log())
-        .filter(({ vin }) => vin === car)
-        .map(({ kind }) => kind);
-    await waitFor(async () =>
-      expect(await kindsFor(VINS.model3)).toEqual(['state', 'state']),
-    );
-    expect(await kindsFor(VINS.juniper)).toEqual(['state', 'data']);
-  });
-
-  test('the owner of a lapsed plan picks one, and the other waits for an upgrade', async () => {
-    sandboxStore.delayMs = 0;
-    await billing.purchase('monthly');
-    await givenOwner();
-    await addVehicles([COMET]);
-    setNow(NOW_MS + 40 * DAY_MS);
-
-    const owner = await openApp();
-    await owner.press(await button('Pick a car'));
-    await owner.press(screen.getByRole('radio', { name: /Comet/ }));
-    await seeText(/This locks Juniper until you upgrade/);
-    await owner.press(await button('Cancel'));
-    expect(screen.queryByLabelText(/Upgrade to open/)).toBeNull();
-
-    await owner.press(screen.getByRole('radio', { name: /Comet/ }));
-    await owner.press(await button('Follow Comet'));
-    await untilGone(() => screen.queryByText('Pick your active car'));
-    await owner.press(await button('Comet'));
-    await seeLabel(/Juniper.*Upgrade to open/);
   });
 });

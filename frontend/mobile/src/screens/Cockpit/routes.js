@@ -9,7 +9,19 @@ export default [
   {
     name: 'Requests',
     path: 'requests',
-    title: 'Requests',
-    load: () => import('./Requests'),
+    title: 'Sleep and requests',
+    load: () => import('./requests/Requests'),
+  },
+  {
+    name: 'CarPosition',
+    path: 'position',
+    title: 'Find the car',
+    load: () => import('./CarPosition'),
+  },
+  {
+    name: 'HomeForm',
+    path: 'home-form',
+    title: 'Home',
+    load: () => import('./firstSteps/HomeForm'),
   },
 ];

@@ -9,7 +9,7 @@ import FailureNotice from '@/components/common/FailureNotice';
 import Spinner from '@/components/common/Spinner';
 import UpgradePrompt from '@/components/common/UpgradePrompt';
 import { useDemo } from '@/hooks/demo';
-import { useAddVehicles, useGarage } from '@/hooks/garage';
+import { useConnectVehicles, useGarage } from '@/hooks/garage';
 import { openTabs } from './openTabs';
 import useAddQuestions from './useAddQuestions';
 import useCarPicker from './useCarPicker';
@@ -21,7 +21,7 @@ export default function CarPicker() {
   const { listing, cars, offered, picked, hasRoomFor, toggle, ...effects } =
     useCarPicker();
   const { question, askAbout } = useAddQuestions();
-  const adding = useAddVehicles();
+  const adding = useConnectVehicles();
   const [askingToClear, setAskingToClear] = useState(false);
   const finish = () => openTabs(navigation);
 

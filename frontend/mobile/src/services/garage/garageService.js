@@ -118,6 +118,18 @@ export const addVehicles = (cars, { replacing, importedAs = {} } = {}) =>
     ];
   });
 
+/** `addVehicles`, after which the first of the cars is shown. A first connection starts Cockpit's first steps. */
+export async function connectVehicles(cars, options) {
+  const isFirst = !(await loadOwnVehicles()).some(isFollowed);
+  await addVehicles(cars, options);
+  if (cars.length > 0) {
+    await chooseVehicle(cars[0]);
+  }
+  if (isFirst) {
+    await saveSettings({ firstSteps: 'home' });
+  }
+}
+
 /** Changes some of a car's fields, such as `displayName` or `wrapId`. */
 export const updateVehicle = ({ id, isDemo, ...changes }) =>
   databaseFor({ isDemo }).commit(async db => [

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import CarRow from '@/components/cards/CarRow';
 import ActionButton from '@/components/common/ActionButton';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureNotice from '@/components/common/FailureNotice';
@@ -9,8 +7,9 @@ import Sheet from '@/components/common/Sheet';
 import { useChooseVehicle, useGarage } from '@/hooks/garage';
 import { isFollowed } from '@/models/garage/following';
 import { joined } from '@/utils/text';
+import CarSummaryRow from './CarSummaryRow';
 
-export default function CarSwitcher({ visible, onClose }) {
+export default function CarSwitcher({ visible, nowMs, onClose }) {
   const navigation = useNavigation();
   const { vehicle, vehicles, lockedIds, pickDue } = useGarage();
   const choose = useChooseVehicle();
@@ -73,20 +72,16 @@ export default function CarSwitcher({ visible, onClose }) {
       }
     >
       {vehicles.map(car => (
-        <CarRow
+        <CarSummaryRow
           key={car.id}
           car={car}
           checked={car.id === vehicle.id && !pickDue}
-          note={isLocked(car) && 'Upgrade to open'}
+          locked={isLocked(car)}
+          nowMs={nowMs}
           onPress={() => pick(car)}
-          contentStyle={styles.row}
         />
       ))}
       <FailureNotice error={choose.error} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0, paddingVertical: 6 },
-});

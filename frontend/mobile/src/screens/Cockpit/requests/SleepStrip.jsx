@@ -1,25 +1,24 @@
-import { sum } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
-import { SLOT_MS } from '@/models/status/requestRecord';
+import { bridgeSleep, timeSeenMs } from '@/models/cockpit/sleep';
 import { formatDuration } from '@/utils/time';
 
-const LABELS = { online: 'Online', asleep: 'Asleep', unchecked: 'Not checked' };
+const LABELS = { asleep: 'Asleep', online: 'Awake', unchecked: 'Not seen' };
+const INKS = { asleep: 'secondary', online: 'primary', unchecked: 'outline' };
 
 // Height tells the three apart as well as colour does.
 function Mark({ seen, style }) {
-  const { colors } = useTheme();
-  const backgroundColor = seen === 'online' ? colors.primary : colors.outline;
+  const backgroundColor = useTheme().colors[INKS[seen]];
   return <View style={[styles[seen], { backgroundColor }, style]} />;
 }
 
-/** When the app saw the car online or asleep, from left to right. */
+/** When the app saw the car awake or asleep, from left to right. */
 export default function SleepStrip({ runs }) {
-  const summary = Object.entries(LABELS).map(([seen, label]) => {
-    const slots = sum(runs, run => (run.seen === seen ? run.slots : 0));
-    return `${label} about ${formatDuration(slots * SLOT_MS)}`;
-  });
+  const summary = Object.entries(LABELS).map(
+    ([seen, label]) =>
+      `${label} about ${formatDuration(timeSeenMs(runs, seen))}`,
+  );
 
   return (
     <View
@@ -28,7 +27,7 @@ export default function SleepStrip({ runs }) {
       aria-label={summary.join(', ')}
       style={styles.strip}
     >
-      {runs.map(({ startMs, seen, slots }) => (
+      {bridgeSleep(runs).map(({ startMs, seen, slots }) => (
         <Mark key={startMs} seen={seen} style={{ flex: slots }} />
       ))}
     </View>
@@ -37,8 +36,8 @@ export default function SleepStrip({ runs }) {
 
 export const StripScale = ({ labels }) => (
   <View aria-hidden style={styles.scale}>
-    {labels.map(label => (
-      <Caption key={label}>{label}</Caption>
+    {labels.map((label, index) => (
+      <Caption key={index}>{label}</Caption>
     ))}
   </View>
 );
@@ -57,7 +56,7 @@ export const StripLegend = () => (
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', height: 20 },
   online: { height: 20, borderRadius: 3 },
-  asleep: { height: 10, borderRadius: 2, opacity: 0.55 },
+  asleep: { height: 10, opacity: 0.45 },
   unchecked: { height: 1, opacity: 0.7 },
   scale: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
+import { isFollowed } from '@/models/garage/following';
 import { isOutdated } from '@/models/status/statusWords';
 import { formatAge } from '@/utils/time';
 
@@ -10,10 +11,18 @@ const LOOKS = {
   offline: { label: 'Offline', icon: 'access-point-off' },
 };
 const UNCHECKED = { label: 'Not checked', icon: 'help-circle-outline' };
+const UNFOLLOWED = { label: 'Not followed', icon: 'archive-outline' };
 
-export default function StatePill({ vehicle, state, nowMs }) {
+export default function StatePill({
+  vehicle,
+  state: stored,
+  isReading,
+  nowMs,
+}) {
   const { colors } = useTheme();
-  const { label, icon } = LOOKS[state?.carState] ?? UNCHECKED;
+  const state = isFollowed(vehicle) ? stored : null;
+  const { label, icon } =
+    LOOKS[state?.carState] ?? (isFollowed(vehicle) ? UNCHECKED : UNFOLLOWED);
   const age =
     isOutdated({ vehicle, state, nowMs }) &&
     formatAge(state.checkedAtMs, nowMs);
@@ -23,7 +32,7 @@ export default function StatePill({ vehicle, state, nowMs }) {
     <View
       accessible
       role="status"
-      aria-label={`Car state: ${label}${age ? `, ${age}` : ''}`}
+      aria-label={`Car state: ${label}${age ? `, ${age}` : ''}${isReading ? ', reading the car' : ''}`}
       style={[
         styles.pill,
         {
@@ -33,13 +42,17 @@ export default function StatePill({ vehicle, state, nowMs }) {
         },
       ]}
     >
-      <Icon
-        source={icon}
-        size={16}
-        color={online ? colors.primary : colors.onSurfaceVariant}
-      />
+      {isReading ? (
+        <ActivityIndicator aria-hidden size={16} color={colors.primary} />
+      ) : (
+        <Icon
+          source={icon}
+          size={16}
+          color={online ? colors.primary : colors.onSurfaceVariant}
+        />
+      )}
       <View>
-        <Text variant="labelLarge">{label}</Text>
+        <Text variant="labelLarge">{isReading ? 'Reading…' : label}</Text>
         {age && <Caption>{age}</Caption>}
       </View>
     </View>

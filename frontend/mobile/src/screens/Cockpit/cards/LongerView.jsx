@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import BatteryHealthTile from '@/components/cards/BatteryHealthTile';
 import ParkedDrainTile from '@/components/cards/ParkedDrainTile';
 import StatTile from '@/components/cards/StatTile';
-import LinkRow from '@/components/common/LinkRow';
 import TileRow from '@/components/layout/TileRow';
 import { carriedNote } from '@/models/status/latestReading';
 import { formatDistance, formatTemperature } from '@/utils/units';
+import CardLink from './CardLink';
 
 export default function LongerView({ reading, units, nowMs }) {
-  const navigation = useNavigation();
-
   return (
     <>
       <TileRow>
@@ -29,20 +26,20 @@ export default function LongerView({ reading, units, nowMs }) {
         />
       </TileRow>
       <TileRow>
-        <ParkedDrainTile />
+        <ParkedDrainTile sentryOn={reading.sentryOn} />
         <BatteryHealthTile />
       </TileRow>
-      <LinkRow
+      <CardLink
         icon="chart-line"
         title="History"
-        description="Charts and stored snapshots"
-        onPress={() => navigation.navigate('History')}
+        description="The car’s days, charts and snapshots"
+        to="History"
       />
-      <LinkRow
+      <CardLink
         icon="piggy-bank-outline"
         title="Monthly statement"
         description="What the car costs and saves"
-        onPress={() => navigation.navigate('Statement')}
+        to="Statement"
       />
     </>
   );

@@ -11,46 +11,41 @@ import RecordRow from '@/components/common/RecordRow';
 import { space } from '@/config/theme';
 import useNow from '@/hooks/common/useNow';
 import { useRequestRecord } from '@/hooks/status';
-import {
-  countOrNone,
-  describeRequest,
-  RECORD_DAYS,
-} from '@/models/status/requestRecord';
-import { countOf } from '@/utils/text';
+import { RECORD_DAYS } from '@/models/status/requestRecord';
 import { formatMoment, formatWeekdayAndDate } from '@/utils/time';
+import { describeDay, describeRequest } from './requestWords';
 import SleepStrip, { StripLegend, StripScale } from './SleepStrip';
 
 const ICONS = {
-  state: 'cloud-question-outline',
+  state: 'eye-outline',
   data: 'tray-arrow-down',
   wake: 'alarm',
 };
 const FILTERS = [
-  { value: true, label: 'All requests' },
+  { value: true, label: 'Everything' },
   { value: false, label: 'Readings and wakes' },
 ];
 
-const Day = ({ fromMs, runs, checks, readings, wakes }) => (
+const Day = ({ day }) => (
   <View>
     <View style={styles.dayWords}>
-      <Text variant="labelLarge">{formatWeekdayAndDate(fromMs)}</Text>
-      <Caption>
-        {wakes + readings + checks === 0
-          ? 'No requests'
-          : `${countOrNone(wakes, 'wake')} · ${countOf(readings, 'reading')} · ${countOf(checks, 'check')}`}
-      </Caption>
+      <Text variant="labelLarge">{formatWeekdayAndDate(day.fromMs)}</Text>
+      <Caption>{describeDay(day)} </Caption>
     </View>
-    <SleepStrip runs={runs} />
+    <SleepStrip runs={day.runs} />
   </View>
 );
 
 function RequestRow({ request, nowMs }) {
-  const { kind, cause, result } = describeRequest(request);
+  const { title, cause, problem } = describeRequest(request);
   return (
     <RecordRow
       icon={ICONS[request.kind]}
-      title={`${kind}: ${result.toLowerCase()}`}
-      notes={[`${formatMoment(request.atMs, nowMs)} · ${cause}`]}
+      title={title}
+      notes={[
+        `${formatMoment(request.atMs, nowMs)} · ${cause}`,
+        problem,
+      ].filter(Boolean)}
     />
   );
 }
@@ -73,15 +68,15 @@ export default function Requests() {
           header={
             <>
               <Caption variant="bodyMedium">
-                Everything that this app asked about the car. A state check is
-                answered by Tesla’s servers and never reaches the car. A reading
-                is taken only from a car that is online.
+                Everything that this app asked about your car. To see whether it
+                is awake, the app asks Tesla’s servers, which does not disturb
+                the car. It reads only a car that is already awake.
               </Caption>
               <Panel title={`Last ${RECORD_DAYS} days`}>
                 {days.map(day => (
-                  <Day key={day.fromMs} {...day} />
+                  <Day key={day.fromMs} day={day} />
                 ))}
-                <StripScale labels={['00:00', '12:00', '24:00']} />
+                <StripScale labels={['midnight', 'noon', 'midnight']} />
                 <StripLegend />
               </Panel>
               <ChoiceRow

@@ -5,17 +5,32 @@ import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import Notice from '@/components/common/Notice';
 import { space, TOUCH_TARGET } from '@/config/theme';
+import { useCarStatus } from '@/hooks/cockpit';
 import { useGarage } from '@/hooks/garage';
-import { describeVehicle } from '@/models/garage/vin';
+import { isFollowed } from '@/models/garage/following';
+import { describeModel, describeVehicle } from '@/models/garage/vin';
 import CarSwitcher from './CarSwitcher';
 import StatePill from './StatePill';
 
 const NAME_MIN_WIDTH = 130;
 
-export default function CarTitle({ vehicle, state, nowMs }) {
+/** " · Comet is at 54%". */
+function OtherCar({ car, nowMs }) {
+  const { reading, outlook } = useCarStatus(car, nowMs).currentData ?? {};
+  if (!reading || reading.socPct === null) {
+    return null;
+  }
+  return ` · ${car.displayName} ${outlook.freshness === 'fresh' ? 'is' : 'was'} at ${reading.socPct}%`;
+}
+
+export default function CarTitle({ vehicle, state, isReading, nowMs }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { pickDue } = useGarage();
+  const { vehicles, lockedIds, pickDue } = useGarage();
+  const other = vehicles.find(
+    car =>
+      car.id !== vehicle.id && isFollowed(car) && !lockedIds.includes(car.id),
+  );
   const [switching, setSwitching] = useState(false);
   const openSwitcher = () => setSwitching(true);
 
@@ -46,12 +61,23 @@ export default function CarTitle({ vehicle, state, nowMs }) {
               />
             </View>
             <Caption>
-              {vehicle.isDemo && 'Demo · '}
-              {describeVehicle(vehicle)}
+              {other ? (
+                <>
+                  {vehicle.isDemo ? 'Demo' : describeModel(vehicle)}
+                  <OtherCar car={other} nowMs={nowMs} />
+                </>
+              ) : (
+                describeVehicle(vehicle)
+              )}
             </Caption>
           </View>
         </TouchableRipple>
-        <StatePill vehicle={vehicle} state={state} nowMs={nowMs} />
+        <StatePill
+          vehicle={vehicle}
+          state={state}
+          isReading={isReading}
+          nowMs={nowMs}
+        />
       </View>
       {state?.carState === 'offline' && (
         <Caption>
@@ -68,7 +94,11 @@ export default function CarTitle({ vehicle, state, nowMs }) {
           </ActionButton>
         </Notice>
       )}
-      <CarSwitcher visible={switching} onClose={() => setSwitching(false)} />
+      <CarSwitcher
+        nowMs={nowMs}
+        visible={switching}
+        onClose={() => setSwitching(false)}
+      />
     </>
   );
 }

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import Panel from '@/components/cards/Panel';
+import { insightsFrom } from '@/models/cockpit/insights';
+import IconLine from '../IconLine';
+
+export default function Insights({ reading, readingOnOpen, units }) {
+  const insights = insightsFrom({ reading, readingOnOpen, units });
+  if (insights.length === 0) {
+    return null;
+  }
+  return (
+    <Panel contentStyle={styles.content}>
+      {insights.map(({ icon, text }) => (
+        <IconLine key={icon} icon={icon}>
+          {text}
+        </IconLine>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: 12 },
+});
