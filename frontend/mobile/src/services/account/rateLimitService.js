@@ -36,6 +36,18 @@ export const loadWaits = () => lock.runExclusive(readWaits);
 const addWait = wait =>
   lock.runExclusive(async () => store([...(await readWaits()), wait]));
 
+/** Leaves of a car's waits only the minute that binds every call. */
+export const forgetWaitsOf = vehicleId =>
+  lock.runExclusive(async () =>
+    store(
+      (await readWaits()).map(wait =>
+        wait.vehicleId === vehicleId
+          ? { fromMs: wait.fromMs, waitMs: 0 }
+          : wait,
+      ),
+    ),
+  );
+
 export async function refuseWhileWaiting(call) {
   const endMs = waitEndsAtMs(await loadWaits(), call, clock.now());
   if (endMs !== null) {

@@ -5,12 +5,14 @@ import { databaseFor, ownerDatabase } from '@/repositories/core/database';
 import { vehicleRepository } from '@/repositories/garage/vehicleRepository';
 import { expenseRepository } from '@/repositories/ledger/expenseRepository';
 import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
+import { forgetWaitsOf } from '@/services/account/rateLimitService';
 import { discardSharedCopies } from '@/services/backup/sharedCopyService';
 import { billing } from '@/services/plan/billingService';
 import {
   loadSettings,
   saveSettings,
 } from '@/services/settings/settingsService';
+import { forgetNoticesOf } from '@/services/status/statusNoticeService';
 import { UserFacingError } from '@/utils/errors';
 
 /** What the plan allows within a scope. Services ask this themselves, so no screen can skip a limit. */
@@ -139,17 +141,25 @@ export const updateVehicle = ({ id, isDemo, ...changes }) =>
     }),
   ]);
 
-/** Keeps the car's records. If it was the shown car, one that is still followed takes over. */
-export async function stopFollowing({ id, isDemo }) {
-  await updateVehicle({ id, isDemo, unfollowedAtMs: clock.now() });
+/** If it was the shown car, one that is still followed takes over. */
+async function stopShowing(id) {
   if ((await loadSettings()).activeVehicleId === id) {
     await saveSettings({ activeVehicleId: null, vehiclePinned: false });
   }
 }
 
-/** Removes a car with everything recorded for it. */
+/** Keeps the car's records. */
+export async function stopFollowing({ id, isDemo }) {
+  await updateVehicle({ id, isDemo, unfollowedAtMs: clock.now() });
+  await stopShowing(id);
+}
+
+/** Removes a car with everything recorded for it, and its VIN from whatever is kept outside the database. */
 export const removeVehicle = ({ id, isDemo }) =>
   databaseFor({ isDemo }).commit((_, afterCommit) => {
     afterCommit(discardSharedCopies);
+    afterCommit(() => stopShowing(id));
+    afterCommit(() => forgetWaitsOf(id));
+    afterCommit(() => forgetNoticesOf(id));
     return vehicleRepository.removeWithRecords(id);
   });

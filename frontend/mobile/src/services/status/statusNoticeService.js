@@ -74,6 +74,15 @@ export async function withdrawStatusNotices() {
   await Promise.all([...ids].map(id => withdrawNotification(id)));
 }
 
+export const forgetNoticesOf = vehicleId =>
+  lock.runExclusive(async () => {
+    await withdrawNotification(noticeId(vehicleId));
+    await writeValue(
+      KEY,
+      (await loadSent()).filter(notice => notice.vehicleId !== vehicleId),
+    );
+  });
+
 /** Resolves to whether notices are now on, which takes the system's permission. */
 export async function setStatusNotices(wanted) {
   const statusNotices = wanted && (await askToNotify());

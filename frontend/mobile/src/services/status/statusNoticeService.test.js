@@ -1,5 +1,8 @@
 import dayjs from 'dayjs';
+import { waitEndsAtMs } from '@/models/status/rateLimit';
 import { closeAccount } from '@/services/account/accountService';
+import { loadWaits } from '@/services/account/rateLimitService';
+import { chooseVehicle, removeVehicle } from '@/services/garage/garageService';
 import { setAppState } from '@test/appState';
 import { linkToCloud, MODEL_3, MODEL_Y, OLD_MODEL_S } from '@test/carCloud';
 import { VIN } from '@test/fixtures';
@@ -8,7 +11,9 @@ import {
   AuthorizationStatus,
   notifications,
 } from '@test/natives/@notifee/react-native';
+import { asyncStorage } from '@test/natives/@react-native-async-storage/async-storage';
 import {
+  failNext,
   givenCar,
   goToMinute,
   latestReading,
@@ -94,6 +99,31 @@ test('"is awake" is taken back once the car sleeps', async () => {
   car.setState('asleep');
   await noticesBetween(10, 11);
   expect(notifications.onShow.size).toBe(0);
+});
+
+test('a deleted car takes its notice along, and leaves its VIN in no stored value', async () => {
+  const { cloud } = await givenNotifiedOwner({ ...MODEL_Y, sentry: true });
+  const car = { id: VIN, isDemo: false };
+  const keysWithVin = () =>
+    [...asyncStorage.items].flatMap(([key, text]) =>
+      text.includes(VIN) ? key : [],
+    );
+  await chooseVehicle(car);
+  await noticesBetween(9, 10);
+  goToHour(11);
+  failNext(cloud, 'state', {
+    status: 429,
+    headers: { 'retry-after': '36000' },
+  });
+  await runBackgroundCheck();
+  expect(keysWithVin().sort()).toEqual(['backOff', 'sentNotices', 'settings']);
+
+  await removeVehicle(car);
+  expect(keysWithVin()).toEqual([]);
+  expect(notifications.onShow.size).toBe(0);
+  expect(waitEndsAtMs(await loadWaits(), { kind: 'list' }, Date.now())).toBe(
+    Date.now() + 60_000,
+  );
 });
 
 test('a car that stays awake is reported once, after 3 hours, with Sentry named', async () => {
