@@ -38,7 +38,7 @@ const settingsSchema = object({
   withoutCar: boolean().required(),
 });
 
-/** The settings that travel in a backup: all but the demo's, and the notices that each phone has to allow. */
+/** The settings that travel in a backup: all but the demo's, the first steps and the notices, which belong to each phone. */
 export const portableSettings = settings =>
   Object.fromEntries(
     Object.keys(settingsSchema.fields).map(name => [name, settings[name]]),

@@ -7,6 +7,8 @@ export function defaultSettings(locale) {
     // The HUD and the statement lay these over defaults of their own.
     hud: {},
     statement: {},
+    // The usual `{pricePerKwh, currency}` away from home.
+    awayPrice: null,
     activeVehicleId: null,
     // The active car is the one that the owner kept when a plan lapsed.
     vehiclePinned: false,

@@ -48,6 +48,7 @@ test('a backup holds every table and setting, except those left out on purpose',
   expect({
     ...portableSettings(settings),
     demoVehicleId: null,
+    firstSteps: null,
     statusNotices: false,
   }).toEqual(settings);
   expect(TABLE_NAMES.filter(name => tables[name].length === 0)).toEqual([]);
