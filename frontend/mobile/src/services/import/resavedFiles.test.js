@@ -40,6 +40,10 @@ const RESAVED = {
     delimiter: '\t',
   }),
   'quoted thousands': csvOf(mapCells(inLocale('en')), { quotes: true }),
+  'a quoted last column': csvOf(
+    table.map(row => [...row.slice(2), ...row.slice(0, 2)]),
+    { quotes: true },
+  ),
   'a byte order mark and bare returns': `\uFEFF${csvOf(table, { newline: '\r' })}`,
   'a title and empty rows': [
     ['My car; May'],
@@ -181,6 +185,27 @@ test('lines are counted across chunks and cells of several lines', async () => {
   const [{ emptyRowCount, badRows }] = preview.skipped;
   expect(badRows.named).toMatchObject([{ line: 4002 }]);
   expect(preview.cars[0].readingCount + emptyRowCount).toBe(3 * 24 * 60 - 1);
+});
+
+test('a cell of several lines may lie across two chunks, beside a stray quotation mark', async () => {
+  const note = 'a line, and\r\n'.repeat(1000);
+  const noted = csvOf(table.map((row, at) => [at ? note : 'Notes', ...row]));
+
+  const { preview } = await importFiles({ 'log.csv': `${noted}"cut, off` });
+
+  expect(preview.cars[0].readingCount).toBe(60);
+  expect(preview.skipped[0].badRows).toMatchObject({
+    count: 1,
+    named: [{ line: 2 + 60 * 1001 }],
+  });
+});
+
+test.each(['(3.5)', '3.5-', '\u22123,5'])('%s is below zero', async cell => {
+  const { latest } = await reportOfImport({
+    'climate.csv': `Timestamp (UTC);Outside Temp (°C)\n2025-05-16 12:00;${cell}`,
+  });
+
+  expect(latest.outsideC).toBe(-3.5);
 });
 
 test('a file that cannot be used says why, and holds up no other', async () => {

@@ -14,6 +14,8 @@ const FLAGS = new Map([
 // In UTF-8: the minus sign and the dash; and spaces of every kind, the Swiss thousands mark and a percent sign.
 const MINUS_SIGN = /\xe2\x88\x92|\xe2\x80\x93/;
 const PADDING = /\xc2\xa0|\xe2\x80[\x80-\x8f\x99\xaf]|[\s'%]/g;
+// "(3.5)" and "3.5-".
+const ACCOUNTING_MINUS = /^\((.+)\)$|^(.+)-$/;
 // "1,234" and "1.234": a thousand or so, or one and a bit.
 const READS_BOTH_WAYS = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
 const SPELLINGS = {
@@ -36,7 +38,11 @@ export function decodeText(cell) {
 export const readFlag = cell =>
   FLAGS.get(cell) ?? FLAGS.get(cell.trim().toLowerCase()) ?? null;
 
-const figureIn = cell => cell.replace(MINUS_SIGN, '-').replace(PADDING, '');
+const figureIn = cell =>
+  cell
+    .replace(MINUS_SIGN, '-')
+    .replace(PADDING, '')
+    .replace(ACCOUNTING_MINUS, '-$1$2');
 
 /** The decimal mark that a cell proves, or undefined. */
 export function decimalMarkIn(cell) {

@@ -13,7 +13,7 @@ import { createRowSplitter } from './rowSplitter';
 import { countRow, sourceFinder } from './sources';
 
 const NOT_TEXT =
-  'It is not a CSV file. Unpack a zip first, and save a spreadsheet as “CSV UTF-8”.';
+  'It is not a CSV file in UTF-8. Unpack a zip first, and save a spreadsheet as “CSV UTF-8”.';
 const NOT_KNOWN =
   'It lacks the headings of TeslaFi’s or Tessie’s raw data, or of Tesla’s charging history.';
 

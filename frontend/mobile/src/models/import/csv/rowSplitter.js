@@ -4,24 +4,34 @@ import Papa from 'papaparse';
 const DELIMITERS = [',', ';', '\t', '|'];
 const BYTE_ORDER_MARK = /^\xef\xbb\xbf/;
 const MOST_LINES_ABOVE_HEADINGS = 50;
-const LONGEST_LINE = 100_000;
+const LONGEST_ROW = 100_000;
 
+/** The rows of text that ends a line. A row whose quotation marks do not pair up is given as its text. */
 function parse(text, delimiter) {
   const rows = [];
-  let hasFaults = false;
+  let start = 0;
   Papa.parse(text, {
     delimiter,
     newline: '\n',
-    step({ data, errors }) {
-      rows.push(data);
-      hasFaults ||= errors.length > 0;
+    step({ data, errors, meta: { cursor } }) {
+      if (start < text.length) {
+        rows.push(errors.length > 0 ? text.slice(start, cursor) : data);
+      }
+      start = cursor;
     },
   });
   // A used parser lingers until a full collection, with all that it can reach.
-  return { rows: rows.splice(0), hasFaults };
+  return rows.splice(0);
 }
 
-const cellsOf = (line, delimiter) => parse(line, delimiter).rows[0] ?? [];
+const isText = row => typeof row === 'string';
+
+/** Each line as a row of its own, so that a stray quotation mark swallows no others. */
+const lineByLine = (text, delimiter) =>
+  text
+    .split(/\r?\n/)
+    .slice(0, -1)
+    .map(line => Papa.parse(line, { delimiter, newline: '\n' }).data[0] ?? []);
 
 function countBreaks(text) {
   let count = 0;
@@ -33,9 +43,9 @@ function countBreaks(text) {
 
 // Papa Parse's own guess is misled by a title row and by decimal commas.
 function findDelimiter(text, isHeadings) {
-  const lines = text.split('\n', MOST_LINES_ABOVE_HEADINGS + 1);
+  const top = `${text.split('\n', MOST_LINES_ABOVE_HEADINGS + 1).join('\n')}\n`;
   return DELIMITERS.find(delimiter =>
-    lines.some(line => isHeadings(cellsOf(line, delimiter))),
+    lineByLine(top, delimiter).some(isHeadings),
   );
 }
 
@@ -48,13 +58,19 @@ export function createRowSplitter(isHeadings) {
   let unfinished = '';
   let nextLine = 1;
 
-  function rowsIn(text) {
+  function rowsIn(text, isLast) {
     const parsed = parse(text, delimiter);
-    // A stray quotation mark would swallow the lines after it.
-    const rows = parsed.hasFaults
-      ? text.split('\n').map(line => cellsOf(line, delimiter))
-      : parsed.rows;
-    const lineCount = countBreaks(text) + 1;
+    // A quoted cell may go on in the next chunk.
+    const goesOn =
+      !isLast && isText(parsed.at(-1)) && parsed.at(-1).length < LONGEST_ROW;
+    const begun = goesOn ? parsed.pop() : '';
+    unfinished = begun + unfinished;
+    const rows = parsed.some(isText)
+      ? parsed.flatMap(row =>
+          isText(row) ? lineByLine(row, delimiter) : [row],
+        )
+      : parsed;
+    const lineCount = countBreaks(text) - countBreaks(begun);
     const firstLine = nextLine;
     nextLine += lineCount;
     // A quoted cell may hold line breaks.
@@ -72,12 +88,12 @@ export function createRowSplitter(isHeadings) {
     const text = (unfinished + chunk + (isLast ? '\n' : ''))
       .replace(BYTE_ORDER_MARK, '')
       .replace(/\r(?!\n|$)/g, '\n');
-    const end = text.lastIndexOf('\n');
-    unfinished = text.slice(end + 1);
+    const end = text.lastIndexOf('\n') + 1;
+    unfinished = text.slice(end);
     delimiter ??= findDelimiter(text, isHeadings);
-    if (!delimiter || unfinished.length > LONGEST_LINE) {
+    if (!delimiter || unfinished.length > LONGEST_ROW) {
       return null;
     }
-    return end < 0 ? { rows: [] } : rowsIn(text.slice(0, end));
+    return rowsIn(text.slice(0, end), isLast);
   };
 }

@@ -9,10 +9,7 @@ const CURRENCY_SIGN =
 
 const amount = {
   read: (cell, decimalMark) =>
-    readNumber(
-      cell.replace(CURRENCY_SIGN, '').replace(/^\s*\((.*)\)\s*$/, '-$1'),
-      decimalMark,
-    ),
+    readNumber(cell.replace(CURRENCY_SIGN, ''), decimalMark),
 };
 
 /** "41.8170 kwh" is energy, and "4 min" is none. */
