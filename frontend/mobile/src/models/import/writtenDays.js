@@ -5,6 +5,7 @@ import { clockOfDay } from './time/zones';
 
 // Rows may be written a little out of turn.
 const LEAST_STEP_BACK_MS = 2 * MINUTE_MS;
+const LONGEST_STEP_AWAKE_MS = 5 * MINUTE_MS;
 // Every country turns its clocks back to between 23:00 and 04:00.
 const isAtNight = clockMs => clockMs < 4 * HOUR_MS || clockMs >= 23 * HOUR_MS;
 
@@ -40,6 +41,24 @@ function findClockChange(rows) {
     : rows.length;
 }
 
+/** A car that slept through the change shows no step back. Its rows that run on past the hour are of the second pass. */
+function joinUpSecondPass(timed, utcOf) {
+  for (let index = timed.length - 1; index > 0; index--) {
+    const earlier = timed[index - 1];
+    const later = timed[index];
+    const stepMs = later.row[CLOCK_MS] - earlier.row[CLOCK_MS];
+    if (
+      stepMs >= 0 &&
+      stepMs <= LONGEST_STEP_AWAKE_MS &&
+      earlier.atMs !== null &&
+      later.atMs - earlier.atMs > stepMs
+    ) {
+      earlier.atMs = utcOf(earlier.row, true);
+    }
+  }
+  return timed;
+}
+
 /**
  * One day's rows of a source, as `{row, atMs}` in UTC. `atMs` is null for a time that the zone does not have: in the
  * hour that it leaves out, or in an hour that only the file repeats, whose two passes must not be mixed.
@@ -58,9 +77,10 @@ export function timeRows(rows, { source, dayMs }, ownerZone) {
       ? written.length
       : findClockChange(written);
   const changedAtMs = utcOf(written[changeAt - 1], false);
-  return written.map((row, index) => {
+  const timed = written.map((row, index) => {
     const isRepeat = index >= changeAt;
     const atMs = utcOf(row, isRepeat);
     return { row, atMs: isRepeat && atMs <= changedAtMs ? null : atMs };
   });
+  return joinUpSecondPass(timed, utcOf);
 }

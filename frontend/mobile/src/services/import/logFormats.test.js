@@ -199,6 +199,25 @@ describe('a charge through the hour that autumn repeats', () => {
     expect(totals).toMatchObject({ distanceKm: 20, kwh: 30 });
   });
 
+  test('has no hole where the car woke only in the second pass', async () => {
+    const { trips } = await reportOfImport(
+      {
+        'TeslaFi.csv': teslaFiTable(
+          sampleReadings({ startMs: changeAtMs + 50 * MINUTE_MS }),
+          { writeTime: ms => isoOf(ms - 5 * HOUR_MS).slice(0, 19) },
+        ),
+      },
+      { zone: 'America/New_York' },
+    );
+
+    expect(trips).toMatchObject([
+      {
+        startAt: expect.stringContaining('T06:5'),
+        endAt: expect.stringContaining('T07:1'),
+      },
+    ]);
+  });
+
   test('is not mixed up in a zone that has no such hour', async () => {
     const after = teslaFiTable([readings.at(-1)], {
       writeTime: () => '2025-11-02 02:05:00',

@@ -1,6 +1,6 @@
 // A written day is the UTC midnight of its date, whatever zone it was meant in.
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
-import { fixedOffsetMs } from './zones';
+import { fixedOffsetMs, hourOfDay } from './zones';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst'];
 
@@ -28,9 +28,10 @@ function splitText(text) {
   if (!isClock || offsetMs === undefined) {
     return null;
   }
-  const hour = half ? (hours % 12) + ('pP'.includes(half) ? 12 : 0) : hours;
   const clockMs =
-    hour * HOUR_MS + minutes * MINUTE_MS + Math.round(seconds * SECOND_MS);
+    hourOfDay(hours, half) * HOUR_MS +
+    minutes * MINUTE_MS +
+    Math.round(seconds * SECOND_MS);
   return { date, clockMs, offsetMs };
 }
 

@@ -43,11 +43,15 @@ export function fixedOffsetMs(name) {
     : OFFSET_MS_OF.get(name.toUpperCase());
 }
 
+/** `half` is the first letter of AM or PM, or undefined on a 24-hour clock. */
+export const hourOfDay = (hours, half) =>
+  half ? (hours % 12) + ('pP'.includes(half) ? 12 : 0) : hours % 24;
+
 // Hermes on iOS gets `formatToParts` and the names of offsets wrong, so this reads the zone's clock from plain text.
+// The phone's own setting can decide whether that clock has 12 or 24 hours, whatever is asked for.
 function regionalZone(timeZone) {
   const formatter = new Intl.DateTimeFormat('en-US', {
     timeZone,
-    hour12: false,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
@@ -56,8 +60,10 @@ function regionalZone(timeZone) {
   });
   const offsets = new Map();
   function measure(ms) {
-    const [month, day, year, hour, minute] = formatter.format(ms).match(/\d+/g);
-    return Date.UTC(year, month - 1, day, hour % 24, minute) - ms;
+    const text = formatter.format(ms);
+    const [month, day, year, hours, minutes] = text.match(/\d+/g);
+    const hour = hourOfDay(hours, /[ap](?=\.?m)/i.exec(text)?.[0]);
+    return Date.UTC(year, month - 1, day, hour, minutes) - ms;
   }
   return ms => {
     const step = Math.floor(ms / CHANGE_STEP_MS);

@@ -25,6 +25,25 @@ test.each([
   },
 );
 
+test.each(['h12', 'h23', 'h24'])(
+  'a phone that forces the clock %s on every format gives the same times',
+  hourCycle => {
+    const { DateTimeFormat } = Intl;
+    const forced = jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, { hour12, ...options }) =>
+          new DateTimeFormat(locale, { ...options, hourCycle }),
+      );
+    const times = ['America/Chicago', 'Europe/London', 'Pacific/Fiji'].map(
+      zone => utcOf(zone, '2025-01-06', 12),
+    );
+    forced.mockRestore();
+
+    expect(times).toEqual(['01-06T18:00', '01-06T12:00', '01-06T00:00']);
+  },
+);
+
 test('a name that is unknown or means several zones is none', () => {
   expect(['', 'IST', 'Local', 'Mars/Olympus'].map(zoneNamed)).toEqual([
     null,
