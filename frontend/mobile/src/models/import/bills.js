@@ -1,6 +1,6 @@
-import { groups, sum } from 'd3-array';
+import { groups, sort, sum } from 'd3-array';
 import { toMinor } from '@/utils/money';
-import { MINUTE_MS } from '@/utils/time';
+import { DAY_MS, MINUTE_MS } from '@/utils/time';
 import { FIRST_VALUE } from './csv/rowReader';
 import { TIERS } from './formats/teslaBills';
 
@@ -18,6 +18,7 @@ export function feeFromRow(row, startAtMs, { columns }, currency) {
     startAtMs,
     stationName: cells.stationName ?? null,
     description,
+    isEnergy,
     kwh: isEnergy ? Math.max(kwh, 0) : 0,
     costMinor: toMinor(cost, currency),
   };
@@ -33,25 +34,35 @@ export function notAmong(known, bills) {
   return bills.filter(bill => !stops.has(stopOf(bill)));
 }
 
+/** Dates each fee by its stop, since one for parking, or a refund, may carry a later time of its own. */
+function datedByStop(fees) {
+  const lastChargeAt = new Map();
+  return sort(fees, fee => fee.startAtMs).map(fee => {
+    if (fee.isEnergy) {
+      lastChargeAt.set(fee.stationName, fee.startAtMs);
+    }
+    const startAtMs = lastChargeAt.get(fee.stationName);
+    return fee.startAtMs - startAtMs < DAY_MS ? { ...fee, startAtMs } : fee;
+  });
+}
+
 /** One bill for each stop, with its fees added up. Its `kwh` is null if it was billed by the minute. */
 export const billsOf = (fees, currency) =>
-  groups(fees, stopOf)
-    .map(([, listed]) => {
-      const own = distinct(listed, fee =>
-        [fee.description, fee.kwh, fee.costMinor].join(),
-      );
-      return {
-        startAtMs: own[0].startAtMs,
-        stationName: own.find(fee => fee.stationName)?.stationName ?? null,
-        kwh: sum(new Set(own.map(({ kwh }) => kwh))) || null,
-        costMinor: Math.max(
-          sum(own, fee => fee.costMinor),
-          0,
-        ),
-        currency,
-      };
-    })
-    .sort((a, b) => a.startAtMs - b.startAtMs);
+  groups(datedByStop(fees), stopOf).map(([, listed]) => {
+    const own = distinct(listed, fee =>
+      [fee.description, fee.kwh, fee.costMinor].join(),
+    );
+    return {
+      startAtMs: own[0].startAtMs,
+      stationName: own.find(fee => fee.stationName)?.stationName ?? null,
+      kwh: sum(new Set(own.map(({ kwh }) => kwh))) || null,
+      costMinor: Math.max(
+        sum(own, fee => fee.costMinor),
+        0,
+      ),
+      currency,
+    };
+  });
 
 export const holdsBills = ({ layout }) => layout.format === 'bills';
 

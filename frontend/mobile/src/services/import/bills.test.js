@@ -112,6 +112,16 @@ test('a refund lowers the cost and adds no energy', async () => {
   expect(chargeSessions).toMatchObject([{ kwh: 31.817, cost: 8.73 }]);
 });
 
+test('a parking fee with a time of its own is part of the stop before it', async () => {
+  const parking = { ...FEES[1], at: '2025-05-16T14:50:00+02:00' };
+  const { chargeSessions } = await reportOfImport({
+    ...LOG,
+    'bills.csv': billsTable([parking, FEES[0]]),
+  });
+
+  expect(chargeSessions).toMatchObject([{ kwh: 31.817, cost: 14.73 }]);
+});
+
 test('a bill by the minute takes its session’s energy, and one that has no session is reported', async () => {
   const byTheMinute = [munich, ulm].map(stop => ({
     ...stop,
