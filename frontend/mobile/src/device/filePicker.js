@@ -4,6 +4,8 @@ import {
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import { v4 as uuid } from 'uuid';
 import { UserFacingError } from '@/utils/errors';
 import { cachePath, moveFile, readRange, removeFile } from './files';
 
@@ -25,15 +27,24 @@ async function copyPicked(uri, path) {
 
 const openFolder = () => cachePath('picked');
 
-/** Removes the copy of the file that was opened last. */
+/** Removes the copies of the files that were opened. */
 export const closePickedFile = () => removeFile(openFolder());
 
 // The library's own stream cannot be paused, and on iOS fails at a character that two chunks share.
 async function openPicked(uri) {
-  const path = `${openFolder()}/file`;
-  await copyPicked(uri, path);
-  return async (start, end) =>
-    atob(await readRange(path, start, end, openFolder()));
+  // iOS hands over copies that it deletes after a minute or so, and keeping one only moves it.
+  // Android has to copy, so there the files take turns in one place.
+  const isFleeting = Platform.OS === 'ios';
+  const path = `${openFolder()}/${isFleeting ? uuid() : 'file'}`;
+  let keeping;
+  const keep = () => (keeping ??= copyPicked(uri, path));
+  if (isFleeting) {
+    await keep();
+  }
+  return async (start, end) => {
+    await keep();
+    return atob(await readRange(path, start, end, openFolder()));
+  };
 }
 
 const describe = ({ uri, name, size }) => ({
@@ -47,6 +58,7 @@ const describe = ({ uri, name, size }) => ({
  * The files that the owner picks, or none if they back out. Any type is offered, since providers label files in many
  * ways. Each is `{name, sizeBytes, copyTo(path), open()}`, and its size may be null. Use one of the two functions, once.
  * `open` gives `read(start, end)`, which resolves to those bytes as a string of one character each.
+ * Open all the files at once, and read one after the other.
  */
 export async function pickFiles({ several }) {
   try {

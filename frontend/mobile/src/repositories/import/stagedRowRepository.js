@@ -1,8 +1,11 @@
 // Between the preview and the import, the files' rows wait in a database of their own, from which they come back by day.
+import { chunk } from 'simple-statistics';
 import { deleteSqlite, openSqlite } from '@/device/sqlite';
 import { insertsInto } from '@/repositories/core/repository';
 
 const FILE = 'import.db';
+// Android cannot read back a page of over 2 MB, and a whole reading takes about 1 kB.
+const MOST_ROWS_A_PAGE = 1000;
 
 const asStatement = ([sql, values = []]) => ({ sql, values });
 
@@ -33,10 +36,12 @@ export async function openStagedRows() {
 
   return {
     async add(rowsByDay) {
-      const pages = [...rowsByDay].map(([day, rows]) => [
-        idOf(day),
-        JSON.stringify(rows),
-      ]);
+      const pages = [...rowsByDay].flatMap(([day, rows]) =>
+        chunk(rows, MOST_ROWS_A_PAGE).map(page => [
+          idOf(day),
+          JSON.stringify(page),
+        ]),
+      );
       await db.run(
         insertsInto('page', ['dayId', 'rowsJson'], pages).map(asStatement),
       );

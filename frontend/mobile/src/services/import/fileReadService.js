@@ -13,9 +13,8 @@ import { clearStaging, inImportTurn, openStaging } from './stagingService';
 // Small enough for a phone to parse between two frames or so.
 const CHUNK_BYTES = 256 * 1024;
 
-async function readFile(picked, staging, advance) {
-  const reader = createFileReader(picked.name, clock.now());
-  const read = await picked.open();
+async function readFile({ name, read }, staging, advance) {
+  const reader = createFileReader(name, clock.now());
   const chunkAt = start => read(start, start + CHUNK_BYTES);
 
   async function take(chunk, isLast) {
@@ -45,9 +44,13 @@ async function readFiles(picked, onProgress) {
   checkSize(totalBytes);
   const advance = startStep(onProgress, 'Reading the files', totalBytes);
   const staging = await openStaging();
+  const opened = [];
+  for (const { name, open } of picked) {
+    opened.push({ name, read: await open() });
+  }
   const files = [];
   let readBytes = 0;
-  for (const file of picked) {
+  for (const file of opened) {
     files.push(
       await readFile(file, staging, bytes => {
         // Not every provider tells a file's size beforehand.
