@@ -14,7 +14,6 @@ import { useGarage, useScope } from './garage';
 
 const useUsualUseQuery = defineQuery('usualUse', loadUsualPctPerDay, [
   'snapshot',
-  'entitlement',
 ]);
 const useTripsSinceQuery = defineQuery('tripsSince', loadTripsSince, ['trip']);
 const useCarStatusQuery = defineQuery('carStatus', loadCarStatus, [

@@ -26,3 +26,6 @@ export const joined = parts =>
 
 export const about = (isEstimate, figure) =>
   isEstimate ? `About ${figure}` : figure;
+
+/** Keeps a short last word, such as a unit or "PM", from wrapping onto a line of its own. */
+export const withoutOrphan = text => text.replace(/ (?=\S{1,3}$)/, '\u00a0');

@@ -60,6 +60,7 @@ export default function ActionButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,

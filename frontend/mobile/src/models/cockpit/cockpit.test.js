@@ -4,7 +4,7 @@ import { aReading } from '@test/fixtures';
 import { describeTodaysDrives } from './driveWords';
 import { insightsFrom } from './insights';
 import { describePlace, mayBeHome } from './place';
-import { timeSeenMs } from './sleep';
+import { describeSleep, timeSeenMs } from './sleep';
 import { describeUsualDays, usualPctPerDay } from './usualUse';
 import { warningsAbout } from './warnings';
 
@@ -13,11 +13,13 @@ const units = { distance: 'km' };
 const latest = changes => mergeLatest(null, aReading(nowMs, changes));
 
 describe('a usual day', () => {
+  const midnight = day => new Date(2026, 5, 1 + day).getTime();
+
   /** One snapshot a day of a car rated at 5 km a percent, charged to 80% before each. */
   function chargedNightly(distances) {
     let odometerKm = 1000;
     return [0, ...distances].map((km, day) =>
-      aReading(day * DAY_MS, {
+      aReading(midnight(day), {
         odometerKm: (odometerKm += km),
         socPct: 80,
         rangeKm: 400,
@@ -38,9 +40,20 @@ describe('a usual day', () => {
     );
   });
 
+  test('is the same whatever the hour of the newest reading', () => {
+    const trail = chargedNightly([30, 30, 300, 30, 60]);
+    const readAgainAt = hour => [
+      ...trail,
+      { ...trail.at(-1), takenAtMs: midnight(5) + hour * HOUR_MS },
+    ];
+    expect([8, 16].map(hour => usualPctPerDay(readAgainAt(hour)))).toEqual([
+      7.5, 7.5,
+    ]);
+  });
+
   test('takes what the car really used, where that is above its rating', () => {
     const winter = [0, 1, 2, 3].map(day =>
-      aReading(day * DAY_MS, {
+      aReading(midnight(day), {
         odometerKm: 1000 + 50 * day,
         socPct: 80 - 15 * day,
         rangeKm: 400 - 75 * day,
@@ -81,6 +94,12 @@ test.each([
   [{ socPct: null, locked: null }, {}, []],
   [{ socPct: 14, chargingState: 'Charging' }, {}, []],
   [{ socPct: 14 }, { estimated: true, socPct: 80 }, []],
+  [{ socPct: 14 }, { estimated: true, socPct: 80, mayHaveChanged: true }, []],
+  [
+    { socPct: 14, chargingState: 'Charging' },
+    { socPct: 17, mayHaveChanged: true, doubt: { reason: 'chargeCutShort' } },
+    ['Low charge: 14%'],
+  ],
   [
     { socPct: 23 },
     { estimated: true, socPct: 19 },
@@ -140,11 +159,14 @@ test('today’s drives are counted only where they were seen', () => {
     energyKwh: 4.5,
   };
   const overnight = { ...seen, source: 'gap', startAtMs: nowMs - DAY_MS };
-  const words = (...trips) => describeTodaysDrives(trips, { units, nowMs });
-  expect(words(seen, seen)).toBe('2 drives, 51 km · 9.0 kWh');
-  expect(words(seen, { ...seen, energyKwh: null })).toBe('2 drives, 51 km');
+  const words = (...trips) =>
+    Object.values(describeTodaysDrives(trips, { units, nowMs })).join(': ');
+  expect(words(seen, seen)).toBe('Today: 2 drives, 51 km · 9.0 kWh');
+  expect(words(seen, { ...seen, energyKwh: null })).toBe(
+    'Today: 2 drives, 51 km',
+  );
   expect(words(seen, overnight)).toBe(
-    'About 51 km driven since yesterday 17:00',
+    'Since yesterday 17:00: About 51 km driven',
   );
 });
 
@@ -154,4 +176,19 @@ test('sleep is counted across one missed check, and no more', () => {
   expect(
     timeSeenMs([asleep, missed(1), asleep, missed(2), asleep], 'asleep'),
   ).toBe(HOUR_MS);
+});
+
+test.each([
+  [
+    { asleep: 66, online: 10, unchecked: 20 },
+    'Asleep at least 16 h of the last 24',
+  ],
+  [{ asleep: 11, online: 1, unchecked: 84 }, 'Found asleep 11 of 12 times'],
+  [{ asleep: 1, unchecked: 95 }, 'Sleep'],
+])('a day of %j quarter hours is "%s"', (slotsBySeen, words) => {
+  expect(
+    describeSleep(
+      Object.entries(slotsBySeen).map(([seen, slots]) => ({ seen, slots })),
+    ),
+  ).toBe(words);
 });

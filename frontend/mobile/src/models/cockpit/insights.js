@@ -1,12 +1,18 @@
 import { holdsBackCharge } from '@/models/history/capacity';
 import { isCharging } from '@/models/status/reading';
+import { formatMoment } from '@/utils/time';
 import { formatShortDistance } from './driveWords';
 
 const MIN_DRIVEN_KM = 0.5;
 // Above this, cold is no believable reason for charge that cannot be used.
 const COLD_UP_TO_C = 15;
 
-function changesSinceOpening({ readingOnOpen: before, reading: after, units }) {
+function changesSinceOpening({
+  readingOnOpen: before,
+  reading: after,
+  units,
+  nowMs,
+}) {
   if (!before) {
     return null;
   }
@@ -25,7 +31,9 @@ function changesSinceOpening({ readingOnOpen: before, reading: after, units }) {
     changed('locked') && (after.locked ? 'now locked' : 'now unlocked'),
     changed('sentryOn') && `Sentry turned ${after.sentryOn ? 'on' : 'off'}`,
   ].filter(Boolean);
-  return changes.length ? `Since your last look: ${changes.join(', ')}.` : null;
+  return changes.length
+    ? `Since ${formatMoment(before.takenAtMs, nowMs)}: ${changes.join(', ')}.`
+    : null;
 }
 
 const coldBattery = ({ reading }) =>
@@ -38,7 +46,7 @@ const INSIGHTS = [
   { icon: 'snowflake', tell: coldBattery },
 ];
 
-/** What an owner would ask next, as `{icon, text}`, from `{reading, readingOnOpen, units}`. */
+/** What an owner would ask next, as `{icon, text}`, from `{reading, readingOnOpen, units, nowMs}`. */
 export const insightsFrom = facts =>
   INSIGHTS.map(({ icon, tell }) => ({ icon, text: tell(facts) })).filter(
     ({ text }) => text,

@@ -1,5 +1,6 @@
 import { mean, median, pairs, range, sum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
+import dayjs from 'dayjs';
 import { countOf } from '@/utils/text';
 import { DAY_MS } from '@/utils/time';
 
@@ -15,7 +16,8 @@ const RESERVE_PCT = 10;
 const MOST_DAYS_TOLD = 14;
 
 function usualKmPerDay(trail) {
-  const lastAtMs = trail.at(-1).takenAtMs;
+  // Days that began at the newest reading's hour would cut the same drives differently at every reading.
+  const lastAtMs = dayjs(trail.at(-1).takenAtMs).startOf('day').valueOf();
   const dayCount = Math.floor((lastAtMs - trail[0].takenAtMs) / DAY_MS);
   const odometerAt = scaleLinear(
     trail.map(({ takenAtMs }) => takenAtMs),

@@ -8,7 +8,11 @@ const VERY_LOW_PCT = 10;
 function lowCharge(reading, outlook) {
   const estimated = outlook.estimated && !outlook.mayHaveChanged;
   const socPct = estimated ? outlook.socPct : reading.socPct;
-  if (socPct === null || socPct > LOW_PCT || isCharging(reading)) {
+  const charging =
+    isCharging(reading) && outlook.doubt?.reason !== 'chargeCutShort';
+  // Also in doubt, a level that a charge was to lift is no longer the one to warn of.
+  const charged = outlook.socPct > LOW_PCT;
+  if (socPct === null || socPct > LOW_PCT || charging || charged) {
     return null;
   }
   return {

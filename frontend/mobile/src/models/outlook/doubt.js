@@ -1,5 +1,5 @@
 // The reasons to think that the car is no longer as a reading, carried forward, would have it.
-import { pairs, sum } from 'd3-array';
+import { greatest, pairs, sum } from 'd3-array';
 import { isCharging, isDriving, PLUGGED_IN } from '@/models/status/reading';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 import { firstRestMs } from './checks';
@@ -72,15 +72,13 @@ function unchecked({ reading, checks, nowMs }) {
   const gaps = pairs([reading.takenAtMs, ...seenAtMs, nowMs]).filter(
     ([fromMs, toMs]) => toMs - fromMs > FALLS_ASLEEP_MS,
   );
-  const daytimeMs = sum(gaps, ([fromMs, toMs]) =>
-    daytimeBetween(fromMs + FALLS_ASLEEP_MS, toMs),
-  );
-  return (
-    daytimeMs > MOST_UNCHECKED_MS && {
-      reason: 'unchecked',
-      uncheckedMs: sum(gaps, ([fromMs, toMs]) => toMs - fromMs),
-    }
-  );
+  const daytimeIn = ([fromMs, toMs]) =>
+    daytimeBetween(fromMs + FALLS_ASLEEP_MS, toMs);
+  if (sum(gaps, daytimeIn) <= MOST_UNCHECKED_MS) {
+    return null;
+  }
+  const [fromMs, toMs] = greatest(gaps, daytimeIn);
+  return { reason: 'unchecked', uncheckedMs: toMs - fromMs };
 }
 
 // Most telling first. A car that was left for the night is spared the mere chances until the morning.

@@ -40,7 +40,7 @@ test('doubt counts each spell awake once, and not the time taken to fall asleep'
   ];
   expect(seen(atWork, 'Mon 19:00', checks).note).toMatchObject({
     headline: 'This has probably changed',
-    detail: 'Juniper was seen awake 2 times since.',
+    detail: 'Juniper was seen awake twice since.',
   });
 });
 
@@ -54,7 +54,12 @@ test('doubt is kept off by checks too close for a drive, and not by sparse ones'
   const close = every20Min('Mon 08:20', 'Mon 20:00', asleep);
   const sparse = ['Mon 12:00', 'Mon 16:00', 'Mon 20:00'].map(asleep);
   expect(seen(atWork, 'Mon 20:00', close).freshness).toBe('older');
-  expect(seen(atWork, 'Mon 20:00', sparse).freshness).toBe('doubtful');
+  expect(seen(atWork, 'Mon 20:00', sparse)).toMatchObject({
+    freshness: 'doubtful',
+    note: {
+      detail: 'Juniper went unchecked for 4 hours, time enough for a drive.',
+    },
+  });
 });
 
 test('doubt learns nothing from checks while Sentry keeps the car awake', () => {

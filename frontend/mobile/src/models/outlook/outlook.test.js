@@ -57,9 +57,10 @@ describe('a running charge', () => {
 
   test('does not explain being awake later that evening', () => {
     const checks = [asleep('Mon 20:00'), awake('Mon 21:00')];
-    expect(seen(evening, 'Tue 07:00', checks).note.detail).toBe(
-      'Juniper was seen awake yesterday at 21:00. If it has not moved, it is at about 80%.',
-    );
+    expect(seen(evening, 'Tue 07:00', checks).note).toMatchObject({
+      detail: 'Juniper was seen awake yesterday at 21:00.',
+      ifNotDriven: 'If not driven: about 80%, 390 km',
+    });
   });
 
   test('stopped early if the car slept through it', () => {
@@ -84,8 +85,8 @@ describe('a running charge', () => {
   test('is in doubt once the morning has gone by unchecked', () => {
     expect(seen(evening, 'Tue 09:00').note).toMatchObject({
       headline: 'This may have changed',
-      detail:
-        'Juniper went unchecked for 15 hours. If it has not moved, it is at about 80%.',
+      detail: 'Juniper went unchecked for 14 hours, time enough for a drive.',
+      ifNotDriven: 'If not driven: about 80%, 390 km',
     });
   });
 
@@ -172,6 +173,15 @@ describe('drain', () => {
     });
   });
 
+  test('names the day of 20% also for a car that went unchecked', () => {
+    const parked = read('Mon 08:00', { socPct: 26, rangeKm: 130 }, { drain });
+    expect(seen(parked, 'Wed 08:00').note).toMatchObject({
+      detail:
+        'Juniper went unchecked for 2 days, time enough for a drive. Left parked, it reaches 20% on Friday.',
+      ifNotDriven: 'If not driven: about 23%, 115 km',
+    });
+  });
+
   test('with Sentry is named, and ends at 20% or once the car sleeps', () => {
     const guarding = read(
       'Mon 22:00',
@@ -179,7 +189,7 @@ describe('drain', () => {
       { drain },
     );
     expect(seen(guarding, 'Mon 22:01', []).forecast).toBe(
-      'Reaches 20% on Wednesday',
+      'Left with Sentry on, it reaches 20% on Wednesday',
     );
     expect(seen(guarding, 'Tue 07:00', [awake('Tue 06:00')]).note.detail).toBe(
       'With Sentry on it loses about 8% a day. At that rate it reaches 20% tomorrow.',
@@ -246,9 +256,9 @@ test('any reading at any time gives a level within what was seen, and whole sent
       expect(socPct ?? 0).toBeLessThanOrEqual(
         Math.max(reading.socPct, reading.chargeLimitPct),
       );
-      expect([age, note?.headline, note?.detail, forecast].join()).not.toMatch(
-        /NaN|null|undefined|Infinity/,
-      );
+      expect(
+        [age, note?.headline, note?.detail, note?.ifNotDriven, forecast].join(),
+      ).not.toMatch(/NaN|null|undefined|Infinity/);
     }),
     { seed: 12, numRuns: 1000 },
   );

@@ -8,6 +8,7 @@ import {
   formatMoment,
   HOUR_MS,
   localFormat,
+  MINUTE_MS,
 } from '@/utils/time';
 import { formatDistance } from '@/utils/units';
 import { LOW_PCT } from './outlook';
@@ -25,10 +26,15 @@ function whichDay(ms, nowMs) {
   return ['today', 'tomorrow'][days] ?? `on ${format(ms)}`;
 }
 
-const howLong = ms =>
-  ms < 2 * DAY_MS
-    ? countOf(Math.round(ms / HOUR_MS), 'hour')
-    : countOf(Math.floor(ms / DAY_MS), 'day');
+/** "40 minutes", "13 hours", "3 days". */
+function howLong(ms) {
+  const [unitMs, unit] = [
+    [DAY_MS, 'day'],
+    [HOUR_MS, 'hour'],
+    [MINUTE_MS, 'minute'],
+  ].find(([lengthMs]) => ms >= 2 * lengthMs);
+  return countOf(Math.floor(ms / unitMs), unit);
+}
 
 const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
@@ -44,31 +50,28 @@ const DOUBTS = {
     `${name} was asleep ${when(atMs, nowMs)}, when it should have been charging.`,
   seenAwake: ({ times, atMs }, name, nowMs) =>
     times > 1
-      ? `${name} was seen awake ${times} times since.`
+      ? `${name} was seen awake ${times === 2 ? 'twice' : `${times} times`} since.`
       : `${name} was seen awake ${when(atMs, nowMs)}.`,
   sentryEnded: (_, name) =>
     `Sentry is no longer on, so ${name} may have been driven.`,
   clockChanged: () =>
     'The phone’s clock has changed, so this reading’s age is unknown.',
   unchecked: ({ uncheckedMs }, name) =>
-    `${name} went unchecked for ${howLong(uncheckedMs)}.`,
+    `${name} went unchecked for ${howLong(uncheckedMs)}, time enough for a drive.`,
 };
 
-function ifLeftAlone({ doubt, estimated, socPct, lowAtMs }, nowMs) {
-  if (
-    !estimated ||
-    !['unchecked', 'seenAwake', 'sentryEnded'].includes(doubt.reason)
-  ) {
-    return null;
-  }
-  const low = lowAtMs
-    ? ` and reaches ${LOW_PCT}% ${whichDay(lowAtMs, nowMs)}`
-    : '';
-  return `If it has not moved, it is at about ${socPct}%${low}.`;
-}
+const andRange = ({ rangeKm }, units) =>
+  rangeKm === null ? '' : `, ${formatDistance(rangeKm, units)}`;
 
-function doubtNote(outlook, { name, nowMs }) {
-  const { doubt } = outlook;
+const whenLow = ({ basis, lowAtMs }, nowMs) =>
+  lowAtMs &&
+  `${basis === 'sentryDrain' ? 'Left with Sentry on' : 'Left parked'}, it reaches ${LOW_PCT}% ${whichDay(lowAtMs, nowMs)}`;
+
+function doubtNote(outlook, { name, units, nowMs }) {
+  const { doubt, estimated, socPct, lowAtMs } = outlook;
+  const mayHaveStayed =
+    estimated &&
+    ['unchecked', 'seenAwake', 'sentryEnded'].includes(doubt.reason);
   return {
     tone: 'doubt',
     icon: 'help-circle-outline',
@@ -77,8 +80,11 @@ function doubtNote(outlook, { name, nowMs }) {
       : 'This may have changed',
     detail: sentences(
       DOUBTS[doubt.reason](doubt, name, nowMs),
-      ifLeftAlone(outlook, nowMs),
+      mayHaveStayed && lowAtMs && `${whenLow(outlook, nowMs)}.`,
     ),
+    ifNotDriven: mayHaveStayed
+      ? `If not driven: about ${socPct}%${andRange(outlook, units)}`
+      : null,
   };
 }
 
@@ -114,9 +120,6 @@ const ICONS = {
 const showsEstimate = ({ estimated, freshness }) =>
   estimated && freshness === 'older';
 
-const andRange = ({ rangeKm }, units) =>
-  rangeKm === null ? '' : `, ${formatDistance(rangeKm, units)}`;
-
 function estimateNote(outlook, { units, nowMs }) {
   const { basis, socPct, drainPctPerDay } = outlook;
   const describe = drainPctPerDay === null ? describeCharge : describeDrain;
@@ -128,12 +131,10 @@ function estimateNote(outlook, { units, nowMs }) {
   };
 }
 
-function forecastOf({ chargeStartsAtMs, lowAtMs }, nowMs) {
-  if (chargeStartsAtMs > nowMs) {
-    return `Charging starts ${when(chargeStartsAtMs, nowMs)}`;
-  }
-  return lowAtMs && `Reaches ${LOW_PCT}% ${whichDay(lowAtMs, nowMs)}`;
-}
+const forecastOf = (outlook, nowMs) =>
+  outlook.chargeStartsAtMs > nowMs
+    ? `Charging starts ${when(outlook.chargeStartsAtMs, nowMs)}`
+    : whenLow(outlook, nowMs);
 
 /** The `age` of the reading, a `note` that estimates or doubts, and a one-line `forecast`. The last two may be null. */
 export function describeOutlook(outlook, context) {

@@ -69,7 +69,7 @@ describe('a sleeping car', () => {
     await seeText('62%');
     await seeText('1 wake today, confirmed by you');
     await seeText(
-      /Since your last look: driven 6,479 km, charge down from 72% to 62%/,
+      /^Since .*\d\d:\d\d: driven 6,479 km, charge down from 72% to 62%/,
     );
     expect(await standIn.kinds()).toEqual([
       'state',

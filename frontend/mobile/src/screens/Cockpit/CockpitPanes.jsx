@@ -49,7 +49,7 @@ export default function CockpitPanes({ status, live, actions }) {
     />
   );
   const warnings = reading && <Warnings {...status} />;
-  const cabin = reading && <CabinTiles {...status} old={!fresh} />;
+  const cabin = reading && <CabinTiles {...status} />;
   const tires = reading && (
     <TiresCard {...status} fresh={fresh} height={CAR_HEIGHTS[posture]} />
   );

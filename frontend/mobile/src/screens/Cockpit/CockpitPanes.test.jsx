@@ -76,10 +76,13 @@ describe('the headline', () => {
   });
 
   test('in doubt makes Wake the main action, and a refused wake is counted apart', async () => {
-    const owner = await openAsleepAfter(aReading(NOW_MS - 3 * DAY_MS));
+    const owner = await openAsleepAfter(
+      aReading(NOW_MS - 3 * DAY_MS, { sentryOn: true }),
+    );
     expect(screen.getByTestId('range-doubtful')).toBeTruthy();
     expect(mainActions()).toEqual(['Wake car']);
     await seeText('Catch it awake');
+    await seeLabel('Sentry then, On');
 
     await standIn.fail({ kind: 'wake', status: 403 });
     await owner.press(await button('Wake car'));

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { space } from '@/config/theme';
+import { withoutOrphan } from '@/utils/text';
 
 /** A short statement behind its icon. */
 export default function IconLine({
@@ -18,7 +19,7 @@ export default function IconLine({
         variant={variant}
         style={[styles.text, { color: color ?? colors.onSurface }]}
       >
-        {children}
+        {withoutOrphan(children)}
       </Text>
     </View>
   );

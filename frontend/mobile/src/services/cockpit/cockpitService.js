@@ -1,29 +1,21 @@
 import { clock } from '@/device/clock';
 import { USUAL_FROM_DAYS, usualPctPerDay } from '@/models/cockpit/usualUse';
-import { historyStartMs } from '@/models/plan/allowance';
 import { databaseFor } from '@/repositories/core/database';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
 import { snapshotRepository } from '@/repositories/status/snapshotRepository';
-import { allowanceIn } from '@/services/garage/garageService';
 import { loadOutlookFacts } from '@/services/outlook/outlookService';
 import { loadStoredStatus } from '@/services/status/storedStatusService';
 import { loadOpenTireAlerts } from '@/services/tires/tireAlertService';
 import { DAY_MS } from '@/utils/time';
 
-export async function loadUsualPctPerDay(scope) {
-  const nowMs = clock.now();
-  const sinceMs = Math.max(
-    nowMs - USUAL_FROM_DAYS * DAY_MS,
-    historyStartMs(await allowanceIn(scope), nowMs),
-  );
-  return usualPctPerDay(
+export const loadUsualPctPerDay = async scope =>
+  usualPctPerDay(
     await snapshotRepository.batteryTrail(
       databaseFor(scope),
       scope.vehicleId,
-      sinceMs,
+      clock.now() - USUAL_FROM_DAYS * DAY_MS,
     ),
   );
-}
 
 export const loadTripsSince = ({ scope, sinceMs }) =>
   tripRepository.reaching(databaseFor(scope), scope.vehicleId, {

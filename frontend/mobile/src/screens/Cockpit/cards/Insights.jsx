@@ -3,8 +3,8 @@ import Panel from '@/components/cards/Panel';
 import { insightsFrom } from '@/models/cockpit/insights';
 import IconLine from '../IconLine';
 
-export default function Insights({ reading, readingOnOpen, units }) {
-  const insights = insightsFrom({ reading, readingOnOpen, units });
+export default function Insights(facts) {
+  const insights = insightsFrom(facts);
   if (insights.length === 0) {
     return null;
   }

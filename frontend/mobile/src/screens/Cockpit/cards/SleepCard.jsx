@@ -1,8 +1,7 @@
 import Caption from '@/components/common/Caption';
 import { useRecentRequests } from '@/hooks/status';
-import { timeSeenMs } from '@/models/cockpit/sleep';
+import { describeSleep } from '@/models/cockpit/sleep';
 import { describeWakefulness } from '@/models/status/statusWords';
-import { HOUR_MS } from '@/utils/time';
 import { describeTodaysWakes } from '../requests/requestWords';
 import SleepStrip, { StripLegend, StripScale } from '../requests/SleepStrip';
 import CardLink from './CardLink';
@@ -13,14 +12,13 @@ export default function SleepCard({ status }) {
     return null;
   }
   const { runs } = data.lastDay;
-  const hours = Math.floor(timeSeenMs(runs, 'asleep') / HOUR_MS);
   const wakefulness = describeWakefulness(status);
 
   return (
     <CardLink
       to="Requests"
       icon="sleep"
-      title={hours > 0 ? `Asleep at least ${hours} h of the last 24` : 'Sleep'}
+      title={describeSleep(runs)}
       description={describeTodaysWakes(data.today)}
     >
       <SleepStrip runs={runs} />

@@ -4,12 +4,11 @@ import CardLink from './CardLink';
 
 export default function TodayCard({ units, nowMs }) {
   const trips = useTodaysTrips(nowMs);
-  return trips ? (
+  return trips?.length ? (
     <CardLink
       to="TripsTab"
       icon="steering"
-      title="Today"
-      description={describeTodaysDrives(trips, { units, nowMs })}
+      {...describeTodaysDrives(trips, { units, nowMs })}
     />
   ) : null;
 }

@@ -4,6 +4,10 @@ import { warningsAbout } from '@/models/cockpit/warnings';
 import { formatAsOf } from '@/utils/time';
 
 export default function Warnings({ reading, outlook, alerts, units, nowMs }) {
+  const needsDate = seenAtMs =>
+    seenAtMs &&
+    (outlook.freshness !== 'fresh' || seenAtMs < outlook.measuredAtMs);
+
   return (
     <>
       {warningsAbout(reading, outlook).map(
@@ -13,7 +17,7 @@ export default function Warnings({ reading, outlook, alerts, units, nowMs }) {
             tone={tone}
             icon={icon}
             title={title}
-            message={seenAtMs && formatAsOf(seenAtMs, nowMs)}
+            message={needsDate(seenAtMs) && formatAsOf(seenAtMs, nowMs)}
           />
         ),
       )}

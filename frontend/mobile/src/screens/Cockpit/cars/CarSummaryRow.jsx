@@ -9,7 +9,7 @@ import { isFollowed } from '@/models/garage/following';
 import { describeVehicle } from '@/models/garage/vin';
 import { describeChargeNow } from '@/models/status/statusWords';
 import { badgeOf } from '@/models/tires/tireWords';
-import { capitalize } from '@/utils/text';
+import { capitalize, withoutOrphan } from '@/utils/text';
 import { formatAge } from '@/utils/time';
 import ChargeBar from '../headline/ChargeBar';
 import { inksFor } from '../headline/inks';
@@ -25,11 +25,12 @@ function summarize({ reading, state, alerts, outlook }, nowMs) {
     charge: reading.socPct === null ? null : `${reading.socPct}%`,
     lines: [
       dotted(capitalize(formatAge(measuredAtMs, nowMs)), words.note?.headline),
+      words.note?.ifNotDriven,
       dotted(
         LOCK_WORDS[reading.locked],
         describeChargeNow({ reading, state, freshness, nowMs }),
       ),
-    ],
+    ].filter(Boolean),
     badges: [
       ...warningsAbout(reading, outlook),
       ...[...tireBadges].map(badge => ({ badge, tone: 'error' })),
@@ -110,7 +111,7 @@ export default function CarSummaryRow({
       ) : null}
       {lines.map((line, index) => (
         <Text key={line} variant={index === 0 ? 'labelMedium' : 'bodySmall'}>
-          {line}
+          {withoutOrphan(line)}
         </Text>
       ))}
       {badges.length > 0 && (

@@ -20,7 +20,11 @@ function OtherCar({ car, nowMs }) {
   if (!reading || reading.socPct === null) {
     return null;
   }
-  return ` · ${car.displayName} ${outlook.freshness === 'fresh' ? 'is' : 'was'} at ${reading.socPct}%`;
+  const level =
+    outlook.words.note?.tone === 'estimate'
+      ? `is probably at ${outlook.socPct}%`
+      : `${outlook.freshness === 'fresh' ? 'is' : 'was'} at ${reading.socPct}%`;
+  return ` · ${car.displayName} ${level}`;
 }
 
 export default function CarTitle({ vehicle, state, isReading, nowMs }) {

@@ -100,6 +100,22 @@ test('the switcher gives another car’s charge, age, lock, plug and alerts', as
   );
 });
 
+test('another car that was left charging is named with its probable charge', async () => {
+  await givenPaidPlan();
+  await givenOwner();
+  setNow(NOW_MS + SECOND_MS);
+  await addVehicles([COMET]);
+  await saveReading(
+    aReading(NOW_MS - 2 * HOUR_MS, {
+      vehicleId: COMET.id,
+      chargingState: 'Charging',
+      minutesToLimit: 60,
+    }),
+  );
+  await openApp();
+  await seeText('2024 Model Y · Comet is probably at 80%');
+});
+
 describe('on the free plan', () => {
   test('a sold car keeps its records and is no longer asked about', async () => {
     await givenLinkedOwner();

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import { withoutOrphan } from '@/utils/text';
 import IconLine from '../IconLine';
 
 const TONES = {
@@ -8,7 +9,13 @@ const TONES = {
 };
 
 /** What follows from the snapshot, or why it is in doubt. */
-export default function OutlookNote({ tone, icon, headline, detail }) {
+export default function OutlookNote({
+  tone,
+  icon,
+  headline,
+  detail,
+  ifNotDriven,
+}) {
   const { colors } = useTheme();
   const { fill, ink, soft } = TONES[tone];
 
@@ -25,6 +32,9 @@ export default function OutlookNote({ tone, icon, headline, detail }) {
       <Text variant="bodyMedium" style={{ color: colors[soft] }}>
         {detail}
       </Text>
+      {ifNotDriven && (
+        <Text variant="titleMedium">{withoutOrphan(ifNotDriven)}</Text>
+      )}
     </View>
   );
 }
