@@ -51,16 +51,21 @@ async function serveDebugBuild(platform) {
     const parts = new Set([
       `/index.bundle?platform=${platform}&dev=true&lazy=true&minify=false`,
     ]);
+    let served = '';
     for (const part of parts) {
       const code = await download(origin + part);
+      served += code;
       for (const [, lazyPart] of code.matchAll(
         /"\d+":"(\/[^"]+\.bundle\?[^"]+)"/g,
       )) {
         parts.add(lazyPart);
       }
     }
-    assert.ok(parts.size > 1, 'No lazy part was found.');
-    return `${parts.size} parts`;
+    assert.ok(
+      served.includes('function generateDemo('),
+      'The demo was not served.',
+    );
+    return `${(served.length / 1e6).toFixed(1)} MB, lazy parts: ${parts.size - 1}`;
   } finally {
     metro.kill();
   }
