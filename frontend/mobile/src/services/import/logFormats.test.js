@@ -124,6 +124,20 @@ test('two loggers of the same hour count it once', async () => {
   expect(totals).toMatchObject({ distanceKm: 20, kwh: 30 });
 });
 
+test('Tessie’s one file beside its set gives the car’s own count, and the set’s pressures', async () => {
+  const readings = sampleReadings().map(reading => ({
+    ...reading,
+    chargerKw: reading.chargerKw * 1.1,
+  }));
+  const { totals, latest } = await reportOfImport({
+    ...tessieSet(readings),
+    'tessie.csv': tessieTable(readings.slice(1)),
+  });
+
+  expect(totals).toMatchObject({ distanceKm: 20, kwh: 30 });
+  expect(latest.tirePsi.fl).toBeCloseTo(42, 1);
+});
+
 test('a tire file beside a log adds its pressures, and hides none of the log', async () => {
   const earlier = sampleReadings({ startMs: SAMPLE_START_MS - 10 * MINUTE_MS });
   const { totals, latest } = await reportOfImport({

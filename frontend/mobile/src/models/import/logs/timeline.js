@@ -14,7 +14,9 @@ const isOfSet = ({ format }) => format === 'tessieSet';
  * gives those before that time, oldest first.
  */
 export function createTimeline(sources) {
-  const onlyAddsToLogs = isPartOfSet(sources);
+  const holds = format => sources.some(({ layout }) => layout.format === format);
+  const onlyAddsToLogs =
+    isPartOfSet(sources) || (holds('tessieSet') && !holds('teslaFi'));
   const join = createSetJoiner();
   let waiting = [];
   let last = null;
@@ -41,7 +43,7 @@ export function createTimeline(sources) {
       waiting = waiting.filter(entry => !isDue(entry));
       const parts = due.filter(isOfSet);
       const wholes = due.filter(entry => !isOfSet(entry));
-      // A whole set is a logger of its own. Less of one, such as its tire files, completes the others' readings.
+      // Beside TeslaFi a whole set is a second logger. Less of one, or one beside Tessie's own log, completes the readings.
       return onlyAddsToLogs
         ? join(merged(oneLoggerAtATime(wholes), parts))
         : oneLoggerAtATime(merged(wholes, join(parts)));
