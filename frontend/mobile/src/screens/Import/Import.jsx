@@ -71,7 +71,7 @@ export default function Import() {
       )}
       {running && (
         <ProgressSheet
-          title="Importing"
+          title={running === reading ? 'Preparing a preview' : 'Importing'}
           progress={running.progress}
           onCancel={running.cancel}
         />

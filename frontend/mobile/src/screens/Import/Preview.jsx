@@ -10,8 +10,11 @@ import SkippedPanel from './SkippedPanel';
 
 function missingAnswer({ unclearDay }, { carIds, dateOrder }) {
   const ids = Object.values(carIds);
-  if (ids.includes(null) || !ids.some(Boolean)) {
-    return 'Choose the car first.';
+  if (ids.includes(null)) {
+    return 'Answer each “Which car is this?” first.';
+  }
+  if (!ids.some(Boolean)) {
+    return 'Every car is left out. Choose one to import.';
   }
   return unclearDay && !dateOrder
     ? 'Choose how the dates are written first.'

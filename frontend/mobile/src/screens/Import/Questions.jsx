@@ -6,7 +6,8 @@ import { findZones } from '@/models/import/time/zoneSearch';
 import { findCurrencies } from '@/models/settings/currencies';
 import SearchedChoice from './SearchedChoice';
 
-const MOST_MATCHES = 6;
+// Enough for all the zones of one country.
+const MOST_MATCHES = 16;
 const ORDER_NAMES = { monthFirst: 'Month first', dayFirst: 'Day first' };
 
 const spaced = zone => zone.replaceAll('_', ' ');
