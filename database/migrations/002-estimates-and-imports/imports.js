@@ -4,8 +4,7 @@ export default [
     importedAtMs INTEGER NOT NULL,
     addedCar INTEGER NOT NULL,
     snapshotCount INTEGER NOT NULL,
-    firstAtMs INTEGER,
-    lastAtMs INTEGER,
+    periods TEXT NOT NULL,
     replacedReading TEXT,
     billFingerprints TEXT NOT NULL
   )`,

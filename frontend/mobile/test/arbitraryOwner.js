@@ -88,6 +88,7 @@ const BY_NAME = [
       fc.array(fc.record({ atS: between(0, 30), speedKmh: between(0, 100) })),
     ),
   ],
+  [/\.periods$/, json(fc.array(fc.record({ fromMs: time, untilMs: time })))],
   [/\.billFingerprints$/, json(fc.array(text))],
   [/\.snapshotTimes$/, json(fc.array(time))],
   [

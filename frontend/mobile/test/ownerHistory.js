@@ -102,6 +102,7 @@ export async function givenHistory() {
       importedAtMs: atMs,
       addedCar: false,
       snapshotCount: 0,
+      periods: [],
       billFingerprints: [],
     }),
     ...lastImportRepository.addSnapshots(vehicleId, []),

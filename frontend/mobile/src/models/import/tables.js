@@ -8,15 +8,16 @@ import { isText, isTime } from '@/models/storage/valueChecks';
 const listOf = isValid =>
   mixed().test(list => Array.isArray(list) && list.every(isValid));
 
+const isPeriod = period => isTime(period?.fromMs) && isTime(period.untilMs);
+
 export const lastImportTable = describeTable('last_import', {
   columns: {
     vehicleId: column.car(),
     importedAtMs: column.time({ required: true }),
     addedCar: column.flag({ required: true }),
     snapshotCount: column.integer({ required: true }),
-    // The span of the readings that it added, if any.
-    firstAtMs: column.time(),
-    lastAtMs: column.time(),
+    // The stretches of time in which it added readings, oldest first.
+    periods: column.json(listOf(isPeriod), { required: true }),
     // The car's latest reading before the import.
     replacedReading: { ...latestReadingTable.columns.reading, required: false },
     billFingerprints: column.json(listOf(isText), { required: true }),

@@ -47,21 +47,20 @@ async function importCar(job, { vehicle, addedCar, sources }) {
     );
   }
   const bills = await importBills(job, vehicleId, sources.filter(holdsBills));
-  const { snapshotCount, firstAtMs, lastAtMs, replacedReading } = logs;
+  const { snapshotCount, periods, replacedReading } = logs;
   await job.write([
     lastImportRepository.save({
       vehicleId,
       importedAtMs: clock.now(),
       addedCar,
       snapshotCount,
-      firstAtMs,
-      lastAtMs,
+      periods,
       replacedReading,
       billFingerprints: bills.fingerprints,
     }),
   ]);
   return {
-    isNew: firstAtMs !== null || bills.fingerprints.length > 0,
+    isNew: periods.length > 0 || bills.fingerprints.length > 0,
     mistimedCount: logs.mistimedCount + bills.mistimedCount,
     conflictCount: logs.conflictCount,
     unmatchedBillCount: bills.unmatchedCount,

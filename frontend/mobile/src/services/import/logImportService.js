@@ -10,6 +10,7 @@ import {
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { lastImportRepository } from '@/repositories/import/lastImportRepository';
 import {
+  hasSnapshotBetween,
   nearestOdometer,
   snapshotsBetween,
 } from '@/repositories/import/storedSnapshots';
@@ -23,36 +24,62 @@ import { createTurningPointQueue } from './turningPointService';
 // In no zone does a day begin earlier than this before it does in UTC.
 const LARGEST_OFFSET_MS = 15 * HOUR_MS;
 
-async function deriveLedger({ write, onProgress }, vehicleId, added, queue) {
-  const { firstAtMs: fromMs, lastAtMs: untilMs } = added;
+/**
+ * Joins the `runs` of added readings into periods, except across stored history. That is left alone, since its trips
+ * and charges came from more than its snapshots.
+ */
+async function periodsOf(vehicleId, runs) {
+  const periods = [];
+  for (const run of runs) {
+    const last = periods.at(-1);
+    if (
+      last &&
+      !(await hasSnapshotBetween(db, vehicleId, last.untilMs, run.fromMs))
+    ) {
+      last.untilMs = run.untilMs;
+    } else {
+      periods.push(run);
+    }
+  }
+  return periods;
+}
+
+async function deriveLedger({ write, onProgress }, vehicleId, periods, queue) {
+  let reachedMs = periods[0].fromMs;
   const advance = startStep(
     onProgress,
     'Finding trips and charges',
-    untilMs - fromMs,
+    periods.at(-1).untilMs - reachedMs,
   );
-  let reachedMs = fromMs;
-  function fillIn(snapshots) {
-    const stepMs = Math.max(snapshots.at(-1).takenAtMs - reachedMs, 0);
-    reachedMs += stepMs;
-    advance(stepMs);
-    return queue.fillIn(snapshots);
+  for (const period of periods) {
+    const fillIn = queue.startFilling();
+    await write(
+      await rederiveWrites(db, vehicleId, period, snapshots => {
+        const stepMs = Math.max(snapshots.at(-1).takenAtMs - reachedMs, 0);
+        reachedMs += stepMs;
+        advance(stepMs);
+        return fillIn(snapshots);
+      }),
+    );
   }
-  await write(await rederiveWrites(db, vehicleId, { fromMs, untilMs }, fillIn));
 }
 
 /** Takes one car's readings page by page, oldest first, and stores what follows from them. */
 function createLogWriter(job, vehicleId, replacedReading) {
   const queue = createTurningPointQueue(job.staging);
   const tally = { readingCount: 0, conflictCount: 0, snapshotCount: 0 };
-  const added = { firstAtMs: null, lastAtMs: null };
+  const runs = [];
   let latest = replacedReading;
   let odometersBefore, lastReading;
 
   const isNewest = ({ takenAtMs }) => !(takenAtMs <= latest?.takenAtMs);
 
   function noteAdded(reading) {
-    added.firstAtMs ??= reading.takenAtMs;
-    added.lastAtMs = reading.takenAtMs;
+    const { takenAtMs } = reading;
+    if (!(takenAtMs - runs.at(-1)?.untilMs <= DAY_MS)) {
+      runs.push({ fromMs: takenAtMs });
+    }
+    runs.at(-1).untilMs = takenAtMs;
     latest = isNewest(reading) ? mergeLatest(latest, reading) : latest;
   }
 
@@ -90,13 +117,14 @@ function createLogWriter(job, vehicleId, replacedReading) {
     if (lastReading && isNewest(lastReading)) {
       noteAdded(withEstimates(lastReading));
     }
-    if (added.firstAtMs !== null) {
+    const periods = await periodsOf(vehicleId, runs);
+    if (periods.length > 0) {
       await job.write([
         latestReadingRepository.save({ vehicleId, reading: latest }),
       ]);
-      await deriveLedger(job, vehicleId, added, queue);
+      await deriveLedger(job, vehicleId, periods, queue);
     }
-    return { ...tally, ...added };
+    return { ...tally, periods };
   }
 
   return { add: page => page.length > 0 && add(page), finish };

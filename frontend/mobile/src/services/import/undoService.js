@@ -11,7 +11,7 @@ import { rederiveWrites } from '@/services/ledger/rederiveService';
 import { withOutcome } from '@/utils/errors';
 import { startStep } from '@/utils/progress';
 
-/** What the last import added, for each car: `{vehicle, importedAtMs, snapshotCount, billCount, firstAtMs, lastAtMs}`. */
+/** What the last import added, for each car: `{vehicle, importedAtMs, snapshotCount, billCount, periods}`. */
 export const loadLastImport = async () =>
   Promise.all(
     (await lastImportRepository.all(db)).map(
@@ -24,9 +24,9 @@ export const loadLastImport = async () =>
   );
 
 /** The latest reading goes back only if it is still the import's. */
-async function latestReadingWrites({ vehicleId, lastAtMs, replacedReading }) {
+async function latestReadingWrites({ vehicleId, periods, replacedReading }) {
   const latest = await latestReadingRepository.forVehicle(db, vehicleId);
-  if (latest?.takenAtMs !== lastAtMs) {
+  if (!latest || latest.takenAtMs !== periods.at(-1)?.untilMs) {
     return [];
   }
   const reading = { ...replacedReading, vehicleId };
@@ -46,16 +46,11 @@ async function uneditedBillWrites({ vehicleId, billFingerprints }) {
 }
 
 async function undoForCar(write, part) {
-  const { vehicleId, firstAtMs, lastAtMs } = part;
+  const { vehicleId, periods } = part;
   await write(await uneditedBillWrites(part));
-  if (firstAtMs !== null) {
-    await write(await latestReadingWrites(part));
-    await write(
-      await rederiveWrites(db, vehicleId, {
-        fromMs: firstAtMs,
-        untilMs: lastAtMs,
-      }),
-    );
+  await write(await latestReadingWrites(part));
+  for (const period of periods) {
+    await write(await rederiveWrites(db, vehicleId, period));
   }
   const isLeftOver =
     part.addedCar &&

@@ -14,7 +14,8 @@ const isOfSet = ({ format }) => format === 'tessieSet';
  * gives those before that time, oldest first.
  */
 export function createTimeline(sources) {
-  const holds = format => sources.some(({ layout }) => layout.format === format);
+  const holds = format =>
+    sources.some(({ layout }) => layout.format === format);
   const onlyAddsToLogs =
     isPartOfSet(sources) || (holds('tessieSet') && !holds('teslaFi'));
   const join = createSetJoiner();
