@@ -1,4 +1,5 @@
 import { extent, sum } from 'd3-array';
+import { WHEELS } from '@/models/status/reading';
 import { holdsBills } from './bills';
 import { choicesFor, LEFT_OUT } from './cars';
 import { joinBadRows, noBadRows } from './csv/badRows';
@@ -7,6 +8,14 @@ import { daysOf } from './writtenDays';
 
 const isWholeLog = ({ layout }) =>
   ['teslaFi', 'tessie'].includes(layout.format);
+
+const holdsOnlyTires = ({ layout }) =>
+  layout.columns.every(({ field }) => WHEELS.includes(field));
+
+/** Stored by themselves, such files would take the places of the whole set's snapshots. */
+const lacksSetFiles = sources =>
+  !sources.some(isWholeLog) &&
+  isPartOfSet(sources.filter(source => !holdsOnlyTires(source)));
 
 function describeCar(car, { cars, vehicles }, dateOrder) {
   // Until the order is chosen, every row fits both.
@@ -20,7 +29,7 @@ function describeCar(car, { cars, vehicles }, dateOrder) {
     daysMs: isDated ? extent(days, ({ dayMs }) => dayMs) : null,
     readingCount: countRows(source => !holdsBills(source)),
     feeCount: countRows(holdsBills),
-    lacksSetFiles: !car.sources.some(isWholeLog) && isPartOfSet(car.sources),
+    lacksSetFiles: lacksSetFiles(car.sources),
   };
 }
 

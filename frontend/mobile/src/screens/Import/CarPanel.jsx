@@ -48,7 +48,7 @@ export default function CarPanel({ car, chosenId, canLeaveOut, onChoose }) {
       {car.lacksSetFiles && (
         <Notice
           tone="warning"
-          message="Trips and charges need Tessie’s charging_states.csv and driving_states.csv. Choose all the files of the set together."
+          message="Tessie’s set needs both charging_states.csv and driving_states.csv. Choose all the files of the set together."
         />
       )}
     </Panel>

@@ -57,7 +57,7 @@ test('from Welcome, an owner answers what the files lack, imports them and undoe
   expect(await loadOwnVehicles()).toEqual([]);
 });
 
-test('a CSV given to Restore opens here, with no question that it answers itself', async () => {
+test('a CSV given to Restore opens here, with no question that it answers itself, and half a set is held back', async () => {
   await givenOwner();
   offerFiles({
     'driving_states.csv': tessieSet(sampleReadings())['driving_states.csv'],
@@ -70,4 +70,6 @@ test('a CSV given to Restore opens here, with no question that it answers itself
   await seeText(/Choose all the files of the set together/);
   expect(await radio('Juniper')).toBeChecked();
   expect(screen.queryByText(/^(Time zone|Currency) of/)).toBeNull();
+  await user.press(await button('Import'));
+  await seeText('Start over, and choose the whole set.');
 });

@@ -8,13 +8,16 @@ import CarPanel from './CarPanel';
 import Questions from './Questions';
 import SkippedPanel from './SkippedPanel';
 
-function missingAnswer({ unclearDay }, { carIds, dateOrder }) {
+function missingAnswer({ cars, unclearDay }, { carIds, dateOrder }) {
   const ids = Object.values(carIds);
   if (ids.includes(null)) {
     return 'Answer each “Which car is this?” first.';
   }
   if (!ids.some(Boolean)) {
     return 'Every car is left out. Choose one to import.';
+  }
+  if (cars.some(car => car.lacksSetFiles && carIds[car.key])) {
+    return 'Start over, and choose the whole set.';
   }
   return unclearDay && !dateOrder
     ? 'Choose how the dates are written first.'
