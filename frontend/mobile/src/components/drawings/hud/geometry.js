@@ -6,6 +6,11 @@ export function mix(from, to, share) {
   return from + (to - from) * share;
 }
 
+export function between([fromX, fromY], [toX, toY], share) {
+  'worklet';
+  return [mix(fromX, toX, share), mix(fromY, toY, share)];
+}
+
 export function saturate(value) {
   'worklet';
   return Math.min(1, Math.max(0, value));

@@ -1,11 +1,10 @@
 import { setCentred } from './lettering';
 
-/** The part of a pose that shows the speed: dashes when unknown, red when too fast, hollow when estimated. */
-export function poseNumerals(gauge, { metrics, centre, inks }) {
+/** The glyphs and inks of the speed: dashes when unknown, red when too fast, hollow when estimated. */
+export function poseNumerals({ speed, tooFast, isEstimate }, metrics, inks) {
   'worklet';
-  const { speed, tooFast, isEstimate } = gauge;
   const known = speed !== null;
-  const numerals = setCentred(metrics, known ? String(speed) : '– –', centre);
+  const numerals = setCentred(metrics, known ? String(speed) : '– –', [0, 0]);
   const speedInk = tooFast ? inks.alarm : inks.numeral;
   const ink = known ? speedInk : inks.unknown;
   return {

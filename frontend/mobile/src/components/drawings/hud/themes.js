@@ -4,10 +4,12 @@ import wing from './wing';
 
 /**
  * A theme draws in three steps, so that React has no work to do between frames:
- * - `build(layout, {typefaces, unit, inks, bake})` runs once, giving `art` (sprites and fonts) and `rig` (plain data);
+ * - `build(layout, {typefaces, unit, inks, bake})` runs once, giving `art` (sprites and fonts, with the lettering
+ *   of the `numerals`) and `rig` (plain data);
  * - `pose(frame, rig)` runs on the UI thread each frame, giving every value that moves, by name;
- * - `Scene` draws the art, and reads those values through `live(name)`. What seldom changes comes as props:
- *   the meters' `shares`, the `warning` as `{speed, sweep}` or null, and the caption's `noticeInk`.
+ * - `Scene` draws the art that moves, and reads those values through `live(name)`. `Backdrop` draws the rest
+ *   beneath it. Both take what seldom changes as props: the meters' `shares`, the `warning` as `{speed, sweep}`
+ *   or null, and the caption's `noticeInk`.
  * Each layout leaves places for text: the `caption`, and two `slots` for large figures, centred on their meters.
  * Its optional `describe(gauge)` tells a screen reader what it shows besides the speed.
  */

@@ -10,6 +10,7 @@ import { nextFrame, restingFrame } from '@/models/hud/frame';
 import { BLANK_GAUGE, nextGauge } from '@/models/hud/gauge';
 import { SPEED_UNITS } from '@/models/hud/speedUnits';
 import bakeSprite from './bakeSprite';
+import { poseNumerals } from './numerals';
 import { fitLayout, HUD_THEMES } from './themes';
 
 jest.mock('@shopify/react-native-skia', () => {
@@ -62,7 +63,7 @@ function frameAt(kmh, { reducedMotion = false, ...rest } = {}) {
 }
 
 /** Draws a pose, and sums its light inside the layout and around it. */
-async function lightOf({ Scene }, layout, art, pose, props) {
+async function lightOf({ Backdrop, Scene }, layout, art, pose, props) {
   const [width, height] = [
     layout.width + 2 * MARGIN,
     layout.height + 2 * MARGIN,
@@ -71,12 +72,8 @@ async function lightOf({ Scene }, layout, art, pose, props) {
   const image = await drawOffscreen(
     surface,
     <Group transform={[{ translateX: width / 2 }, { translateY: height / 2 }]}>
-      <Scene
-        art={art}
-        live={name => pose[name]}
-        shares={[null, null]}
-        {...props}
-      />
+      <Backdrop art={art} shares={[null, null]} {...props} />
+      <Scene art={art} live={name => pose[name]} {...props} />
     </Group>,
   );
   const pixels = image.readPixels();
@@ -106,6 +103,12 @@ function contrastOnBlack(ink) {
 
 describe.each(THEME_IDS)('%s', id => {
   const theme = HUD_THEMES[id];
+  const numeralsOf = ({ art }, ...sample) =>
+    poseNumerals(
+      frameAt(...sample).gauge,
+      art.numerals.metrics,
+      theme.palettes.day,
+    );
 
   test.each(theme.layouts)(
     'lights up with speed and stays inside $width × $height',
@@ -113,10 +116,7 @@ describe.each(THEME_IDS)('%s', id => {
       const { art, rig } = build(theme, layout);
       let before = 0;
       for (const kmh of [0, 57, 100, 188]) {
-        const pose = {
-          ...theme.pose(frameAt(kmh), rig),
-          numerals: [],
-        };
+        const pose = theme.pose(frameAt(kmh), rig);
         const { inside, outside } = await lightOf(theme, layout, art, pose);
         expect({ kmh, outside }).toEqual({ kmh, outside: 0 });
         expect(inside).toBeGreaterThan(before);
@@ -145,10 +145,21 @@ describe.each(THEME_IDS)('%s', id => {
     },
   );
 
+  test.each(theme.layouts)(
+    'has room for three digits inside $width × $height',
+    layout => {
+      const built = build(theme, layout);
+      const [first] = numeralsOf(built, 188).numerals;
+      const [x, y] = layout.numerals.centre.map(Math.abs);
+      expect(x - first.pos.x).toBeLessThanOrEqual(layout.width / 2);
+      expect(y + first.pos.y).toBeLessThanOrEqual(layout.height / 2);
+    },
+  );
+
   test('draws an estimate hollow', () => {
-    const { rig } = build(theme);
+    const built = build(theme);
     const [measured, estimated] = [false, true].map(isEstimate =>
-      theme.pose(frameAt(73, { isEstimate }), rig),
+      numeralsOf(built, 73, { isEstimate }),
     );
     expect(measured.numerals).toHaveLength(2);
     expect(measured.outline).toEqual([]);
@@ -168,8 +179,8 @@ describe.each(THEME_IDS)('%s', id => {
   );
 
   test('keeps each digit in its place', () => {
-    const { rig } = build(theme);
-    const numerals = kmh => theme.pose(frameAt(kmh), rig).numerals;
+    const built = build(theme);
+    const numerals = kmh => numeralsOf(built, kmh).numerals;
     const places = kmh => numerals(kmh).map(({ pos }) => pos);
     expect(places(111)).toEqual(places(188));
     expect(places(11)).toEqual(places(47));
@@ -178,7 +189,7 @@ describe.each(THEME_IDS)('%s', id => {
   });
 
   test('poses any sample', () => {
-    const { rig } = build(theme);
+    const built = build(theme);
     const upTo = (min, max) => fc.double({ min, max, noNaN: true });
     const motion = fc.record({
       headingDeg: fc.option(upTo(0, 360)),
@@ -189,7 +200,10 @@ describe.each(THEME_IDS)('%s', id => {
       fc.property(fc.option(upTo(0, 1200)), motion, (kmh, rest) => {
         // JSON writes NaN and Infinity as null.
         expect(
-          JSON.stringify(theme.pose(frameAt(kmh, rest), rig)),
+          JSON.stringify([
+            theme.pose(frameAt(kmh, rest), built.rig),
+            numeralsOf(built, kmh, rest),
+          ]),
         ).not.toContain('null');
       }),
       { seed: 4 },

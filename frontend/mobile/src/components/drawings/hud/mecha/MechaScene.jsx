@@ -1,18 +1,34 @@
 import { Glyphs, Group, Path } from '@shopify/react-native-skia';
 import Meters from '../Meters';
-import SpeedNumerals from '../SpeedNumerals';
-import Sprite, { SpritePair } from '../Sprite';
+import Sprite, { Pair, SpritePart } from '../Sprite';
 import WarningLine, { uncoveredLegend } from './WarningLine';
 
-export default function MechaScene({ art, live, shares, warning, noticeInk }) {
-  const { inks, tape, smallFont, numeralFont } = art;
+export function MechaBackdrop({ art, shares, warning, noticeInk }) {
+  const { inks } = art;
   return (
     <>
-      <Sprite of={art.backdrop} blendMode="src" />
-      {art.segments.map((segment, index) => (
-        <SpritePair key={index} of={segment} opacity={live(`light${index}`)} />
-      ))}
+      <Sprite of={art.backdrop} />
       <Meters of={art.meters} shares={shares} />
+      <Path
+        path={noticeInk ? art.noticePlate : art.unitPlate}
+        color={noticeInk ?? inks.accent}
+      />
+      <Glyphs
+        font={art.smallFont}
+        glyphs={uncoveredLegend(art, warning)}
+        color={inks.quiet}
+      />
+    </>
+  );
+}
+
+export default function MechaScene({ art, live, warning }) {
+  const { inks, tape, smallFont } = art;
+  return (
+    <>
+      <Pair>
+        <SpritePart of={art.litBar} strip={live('litBand')} />
+      </Pair>
       <Sprite of={art.thrust} clip={live('thrustWindow')} />
       <Group clip={tape.window}>
         <Group transform={live('tapeShift')}>
@@ -25,22 +41,12 @@ export default function MechaScene({ art, live, shares, warning, noticeInk }) {
         </Group>
       </Group>
       <Sprite of={tape.cover} />
-      <Path
-        path={noticeInk ? art.noticePlate : art.unitPlate}
-        color={noticeInk ?? inks.accent}
-      />
-      <Glyphs
-        font={smallFont}
-        glyphs={uncoveredLegend(art, warning)}
-        color={inks.quiet}
-      />
       <Glyphs
         font={art.headingFont}
         glyphs={live('heading')}
         color={inks.figure}
       />
       {warning && <WarningLine art={art} warning={warning} />}
-      <SpeedNumerals font={numeralFont} live={live} />
     </>
   );
 }

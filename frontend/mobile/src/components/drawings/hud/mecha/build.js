@@ -1,4 +1,4 @@
-import { bothSides, shapesPath, times } from '../geometry';
+import { between, bothSides, shapesPath, times } from '../geometry';
 import { createLettering, setCentred } from '../lettering';
 import { buildMeters } from '../Meters';
 import { buildBadge } from '../WarningBadge';
@@ -6,10 +6,11 @@ import { meterLayers } from './bay';
 import { armourLayers, BADGE_PATH, housingLayers, platePath } from './frame';
 import { buildTape } from './tape';
 
-export const SEGMENT_COUNT = 16;
+const SEGMENT_COUNT = 16;
 export const THRUST_CELLS = 10;
 const FIRST_RED_SEGMENT = 12;
 const SEGMENT_FILL = 0.68;
+const GLOW = 4;
 const LABELLED_SHARES = [0.25, 0.5, 0.75, 1];
 
 const barSegments = (bar, inks) =>
@@ -44,9 +45,15 @@ const unlitLayer = ({ ink, outlines }) => ({
 });
 
 const litLayers = ({ ink, outlines }) => [
-  { path: shapesPath(outlines), ink, glow: 4, opacity: 0.4 },
+  { path: shapesPath(outlines), ink, glow: GLOW, opacity: 0.4 },
   { path: shapesPath(outlines), ink },
 ];
+
+/** A line across the bar, made long enough to take in the glow at both ends. */
+function withGlow([from, to]) {
+  const extra = (2 * GLOW) / Math.hypot(to[0] - from[0], to[1] - from[1]);
+  return [-extra, 1 + extra].map(share => between(from, to, share));
+}
 
 /** The scale's figures and the thrust bar's words, each as its `glyphs` and where they are `at`. */
 const setLegend = ({ bar, thrust }, metrics, unit) =>
@@ -71,7 +78,7 @@ export default function buildMecha(layout, kit) {
     art: {
       inks,
       bar: layout.bar,
-      numeralFont: numerals.font,
+      numerals,
       headingFont: heading.font,
       smallFont: small.font,
       backdrop: bake([
@@ -80,7 +87,7 @@ export default function buildMecha(layout, kit) {
         ...segments.map(unlitLayer),
         unlitLayer({ ink: inks.accent, outlines: cells }),
       ]),
-      segments: segments.map(segment => bake(litLayers(segment))),
+      litBar: bake(segments.flatMap(litLayers)),
       thrust: bake([{ path: shapesPath(bothSides(cells)), ink: inks.figure }]),
       tape: buildTape(layout.tape, kit),
       unitPlate: platePath(layout.caption, 4.4),
@@ -90,9 +97,7 @@ export default function buildMecha(layout, kit) {
       badge: buildBadge(BADGE_PATH, 'angular', kit),
     },
     rig: {
-      metrics: numerals.metrics,
-      centre: layout.numerals.centre,
-      inks,
+      barEnds: [0, 1].map(share => withGlow(layout.bar.edge(share))),
       thrust: layout.thrust,
       tape: {
         y: layout.tape.y,

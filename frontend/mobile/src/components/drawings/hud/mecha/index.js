@@ -1,7 +1,7 @@
 import { GROUND } from '../inks';
 import build from './build';
 import layouts from './layouts';
-import Scene from './MechaScene';
+import Scene, { MechaBackdrop as Backdrop } from './MechaScene';
 import palettes from './palettes';
 import pose from './pose';
 
@@ -16,5 +16,6 @@ export default {
   layouts,
   build,
   pose,
+  Backdrop,
   Scene,
 };

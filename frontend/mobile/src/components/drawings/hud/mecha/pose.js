@@ -1,6 +1,5 @@
-import { saturate } from '../geometry';
-import { poseNumerals } from '../numerals';
-import { SEGMENT_COUNT, THRUST_CELLS } from './build';
+import { between, saturate } from '../geometry';
+import { THRUST_CELLS } from './build';
 import { poseTape } from './tape';
 
 const FULL_THRUST_G = 0.5;
@@ -14,15 +13,18 @@ function thrustWindow(forwardG, { y, halfWidth }) {
   return { x: forwardG < 0 ? -width : 0, y: y - 10, width, height: 20 };
 }
 
+/** Two triangles over the bar as far as the speed, through which the lit bar shows. */
+function litBand(sweep, [foot, head]) {
+  'worklet';
+  const level = foot.map((end, side) => between(end, head[side], sweep));
+  return foot.concat(level).map(([x, y]) => ({ x, y }));
+}
+
 export default function poseMecha(frame, rig) {
   'worklet';
-  const pose = {
-    ...poseNumerals(frame.gauge, rig),
+  return {
     ...poseTape(frame, rig.tape),
+    litBand: litBand(frame.sweep, rig.barEnds),
     thrustWindow: thrustWindow(frame.forwardG, rig.thrust),
   };
-  for (let index = 0; index < SEGMENT_COUNT; index++) {
-    pose[`light${index}`] = saturate(frame.sweep * SEGMENT_COUNT - index);
-  }
-  return pose;
 }

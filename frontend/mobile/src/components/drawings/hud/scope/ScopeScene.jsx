@@ -1,33 +1,35 @@
-import {
-  Glyphs,
-  Group,
-  ImageShader,
-  Points,
-  Vertices,
-} from '@shopify/react-native-skia';
+import { Glyphs, Group, Points } from '@shopify/react-native-skia';
 import { polar } from '../geometry';
 import Meters from '../Meters';
-import SpeedNumerals from '../SpeedNumerals';
-import Sprite, { COPIED } from '../Sprite';
+import Sprite, { SpritePart } from '../Sprite';
 import WarningBadge from '../WarningBadge';
 import { degreesAt } from './dial';
 
-export default function ScopeScene({ art, live, shares, warning }) {
+const onDial = ({ dialCentre: [translateX, translateY] }) => [
+  { translateX },
+  { translateY },
+];
+
+export function ScopeBackdrop({ art, shares }) {
   const { inks } = art;
-  const [translateX, translateY] = art.dialCentre;
   return (
     <>
-      <Group transform={[{ translateX }, { translateY }]}>
-        <Sprite of={art.backdrop} blendMode="src" />
-        <Vertices mode="triangleStrip" vertices={live('litBand')}>
-          <ImageShader
-            {...art.litRing}
-            fit="fill"
-            tx="clamp"
-            ty="clamp"
-            sampling={COPIED}
-          />
-        </Vertices>
+      <Group transform={onDial(art)}>
+        <Sprite of={art.backdrop} />
+        <Glyphs font={art.scaleFont} glyphs={art.scale} color={inks.quiet} />
+      </Group>
+      <Meters of={art.meters} shares={shares} />
+      <Glyphs font={art.nameFont} glyphs={art.names} color={inks.quiet} />
+    </>
+  );
+}
+
+export default function ScopeScene({ art, live, warning }) {
+  const { inks } = art;
+  return (
+    <>
+      <Group transform={onDial(art)}>
+        <SpritePart of={art.litRing} strip={live('litBand')} />
         <Sprite
           of={art.needle}
           opacity={live('needleLight')}
@@ -45,7 +47,6 @@ export default function ScopeScene({ art, live, shares, warning }) {
         ))}
         <Sprite of={art.peak} transform={live('peakPlace')} />
         <Sprite of={art.dot} transform={live('dotPlace')} />
-        <Glyphs font={art.scaleFont} glyphs={art.scale} color={inks.quiet} />
         {warning && (
           <WarningBadge
             of={art.badge}
@@ -55,14 +56,11 @@ export default function ScopeScene({ art, live, shares, warning }) {
           />
         )}
       </Group>
-      <Meters of={art.meters} shares={shares} />
-      <Glyphs font={art.nameFont} glyphs={art.names} color={inks.quiet} />
       <Glyphs
         font={art.figureFont}
         glyphs={live('figures')}
         color={inks.accent}
       />
-      <SpeedNumerals font={art.numeralFont} live={live} />
     </>
   );
 }

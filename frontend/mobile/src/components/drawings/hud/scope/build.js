@@ -61,7 +61,7 @@ export default function buildScope(layout, kit) {
       badgeRadius: radius * RADII.badge,
       badgeScale: Math.min(1, radius / FULL_BADGE_FROM_RADIUS),
       dialCentre: dial.centre,
-      numeralFont: numerals.font,
+      numerals,
       figureFont: figure.font,
       nameFont: name.font,
       scaleFont: scale.font,
@@ -82,9 +82,6 @@ export default function buildScope(layout, kit) {
       ),
     },
     rig: {
-      metrics: numerals.metrics,
-      centre: layout.numerals.centre,
-      inks,
       figureMetrics: figure.metrics,
       figureCentres: centres,
       radius,

@@ -3,7 +3,7 @@ import build from './build';
 import layouts from './layouts';
 import palettes from './palettes';
 import pose from './pose';
-import Scene from './ScopeScene';
+import Scene, { ScopeBackdrop as Backdrop } from './ScopeScene';
 
 export default {
   name: 'G-Scope',
@@ -15,5 +15,6 @@ export default {
   layouts,
   build,
   pose,
+  Backdrop,
   Scene,
 };

@@ -2,7 +2,6 @@ import { totalG } from '@/models/hud/speed/forces';
 import { toRadians } from '@/utils/angles';
 import { polar } from '../geometry';
 import { setCentred } from '../lettering';
-import { poseNumerals } from '../numerals';
 import { degreesAt, FULL_SCALE_G, RADII } from './dial';
 import { poseTrail } from './trail';
 
@@ -58,7 +57,6 @@ export default function poseScope(frame, rig) {
     totalG(peakForce),
   ];
   return {
-    ...poseNumerals(gauge, rig),
     figures: forces.flatMap((g, index) =>
       setForce(g, rig.figureMetrics, rig.figureCentres[index]),
     ),

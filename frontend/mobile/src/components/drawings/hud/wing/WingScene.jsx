@@ -1,24 +1,11 @@
 import Meters from '../Meters';
-import SpeedNumerals from '../SpeedNumerals';
-import { SpritePair } from '../Sprite';
+import Sprite, { Pair } from '../Sprite';
 import WarningBadge from '../WarningBadge';
 import { spreadAt } from './pose';
 
-export default function WingScene({ art, live, shares, warning }) {
-  const { feathers } = art;
-  // The feather that is lighting up as the car reaches the warning speed.
-  const marked =
-    warning && Math.ceil(spreadAt(warning.sweep) * feathers.length) - 1;
+export function WingBackdrop({ art, shares, warning }) {
   return (
     <>
-      {feathers.map(({ plain, gold }, index) => (
-        <SpritePair
-          key={index}
-          of={index === marked ? gold : plain}
-          opacity={index === marked ? 1 : live(`light${index}`)}
-          transform={live(`place${index}`)}
-        />
-      ))}
       <Meters of={art.meters} shares={shares} />
       {warning && (
         <WarningBadge
@@ -27,7 +14,21 @@ export default function WingScene({ art, live, shares, warning }) {
           at={art.badgeCentre}
         />
       )}
-      <SpeedNumerals font={art.font} live={live} />
     </>
   );
+}
+
+export default function WingScene({ art, live, warning }) {
+  const { feathers } = art;
+  // The feather that is lighting up as the car reaches the warning speed.
+  const marked =
+    warning && Math.ceil(spreadAt(warning.sweep) * feathers.length) - 1;
+  return feathers.map(({ plain, gold }, index) => (
+    <Pair key={index} opacity={index === marked ? 1 : live(`light${index}`)}>
+      <Sprite
+        of={index === marked ? gold : plain}
+        transform={live(`place${index}`)}
+      />
+    </Pair>
+  ));
 }

@@ -1,4 +1,4 @@
-import { mix, pillPath, times } from '../geometry';
+import { between, mix, pillPath, times } from '../geometry';
 import { createLettering } from '../lettering';
 import { buildMeters } from '../Meters';
 import { buildBadge } from '../WarningBadge';
@@ -10,12 +10,10 @@ function pointAlong(curve, share) {
   const [start, control, end] = curve
     .split(' ')
     .map(point => point.split(',').map(Number));
-  return start.map((_, axis) =>
-    mix(
-      mix(start[axis], control[axis], share),
-      mix(control[axis], end[axis], share),
-      share,
-    ),
+  return between(
+    between(start, control, share),
+    between(control, end, share),
+    share,
   );
 }
 
@@ -49,16 +47,15 @@ function bakeFeather({ share, lifted: { length } }, width, { inks, bake }) {
 export default function buildWing(layout, kit) {
   const { typefaces, inks } = kit;
   const { numerals, badgeCentre, featherWidth, twoDigitInset } = layout;
-  const { font, metrics } = createLettering(
-    typefaces,
-    inks.numeralFace,
-    numerals.size,
-    -0.025,
-  );
   const feathers = times(FEATHER_COUNT, index => placeFeather(layout, index));
   return {
     art: {
-      font,
+      numerals: createLettering(
+        typefaces,
+        inks.numeralFace,
+        numerals.size,
+        -0.025,
+      ),
       feathers: feathers.map(feather =>
         bakeFeather(feather, featherWidth, kit),
       ),
@@ -66,6 +63,6 @@ export default function buildWing(layout, kit) {
       badge: buildBadge(pillPath(52, 28), 'strong', kit),
       badgeCentre,
     },
-    rig: { metrics, centre: numerals.centre, inks, feathers, twoDigitInset },
+    rig: { feathers, twoDigitInset },
   };
 }

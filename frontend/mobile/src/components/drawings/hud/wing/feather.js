@@ -27,10 +27,7 @@ export function featherLayers(
       [rootX + length, 0],
     ],
   };
-  return [
-    { path, gradient, glow: 4, opacity: 0.35 },
-    { path, gradient },
-  ];
+  return [{ path, gradient }];
 }
 
 /** One feather that fills from its root, or as an ornament a small pair of them. */

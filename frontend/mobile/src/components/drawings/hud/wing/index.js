@@ -2,7 +2,7 @@ import build from './build';
 import layouts from './layouts';
 import palettes from './palettes';
 import pose from './pose';
-import Scene from './WingScene';
+import Scene, { WingBackdrop as Backdrop } from './WingScene';
 
 export default {
   name: 'Wing',
@@ -12,5 +12,6 @@ export default {
   layouts,
   build,
   pose,
+  Backdrop,
   Scene,
 };

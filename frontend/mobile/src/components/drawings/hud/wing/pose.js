@@ -1,5 +1,4 @@
 import { mix, saturate } from '../geometry';
-import { poseNumerals } from '../numerals';
 
 // The wing has no scale: it is half lit in town, and whole on the motorway.
 const FULL_SWEEP = 0.7;
@@ -18,7 +17,7 @@ export function spreadAt(sweep) {
 export default function poseWing(frame, rig) {
   'worklet';
   const { gauge, flourish } = frame;
-  const pose = poseNumerals(gauge, rig);
+  const pose = {};
   const spread = spreadAt(frame.sweep);
   const lift = mix(STILL_LIFT, spread, flourish);
   const inset = flourish * saturate(3 - frame.digitSpan) * rig.twoDigitInset;
