@@ -1,3 +1,4 @@
+const { seriousFindings } = require('./support/axe');
 const { button } = require('./support/owner');
 const { expect, test } = require('./support/test');
 
@@ -70,4 +71,50 @@ test('a swipe changes the theme, and a tap brings back the faded controls', asyn
   await expect(topBar).toHaveCSS('opacity', '1');
   await themeTab(page, 'Wing').click();
   await expect(themeTab(page, 'Wing')).toBeChecked();
+});
+
+test('a long press sets the warning to the speed on show', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await page.goto('/hud');
+  driveNorth(context, 57);
+  await expect(speedometer(page)).toHaveAccessibleName(/^Speed 5[678] mph$/);
+  await page.mouse.move(195, 400);
+  await page.mouse.down();
+  await expect(page.getByText(/^Warn over\s5\d mph$/)).toBeAttached();
+});
+
+test('on the smallest phone in landscape, the controls leave the speed readable and every figure in reach', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await page.goto('/hud?demo=1');
+  const warning = page.getByRole('switch', { name: 'Speed warning' });
+  await warning.dispatchEvent('click');
+  // Focus brings the controls up, and keeps them up for a while.
+  await expect(async () => {
+    await warning.focus();
+    await button(page, 'Raise the warning').focus();
+    const [numerals, top, bottom] = await Promise.all(
+      [page.locator('canvas').last(), themeTab(page, 'Wing'), warning].map(
+        part => part.boundingBox(),
+      ),
+    );
+    // Narrower than the screen, the instrument has made room.
+    expect(numerals.width).toBeLessThan(540);
+    expect(numerals.height).toBeGreaterThan(100);
+    expect(numerals.y).toBeGreaterThan(top.y + top.height);
+    expect(numerals.y + numerals.height).toBeLessThan(bottom.y);
+  }).toPass({ timeout: 20_000 });
+
+  await button(page, 'Choose the large figures').dispatchEvent('click');
+  const lastFigure = page.getByRole('radio', { name: 'Driving time' });
+  await expect(lastFigure).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('modal-surface')).toHaveCSS('opacity', '1');
+  expect(await seriousFindings(page)).toEqual([]);
+  await lastFigure.click();
+  await button(page, 'Done').click();
+  await expect(page.getByLabel(/, range$/)).toBeHidden();
 });

@@ -53,14 +53,15 @@ async function takeTheWheel(page) {
   };
 }
 
-test('times a launch from the browser’s sensors and keeps it', async ({
+test('times a launch from the browser’s sensors in landscape, and keeps it', async ({
   page,
 }) => {
   await page.clock.install();
+  await page.setViewportSize({ width: 568, height: 320 });
   await page.goto('/launch');
-  await expect(button(page, 'Arm')).toBeVisible();
+  await expect(button(page, 'Arm')).toBeInViewport({ ratio: 1 });
   const drive = await takeTheWheel(page);
-  await button(page, 'Arm').click();
+  await button(page, 'Arm').dblclick();
 
   await drive(0, 3);
   await expect(page.getByText('Ready', { exact: true })).toBeVisible();

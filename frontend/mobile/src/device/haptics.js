@@ -8,5 +8,4 @@ const EFFECTS = {
   failure: 'notificationError',
 };
 
-export const playHaptic = effect =>
-  trigger(EFFECTS[effect], { enableVibrateFallback: true });
+export const playHaptic = effect => trigger(EFFECTS[effect]);

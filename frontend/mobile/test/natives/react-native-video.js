@@ -31,7 +31,7 @@ export default function Video({ ref, ...props }) {
 
   useEffect(() => {
     videos.open.add(video);
-    video.props.onLoad();
+    video.props.onLoad?.();
     return () => {
       videos.open.delete(video);
     };

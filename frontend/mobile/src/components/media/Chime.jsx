@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Video from 'react-native-video';
 import chime from '@/assets/sounds/chime.wav';
 import { logError } from '@/utils/errors';
@@ -6,13 +7,18 @@ const source = { uri: chime };
 
 /** Sounds once when mounted, over any music and without pausing it. */
 export default function Chime() {
+  // A player holds iOS's audio session for as long as it is mounted.
+  const [hasEnded, setHasEnded] = useState(false);
   return (
-    <Video
-      source={source}
-      disableFocus
-      mixWithOthers="mix"
-      ignoreSilentSwitch="ignore"
-      onError={logError}
-    />
+    !hasEnded && (
+      <Video
+        source={source}
+        disableFocus
+        mixWithOthers="mix"
+        ignoreSilentSwitch="ignore"
+        onEnd={() => setHasEnded(true)}
+        onError={logError}
+      />
+    )
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { space } from '@/config/theme';
+import { space, TOUCH_TARGET } from '@/config/theme';
 import { trayStyle } from './styles';
 import Tool from './Tool';
 
@@ -20,5 +20,11 @@ export default function CloseTool({ style }) {
 export const CloseHeader = () => <CloseTool style={styles.alone} />;
 
 const styles = StyleSheet.create({
-  alone: { alignSelf: 'flex-start', margin: space.gap },
+  // It takes no height from the page, which in landscape needs it all.
+  alone: {
+    alignSelf: 'flex-start',
+    margin: space.gap,
+    marginBottom: -(TOUCH_TARGET + space.gap),
+    zIndex: 1,
+  },
 });

@@ -1,13 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/config/theme';
 import { DRIFT_PX, driftAt } from '@/models/hud/drift';
 import Fading from './Fading';
 import { DriveRow, StatusRow } from './FigureRows';
 import Instrument from './Instrument';
+import { isWaiting } from './Offers';
 
 const HINGE_CLEARANCE = 32;
-const SMALL_FIGURES = { most: 4, leastWidth: 84 };
-const STATUS_ROW_WIDTH = 330;
 
 /** Everything that the driver reads. It mirrors and drifts as one; the controls do not. */
 export default function Face({
@@ -25,15 +24,10 @@ export default function Face({
     { scaleX: choices.mirrored ? -1 : 1 },
   ];
   const arranged = ARRANGEMENTS[shape];
-  const { width } = useWindowDimensions();
-  const rowWidth = width - (shape === 'landscape' ? STATUS_ROW_WIDTH : 0);
-  const count = Math.min(
-    SMALL_FIGURES.most,
-    Math.floor(rowWidth / SMALL_FIGURES.leastWidth),
-  );
   // Without a half of their own, the controls take the figures' place.
   const figuresVisible = arranged.hinged || !controlsVisible;
-  const status = <StatusRow figures={figures} theme={theme} />;
+  const isOfferInTheWay = shape === 'landscape' && isWaiting(feed.readout);
+  const status = <StatusRow figures={figures} theme={theme} shape={shape} />;
 
   return (
     <View
@@ -54,14 +48,14 @@ export default function Face({
       />
       <Fading visible={figuresVisible} style={arranged.figures}>
         {shape !== 'portrait' && status}
-        <DriveRow
-          figures={figures}
-          count={count}
-          gauge={feed.gauge}
-          theme={theme}
-          inPairs={shape === 'book'}
-          style={arranged.drive}
-        />
+        {!isOfferInTheWay && (
+          <DriveRow
+            figures={figures}
+            gauge={feed.gauge}
+            theme={theme}
+            shape={shape}
+          />
+        )}
       </Fading>
     </View>
   );
@@ -69,9 +63,13 @@ export default function Face({
 
 const styles = StyleSheet.create({
   face: { flex: 1, margin: DRIFT_PX, pointerEvents: 'none' },
-  strip: { flexDirection: 'row', justifyContent: 'space-between' },
+  // As high with the clock alone as with labels, so that the instrument keeps its size.
+  strip: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    minHeight: 56,
+  },
   stripOnTop: { flexDirection: 'column-reverse' },
-  stripEnd: { flex: 1, maxWidth: 480 },
   hinged: { gap: HINGE_CLEARANCE },
   sideBySide: { flexDirection: 'row' },
   // Undoes the mirror's swap of the halves, which would put the speed under the controls.
@@ -86,7 +84,6 @@ const ARRANGEMENTS = {
   landscape: {
     face: styles.stripOnTop,
     figures: styles.strip,
-    drive: styles.stripEnd,
   },
   tabletop: {
     hinged: true,

@@ -8,45 +8,76 @@ const SIZES = { value: 20, unit: 13, mark: 20, label: 13 };
 const ROOMY = { fromPx: 600, scale: 1.35 };
 // Larger text would take its room from the speed.
 const LARGEST_TEXT = 1.25;
+const NARROWEST_PX = 320;
+const STATUS_ROW_WIDTH = 330;
+const SMALL_FIGURES = { most: 4, leastWidth: 84, greatestWidth: 120 };
 
 function useSizes() {
   const { width, height, fontScale } = useWindowDimensions();
+  const shortSide = Math.min(width, height);
   const scale =
-    Math.min(width, height) >= ROOMY.fromPx
+    shortSide >= ROOMY.fromPx
       ? ROOMY.scale
-      : Math.min(fontScale, LARGEST_TEXT);
-  return Object.fromEntries(
+      : Math.min(fontScale, LARGEST_TEXT, shortSide / NARROWEST_PX);
+  const sizes = Object.fromEntries(
     Object.entries(SIZES).map(([part, size]) => [part, size * scale]),
   );
+  return { sizes, scale, scaledWidth: width / scale };
 }
 
 /** The battery with its age, any tire alert, and the time of day in place of the hidden status bar. */
-export function StatusRow({ figures: { battery, tires, clock }, theme }) {
-  const look = { theme, sizes: useSizes() };
+export function StatusRow({
+  figures: { battery, tires, clock },
+  theme,
+  shape,
+}) {
+  const inPairs = shape === 'book';
+  const look = {
+    theme,
+    sizes: useSizes().sizes,
+    style: [styles.centred, inPairs && styles.half],
+  };
   return (
-    <View style={[styles.row, styles.status]}>
+    <View
+      style={[
+        styles.row,
+        !inPairs && styles.status,
+        shape === 'landscape' && styles.loose,
+      ]}
+    >
       <Figure {...look} figure={clock} />
-      {tires && <Figure {...look} figure={tires} style={styles.centred} />}
-      {battery && <Figure {...look} figure={battery} style={styles.centred} />}
+      {tires && <Figure {...look} figure={tires} />}
+      {battery && <Figure {...look} figure={battery} />}
     </View>
   );
 }
 
-/** The first `count` of the small figures. */
-export function DriveRow({ figures, count, gauge, theme, inPairs, style }) {
-  const sizes = useSizes();
+/** As many of the small figures as there is room for. In landscape they share a line with the status. */
+export function DriveRow({ figures, gauge, theme, shape }) {
+  const { sizes, scale, scaledWidth } = useSizes();
+  const { most, leastWidth, greatestWidth } = SMALL_FIGURES;
+  const sharesLine = shape === 'landscape';
+  const room = scaledWidth - (sharesLine ? STATUS_ROW_WIDTH : 0);
+  const shown = figures.small.slice(
+    0,
+    Math.min(most, Math.floor(room / leastWidth)),
+  );
+  const atEnd = { flex: 1, maxWidth: shown.length * greatestWidth * scale };
   // It climbs in step with the numerals, which React does not draw.
   const liveTop = useDerivedValue(() => topFigure(gauge.get()));
   return (
-    <View style={[styles.row, styles.drive, style]}>
-      {figures.small.slice(0, count).map(figure => (
+    <View style={[styles.row, sharesLine && atEnd]}>
+      {shown.map(figure => (
         <Figure
           key={figure.id}
           figure={figure}
           liveValue={figure.id === 'top' && liveTop}
           theme={theme}
           sizes={sizes}
-          style={[styles.centred, inPairs ? styles.half : styles.column]}
+          style={[
+            styles.centred,
+            shape === 'book' ? styles.half : styles.column,
+          ]}
         />
       ))}
     </View>
@@ -54,13 +85,18 @@ export function DriveRow({ figures, count, gauge, theme, inPairs, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', padding: space.gap },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.page,
+    padding: space.gap,
+  },
   status: {
     justifyContent: 'space-between',
-    gap: space.page,
+    columnGap: space.gap,
     paddingHorizontal: space.page,
   },
-  drive: { flexWrap: 'wrap', rowGap: space.page },
+  loose: { columnGap: space.page },
   centred: { alignItems: 'center' },
   column: { flex: 1 },
   half: { width: '50%' },

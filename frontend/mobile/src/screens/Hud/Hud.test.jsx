@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { scriptedDrive } from '@/models/hud/speed/scriptedDrive';
 import { ownerDatabase } from '@/repositories/core/database';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
 import {
@@ -6,68 +7,36 @@ import {
   saveSettings,
 } from '@/services/settings/settingsService';
 import { saveReading } from '@/services/status/readingService';
-import { setAppState } from '@test/appState';
-import { aReading, givenOwner, VIN } from '@test/fixtures';
+import { seededRandom } from '@/utils/random';
+import { simulateDrive } from '@test/drives/simulatedPhone';
+import { aReading, VIN } from '@test/fixtures';
 import {
-  emitFix,
+  closeHud,
+  drive,
+  openHud,
+  press,
+  replay,
+  showControls,
+  switchTo,
+  untilClosed,
+  withOwnerOnTheRoad,
+} from '@test/hudSteps';
+import {
   emitLocationError,
   gps,
 } from '@test/natives/@react-native-community/geolocation';
 import { display } from '@test/natives/@sayem314/react-native-keep-awake';
 import { permissions } from '@test/natives/react-native-permissions';
-import { emitMotion, sensors } from '@test/natives/react-native-sensors';
-import { openApp, untilGone } from '@test/openApp';
+import { sensors } from '@test/natives/react-native-sensors';
+import { openApp } from '@test/openApp';
 
-const METRES_PER_DEGREE = 111_195;
-let lat;
-
-beforeEach(async () => {
-  jest.useFakeTimers({
-    now: Date.UTC(2026, 5, 1, 12),
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-  lat = 52;
-  await givenOwner();
-});
-
-/** Drives north with a fix a second, and a phone that lies still, tilted by 20°. */
-const drive = (kmh, seconds, fix = {}) =>
-  act(async () => {
-    for (let tick = 1; tick <= seconds * 10; tick++) {
-      jest.advanceTimersByTime(100);
-      lat += kmh / 36 / METRES_PER_DEGREE;
-      emitMotion({ y: -0.342, z: -0.94 });
-      if (fix && tick % 10 === 0) {
-        emitFix({
-          lat,
-          speed: kmh / 3.6,
-          heading: 0,
-          ...fix,
-        });
-      }
-    }
-  });
+withOwnerOnTheRoad();
 
 const shows = label => screen.findByLabelText(label);
-const press = label =>
-  act(async () => fireEvent.press(screen.getByLabelText(label)));
-const switchTo = state => act(async () => setAppState(state));
 const trips = () =>
   ownerDatabase.readConsistently(() =>
     tripRepository.forVehicle(ownerDatabase, VIN),
   );
-const untilClosed = () => untilGone(() => screen.queryByTestId('hud-face'));
-
-/** As with a screen reader, since the controls have faded by the end of a drive. */
-async function closeHud() {
-  fireEvent(screen.getByLabelText('Show the controls'), 'accessibilityAction');
-  await press('Close the HUD');
-}
-
-async function openHud() {
-  await openApp('hud');
-  await screen.findByText('Searching for GPS');
-}
 
 describe('permission', () => {
   test('acceptance check 11: HUD permission', async () => {
@@ -124,6 +93,34 @@ describe('speed', () => {
     await shows('Speed 100 km/h');
   });
 
+  test('on a learnt mount is carried into a gap as an estimate, which sets no top speed', async () => {
+    const gapAtMs = 50_000;
+    const { samples, fixes } = simulateDrive(
+      scriptedDrive([
+        { seconds: 5, toKmh: 0 },
+        ...[60, 30, 70, 40, 70].flatMap(toKmh => [
+          { seconds: 5, toKmh },
+          { seconds: 4, toKmh, turnDeg: toKmh < 50 ? 60 : -20 },
+        ]),
+        { seconds: 2, toKmh: 70 },
+        { seconds: 2, toKmh: 80 },
+        { seconds: 1, toKmh: 80 },
+      ]),
+      seededRandom(1),
+    );
+    await openHud();
+    await replay({
+      samples,
+      fixes: fixes.filter(({ atMs }) => atMs < gapAtMs),
+    });
+    expect(
+      screen.getByLabelText(/^Speed (7[89]|8[0-2]) km\/h, No GPS · estimated$/),
+    ).toBeVisible();
+    await shows(/^7[0-2], top$/);
+    await drive(80, 20, null);
+    await shows('Speed unknown, No GPS');
+  });
+
   test.each([-1, 0])(
     'is worked out from positions when the phone reports %d',
     async speed => {
@@ -150,6 +147,19 @@ describe('speed', () => {
     await shows('Speed 50 km/h');
   });
 
+  test('keeps the way to settings and Close up for as long as location is off', async () => {
+    await openHud();
+    await drive(50, 3);
+    for (let retry = 0; retry < 5; retry++) {
+      await act(async () => emitLocationError('PERMISSION_DENIED'));
+      await drive(50, 2, null);
+    }
+    expect(screen.getByLabelText('Close the HUD')).toBeVisible();
+    expect(screen.queryByLabelText('Play demo drive')).toBeNull();
+    await press('Open settings');
+    expect(permissions.settingsOpened).toBe(1);
+  });
+
   test('warns in words above the chosen limit', async () => {
     await openHud();
     await press('Speed warning');
@@ -172,7 +182,7 @@ test('remembers its choices, and shows the stored charge with its age', async ()
     'Mirror for the windscreen',
     'Colours: Auto',
     'Choose the large figures',
-    'Right',
+    'Right figure',
     'Driving time',
     'Done',
   ]) {
@@ -216,6 +226,22 @@ describe('a drive', () => {
     expect(
       screen.getByLabelText('Speed unknown, Searching for GPS'),
     ).toBeVisible();
+  });
+
+  test('is never ended by the demo, which is on offer only before it', async () => {
+    const demoOffer = () => screen.queryByLabelText('Play demo drive');
+    await openHud();
+    await showControls();
+    expect(demoOffer()).toBeVisible();
+    await drive(90, 10);
+    await drive(90, 5, null);
+    await shows('Speed unknown, No GPS');
+    expect(demoOffer()).toBeNull();
+
+    await switchTo('background');
+    await switchTo('active');
+    await shows('Speed unknown, Searching for GPS');
+    expect(demoOffer()).toBeNull();
   });
 
   test('the demo is labelled, needs no permission and leaves no trip', async () => {

@@ -34,6 +34,9 @@ function FaceWithControls({ demo, ...face }) {
   const { choices, feed } = face;
   const shape = useShape();
   const controls = useFadingControls();
+  // In landscape the demo's offer stands in a corner, clear of the instrument.
+  const makesRoom =
+    controls.visible || (isWaiting(feed.readout) && shape !== 'landscape');
   const [clearing, setClearing] = useState(null);
   return (
     <>
@@ -43,7 +46,7 @@ function FaceWithControls({ demo, ...face }) {
         shape={shape}
         isDemo={demo.playing}
         controlsVisible={controls.visible}
-        clearing={controls.visible || isWaiting(feed.readout) ? clearing : null}
+        clearing={makesRoom ? clearing : null}
       />
       <Controls
         shape={shape}
@@ -70,7 +73,7 @@ export default function LiveHud({ choices, demo }) {
   const car = demo.playing ? demoCarOn(readout.drive, nowMs) : ownCar;
   const palette = usePalette(choices, readout, car, nowMs);
   const { theme, paperTheme } = useHudTheme(choices.themeId, palette);
-  useWarningCue(readout);
+  const chimeCount = useWarningCue(readout, choices);
   useScreenAwake();
 
   return (
@@ -93,7 +96,7 @@ export default function LiveHud({ choices, demo }) {
           />
         )}
       </ThemeProvider>
-      {readout.hasPassedWarning && choices.chimes && <Chime />}
+      {chimeCount > 0 && <Chime key={chimeCount} />}
       <HudRecap feed={feed} unit={choices.unit} />
     </View>
   );

@@ -1,47 +1,20 @@
-import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { View } from 'react-native';
 import { HUD_THEMES } from '@/components/drawings/hud/themes';
-import { radius, TOUCH_TARGET } from '@/config/theme';
 import { THEME_IDS } from '@/models/hud/choices';
-import { trayStyle } from './styles';
+import Option from './Option';
+import { tabsStyle } from './styles';
 
 export default function ThemeTabs({ choices }) {
-  const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label="Theme" style={[trayStyle, styles.tabs]}>
-      {THEME_IDS.map(id => {
-        const chosen = id === choices.themeId;
-        return (
-          <TouchableRipple
-            key={id}
-            borderless
-            role="radio"
-            aria-label={HUD_THEMES[id].name}
-            aria-checked={chosen}
-            onPress={() => choices.chooseTheme(id)}
-            style={[styles.tab, chosen && { backgroundColor: colors.primary }]}
-          >
-            <Text
-              variant="labelLarge"
-              maxFontSizeMultiplier={1.2}
-              style={chosen && { color: colors.onPrimary }}
-            >
-              {HUD_THEMES[id].name}
-            </Text>
-          </TouchableRipple>
-        );
-      })}
+    <View role="radiogroup" aria-label="Theme" style={tabsStyle}>
+      {THEME_IDS.map(id => (
+        <Option
+          key={id}
+          label={HUD_THEMES[id].name}
+          chosen={id === choices.themeId}
+          onPress={() => choices.chooseTheme(id)}
+        />
+      ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { flex: 1, maxWidth: 318 },
-  tab: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.card,
-  },
-});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/config/theme';
-import FigureSheet from './FigureSheet';
+import FigurePicker from './FigurePicker';
 import { trayStyle } from './styles';
 import Tool from './Tool';
 import WarningTools from './WarningTools';
@@ -46,7 +46,7 @@ export default function ToolBar({ choices }) {
     {
       icon: 'alert-circle-outline',
       label: 'Speed warning',
-      caption: 'Warning',
+      caption: 'Warn',
       checked: warns,
       onPress: () => cycle('warns'),
     },
@@ -67,7 +67,7 @@ export default function ToolBar({ choices }) {
       </View>
       {warns && <WarningTools choices={choices} />}
       {choosingFigures && (
-        <FigureSheet
+        <FigurePicker
           choices={choices}
           onDismiss={() => setChoosingFigures(false)}
         />

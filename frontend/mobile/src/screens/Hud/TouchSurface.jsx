@@ -31,6 +31,7 @@ export default function TouchSurface({ controls, choices, gauge }) {
     },
   });
   const hold = useLongPressGesture({
+    testID: 'hud-long-press',
     disableReanimated: true,
     minDuration: LONG_PRESS_MS,
     // A finger wanders in a moving car.

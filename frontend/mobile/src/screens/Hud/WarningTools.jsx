@@ -1,14 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import Chime from '@/components/media/Chime';
 import { trayStyle } from './styles';
 import Tool from './Tool';
 
 export default function WarningTools({ choices }) {
   const { warnAbove, unit, chimes, stepWarning, cycle } = choices;
-  // Switching the chime on plays it, so that the owner can set the volume.
-  const [previews, setPreviews] = useState(false);
   return (
     <View style={trayStyle}>
       <Tool
@@ -33,12 +29,8 @@ export default function WarningTools({ choices }) {
         label="Chime"
         caption="Chime"
         checked={chimes}
-        onPress={() => {
-          setPreviews(!chimes);
-          cycle('chimes');
-        }}
+        onPress={() => cycle('chimes')}
       />
-      {previews && <Chime />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { darkTheme, radius } from '@/config/theme';
 
-const TRAY = '#171717';
+export const TRAY = '#171717';
 
 /** Paper's theme inside the HUD: dark whatever the system says, and tinted like the instrument. */
 export const controlsTheme = ({ inks }) => ({
@@ -21,3 +21,5 @@ export const trayStyle = {
   borderRadius: radius.card,
   backgroundColor: TRAY,
 };
+
+export const tabsStyle = { ...trayStyle, flex: 1, maxWidth: 318 };

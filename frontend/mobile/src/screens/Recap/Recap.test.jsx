@@ -1,12 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { geofenceRepository } from '@/repositories/ledger/geofenceRepository';
 import { tripRepository } from '@/repositories/ledger/tripRepository';
 import { saveReading } from '@/services/status/readingService';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
-import { setAppState } from '@test/appState';
 import { placeAt } from '@test/drives/straightRoad';
-import { aReading, givenOwner, VIN } from '@test/fixtures';
+import { aReading, VIN } from '@test/fixtures';
+import {
+  closeHud,
+  openHud,
+  press,
+  road,
+  switchTo,
+  untilClosed,
+  withOwnerOnTheRoad,
+} from '@test/hudSteps';
 import {
   emitFix,
   gps,
@@ -17,31 +25,23 @@ import { sqliteDisk } from '@test/sqliteModule';
 
 const QUESTION = 'Keep this drive?';
 
-let metres;
+withOwnerOnTheRoad();
 
-beforeEach(async () => {
-  jest.useFakeTimers({
-    now: Date.UTC(2026, 5, 1, 12),
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-  metres = 0;
-  await givenOwner();
-});
-
+/** With no motion sensor. */
 const drive = (kmh, seconds) =>
   act(async () => {
     for (let second = 0; second < seconds; second++) {
-      emitFix({ ...placeAt(metres), speed: kmh / 3.6, heading: 0 });
+      emitFix({ ...placeAt(road.metres), speed: kmh / 3.6, heading: 0 });
       jest.advanceTimersByTime(1000);
-      metres += kmh / 3.6;
+      road.metres += kmh / 3.6;
     }
   });
 
 async function lockPhone(minutes, kmh = 0) {
-  await act(async () => setAppState('background'));
+  await switchTo('background');
   jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
-  metres += (kmh * minutes) / 0.06;
-  await act(async () => setAppState('active'));
+  road.metres += (kmh * minutes) / 0.06;
+  await switchTo('active');
 }
 
 /** The owner's car, `km` from where it was parked. It uses 150 Wh for each. */
@@ -58,28 +58,9 @@ const readCar = (km, gear, agoMs = 0) =>
     ),
   );
 
-async function press(label) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
-}
-
 const trips = () =>
   act(() => db.readConsistently(() => tripRepository.forVehicle(db, VIN)));
-const untilClosed = () => untilGone(() => screen.queryByTestId('hud-face'));
 const untilAnswered = () => untilGone(() => screen.queryByText('Your drive'));
-
-async function openHud() {
-  await openApp('hud');
-  await screen.findByText('Searching for GPS');
-}
-
-/** As with a screen reader, since the controls have faded by the end of a drive. */
-async function closeHud() {
-  fireEvent(screen.getByLabelText('Show the controls'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'activate' },
-  });
-  await press('Close the HUD');
-}
 
 async function restartAt(path) {
   screen.unmount();

@@ -3,7 +3,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { poseNumerals } from './numerals';
 
 // The numerals cover its inner half.
-const OUTLINE_WIDTH = 9;
+const OUTLINE_WIDTH = 7;
 
 /** A shared value that tells its readers only when this one field changes. */
 const useField = (gauge, field) => useDerivedValue(() => gauge.get()[field]);
