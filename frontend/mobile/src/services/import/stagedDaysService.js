@@ -1,4 +1,5 @@
 import { clock } from '@/device/clock';
+import { fillInRepeats } from '@/models/import/csv/rowReader';
 import { zoneNamed } from '@/models/import/time/zones';
 import { calendarOf, timeRows } from '@/models/import/writtenDays';
 
@@ -13,7 +14,7 @@ export async function eachStagedDay(job, sources, { takeRow, endDay }) {
   let mistimedCount = 0;
   for (const [dayMs, days] of calendarOf(sources, answers.dateOrder)) {
     for (const written of days) {
-      const rows = await staging.rowsOf(written.day);
+      const rows = fillInRepeats(await staging.rowsOf(written.day));
       for (const { row, atMs } of timeRows(rows, written, zone)) {
         if (atMs === null || atMs > nowMs) {
           mistimedCount += 1;

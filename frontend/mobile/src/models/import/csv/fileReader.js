@@ -5,9 +5,11 @@ import { badCell, BadRow, noBadRows, noteBadRow } from './badRows';
 import {
   checkWidth,
   findDecimalMark,
+  haveSameValues,
   isBlank,
   readTime,
   readValues,
+  rowWithNoValues,
 } from './rowReader';
 import { createRowSplitter } from './rowSplitter';
 import { countRow, sourceFinder } from './sources';
@@ -34,7 +36,7 @@ export function createFileReader(name, nowMs) {
     badRows: noBadRows(),
     misfits: { monthFirst: noBadRows(), dayFirst: noBadRows() },
   };
-  let layout, sourceOf, decimalMark, firstWidth;
+  let layout, sourceOf, decimalMark, firstWidth, previous;
 
   // Files that were joined into one repeat their headings, not always the same.
   function tookHeadings(cells, rows) {
@@ -59,12 +61,19 @@ export function createFileReader(name, nowMs) {
     if (cells.length !== firstWidth) {
       checkWidth(cells, layout);
     }
-    const row = readValues(cells, layout, time, decimalMark);
+    const repeats =
+      previous?.date === time.date &&
+      haveSameValues(cells, previous.cells, layout) &&
+      sourceOf(cells) === previous.source;
+    const row = repeats
+      ? rowWithNoValues(cells, layout, time)
+      : readValues(cells, layout, time, decimalMark);
     if (!row) {
       file.emptyRowCount += 1;
       return;
     }
-    const day = countRow(sourceOf(cells), time, nowMs);
+    const source = sourceOf(cells);
+    const day = countRow(source, time, nowMs);
     const noSuchDay = () =>
       badCell(layout.time.name, time.date, 'is not a day from 2008 to today');
     if (!day) {
@@ -79,6 +88,7 @@ export function createFileReader(name, nowMs) {
       rowsByDay.set(day, []);
     }
     rowsByDay.get(day).push(row);
+    previous = { source, date: time.date, cells };
   }
 
   function takeOrSkip(cells, line, rows, rowsByDay) {

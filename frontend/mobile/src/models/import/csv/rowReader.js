@@ -3,6 +3,7 @@ import { badCell, BadRow } from './badRows';
 import { decimalMarkIn } from './cells';
 
 // A read row is a list, since millions of them wait on the disk: these three, then a value for each column.
+// A parked car mostly repeats itself, so a row that ends after the three has the values of the one before it.
 export const CLOCK_MS = 0;
 export const OFFSET_MS = 1;
 export const SEQUENCE = 2;
@@ -45,10 +46,29 @@ export function checkWidth(cells, { width, columns }) {
   }
 }
 
+export const rowWithNoValues = (cells, { sequence }, time) => [
+  time.clockMs,
+  time.offsetMs,
+  Number(cellUnder(sequence, cells)) || 0,
+];
+
+export const haveSameValues = (cells, others, { columns }) =>
+  columns.every(({ index }) => cells[index] === others[index]);
+
+/** Gives each of a day's rows, in the order they were read, the values that it repeats. */
+export function fillInRepeats(rows) {
+  rows.forEach((row, at) => {
+    if (row.length === FIRST_VALUE) {
+      const full = (rows[at] = rows[at - 1].slice());
+      row.forEach((part, place) => (full[place] = part));
+    }
+  });
+  return rows;
+}
+
 /** The read row, or null if it holds no value. */
 export function readValues(cells, layout, time, decimalMark) {
-  const sequence = Number(cellUnder(layout.sequence, cells)) || 0;
-  const row = [time.clockMs, time.offsetMs, sequence];
+  const row = rowWithNoValues(cells, layout, time);
   let holdsValue = false;
   for (const { index, name, kind } of layout.columns) {
     const cell = cells[index];

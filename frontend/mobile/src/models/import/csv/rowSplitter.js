@@ -3,6 +3,8 @@ import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const BYTE_ORDER_MARK = /^\xef\xbb\xbf/;
+// A carriage return before a line feed stays, as white space. So does one at the very end, which may be such a one.
+const BARE_RETURN = /\r(?!\n|$)/g;
 const MOST_LINES_ABOVE_HEADINGS = 50;
 const LONGEST_ROW = 100_000;
 
@@ -54,7 +56,7 @@ function findDelimiter(text, isHeadings) {
  * It gives null for a file that is not CSV, or has no row near its top that `isHeadings(cells)`.
  */
 export function createRowSplitter(isHeadings) {
-  let delimiter;
+  let delimiter, hasBareReturns;
   let unfinished = '';
   let nextLine = 1;
 
@@ -84,10 +86,12 @@ export function createRowSplitter(isHeadings) {
   }
 
   return function split(chunk, isLast) {
-    // A carriage return before a line feed stays, as white space. So does one at the very end, which may be such a one.
-    const text = (unfinished + chunk + (isLast ? '\n' : ''))
-      .replace(BYTE_ORDER_MARK, '')
-      .replace(/\r(?!\n|$)/g, '\n');
+    const raw = (unfinished + chunk + (isLast ? '\n' : '')).replace(
+      BYTE_ORDER_MARK,
+      '',
+    );
+    hasBareReturns ??= raw.search(BARE_RETURN) >= 0;
+    const text = hasBareReturns ? raw.replace(BARE_RETURN, '\n') : raw;
     const end = text.lastIndexOf('\n') + 1;
     unfinished = text.slice(end);
     delimiter ??= findDelimiter(text, isHeadings);
