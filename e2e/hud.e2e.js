@@ -30,6 +30,8 @@ test('acceptance check 11: HUD permission', async ({ page, context }) => {
   await expect(page.getByText('Location is not allowed')).toBeVisible();
   await button(page, 'Open settings').click();
   await expect(page.getByText(/beside the address bar/)).toBeVisible();
+  await button(page, 'Close the HUD').click();
+  await expect(page.getByText('Location is not allowed')).toBeHidden();
 });
 
 test('reads the speed from the browser’s positions, and says when they stop', async ({
