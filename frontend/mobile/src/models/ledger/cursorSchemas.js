@@ -1,6 +1,7 @@
 // What a restored cursor must hold for the next reading to go on from it.
 import { array, number, object } from 'yup';
 import { isNumber, nullOr } from '@/models/storage/valueChecks';
+import { ROUTINES } from './charging/guessing/routines';
 
 const fieldsOf = (schema, names) =>
   Object.fromEntries(names.map(name => [name, schema]));
@@ -20,16 +21,10 @@ export const counterCursor = observation.shape(numbers('countedKwh'));
 export const chargingCursor = object({
   lastSeen: observation.required(),
   plugIn: object(numbers('countedKwh', 'creditedKwh')).required(),
-  habit: object(
-    numbers(
-      'drivenKm',
-      'roomKm',
-      'days',
-      'sentryAtHome',
-      'sentryAway',
-      'homeOdds',
-    ),
-  ).required(),
+  habit: object({
+    ...numbers('drivenKm', 'days', 'sentryAtHome', 'sentryAway'),
+    routineOdds: array(number().required()).length(ROUTINES.length).required(),
+  }).required(),
   balance: object({
     ...numbers('creditedKm', 'recoverableKm'),
     anchor: observation.nullable(),

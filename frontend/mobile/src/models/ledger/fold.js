@@ -2,7 +2,8 @@
 import { measureKwhPerRangeKm } from '@/models/history/capacity';
 import { openBalance } from './charging/balance';
 import { followCharging } from './charging/fromReadings';
-import { isHomeRuledOut, newHabit } from './charging/habit';
+import { isHomeRuledOut } from './charging/guessing/routines';
+import { newHabit } from './charging/habit';
 import { scaledBy, withGuess, withoutGuess } from './charging/hindsight';
 import { priceSession } from './charging/session';
 import { followOdometer } from './trips/fromReadings';

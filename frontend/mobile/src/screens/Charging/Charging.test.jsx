@@ -121,7 +121,10 @@ test('sees "at least" on a charge that is still running, and corrects the tariff
   await seeLabel(/^Home, At least \$9\.00/);
 });
 
-test('confirms with one tap that unseen charges were at home', async () => {
+test.each([
+  ['at Home', /^Home, About \$2\.[5-7]/],
+  ['away', /^Away from home, Unpriced/],
+])('confirms with one tap that unseen charges were %s', async (place, row) => {
   await saveGeofence(ownerScope, HOME);
   for (const day of [-4, -2, 0]) {
     await saveReading(
@@ -133,12 +136,10 @@ test('confirms with one tap that unseen charges were at home', async () => {
   }
   await openApp('charging');
   expect(
-    await screen.findAllByLabelText(/^Probably Home, About \$2\.6/),
+    await screen.findAllByLabelText(/^Probably Home, About \$2\.[5-7]/),
   ).toHaveLength(2);
-  await press('These 2 were at Home');
-  expect(await screen.findAllByLabelText(/^Home, About \$2\.6/)).toHaveLength(
-    2,
-  );
+  await press(`These 2 were ${place}`);
+  expect(await screen.findAllByLabelText(row)).toHaveLength(2);
 });
 
 test('can correct a session that was saved into a month that the plan hides', async () => {

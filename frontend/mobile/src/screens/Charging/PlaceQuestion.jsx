@@ -7,7 +7,7 @@ import { useGeofences } from '@/hooks/ledger/charging';
 import { isPlaceInDoubt } from '@/models/ledger/charging/session';
 import { countOf } from '@/utils/text';
 
-/** Lets the owner put all of a month's sessions of uncertain place at home, with one tap. */
+/** Lets the owner put all of a month's sessions of uncertain place at home, or away from it, with one tap. */
 export default function PlaceQuestion({ sessions, onConfirm }) {
   const navigation = useNavigation();
   const confirming = useAction(onConfirm);
@@ -15,6 +15,7 @@ export default function PlaceQuestion({ sessions, onConfirm }) {
     ({ type }) => type === 'home',
   );
   const count = sessions.filter(isPlaceInDoubt).length;
+  const theyWere = count === 1 ? 'It was' : `These ${count} were`;
   if (count === 0 || !homes) {
     return null;
   }
@@ -31,7 +32,7 @@ export default function PlaceQuestion({ sessions, onConfirm }) {
             busy={confirming.busy}
             onPress={() => confirming.run(home)}
           >
-            {`${count === 1 ? 'It was' : `These ${count} were`} at ${home.name}`}
+            {`${theyWere} at ${home.name}`}
           </ActionButton>
         ))}
         {homes.length === 0 && (
@@ -42,6 +43,13 @@ export default function PlaceQuestion({ sessions, onConfirm }) {
             Add your home
           </ActionButton>
         )}
+        <ActionButton
+          mode="text"
+          busy={confirming.busy}
+          onPress={() => confirming.run(null)}
+        >
+          {`${theyWere} away`}
+        </ActionButton>
       </Notice>
       <FailureNotice error={confirming.error} />
     </>

@@ -36,7 +36,8 @@ export function placeName({ stationName, fastCharger, placedBy }) {
   if (placedBy === 'away') {
     return 'Probably away';
   }
-  return stationName ?? (fastCharger ? 'Fast charger' : 'Unknown place');
+  const nameless = placedBy === 'owner' ? 'Away from home' : 'Unknown place';
+  return stationName ?? (fastCharger ? 'Fast charger' : nameless);
 }
 
 const ENERGY_STORIES = {

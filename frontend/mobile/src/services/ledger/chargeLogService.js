@@ -1,5 +1,5 @@
 import { v7 as newId } from 'uuid';
-import { noteSign } from '@/models/ledger/charging/habit';
+import { noteAnswer } from '@/models/ledger/charging/habit';
 import { matchClaim } from '@/models/ledger/charging/overlaps';
 import { rankStations } from '@/models/ledger/charging/ranking';
 import { reviseSession } from '@/models/ledger/charging/reviseSession';
@@ -7,6 +7,7 @@ import {
   isPlaceInDoubt,
   moveTo,
   newSession,
+  unplaced,
   withStatedKwh,
 } from '@/models/ledger/charging/session';
 import { chargingTotals } from '@/models/ledger/charging/totals';
@@ -132,22 +133,31 @@ export const deleteSession = (scope, id) =>
     );
   });
 
-async function homeHabitWrites(db, vehicleId) {
+async function habitWrites(db, vehicleId, atHome, count) {
   const cursor = await cursors.forVehicle(db, vehicleId);
   if (!cursor?.charging) {
     return [];
   }
-  noteSign(cursor.charging.habit, 'pluggedInAtHome');
+  noteAnswer(cursor.charging.habit, atHome, count);
   return [cursors.save(cursor)];
 }
 
-/** The owner's word that a month's sessions of uncertain place were all at one home. Later guesses learn from it. */
+/**
+ * The owner's word that a month's sessions of uncertain place were all at one `home` or, with null, all away from home.
+ * Later guesses learn from it.
+ */
 export const confirmPlace = (scope, month, home) =>
-  databaseFor(scope).commit(async db => [
-    ...(await sessionWrites(db, {
-      added: (await loadSessionsIn(scope, monthPeriod(month)))
-        .filter(isPlaceInDoubt)
-        .map(session => ({ ...moveTo(session, home), placedBy: 'owner' })),
-    })),
-    ...(await homeHabitWrites(db, scope.vehicleId)),
-  ]);
+  databaseFor(scope).commit(async db => {
+    const added = (await loadSessionsIn(scope, monthPeriod(month)))
+      .filter(isPlaceInDoubt)
+      .map(session => ({
+        ...(home
+          ? moveTo(session, home)
+          : { ...session, ...unplaced(session) }),
+        placedBy: 'owner',
+      }));
+    return [
+      ...(await sessionWrites(db, { added })),
+      ...(await habitWrites(db, scope.vehicleId, home !== null, added.length)),
+    ];
+  });

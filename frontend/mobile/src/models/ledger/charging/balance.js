@@ -1,6 +1,6 @@
 // The one rule for charging that nobody saw: what went into the battery between two readings is the change in its
 // level, plus what driving and parking took. All of it is reckoned in kilometres of rated range.
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
+import { MINUTE_MS } from '@/utils/time';
 import {
   learn,
   spentDrivingKm,
@@ -9,20 +9,13 @@ import {
   USUAL_CONSUMPTION,
 } from './consumption';
 import { moved } from './observation';
-import { joined, unexplainedKm } from './stretch';
+import { daysOf, joined, unexplainedKm } from './stretch';
 
-// What is left unexplained proves a charge beyond `km` of range, which a resting pack can find again, and beyond a
-// `share` of the expected use, which a gentle driver can save. Below `cleanShare` it is taken for no charge at all.
-// Where one of several nights is known to have had a charge, it takes less to believe that another had.
-const NOISE = { km: 20, share: 0.3, cleanShare: 0.25, deviations: 2.5 };
-const NOISE_BESIDE_CHARGE = {
-  km: 10,
-  share: 0.2,
-  cleanShare: 0.05,
-  deviations: 1,
-};
-// The shortest gaps with room for another night's charge, beside one that is running or over.
-const ROOM_FOR_ANOTHER_MS = { running: 12 * HOUR_MS, over: 30 * HOUR_MS };
+// What is left unexplained proves a charge beyond `km` of range, which a resting pack can find again, and beyond
+// so many `deviations` of the expected use. Below `cleanShare` of that use it is taken for no charge at all.
+const NOISE = { km: 20, cleanShare: 0.25, deviations: 2.5 };
+// Where the owner's routine makes a charge this likely, a few kilometres are enough.
+const LIKELY = { chance: 0.6, km: 5 };
 // Between readings this close, or under a counter that holds its value, only more than this is a charge. Less is a
 // descent or gentle driving, however much of it adds up.
 const WATCHED = { withinMs: 20 * MINUTE_MS, km: 40, share: 0.6 };
@@ -43,15 +36,25 @@ export const openBalance = () => ({
   consumption: USUAL_CONSUMPTION,
 });
 
-const noiseOf = ({ isBesideCharge }) =>
-  isBesideCharge ? NOISE_BESIDE_CHARGE : NOISE;
+/** Notes what a session was given since the anchor. */
+export function credit(balance, stretch, km) {
+  balance.creditedKm += km;
+  if (stretch) {
+    stretch.creditedKm = balance.creditedKm;
+  }
+}
+
+const surplusKm = (balance, stretch) =>
+  unexplainedKm(balance, stretch) - stretch.recoverableKm;
+
+export const mayHideCharge = (balance, stretch) =>
+  surplusKm(balance, stretch) > NOISE.km;
 
 function provesCharge(balance, stretch) {
   const { consumption } = balance;
-  const { load, recoverableKm } = stretch;
-  const km = unexplainedKm(balance, stretch) - recoverableKm;
-  const noise = noiseOf(stretch);
-  if (km <= noise.km) {
+  const { load } = stretch;
+  const km = surplusKm(balance, stretch);
+  if (km <= NOISE.km) {
     return false;
   }
   const expectedKm = spentKm(consumption, load);
@@ -59,23 +62,23 @@ function provesCharge(balance, stretch) {
   const deviationKm = uncertaintyKm(consumption, load);
   return (
     // Drain alone proves nothing: Sentry may have been off all the while.
-    km - drainKm > noise.km &&
-    (km > NOISE.deviations * deviationKm ||
-      km > Math.max(noise.deviations * deviationKm, expectedKm * noise.share))
+    km - drainKm > NOISE.km && km > NOISE.deviations * deviationKm
   );
 }
 
 function carry(balance, stretch) {
   const { consumption } = balance;
-  const { load, startAtMs, endAtMs, creditedKm, gainedKm } = stretch;
+  const { load, creditedKm, gainedKm } = stretch;
   const expectedKm = spentKm(consumption, load);
   const teaches =
     expectedKm > LESSON_KM.least &&
-    unexplainedKm(balance, stretch) < expectedKm * noiseOf(stretch).cleanShare;
+    unexplainedKm(balance, stretch) < expectedKm * NOISE.cleanShare;
   balance.carried = teaches || expectedKm > LESSON_KM.most ? null : stretch;
   if (teaches) {
-    const days = (endAtMs - startAtMs) / DAY_MS;
-    balance.consumption = learn(consumption, load, creditedKm - gainedKm, days);
+    balance.consumption = learn(consumption, load, {
+      actualKm: creditedKm - gainedKm,
+      days: daysOf(stretch),
+    });
   }
 }
 
@@ -96,23 +99,21 @@ const isWatched = (anchor, seen) =>
   seen.atMs - anchor.atMs <= WATCHED.withinMs ||
   (seen.countKwh !== null && seen.countKwh === anchor.countKwh);
 
-/** Moves the balance on to an observation, over the stretch to it. Gives the stretch that proves an unseen charge, or null. */
-export function closeStretch(balance, seen, stretch) {
+/**
+ * Moves the balance on to an observation, over the stretch to it, in which an unseen charge has some `chance`. Gives the
+ * stretch that holds one, or null.
+ */
+export function closeStretch(balance, seen, stretch, chance = 0) {
   if (seen.rangeKm === null || seen.odometerKm === null) {
     return null;
   }
-  const { anchor, creditedKm, recoverableKm } = balance;
+  const { anchor, recoverableKm } = balance;
   balance.anchor = seen;
   balance.creditedKm = 0;
   balance.recoverableKm = seen.heldBackKm;
   if (!stretch) {
     return null;
   }
-  stretch.creditedKm = creditedKm;
-  stretch.isBesideCharge =
-    creditedKm > 0 &&
-    seen.atMs - anchor.atMs >
-      ROOM_FOR_ANOTHER_MS[seen.charging ? 'running' : 'over'];
   if (!moved(anchor, seen) && !seen.charging) {
     const lostKm = recoverableKm - unexplainedKm(balance, stretch);
     balance.recoverableKm = Math.max(seen.heldBackKm, lostKm);
@@ -123,5 +124,7 @@ export function closeStretch(balance, seen, stretch) {
     stretch.excusedKm =
       km > Math.max(WATCHED.km, expectedKm * WATCHED.share) ? 0 : km;
   }
-  return judge(balance, stretch);
+  const isLikely =
+    chance > LIKELY.chance && surplusKm(balance, stretch) > LIKELY.km;
+  return isLikely ? stretch : judge(balance, stretch);
 }

@@ -54,8 +54,11 @@ export const uncertaintyKm = ({ covariance }, load) =>
       ),
   );
 
-/** The consumption once the car is known to have spent `actualKm` on a load, over so many days. */
-export function learn(consumption, load, actualKm, days) {
+/**
+ * The consumption once the car is known to have spent `actualKm` on a load, over so many days. Evidence that only
+ * narrows this down leaves a share of the variance as `doubt`.
+ */
+export function learn(consumption, load, { actualKm, days, doubt = 0 }) {
   const { rates, covariance } = consumption;
   const deviation = uncertaintyKm(consumption, load);
   const surprise = Math.max(
@@ -74,7 +77,7 @@ export function learn(consumption, load, actualKm, days) {
       row.map(
         (cell, other) =>
           cell -
-          gains[index] * gains[other] +
+          gains[index] * gains[other] * (1 - doubt) +
           (index === other ? days * TERMS[index].drift ** 2 : 0),
       ),
     ),

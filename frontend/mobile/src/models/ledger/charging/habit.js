@@ -1,44 +1,35 @@
 // What an owner usually does with the car, which stands in for what no reading shows.
 import { DAY_MS } from '@/utils/time';
+import { expected, usualOdds, weighRoutines } from './guessing/routines';
 
 const MEMORY = { days: 60, sightings: 8 };
-const WALL_BOX_KM_PER_HOUR = 75;
+// A gap counts towards the usual day with at most this many times its usual driving.
+const MOST_ORDINARY = 1.5;
+// Shares of the charge limit, where nothing tells.
+const LEVEL = { beforeCharge: 0.45, onGettingHome: 0.7 };
 const PARKED_SHARE = { home: 0.62, away: 0.3 };
 
-/** What each sign adds to the log odds that the car is usually charged at home. */
-const SIGNS = {
-  pluggedInAtHome: 4,
-  fullOvernight: 1,
-  none: 0,
-  ranLow: -0.25,
-  chargedByDay: -1.5,
-  pluggedInNearby: -2,
-};
-const ODDS = { first: 2.25, most: 8, leastUnproven: 0.5 };
-
 export const newHabit = () => ({
-  // Fading sums over `days`: the range spent driving, and how far below its limit the battery stood each day.
+  // A fading sum over `days` of the range spent driving, journeys aside.
   drivenKm: 150,
-  roomKm: 0,
   days: 3,
   // The shares of parked time with Sentry on.
   sentryAtHome: 0,
   sentryAway: 0,
-  homeOdds: ODDS.first,
+  routineOdds: usualOdds(),
   hasHomeCharger: false,
   homeKmPerHour: null,
 });
 
-export function noteDriving(habit, drivenKm, roomKm, elapsedMs) {
+export function noteDriving(habit, drivenKm, elapsedMs) {
   const days = elapsedMs / DAY_MS;
   const kept = MEMORY.days / (MEMORY.days + days);
-  habit.drivenKm = habit.drivenKm * kept + drivenKm;
-  habit.roomKm = habit.roomKm * kept + roomKm * days;
+  const ordinaryKm = usualDayKm(habit) * (days + 1) * MOST_ORDINARY;
+  habit.drivenKm = habit.drivenKm * kept + Math.min(drivenKm, ordinaryKm);
   habit.days = habit.days * kept + days;
 }
 
 export const usualDayKm = ({ drivenKm, days }) => drivenKm / days;
-export const usualRoomKm = ({ roomKm, days }) => roomKm / days;
 
 /** Seeing Sentry on says more than seeing it off, when it may not have armed yet. */
 export function noteSentry(habit, atHome, isOn) {
@@ -48,31 +39,35 @@ export function noteSentry(habit, atHome, isOn) {
     : habit[share] * (1 - 1 / MEMORY.sightings);
 }
 
-export const usualSentryShare = ({ sentryAtHome, sentryAway }) =>
-  sentryAtHome * PARKED_SHARE.home + sentryAway * PARKED_SHARE.away;
+/** The share of all time in which Sentry drains the battery. On a cable, it draws from the wall. */
+export const usualSentryShare = habit =>
+  habit.sentryAway * PARKED_SHARE.away +
+  (habit.sentryAtHome &&
+    habit.sentryAtHome *
+      PARKED_SHARE.home *
+      expected(habit, ({ home }) => 1 - home(LEVEL.onGettingHome)));
 
 export function noteHomeCharger(habit, kmPerHour) {
   habit.homeKmPerHour = Math.max(habit.homeKmPerHour, kmPerHour);
 }
 
-export const homeChargeKm = ({ homeKmPerHour }, hours) =>
-  hours * (homeKmPerHour ?? WALL_BOX_KM_PER_HOUR);
-
-/** A car asleep on its own charger is seldom seen there, so a low battery alone never tips the odds. */
-export function noteSign(habit, sign) {
-  const { homeOdds } = habit;
-  const floors = {
-    pluggedInAtHome: SIGNS.pluggedInAtHome,
-    ranLow: Math.min(homeOdds, ODDS.leastUnproven),
-  };
-  habit.homeOdds = Math.max(
-    floors[sign] ?? -ODDS.most,
-    Math.min(ODDS.most, homeOdds + SIGNS[sign]),
-  );
-  habit.hasHomeCharger ||= sign === 'pluggedInAtHome';
+/** `place` is one of a routine's, and `level` where the battery stood before, as a share of its limit. */
+export function noteCharge(habit, place, level = LEVEL.beforeCharge) {
+  weighRoutines(habit, routine => routine[place](level));
+  habit.hasHomeCharger ||= place === 'home';
 }
 
-export const chargesAtHome = ({ homeOdds }) => homeOdds > 0;
-
-export const isHomeRuledOut = habit =>
-  !chargesAtHome(habit) && !habit.hasHomeCharger;
+/** The owner's word on where so many sessions were. */
+export function noteAnswer(habit, atHome, count) {
+  const shareAtHome = ({ home, parked, fast }) =>
+    home(LEVEL.beforeCharge) /
+    (home(LEVEL.beforeCharge) +
+      parked(LEVEL.beforeCharge) +
+      fast(LEVEL.beforeCharge));
+  weighRoutines(
+    habit,
+    routine =>
+      (atHome ? shareAtHome(routine) : 1 - shareAtHome(routine)) ** count,
+  );
+  habit.hasHomeCharger ||= atHome;
+}

@@ -36,6 +36,10 @@ export function observe(reading, last) {
   };
 }
 
+/** Plugged in and waiting, as for a schedule. */
+export const isDueToCharge = ({ pluggedIn, hasCharged }) =>
+  pluggedIn && !hasCharged;
+
 const haveOdometers = (earlier, later) =>
   earlier.odometerKm !== null && later.odometerKm !== null;
 

@@ -1,13 +1,8 @@
-import { chargesAtHome, noteSign } from './habit';
-import { stayedPut } from './observation';
+import { isHomeRuledOut, usualOdds } from './guessing/routines';
+import { chargedAway } from './guessing/verdicts';
+import { isDueToCharge, stayedPut } from './observation';
 import { geofenceAt } from './session';
-import {
-  chargedAwayKm,
-  homeNear,
-  leftHomeFull,
-  mayBeAtHome,
-  signOfHabit,
-} from './whereabouts';
+import { homeNear, leftHomeFull } from './whereabouts';
 
 // An estimate is not split for less.
 const SMALLEST_PART_KWH = 5;
@@ -30,8 +25,8 @@ export function placeOf(seen, geofences) {
   };
 }
 
-/** The observation that was made where the car last charged, or null. */
-function madeAtCharger({ last, seen, geofences }, unseenKwh) {
+/** The gap's later observation, if it was made where the car last charged, or null. */
+export function madeAtCharger({ last, seen, geofences }) {
   if (stayedPut(last, seen)) {
     return { ...seen, lat: seen.lat ?? last.lat, lng: seen.lng ?? last.lng };
   }
@@ -40,11 +35,7 @@ function madeAtCharger({ last, seen, geofences }, unseenKwh) {
     (geofenceAt(seen, geofences) ||
       !homeNear(seen, geofences) ||
       !leftHomeFull(seen, geofences));
-  if (seen.pluggedIn || stillFull) {
-    return seen;
-  }
-  const wasWaiting = last.pluggedIn && !last.hasCharged;
-  return wasWaiting && unseenKwh === 0 ? last : null;
+  return seen.pluggedIn || stillFull ? seen : null;
 }
 
 function splitEstimate(kwh, awayKwh, atHome, away) {
@@ -59,50 +50,36 @@ function splitEstimate(kwh, awayKwh, atHome, away) {
 }
 
 /**
- * Where the charging in a gap (see whereabouts.js) took place. Gives the `place` of the plug-in that added `latestKwh`, and
- * the `estimates`, each `{kwh, ...place}`, that make up `unseenKwh`. `earlierKwh` was added where the car was last seen.
+ * Where the charging in a gap took place, by the `guess` at it, if any; see guessing/guess.js. Gives the `place` of the plug-in
+ * that added `latestKwh`, and the `estimates`, each `{kwh, ...place}`, that make up `unseenKwh`.
  */
-export function placeCharges(
-  gap,
-  { earlierKwh, latestKwh, unseenKwh },
-  kwhPerKm,
-) {
+export function placeCharges(gap, guess, { latestKwh, unseenKwh }) {
   const { last, seen, habit, geofences } = gap;
-  noteSign(habit, signOfHabit(gap));
-  const charger = madeAtCharger(gap, unseenKwh);
+  const wasDue = isDueToCharge(last) && unseenKwh === 0;
+  const charger = madeAtCharger(gap) ?? (wasDue ? last : null);
+  const seenPlace = charger && placeOf(charger, geofences);
   if (stayedPut(last, seen)) {
-    const place = placeOf(charger, geofences);
-    return { place, estimates: splitEstimate(unseenKwh, 0, place) };
+    return {
+      place: seenPlace,
+      estimates: splitEstimate(unseenKwh, 0, seenPlace),
+    };
   }
 
-  const ifAway = (kwh, where) =>
-    where && !mayBeAtHome(where, geofences) ? kwh : 0;
-  const seenAwayKwh = ifAway(earlierKwh, last) + ifAway(latestKwh, charger);
-  const unplacedKwh = charger ? 0 : latestKwh;
-  const rest = {
-    ...gap,
-    last:
-      earlierKwh > 0
-        ? { ...last, roomKm: 0, rangeKm: last.rangeKm + earlierKwh / kwhPerKm }
-        : last,
-    drivenKm: gap.drivenKm - seenAwayKwh / kwhPerKm,
-  };
-  const awayKwh =
-    chargedAwayKm(rest, (unseenKwh + unplacedKwh) / kwhPerKm) * kwhPerKm;
-  // The counter holds the last charge. If that looks like one at home, the others were away first.
-  const latestWasAway =
-    awayKwh > unplacedKwh / 2 + (leftHomeFull(seen, geofences) ? unseenKwh : 0);
-  const atHome = probablyAtHome(seen, geofences);
-  // Against a habit of charging at home, it is the readings that say so.
-  const away = { placedBy: chargesAtHome(habit) ? 'away' : null };
-  const guess = latestWasAway ? away : atHome;
+  // With home ruled out, what any other owner would have charged there stays open, in case the odds were wrong.
+  const isRuledOut = isHomeRuledOut(habit);
+  const atHome = isRuledOut
+    ? { placedBy: null }
+    : probablyAtHome(seen, geofences);
+  const { countedWasAway = false, unseenAwayKwh = 0 } = guess
+    ? chargedAway(
+        isRuledOut ? { ...guess, odds: usualOdds() } : guess,
+        unseenKwh,
+        charger ? 0 : latestKwh,
+      )
+    : {};
+  const away = { placedBy: 'away' };
   return {
-    place: charger ? placeOf(charger, geofences) : guess,
-    estimates: splitEstimate(
-      unseenKwh,
-      awayKwh - (latestWasAway ? unplacedKwh : 0),
-      atHome,
-      away,
-    ),
+    place: seenPlace ?? (countedWasAway ? away : atHome),
+    estimates: splitEstimate(unseenKwh, unseenAwayKwh, atHome, away),
   };
 }

@@ -1,7 +1,7 @@
 // A stretch is the time between two observations, in kilometres of rated range: the `load` of driving and parking, what
 // the battery `gained`, what sessions were `credited` with, and what is `excused` as no charge.
 import { canFollow } from '@/models/ledger/trips/fromReadings';
-import { HOUR_MS } from '@/utils/time';
+import { DAY_MS, HOUR_MS } from '@/utils/time';
 import { loadOf, spentKm } from './consumption';
 import { usualSentryShare } from './habit';
 import { moved } from './observation';
@@ -28,7 +28,6 @@ export function stretchTo({ anchor, creditedKm, recoverableKm }, seen, habit) {
     startAtMs: anchor.atMs,
     endAtMs: seen.atMs,
     excusedKm: 0,
-    isBesideCharge: false,
     load: loadOf({
       km: hasOdometer ? Math.max(0, seen.odometerKm - anchor.odometerKm) : 0,
       outsideC:
@@ -53,10 +52,12 @@ export const unexplainedKm = ({ consumption }, stretch) =>
   stretch.creditedKm -
   stretch.excusedKm;
 
+export const daysOf = ({ startAtMs, endAtMs }) =>
+  (endAtMs - startAtMs) / DAY_MS;
+
 export const joined = (earlier, later) => ({
   startAtMs: Math.min(earlier.startAtMs, later.startAtMs),
   endAtMs: later.endAtMs,
-  isBesideCharge: earlier.isBesideCharge || later.isBesideCharge,
   load: earlier.load.map((amount, index) => amount + later.load[index]),
   gainedKm: earlier.gainedKm + later.gainedKm,
   creditedKm: earlier.creditedKm + later.creditedKm,
