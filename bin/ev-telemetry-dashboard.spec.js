@@ -89,6 +89,30 @@ test('the package depends on all that the services do, as installing it skips wo
   });
 });
 
+test('the package holds the compiled services', () => {
+  // A copy with no scripts, since packing would build again under the other tests.
+  const copy = path.join(appDir, 'package');
+  const { files, name, version } = require('../package.json');
+  fs.cpSync(path.join(__dirname, '../services'), path.join(copy, 'services'), {
+    recursive: true,
+  });
+  fs.writeFileSync(
+    path.join(copy, 'package.json'),
+    JSON.stringify({ name, version, files }),
+  );
+  const { stdout } = spawnSync('npm', ['pack', '--dry-run', '--json'], {
+    cwd: copy,
+    encoding: 'utf8',
+  });
+
+  expect(JSON.parse(stdout)[0].files.map(file => file.path)).toEqual(
+    expect.arrayContaining([
+      'services/car-stand-in/dist/createStandIn.js',
+      'services/token-broker/dist/createBroker.js',
+    ]),
+  );
+});
+
 test('no compiler is installed with the process that holds the secret', () => {
   const { dependencies } = require('../services/token-broker/package.json');
   expect(Object.keys(dependencies).join()).not.toContain('babel');
