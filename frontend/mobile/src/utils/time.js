@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { countOf } from './text';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -60,7 +61,7 @@ export function formatAge(ms, nowMs) {
   }
   return ageMs < 2 * DAY_MS
     ? `${Math.floor(ageMs / HOUR_MS)} h ago`
-    : `${Math.floor(ageMs / DAY_MS)} days ago`;
+    : `${countOf(Math.floor(ageMs / DAY_MS), 'day')} ago`;
 }
 
 export const formatAsOf = (ms, nowMs) =>

@@ -173,6 +173,14 @@ describe('drain', () => {
     });
   });
 
+  test('gives no figure for a car that would long have been flat', () => {
+    const parked = read('Mon 08:00', { socPct: 60, rangeKm: 300 }, { drain });
+    const atMs = parked.reading.takenAtMs + 1146 * DAY_MS;
+    const { age, note } = described({ ...parked, checks: [] }, atMs);
+    expect(age).toMatch(/^1,146 days ago/);
+    expect(note).toMatchObject({ tone: 'doubt', ifNotDriven: null });
+  });
+
   test('names the day of 20% also for a car that went unchecked', () => {
     const parked = read('Mon 08:00', { socPct: 26, rangeKm: 130 }, { drain });
     expect(seen(parked, 'Wed 08:00').note).toMatchObject({

@@ -71,6 +71,7 @@ function doubtNote(outlook, { name, units, nowMs }) {
   const { doubt, estimated, socPct, lowAtMs } = outlook;
   const mayHaveStayed =
     estimated &&
+    socPct > 0 &&
     ['unchecked', 'seenAwake', 'sentryEnded'].includes(doubt.reason);
   return {
     tone: 'doubt',
