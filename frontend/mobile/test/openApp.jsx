@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   configure,
   render,
@@ -16,6 +17,9 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// RTK Query keeps a 500 ms timer after the last screen closes, and Jest waits no longer than that for a worker to exit.
+afterAll(() => sleep(500));
 
 export const button = name => screen.findByRole('button', { name });
 export const radio = name => screen.findByRole('radio', { name });
