@@ -3,7 +3,11 @@ import { clock } from '@/device/clock';
 import { at, HOME, read, sessions } from '@test/chargeLog';
 import { givenOwner, ownerScope as scope } from '@test/fixtures';
 import { confirmPlace } from './chargeLogService';
-import { saveGeofence } from './geofenceService';
+import {
+  countPriceable,
+  deleteGeofence,
+  saveGeofence,
+} from './geofenceService';
 
 // Hours count from a Tuesday's midnight. The car has 500 km of range when full, and 400 at its limit.
 const WORK = { lat: 52.6, lng: 13.6 };
@@ -72,6 +76,14 @@ describe('a car that is known to charge at home', () => {
     expect(await shareAtHome(7)).toBe(0);
   });
 
+  test('made a stop that the counter shows, though it left home full and used more than expected', async () => {
+    await look(14, 330, 250, 40, { lat: 54.8 });
+    expect(await sessions()).toMatchObject([
+      { kwh: 9 },
+      { kwh: 40, placedBy: 'away' },
+    ]);
+  });
+
   test('covered the same distance over a week without a stop', async () => {
     await look(7 + 168, 380, 400, 9.5, ON_CABLE);
     expect(await shareAtHome(7)).toBe(1);
@@ -96,6 +108,26 @@ test('charging that the car was seen doing at work takes a share of what is not 
   expect(await sessions()).toContainEqual(
     expect.objectContaining({ placedBy: 'away', kwh: 13 }),
   );
+});
+
+test('a home that is added late takes unseen charges that looked like public ones only once the car was seen charging there', async () => {
+  await deleteGeofence(scope, HOME.id);
+  await look(14, 0, 200, 2, {
+    ...WORK,
+    chargingState: 'Charging',
+    fastCharger: true,
+  });
+  await look(15, 0, 400, 32, { ...WORK, ...ON_CABLE, fastCharger: true });
+  await look(14 + 96, 200, 370, 30, WORK);
+  expect((await sessions())[1]).toMatchObject({ placedBy: null, kwh: 30 });
+  expect(await countPriceable(scope, HOME)).toMatchObject({ unpriced: 0 });
+
+  await look(14 + 104, 225, 400, 8.7, ON_CABLE);
+  await saveGeofence(scope, HOME, { priceSessions: true });
+  expect((await sessions())[1]).toMatchObject({
+    placedBy: 'guess',
+    costMinor: 450,
+  });
 });
 
 test('the owner’s word that sessions were away holds, and later guesses follow it', async () => {

@@ -1,4 +1,5 @@
 // What an owner usually does with the car, which stands in for what no reading shows.
+import { max } from 'd3-array';
 import { DAY_MS } from '@/utils/time';
 import { expected, usualOdds, weighRoutines } from './guessing/routines';
 
@@ -39,9 +40,12 @@ export function noteSentry(habit, atHome, isOn) {
     : habit[share] * (1 - 1 / MEMORY.sightings);
 }
 
-/** The share of all time in which Sentry drains the battery. On a cable, it draws from the wall. */
-export const usualSentryShare = habit =>
-  habit.sentryAway * PARKED_SHARE.away +
+/**
+ * The share of some time in which Sentry drains the battery; on a cable, it draws from the wall. `daytime` is how much
+ * of that time is for being out, against a whole day's share.
+ */
+export const usualSentryShare = (habit, daytime = 1) =>
+  habit.sentryAway * PARKED_SHARE.away * daytime +
   (habit.sentryAtHome &&
     habit.sentryAtHome *
       PARKED_SHARE.home *
@@ -51,10 +55,9 @@ export function noteHomeCharger(habit, kmPerHour) {
   habit.homeKmPerHour = Math.max(habit.homeKmPerHour, kmPerHour);
 }
 
-/** `place` is one of a routine's, and `level` where the battery stood before, as a share of its limit. */
-export function noteCharge(habit, place, level = LEVEL.beforeCharge) {
-  weighRoutines(habit, routine => routine[place](level));
-  habit.hasHomeCharger ||= place === 'home';
+/** A plug-in at one of a routine's `places`. `level` is where the battery stood before, as a share of its limit. */
+export function noteCharge(habit, places, level = LEVEL.beforeCharge) {
+  weighRoutines(habit, routine => max(places, place => routine[place](level)));
 }
 
 /** The owner's word on where so many sessions were. */

@@ -6,6 +6,8 @@ const SAME_COUNT_KWH = 0.005;
 const SAG_KWH = 1;
 // An unchanged count is of a second charge only if the balance agrees this closely.
 const REPEAT_SHARE = 0.2;
+// What a full car on its cable may add to stay so.
+const UPKEEP_KWH = 5;
 // The range of a charging car wavers by less.
 const LEAST_UNCOUNTED_KWH = 0.5;
 
@@ -27,11 +29,19 @@ export const newPlugIn = fields => ({
 const countRose = (plugIn, { countKwh }) =>
   countKwh - plugIn.countedKwh > SAME_COUNT_KWH;
 
+/** The most that a plug-in can have added since the observation `last`, under the higher of the two limits. */
+const mostRiseKwh = (last, seen, kwhPerKm) =>
+  last.roomKm === null || seen.roomKm === null
+    ? Infinity
+    : Math.max(last.roomKm, seen.rangeKm + seen.roomKm - last.rangeKm) *
+        kwhPerKm +
+      UPKEEP_KWH;
+
 /**
  * Whether the count in `seen` is of a later plug-in. `gainedKwh` is what the balance says went into the battery since
  * the observation `last`, or null; `dueKwh` is what the earlier plug-in still had to add.
  */
-function counterRestarted(plugIn, last, seen, gainedKwh, dueKwh) {
+function counterRestarted({ plugIn, kwhPerKm }, last, seen, gainedKwh, dueKwh) {
   const { countKwh } = seen;
   if (countKwh === null) {
     return false;
@@ -50,7 +60,10 @@ function counterRestarted(plugIn, last, seen, gainedKwh, dueKwh) {
   if (
     isFirstCount ||
     (left && seen.hasCharged) ||
-    (plugIn.ended && riseKwh > SAG_KWH)
+    (plugIn.ended && riseKwh > SAG_KWH) ||
+    (left &&
+      last.state === 'Complete' &&
+      riseKwh > mostRiseKwh(last, seen, kwhPerKm))
   ) {
     return true;
   }
@@ -67,11 +80,12 @@ function counterRestarted(plugIn, last, seen, gainedKwh, dueKwh) {
  * Shares what the battery gained between the plug-in that was known (`earlierKwh`) and one that `isNew` since
  * (`latestKwh`). Each gets its count. One that was seen charging but `isUncounted` gets what the balance shows.
  */
-export function shareGain({ plugIn, kwhPerKm }, last, seen, gainedKwh) {
+export function shareGain(book, last, seen, gainedKwh) {
+  const { plugIn, kwhPerKm } = book;
   const wasRunning = last.charging && !plugIn.ended;
   const dueKwh = wasRunning ? last.roomKm * kwhPerKm : 0;
   const left = plugIn.ended || moved(last, seen);
-  const restarted = counterRestarted(plugIn, last, seen, gainedKwh, dueKwh);
+  const restarted = counterRestarted(book, last, seen, gainedKwh, dueKwh);
   const isNew = restarted || (left && seen.charging);
   const latestKwh = restarted ? seen.countKwh : 0;
   const shares = { isNew, earlierKwh: 0, latestKwh, isUncounted: false };

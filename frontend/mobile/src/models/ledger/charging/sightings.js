@@ -22,9 +22,12 @@ function notePlugIn({ habit, geofences, kwhPerKm }, last, seen) {
     kmFromHome(seen, geofences) > FAR_KM ||
     (seen.fastCharger && seen.odometerKm - last?.odometerKm > FAR_KM);
   if (!seen.fastCharger && (seen.lat === null || isAtHome(seen, geofences))) {
-    noteCharge(habit, 'home', level);
-  } else if (!isOnJourney && (seen.fastCharger || homeNear(seen, geofences))) {
-    noteCharge(habit, seen.fastCharger ? 'fast' : 'parked', level);
+    noteCharge(habit, ['home'], level);
+    habit.hasHomeCharger = true;
+  } else if (!seen.fastCharger && !homeNear(seen, geofences)) {
+    noteCharge(habit, ['home', 'parked'], level);
+  } else if (!isOnJourney) {
+    noteCharge(habit, [seen.fastCharger ? 'fast' : 'parked'], level);
   }
 }
 

@@ -1,13 +1,28 @@
 // A stretch is the time between two observations, in kilometres of rated range: the `load` of driving and parking, what
 // the battery `gained`, what sessions were `credited` with, and what is `excused` as no charge.
+import { sum } from 'd3-array';
 import { canFollow } from '@/models/ledger/trips/fromReadings';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 import { loadOf, spentKm } from './consumption';
+import { daysBetween, nightsBetween } from './guessing/days';
 import { usualSentryShare } from './habit';
 import { moved } from './observation';
 
 // Of a car on the move, two readings tell whether Sentry was on for about this long.
 const SEEN_HOURS = 4;
+
+function sentryShareOf(anchor, seen, hours, habit) {
+  const atEnds = (anchor.sentryOn + seen.sentryOn) / 2;
+  if (!moved(anchor, seen)) {
+    return atEnds;
+  }
+  if (hours > SEEN_HOURS && nightsBetween(anchor, seen) > 0) {
+    const daysOut = sum(daysBetween(anchor, seen), ({ share }) => share);
+    return usualSentryShare(habit, (daysOut * 24) / hours);
+  }
+  const seenShare = Math.min(1, SEEN_HOURS / hours);
+  return seenShare * atEnds + (1 - seenShare) * usualSentryShare(habit);
+}
 
 /** What the car did from the balance's anchor to an observation, or null if they cannot be compared. */
 export function stretchTo({ anchor, creditedKm, recoverableKm }, seen, habit) {
@@ -23,7 +38,6 @@ export function stretchTo({ anchor, creditedKm, recoverableKm }, seen, habit) {
     !moved(anchor, seen) &&
     (anchor.charging || (anchor.pluggedIn && seen.pluggedIn));
   const hours = (seen.atMs - anchor.atMs) / HOUR_MS;
-  const seenShare = moved(anchor, seen) ? Math.min(1, SEEN_HOURS / hours) : 1;
   return {
     startAtMs: anchor.atMs,
     endAtMs: seen.atMs,
@@ -35,9 +49,7 @@ export function stretchTo({ anchor, creditedKm, recoverableKm }, seen, habit) {
           ? seen.outsideC
           : (anchor.outsideC + seen.outsideC) / 2,
       hours: onMains ? 0 : hours,
-      sentryShare:
-        (seenShare * (anchor.sentryOn + seen.sentryOn)) / 2 +
-        (1 - seenShare) * usualSentryShare(habit),
+      sentryShare: sentryShareOf(anchor, seen, hours, habit),
     }),
     gainedKm: seen.rangeKm - anchor.rangeKm,
     creditedKm,

@@ -4,7 +4,11 @@
 // and of that `drivenKm`.
 import { mean, sum } from 'd3-array';
 import { isDueToCharge } from '@/models/ledger/charging/observation';
-import { kmFromHome, mayBeAtHome } from '@/models/ledger/charging/whereabouts';
+import {
+  isAtHome,
+  kmFromHome,
+  mayBeAtHome,
+} from '@/models/ledger/charging/whereabouts';
 import { seededRandom } from '@/utils/random';
 import { bell } from './bell';
 import { daysBetween } from './days';
@@ -49,7 +53,7 @@ function sceneOf(gap, { earlierKm, placedKm }) {
     start: {
       rangeKm: last.rangeKm + earlierKm,
       atHome: mayBeAtHome(last, geofences),
-      pluggedIn: last.pluggedIn,
+      stoodUnplugged: !last.pluggedIn && isAtHome(last, geofences),
       isDue: isDueToCharge(last) && earlierKm === 0,
     },
     endKm,

@@ -107,7 +107,7 @@ function spendNightAtHome(past, legs, day) {
     day === legs.length - 2 &&
     legs[day + 1].km < NEGLIGIBLE_KM;
   const hadDeclined =
-    day === 0 && start.atHome && !start.pluggedIn && legs[0].km < NEGLIGIBLE_KM;
+    day === 0 && start.stoodUnplugged && legs[0].km < NEGLIGIBLE_KM;
   const chance =
     past.routine.home(past.rangeKm / limitKm) *
     (hadDeclined ? SECOND_THOUGHTS : 1);
