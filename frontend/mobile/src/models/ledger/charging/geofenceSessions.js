@@ -1,8 +1,7 @@
 import { geofenceAt, isPlaceInDoubt, isSameName } from './session';
 
-// A car that was seen charging this often, and never at a new home, probably did not charge there unseen. It takes
-// less where the readings did not point to a home either.
-const TELLING_SESSIONS = { againstGuess: 2, otherwise: 1 };
+// A car that was seen charging this often, and never at a new home, probably does not charge there.
+const TELLING_SESSIONS = 2;
 
 /**
  * What saving a geofence means for `sessions`. It takes in those with no place yet that lie inside it, bear its name or
@@ -19,22 +18,16 @@ export function sessionsAffected(geofence, storedGeofences, sessions) {
     !(before && session.placedBy === 'owner') &&
     geofenceAt(session, geofences) === geofence;
   const located = sessions.filter(({ lat }) => lat !== null);
-  const wasSeenThere = located.some(liesInside);
-  const mayHaveBeenThere = session =>
+  const takesGuesses =
     geofence.type === 'home' &&
-    isPlaceInDoubt(session) &&
-    (wasSeenThere ||
-      located.length <
-        TELLING_SESSIONS[
-          session.placedBy === 'guess' ? 'againstGuess' : 'otherwise'
-        ]);
+    (located.length < TELLING_SESSIONS || located.some(liesInside));
   const taken = sessions
     .filter(
       session =>
         session.geofenceId === null &&
         (liesInside(session) ||
           isSameName(session.stationName, geofence.name) ||
-          mayHaveBeenThere(session)),
+          (isPlaceInDoubt(session) && takesGuesses)),
     )
     .map(session =>
       isPlaceInDoubt(session) ? { ...session, placedBy: 'guess' } : session,
