@@ -122,6 +122,22 @@ test('a parking fee with a time of its own is part of the stop before it', async
   expect(chargeSessions).toMatchObject([{ kwh: 31.817, cost: 14.73 }]);
 });
 
+test('two bills by the minute for one session count its energy once', async () => {
+  const { totals } = await reportOfImport({
+    ...LOG,
+    'bills.csv': billsTable(
+      ['14:15', '14:30'].map(time => ({
+        ...munich,
+        at: `2025-05-16T${time}:00+02:00`,
+        quantity: '15 min',
+        total: '4.50',
+      })),
+    ),
+  });
+
+  expect(totals).toMatchObject({ kwh: 30, cost: 9 });
+});
+
 test('a bill by the minute takes its session’s energy, and one that has no session is reported', async () => {
   const byTheMinute = [munich, ulm].map(stop => ({
     ...stop,

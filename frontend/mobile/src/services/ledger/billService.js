@@ -24,15 +24,17 @@ const sessionFor = (
   });
 
 /** A bill with what the session that it matches knows besides: when it ended, and what the owner made of it. */
-function completed(bill, others) {
-  const { twin } = matchClaim(bill, others);
+function completed({ bill, twin }, _, matches) {
   if (!twin) {
     return bill;
   }
   const { costEdited, costMinor, currency, source } = twin;
   return newSession({
     ...bill,
-    kwh: bill.kwh ?? twin.kwh,
+    // Several bills by the minute may be of one session, as after a false start.
+    kwh:
+      bill.kwh ??
+      twin.kwh / matches.filter(other => other.twin === twin).length,
     statedKwh: source === 'manual' ? null : twin.statedKwh,
     ...(source !== 'gap' && {
       endAtMs: Math.max(bill.startAtMs, twin.endAtMs),
@@ -55,7 +57,8 @@ export async function billWrites(db, vehicleId, bills) {
   return sessionWrites(db, {
     added: billed
       .filter(({ id }) => !storedIds.has(id))
-      .map(bill => completed(bill, others))
+      .map(bill => ({ bill, twin: matchClaim(bill, others).twin }))
+      .map(completed)
       .filter(({ kwh }) => kwh > 0),
   });
 }
