@@ -71,7 +71,7 @@ export const chargeSessionTable = describeTable('charge_session', {
     recordedKwh: column.decimal({ csv: false }),
     statedKwh: column.decimal({ csv: false }),
     separate: column.flag({ csv: false }),
-    basis: column.choice(['counter', 'partial', 'balance'], {
+    basis: column.choice(['counter', 'partial', 'balance', 'power'], {
       csv: 'energy_basis',
       since: 2,
     }),

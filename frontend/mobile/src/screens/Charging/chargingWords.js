@@ -43,6 +43,8 @@ export function placeName({ stationName, fastCharger, placedBy }) {
 const ENERGY_STORIES = {
   counter:
     'The energy is what the car counted into its battery. Charging losses make a meter show somewhat more.',
+  power:
+    'The imported files lack the car’s own count, so the energy is added up from the charger’s power. It includes charging losses.',
   partial:
     'The car was still charging when it was last read. The next reading completes this session, or you can enter its energy.',
   balance:

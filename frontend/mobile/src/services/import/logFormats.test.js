@@ -93,6 +93,15 @@ test('the car’s counter gives the battery’s capacity, and energy metered fro
   expect(await capacityIn('a Tessie set in km')).toBeNull();
 });
 
+test('metered energy says that it is an estimate', async () => {
+  const basisIn = async format =>
+    (await reportOfImport(FORMATS[format](sampleReadings()))).chargeSessions[0]
+      .basis;
+
+  expect(await basisIn('TeslaFi')).toBe('counter');
+  expect(await basisIn('a Tessie set in km')).toBe('power');
+});
+
 test('a set’s last parked position places a later charge, unless the car has moved unseen', async () => {
   const [headings, ...rows] = tessieSet(sampleReadings())['driving_states.csv'];
   const later = tessieSet(

@@ -55,6 +55,7 @@ export function createChargeMeter() {
     return {
       energyAddedKwh: Number(added.kwh.toFixed(2)),
       rangeAddedKm: Math.max(added.km, 0),
+      isMetered: true,
     };
   };
 }

@@ -17,6 +17,7 @@ export function observe(reading, last) {
     hasCharged: state === 'Charging' || state === 'Complete',
     // A counter that is missing, cleared or stuck near 0 says nothing.
     countKwh: energyAddedKwh >= SMALLEST_SESSION_KWH ? energyAddedKwh : null,
+    ...(reading.isMetered && { isMetered: true }),
     chargerKw: reading.chargerKw,
     fastCharger: reading.fastCharger,
     odometerKm: reading.odometerKm || null,

@@ -11,9 +11,12 @@ import { newSession, placedAt, withRecorded } from './session';
 const msToAdd = (kwh, { charging, chargerKw }) =>
   charging && chargerKw > 0 ? Math.round((kwh / chargerKw) * HOUR_MS) : null;
 
-function basisOf({ ended, isUncounted }, seen) {
+function basisOf({ ended, isUncounted, isMetered }, seen) {
   if (seen.charging && !ended) {
     return 'partial';
+  }
+  if (isMetered) {
+    return 'power';
   }
   return isUncounted ? 'balance' : 'counter';
 }
@@ -30,6 +33,7 @@ export function addSession({ vehicleId, sessions }, kind, seen, fields) {
 
 export function openSession(book, last, seen, kwh, place) {
   const { plugIn } = book;
+  plugIn.isMetered ||= seen.isMetered;
   const sinceMs = seen.atMs - (msToAdd(kwh, seen) ?? (last ? Infinity : 0));
   plugIn.creditedKwh += kwh;
   plugIn.sessionId = addSession(book, 'charge', seen, {
@@ -44,6 +48,7 @@ export function openSession(book, last, seen, kwh, place) {
 /** Adds to the session of the plug-in that the car was last seen on, if only the news that it is over. */
 export function extendSession(book, last, seen, kwh) {
   const { plugIn, sessions, geofences } = book;
+  plugIn.isMetered ||= seen.isMetered;
   const atCharger = plugIn.ended ? last : seen;
   if (!sessions.has(plugIn.sessionId)) {
     if (kwh === 0) {

@@ -8,7 +8,8 @@ export const roundKwh = kwh => Math.round(kwh * 1000) / 1000;
 /**
  * A whole, unpriced session from at least `{id, vehicleId, startAtMs, endAtMs, kwh, source}`.
  * - `source`: 'readings' (seen charging), 'gap' (some time between its start and end), 'manual' or 'billed'
- * - `basis`, for the car's: 'counter', 'partial' (last seen still charging) or 'balance' (estimated from the range)
+ * - `basis`, for the car's: 'counter', 'partial' (last seen still charging), 'balance' (estimated from the range)
+ *   or 'power' (added up from the charger's, in an imported log with no counter)
  * - `recordedKwh`: what the source measured; `statedKwh`: what the owner put in its place; `kwh`: what counts once
  *   overlaps with other sessions are settled
  * - `placedBy`: 'owner', 'guess' (probably at home), 'away' (probably not), or null where its position decides
@@ -47,7 +48,7 @@ export const isPooled = ({ source, basis }) =>
 
 /** Whether a session's energy is an estimate, or only what it had reached when last seen. */
 export const isApproximate = ({ basis, statedKwh }) =>
-  statedKwh === null && (basis === 'balance' || basis === 'partial');
+  statedKwh === null && ['balance', 'partial', 'power'].includes(basis);
 
 /** Whether nothing but a guess says where a session was. */
 export const isPlaceInDoubt = session =>
