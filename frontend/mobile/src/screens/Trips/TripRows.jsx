@@ -7,26 +7,20 @@ import { space } from '@/config/theme';
 import { originLabel } from '@/models/ledger/trips/origin';
 import { describeRoute } from '@/models/ledger/trips/tripPlaces';
 import { formatKwh } from '@/utils/energy';
-import { countOf } from '@/utils/text';
 import { formatDistance } from '@/utils/units';
 import {
+  describeDayTotals,
   describeTimeOfDay,
   formatDay,
   formatEfficiency,
   TRIP_SOURCES,
 } from './tripWords';
 
-export function DayHeading({
-  day: { dayMs, count, distanceKm },
-  units,
-  nowMs,
-}) {
+export function DayHeading({ day: { dayMs, totals }, units, nowMs }) {
   return (
     <View style={styles.day}>
       <GroupHeading>{formatDay(dayMs, nowMs)}</GroupHeading>
-      {count && (
-        <Caption>{`${countOf(count, 'trip')} · ${formatDistance(distanceKm, units, 1)}`}</Caption>
-      )}
+      {totals && <Caption>{describeDayTotals(totals, units)}</Caption>}
     </View>
   );
 }

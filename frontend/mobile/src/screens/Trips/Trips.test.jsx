@@ -51,6 +51,7 @@ test('opens an estimated trip on the map, edits it and deletes it', async () => 
     aReading(NOON_MS, { odometerKm: 12_040, lat: 52.7, lng: 13.1 }),
   );
   await openApp('trips');
+  await seeText('40.0 km from this day on');
   await press('40.0 km, Between yesterday 18:00 and today 12:00, Estimated');
   await seeLabel('Efficiency, Unknown');
   expect(
@@ -87,7 +88,7 @@ test('lists trips by day with totals, and names the places that it knows', async
   await openApp('trips');
   await seeText('Yesterday');
   await seeText('1 trip · 7.0 km');
-  await seeText('2 trips · 25.0 km');
+  await seeText('At least 2 trips · 25.0 km');
   await press(/^Home → Work, 20\.0 km/);
   await seeLabel('Distance, 20.0 km');
   expect(screen.queryByText(/52\.\d/)).toBeNull();

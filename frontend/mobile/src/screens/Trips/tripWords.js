@@ -1,14 +1,14 @@
 import dayjs from 'dayjs';
 import { describeTimes, isEstimate } from '@/models/ledger/trips/origin';
 import { efficiencyWhPerKm } from '@/models/ledger/trips/trip';
-import { formatNumber } from '@/utils/text';
+import { countOf, formatNumber } from '@/utils/text';
 import {
   formatClock,
   formatDate,
   formatDuration,
   formatWeekdayAndDate,
 } from '@/utils/time';
-import { fromKm } from '@/utils/units';
+import { formatDistance, fromKm } from '@/utils/units';
 
 export function formatDay(dayMs, nowMs) {
   const daysAgo = dayjs(nowMs).startOf('day').diff(dayMs, 'day');
@@ -16,6 +16,13 @@ export function formatDay(dayMs, nowMs) {
     ? formatWeekdayAndDate
     : formatDate;
   return ['Today', 'Yesterday'][daysAgo] ?? format(dayMs);
+}
+
+export function describeDayTotals(totals, units) {
+  const distance = formatDistance(totals.distanceKm, units, 1);
+  return totals.reachesLaterDays
+    ? `${distance} from this day on`
+    : `${totals.mayBeMore ? 'At least ' : ''}${countOf(totals.count, 'trip')} · ${distance}`;
 }
 
 /** A trip's times under the heading of its day. An estimate's window may span days. */

@@ -1,8 +1,22 @@
 import { groups, sum } from 'd3-array';
 import dayjs from 'dayjs';
+import { isEstimate } from './origin';
+
+function totalsOf(dayMs, trips) {
+  const estimates = trips.filter(isEstimate);
+  return {
+    count: trips.length,
+    // An estimate may stand for several drives, and for later days too.
+    mayBeMore: estimates.length > 0,
+    reachesLaterDays: estimates.some(trip =>
+      dayjs(trip.endAtMs).isAfter(dayMs, 'day'),
+    ),
+    distanceKm: sum(trips, trip => trip.distanceKm),
+  };
+}
 
 /**
- * Trips, newest first, with a heading `{id, dayMs, count, distanceKm}` before those of each day. The oldest day has no
+ * Trips, newest first, with a heading `{id, dayMs, totals}` before those of each day. The oldest day has no
  * totals while `hasOlder` trips may belong to it.
  */
 export const withDayHeadings = (trips, hasOlder) =>
@@ -11,10 +25,8 @@ export const withDayHeadings = (trips, hasOlder) =>
       {
         id: `day-${dayMs}`,
         dayMs,
-        ...(!(hasOlder && index === days.length - 1) && {
-          count: own.length,
-          distanceKm: sum(own, trip => trip.distanceKm),
-        }),
+        totals:
+          hasOlder && index === days.length - 1 ? null : totalsOf(dayMs, own),
       },
       ...own,
     ],
