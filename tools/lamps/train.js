@@ -103,7 +103,7 @@ async function train(seed, steps) {
 
 const { values: options } = parseArgs({
   options: {
-    seed: { type: 'string', default: '54' },
+    seed: { type: 'string', default: '55' },
     steps: { type: 'string', default: '4400' },
     out: { type: 'string', default: ASSETS },
   },

@@ -122,6 +122,7 @@ function truck(random, cab = 18, roof = -14) {
 export default {
   autosteer: [
     steeringWheel,
+    steeringWheel,
     random => inDisc(steeringWheel(random), random.between(0.66, 0.85)),
     random =>
       random.chance(0.25)

@@ -184,6 +184,7 @@ export function steeringWheel(random) {
         fill('M-33 -9Q-26 -34 0 -34Q26 -34 33 -9Q0 -20 -33 -9Z'),
         withMirror(fill('M33 7Q29 29 7 34Q7 9 33 7Z')),
       ),
+      random.chance(0.5) && cut(dot(0, 0, random.between(4, 8))),
     ],
   ]);
   return [spokes, line(circle(0, 0, 43), random.between(1, 1.6))];

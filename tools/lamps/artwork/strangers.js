@@ -57,6 +57,19 @@ const OTHER_ICONS = Object.keys(icons).filter(
 
 export const otherIcon = random => icon(random.pick(OTHER_ICONS));
 
+// These stand beside the lamps on a car's screen, and in a lamp's colours.
+const statusBarSign = random =>
+  icon(
+    random.pick([
+      'mdiBluetooth',
+      'mdiBluetooth',
+      'mdiBluetoothConnect',
+      'mdiWifi',
+      'mdiSignalCellular3',
+      'mdiLock',
+    ]),
+  );
+
 const WORDS =
   'CHECK,EPC,ECO,READY,SERVICE,4WD,O/D,SPORT,EV,PRND,D,R,N,mph,km/h,72,45,0,100,68%,12:40,21°C,LTE,MAX,SET,OIL,STOP,Start,Menu'.split(
     ',',
@@ -217,6 +230,7 @@ const nearMiss = random =>
 export const STRANGERS = [
   otherIcon,
   otherIcon,
+  statusBarSign,
   combustionLamp,
   combustionLamp,
   nearMiss,
