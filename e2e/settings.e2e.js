@@ -12,7 +12,7 @@ const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function connectAndRead(page) {
   await connectCar(page);
-  await expect(page.getByText(/^as of/).first()).toBeVisible();
+  await expect(page.getByText(/^Just now · as of/).first()).toBeVisible();
 }
 
 async function backUp(page) {
@@ -28,6 +28,17 @@ async function restore(page, file, holding) {
   await expect(page.getByLabel(holding)).toBeVisible();
   await button(page, 'Replace').click();
   await expect(page.getByText('Backup restored')).toBeVisible();
+}
+
+const jsonIn = (backup, file) => JSON.parse(Buffer.from(backup[file]));
+
+function snapshotsIn(backup) {
+  const { columns } = jsonIn(backup, 'ev-telemetry-backup.json').tables.find(
+    ({ name }) => name === 'snapshot',
+  );
+  return jsonIn(backup, 'records/snapshot-1.json').map(row =>
+    Object.fromEntries(columns.map((column, index) => [column, row[index]])),
+  );
 }
 
 test('acceptance check 10: Backup round trip', async ({ page }) => {
@@ -100,13 +111,15 @@ test('the browser restores a phone’s backup, backs up the same files, and expo
   const [phone, browser] = [PHONE_BACKUP, await backUp(page)].map(file =>
     unzipSync(fs.readFileSync(file)),
   );
-  for (const file of [
-    'records/snapshot-1.json',
-    'photos/scratch.png',
-    'settings.json',
-  ]) {
-    expect(Buffer.from(browser[file])).toEqual(Buffer.from(phone[file]));
-  }
+  // Version 2 adds the shown range and the price away from home.
+  expect(snapshotsIn(browser)).toEqual(
+    snapshotsIn(phone).map(row => ({ ...row, shownRangeKm: null })),
+  );
+  expect(jsonIn(browser, 'settings.json')).toEqual({
+    ...jsonIn(phone, 'settings.json'),
+    awayPrice: null,
+  });
+  expect(browser['photos/scratch.png']).toEqual(phone['photos/scratch.png']);
 
   const downloads = new Map();
   page.on('download', download =>
