@@ -21,6 +21,8 @@ const app = {
   roots: ['frontend', 'database', 'tools', 'bench'],
   transformIgnorePatterns: [`node_modules/(?!${shipsUncompiled.join('|')})`],
   setupFilesAfterEnv: ['./frontend/mobile/test/freshPhone.js'],
+  // Looking a global up through Jest's sandbox is slow, and the simulations do little else.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'JSON'],
 };
 const assets = {
   '\\.(ttf|png|tflite|wav)$': './frontend/mobile/test/assetTransform.js',
@@ -28,6 +30,7 @@ const assets = {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...app,
