@@ -6,9 +6,13 @@ import { eachPage } from '@/repositories/core/wholeTables';
 import { PRICE_DECIMALS } from '@/utils/money';
 import { fromCelsius, fromKm, fromPsi } from '@/utils/units';
 
-// Adding 0 turns a negative zero into a plain one.
-const printed = number => `printf('%.15g', ${number} + 0)`;
-const rounded = (number, decimals) => printed(`ROUND(${number}, ${decimals})`);
+// ROUND is several times quicker with no decimals. Adding 0 turns a negative zero into a plain one.
+const rounded = (number, decimals) =>
+  `printf('%.15g', ROUND((${number}) * 1e${decimals}) / 1e${decimals} + 0)`;
+
+// Three digits are what the screens show in each unit: 42.1 psi, 2.90 bar, 290 kPa.
+const threeDigits = number =>
+  `CASE WHEN ABS(${number}) < 999 THEN printf('%.3g', ${number}) ELSE ${rounded(number, -1)} END`;
 
 function sqlFormats(units) {
   // Every conversion is a straight line, which two points fix.
@@ -33,10 +37,9 @@ function sqlFormats(units) {
       unit: units.temperature,
       sql: field => rounded(converted(field, fromCelsius), 1),
     },
-    // Three digits are what the screens show in each unit: 42.1 psi, 2.90 bar, 290 kPa.
     pressure: {
       unit: units.pressure,
-      sql: field => printed(`printf('%.3g', ${converted(field, fromPsi)})`),
+      sql: field => threeDigits(converted(field, fromPsi)),
     },
   };
 }
