@@ -51,7 +51,7 @@ test('opens an estimated trip on the map, edits it and deletes it', async () => 
     aReading(NOON_MS, { odometerKm: 12_040, lat: 52.7, lng: 13.1 }),
   );
   await openApp('trips');
-  await seeText('40.0 km from this day on');
+  await seeText('40.0 km over 2 days');
   await press('40.0 km, Between yesterday 18:00 and today 12:00, Estimated');
   await seeLabel('Efficiency, Unknown');
   expect(

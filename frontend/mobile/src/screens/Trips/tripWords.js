@@ -20,8 +20,8 @@ export function formatDay(dayMs, nowMs) {
 
 export function describeDayTotals(totals, units) {
   const distance = formatDistance(totals.distanceKm, units, 1);
-  return totals.reachesLaterDays
-    ? `${distance} from this day on`
+  return totals.days > 1
+    ? `${distance} over ${totals.days} days`
     : `${totals.mayBeMore ? 'At least ' : ''}${countOf(totals.count, 'trip')} · ${distance}`;
 }
 

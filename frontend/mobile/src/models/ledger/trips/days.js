@@ -1,4 +1,4 @@
-import { groups, sum } from 'd3-array';
+import { groups, max, sum } from 'd3-array';
 import dayjs from 'dayjs';
 import { isEstimate } from './origin';
 
@@ -8,9 +8,8 @@ function totalsOf(dayMs, trips) {
     count: trips.length,
     // An estimate may stand for several drives, and for later days too.
     mayBeMore: estimates.length > 0,
-    reachesLaterDays: estimates.some(trip =>
-      dayjs(trip.endAtMs).isAfter(dayMs, 'day'),
-    ),
+    days:
+      1 + (max(estimates, trip => dayjs(trip.endAtMs).diff(dayMs, 'day')) ?? 0),
     distanceKm: sum(trips, trip => trip.distanceKm),
   };
 }
