@@ -1,11 +1,10 @@
 import { useLayoutEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import { GROUND } from '@/components/drawings/hud/inks';
 import { screenChanged } from '@/components/layout/DoubleTapGuard';
+import FullScreenDialog from '@/components/layout/FullScreenDialog';
 import { COLUMN_MAX_WIDTH, space } from '@/config/theme';
 import { FIGURE_NAMES } from '@/models/hud/figures/arrange';
 import Option from './Option';
@@ -22,60 +21,49 @@ export default function FigurePicker({ choices, onDismiss }) {
   }, []);
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        style={styles.cover}
-        contentContainerStyle={styles.fill}
-      >
-        <SafeAreaView
-          role="dialog"
-          aria-label="Large figures"
-          style={styles.fill}
-        >
-          <ScrollView contentContainerStyle={styles.page}>
-            <View style={styles.heading}>
-              <View role="radiogroup" aria-label="Side" style={tabsStyle}>
-                {SIDES.map((side, index) => (
-                  <Option
-                    key={side}
-                    label={`${side} figure`}
-                    chosen={index === slot}
-                    onPress={() => setSlot(index)}
-                  />
-                ))}
-              </View>
-              <ActionButton mode="outlined" onPress={onDismiss}>
-                Done
-              </ActionButton>
-            </View>
-            <View role="radiogroup" aria-label="Figure" style={styles.grid}>
-              {Object.entries(FIGURE_NAMES).map(([id, name]) => (
-                <Option
-                  key={id}
-                  label={name}
-                  chosen={id === choices.figureIds[slot]}
-                  onPress={() => choices.chooseFigure(slot, id)}
-                  style={styles.tile}
-                />
-              ))}
-            </View>
-            <Caption>
-              Automatic shows the range, and the charge on arrival when the
-              car’s navigation has a destination. It also stands in for a figure
-              that is not known.
-            </Caption>
-          </ScrollView>
-        </SafeAreaView>
-      </Modal>
-    </Portal>
+    <FullScreenDialog
+      label="Large figures"
+      backgroundColor={GROUND}
+      onDismiss={onDismiss}
+    >
+      <ScrollView contentContainerStyle={styles.page}>
+        <View style={styles.heading}>
+          <View role="radiogroup" aria-label="Side" style={tabsStyle}>
+            {SIDES.map((side, index) => (
+              <Option
+                key={side}
+                label={`${side} figure`}
+                chosen={index === slot}
+                onPress={() => setSlot(index)}
+              />
+            ))}
+          </View>
+          <ActionButton mode="outlined" onPress={onDismiss}>
+            Done
+          </ActionButton>
+        </View>
+        <View role="radiogroup" aria-label="Figure" style={styles.grid}>
+          {Object.entries(FIGURE_NAMES).map(([id, name]) => (
+            <Option
+              key={id}
+              label={name}
+              chosen={id === choices.figureIds[slot]}
+              onPress={() => choices.chooseFigure(slot, id)}
+              style={styles.tile}
+            />
+          ))}
+        </View>
+        <Caption>
+          Automatic shows the range, and the charge on arrival when the car’s
+          navigation has a destination. It also stands in for a figure that is
+          not known.
+        </Caption>
+      </ScrollView>
+    </FullScreenDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { marginTop: 0, marginBottom: 0 },
-  fill: { flex: 1, backgroundColor: GROUND },
   page: {
     alignSelf: 'center',
     width: '100%',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Modal, Portal, Text, useTheme } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
+import FullScreenDialog from '@/components/layout/FullScreenDialog';
 import Page from '@/components/layout/Page';
 import { COLUMN_MAX_WIDTH, space } from '@/config/theme';
 import useNow from '@/hooks/common/useNow';
@@ -20,46 +20,36 @@ export default function Recap({ drive, unit, onDismiss, ...answers }) {
   const times = describeTimes(drive, useNow());
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        style={styles.cover}
-        contentContainerStyle={[
-          styles.fill,
-          { backgroundColor: colors.background },
-        ]}
-      >
-        <SafeAreaView role="dialog" aria-label="Your drive" style={styles.fill}>
-          <Page>
-            <View style={styles.heading}>
-              <View style={styles.fill}>
-                <Text role="heading" variant="headlineSmall">
-                  Your drive
-                </Text>
-                <Caption variant="bodyMedium">{times}</Caption>
-              </View>
-              <IconButton
-                icon="close"
-                accessibilityLabel="Close the recap"
-                onPress={onDismiss}
-                style={styles.close}
-              />
-            </View>
-            <DriveSummary drive={drive} facts={facts} unit={unit} />
-          </Page>
-          <View style={[styles.foot, { borderColor: colors.outlineVariant }]}>
-            <KeepQuestion facts={facts} unit={unit} {...answers} />
+    <FullScreenDialog
+      label="Your drive"
+      backgroundColor={colors.background}
+      onDismiss={onDismiss}
+    >
+      <Page>
+        <View style={styles.heading}>
+          <View style={styles.fill}>
+            <Text role="heading" variant="headlineSmall">
+              Your drive
+            </Text>
+            <Caption variant="bodyMedium">{times}</Caption>
           </View>
-        </SafeAreaView>
-      </Modal>
-    </Portal>
+          <IconButton
+            icon="close"
+            accessibilityLabel="Close the recap"
+            onPress={onDismiss}
+            style={styles.close}
+          />
+        </View>
+        <DriveSummary drive={drive} facts={facts} unit={unit} />
+      </Page>
+      <View style={[styles.foot, { borderColor: colors.outlineVariant }]}>
+        <KeepQuestion facts={facts} unit={unit} {...answers} />
+      </View>
+    </FullScreenDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  // Paper leaves margins for the system's bars, through which the screen beneath would show.
-  cover: { marginTop: 0, marginBottom: 0 },
   fill: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center' },
   close: { width: 48, height: 48, margin: 0 },
