@@ -10,15 +10,6 @@ export const snapshotsBetween = async (db, vehicleId, sinceMs, beforeMs) =>
     })
   ).reverse();
 
-export const hasSnapshotBetween = async (db, vehicleId, afterMs, beforeMs) =>
-  (
-    await snapshotRepository.page(db, vehicleId, {
-      sinceMs: afterMs + 1,
-      beforeMs,
-      limit: 1,
-    })
-  ).length > 0;
-
 /** The nearest `{takenAtMs, odometerKm}` before or after a time, in a list that is empty if there is none. */
 export const nearestOdometer = (db, vehicleId, side, atMs) =>
   db.query(

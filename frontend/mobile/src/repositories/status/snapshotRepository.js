@@ -52,6 +52,13 @@ export const snapshotRepository = {
     return rows.map(withTiresByWheel);
   },
 
+  /** Whether one lies strictly between two times. */
+  existsBetween: async (db, vehicleId, afterMs, beforeMs) =>
+    (await db.first(
+      'SELECT 1 FROM snapshot WHERE vehicleId = ? AND takenAtMs > ? AND takenAtMs < ? LIMIT 1',
+      [vehicleId, afterMs, beforeMs],
+    )) !== null,
+
   /** Oldest first, with only the fields that say what the battery held and why that changed. */
   batteryTrail: (db, vehicleId, sinceMs) =>
     table.select(

@@ -10,11 +10,11 @@ import {
 import { ownerDatabase as db } from '@/repositories/core/database';
 import { lastImportRepository } from '@/repositories/import/lastImportRepository';
 import {
-  hasSnapshotBetween,
   nearestOdometer,
   snapshotsBetween,
 } from '@/repositories/import/storedSnapshots';
 import { latestReadingRepository } from '@/repositories/status/latestReadingRepository';
+import { snapshotRepository } from '@/repositories/status/snapshotRepository';
 import { rederiveWrites } from '@/services/ledger/rederiveService';
 import { startStep } from '@/utils/progress';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
@@ -34,7 +34,12 @@ async function periodsOf(vehicleId, runs) {
     const last = periods.at(-1);
     if (
       last &&
-      !(await hasSnapshotBetween(db, vehicleId, last.untilMs, run.fromMs))
+      !(await snapshotRepository.existsBetween(
+        db,
+        vehicleId,
+        last.untilMs,
+        run.fromMs,
+      ))
     ) {
       last.untilMs = run.untilMs;
     } else {

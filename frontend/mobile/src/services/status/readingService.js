@@ -13,12 +13,14 @@ import { ledgerWrites } from '@/services/ledger/ledgerService';
 import { tireAlertWrites } from '@/services/tires/tireAlertService';
 
 async function snapshotWrites(reading) {
-  const nearby = await snapshotRepository.page(db, reading.vehicleId, {
-    sinceMs: reading.takenAtMs - SNAPSHOT_SPACING_MS + 1,
-    beforeMs: reading.takenAtMs + SNAPSHOT_SPACING_MS,
-    limit: 1,
-  });
-  return nearby.length === 0 ? [snapshotRepository.save(reading)] : [];
+  const { vehicleId, takenAtMs } = reading;
+  const hasNeighbour = await snapshotRepository.existsBetween(
+    db,
+    vehicleId,
+    takenAtMs - SNAPSHOT_SPACING_MS,
+    takenAtMs + SNAPSHOT_SPACING_MS,
+  );
+  return hasNeighbour ? [] : [snapshotRepository.save(reading)];
 }
 
 /** Stores a reading and all that follows from it in one batch. One that is not the newest changes nothing. */
